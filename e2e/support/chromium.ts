@@ -1,0 +1,24 @@
+import { existsSync } from 'node:fs'
+import { delimiter, join } from 'node:path'
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
+
+const OFFLINE_ARGUMENTS = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-quic',
+  '--disable-sync',
+  '--no-first-run',
+]
+
+export function getLaunchOptions(extraArguments: string[] = []) {
+  return { executablePath: findChromium(), args: [...OFFLINE_ARGUMENTS, ...extraArguments] }
+}
+
+function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(delimiter)
+  const candidates = EXECUTABLE_NAMES.flatMap((name) => directories.map((path) => join(path, name)))
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((path) => existsSync(path))
+  if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.')
+  return executablePath
+}

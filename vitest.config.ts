@@ -1,0 +1,27 @@
+import { fileURLToPath } from 'node:url'
+import { defineConfig } from 'vitest/config'
+
+const CORPUS_TESTS = '**/*.corpus.test.ts'
+const NATIVE_TESTS = '**/*.native.test.ts'
+const IGNORED = ['**/node_modules/**', '**/build/**', '**/dist/**']
+
+export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('./mobile', import.meta.url)) } },
+  test: {
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    setupFiles: ['./vitest.setup.ts'],
+    projects: [
+      defineSuite('unit', '**/*.test.ts', [CORPUS_TESTS, NATIVE_TESTS]),
+      defineSuite('corpus', CORPUS_TESTS, []),
+      defineSuite('native', NATIVE_TESTS, []),
+    ],
+  },
+})
+
+function defineSuite(name: string, pattern: string, excluded: string[]) {
+  return {
+    extends: true as const,
+    test: { name, include: [pattern], exclude: [...IGNORED, ...excluded] },
+  }
+}

@@ -1,0 +1,3 @@
+import fastCheck from 'fast-check'
+
+fastCheck.configureGlobal({ seed: Number(process.env.PROPERTY_SEED ?? 20270108) })
