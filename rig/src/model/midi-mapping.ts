@@ -1,0 +1,35 @@
+import { z } from 'zod'
+import { idSchema, recordSchema } from './fields'
+
+export const BYPASS_TARGET = 'bypass'
+
+export const midiMappingSchema = z.object({
+  id: idSchema,
+  /** `<blockId>.<parameterId>`, `<blockId>.bypass`, or an action's name, which has no dot. */
+  target: z.string().min(1).max(100),
+  cc: z.int().min(0).max(127),
+  /** null follows the channel chosen on the MIDI screen. */
+  channel: z.int().min(1).max(16).nullable().default(null),
+  control: z.enum(['switch', 'pedal']),
+  userMade: z.boolean(),
+  /** Control positions at CC values 0 and 127. `heel` above `toe` reverses the pedal. */
+  heel: z.number().min(0).max(1).default(0),
+  toe: z.number().min(0).max(1).default(1),
+  smoothingMs: z.number().min(0).max(500).default(0),
+  /** `trigger` suits switches that send 127 on every press and nothing on release. */
+  switchMode: z.enum(['trigger', 'latching', 'momentary']).default('trigger'),
+})
+
+export const globalMappingSchema = midiMappingSchema.extend(recordSchema.shape)
+
+export type MidiMapping = z.infer<typeof midiMappingSchema>
+export type GlobalMapping = z.infer<typeof globalMappingSchema>
+
+export function formatBlockTarget(blockId: string, parameterId: string): string {
+  return `${blockId}.${parameterId}`
+}
+
+export function parseBlockTarget(target: string) {
+  const [blockId, parameterId] = target.split('.')
+  return parameterId === undefined ? undefined : { blockId, parameterId }
+}
