@@ -1,0 +1,6 @@
+import '@expo/metro-runtime'
+import '@/lib/polyfills'
+import { registerApp } from '@/root'
+import { createServices } from '@/services/create-services'
+
+registerApp(createServices())

@@ -1,0 +1,5 @@
+import type { AudioServices } from './audio-services'
+
+export function createAudioServices(): AudioServices {
+  return {}
+}

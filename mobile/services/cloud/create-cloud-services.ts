@@ -1,0 +1,5 @@
+import type { CloudServices } from './cloud-services'
+
+export function createCloudServices(): CloudServices {
+  return {}
+}

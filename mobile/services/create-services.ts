@@ -1,0 +1,8 @@
+import { createAudioServices } from './audio/create-audio-services'
+import { createCloudServices } from './cloud/create-cloud-services'
+import type { Services } from './services'
+import { createStorageServices } from './storage/create-storage-services'
+
+export function createServices(): Services {
+  return { ...createStorageServices(), ...createAudioServices(), ...createCloudServices() }
+}

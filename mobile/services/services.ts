@@ -1,0 +1,17 @@
+import type { AudioServices } from './audio/audio-services'
+import type { CloudServices } from './cloud/cloud-services'
+import type { StorageServices } from './storage/storage-services'
+
+/** Everything that differs between browser, phone, desktop and tests. An entry point supplies it. */
+export type Services = AudioServices & CloudServices & StorageServices
+
+let providedServices: Services | undefined
+
+export function provideServices(services: Services): void {
+  providedServices = services
+}
+
+export function getServices(): Services {
+  if (!providedServices) throw new Error('getServices was called before provideServices')
+  return providedServices
+}
