@@ -1,0 +1,20 @@
+import type { JobContext } from './job-context'
+
+/**
+ * Work that is too slow for the UI thread. To add a job, list an async function of
+ * `(input, context)` whose input and result survive structured cloning.
+ */
+export const JOBS = {} satisfies Record<string, (input: never, context: JobContext) => unknown>
+
+export type JobName = keyof typeof JOBS
+export type JobInput<Name extends JobName> = Parameters<(typeof JOBS)[Name]>[0]
+export type JobResult<Name extends JobName> = Awaited<ReturnType<(typeof JOBS)[Name]>>
+
+export function executeJob<Name extends JobName>(
+  name: Name,
+  input: JobInput<Name>,
+  context: JobContext
+): Promise<JobResult<Name>> {
+  const job = JOBS[name] as (input: unknown, context: JobContext) => Promise<JobResult<Name>>
+  return job(input, context)
+}
