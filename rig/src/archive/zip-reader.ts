@@ -1,0 +1,93 @@
+import { Inflate } from 'fflate'
+import { MEGABYTE } from '../limits'
+import { UserError } from '../user-error'
+import { readChunks, type ByteSource } from './byte-source'
+import { locatePackedData, readDirectory, type DirectoryEntry } from './zip-directory'
+
+export interface ZipOptions {
+  /** Opens each refusal, as in "This backup". */
+  subject: string
+  /** Applies to the archive and to the sum of its unpacked entries. */
+  maxBytes: number
+}
+
+export interface ZipEntry {
+  size: number
+  /** Yields exactly `size` bytes or throws. Callers verify the content; the CRC is not checked. */
+  readChunks(): AsyncIterable<Uint8Array>
+}
+
+const STORED_METHOD = 0
+const DEFLATE_METHOD = 8
+/** Deflate expands at most 1,032 times, so one input chunk unpacks to 33 MB at worst. */
+const INFLATE_CHUNK_BYTES = 32 * 1024
+const ESCAPING_PATH = /^[/\\]|^[a-z]:|(^|[/\\])\.\.([/\\]|$)/i
+
+export class DamagedArchiveError extends UserError {
+  constructor(subject: string) {
+    super(`${subject} is damaged, or was not made by Tonekiln.`)
+  }
+}
+
+export class OversizedArchiveError extends UserError {
+  constructor({ subject, maxBytes }: ZipOptions) {
+    super(`${subject} is too large. Limit: ${Math.round(maxBytes / MEGABYTE)} MB`)
+  }
+}
+
+/** Lists the entries by name, without unpacking any. */
+export async function openZip(
+  source: ByteSource,
+  options: ZipOptions
+): Promise<Map<string, ZipEntry>> {
+  const { subject, maxBytes } = options
+  if (source.size > maxBytes) throw new OversizedArchiveError(options)
+  const directory = await readDirectory(source)
+  if (!directory) throw new DamagedArchiveError(subject)
+  if (directory.some(({ name }) => ESCAPING_PATH.test(name))) {
+    throw new UserError(`${subject} can't be used: it holds a file with an unsafe path.`)
+  }
+  if (directory.reduce((total, { size }) => total + size, 0) > maxBytes) {
+    throw new OversizedArchiveError(options)
+  }
+  // Entries that share packed data would multiply the work of reading the archive.
+  if (directory.reduce((total, { packedSize }) => total + packedSize, 0) > source.size) {
+    throw new DamagedArchiveError(subject)
+  }
+  return new Map(
+    directory.map((entry) => [
+      entry.name,
+      { size: entry.size, readChunks: () => readEntry(source, entry, subject) },
+    ])
+  )
+}
+
+async function* readEntry(source: ByteSource, entry: DirectoryEntry, subject: string) {
+  const packed = await locatePackedData(source, entry)
+  if (!packed || ![STORED_METHOD, DEFLATE_METHOD].includes(entry.method)) {
+    throw new DamagedArchiveError(subject)
+  }
+  const chunks = entry.method === STORED_METHOD ? readChunks(packed) : inflateData(packed, subject)
+  let byteCount = 0
+  for await (const chunk of chunks) {
+    byteCount += chunk.length
+    if (byteCount > entry.size) break
+    yield chunk
+  }
+  if (byteCount !== entry.size) throw new DamagedArchiveError(subject)
+}
+
+async function* inflateData(packed: ByteSource, subject: string) {
+  const output: Uint8Array[] = []
+  const inflater = new Inflate((chunk) => output.push(chunk))
+  let remainingBytes = packed.size
+  for await (const chunk of readChunks(packed, INFLATE_CHUNK_BYTES)) {
+    remainingBytes -= chunk.length
+    try {
+      inflater.push(chunk, remainingBytes === 0)
+    } catch {
+      throw new DamagedArchiveError(subject)
+    }
+    yield* output.splice(0)
+  }
+}
