@@ -1,0 +1,43 @@
+import { sampleRate } from '../context'
+import { PI, flushDenormal, getMinimum } from './math'
+
+const MAX_NORMALIZED_CUTOFF: f32 = 0.49
+
+/** The pole of a first-order bilinear filter whose -3 dB point is `cutoffHertz` at any rate. */
+export function computePole(cutoffHertz: f32): f32 {
+  const warped = Mathf.tan(PI * getMinimum(cutoffHertz / sampleRate, MAX_NORMALIZED_CUTOFF))
+  return (f32(1) - warped) / (warped + 1)
+}
+
+/** A 6 dB per octave filter. Call `flushDenormals` once per chunk. */
+export class OnePole {
+  private pole: f32
+  private state: f32 = 0
+
+  constructor(cutoffHertz: f32 = 1000) {
+    this.pole = computePole(cutoffHertz)
+  }
+
+  setCutoff(cutoffHertz: f32): void {
+    this.pole = computePole(cutoffHertz)
+  }
+
+  processLowPass(input: f32): f32 {
+    const previous = this.state
+    const next = previous * this.pole + input * (f32(1) - this.pole)
+    this.state = next
+    return (previous + next) * 0.5
+  }
+
+  processHighPass(input: f32): f32 {
+    return input - this.processLowPass(input)
+  }
+
+  flushDenormals(): void {
+    this.state = flushDenormal(this.state)
+  }
+
+  reset(): void {
+    this.state = 0
+  }
+}
