@@ -1,0 +1,106 @@
+import { UserError } from '@tonekiln/rig/user-error'
+
+export interface WavHeader {
+  sampleRate: number
+  channelCount: number
+  frameCount: number
+  isFloat: boolean
+  /** The size of a sample's container, of which `validBits` are significant. */
+  bytesPerSample: number
+  validBits: number
+  /** The interleaved samples, not copied. */
+  data: DataView
+}
+
+const FIRST_CHUNK_OFFSET = 12
+const CHUNK_HEADER_BYTES = 8
+/** Written by encoders that cannot seek; the chunk runs to the end of the file. */
+const UNKNOWN_CHUNK_SIZE = 0xffff_ffff
+const MAX_CHUNK_COUNT = 1000
+
+const BASIC_FORMAT_BYTES = 16
+const EXTENSIBLE_FORMAT_BYTES = 40
+const PCM_FORMAT = 1
+const FLOAT_FORMAT = 3
+const EXTENSIBLE_FORMAT = 0xfffe
+const SAMPLE_SIZES_BY_FORMAT: Partial<Record<number, number[]>> = {
+  [PCM_FORMAT]: [1, 2, 3, 4],
+  [FLOAT_FORMAT]: [4, 8],
+}
+
+const MIN_SAMPLE_RATE = 8000
+const MAX_SAMPLE_RATE = 384_000
+
+const TRUNCATED_MESSAGE = 'This WAV file is incomplete. Download or export it again.'
+const DAMAGED_MESSAGE = 'This WAV file has a damaged header. Download or export it again.'
+
+/**
+ * Reads only the format and data chunks. wavefile's reader is not used: it takes extensible float
+ * for integers, misaligns padded samples, and runs out of memory on a damaged cue chunk.
+ */
+export function readWavHeader(bytes: Uint8Array): WavHeader {
+  if (bytes.length === 0) throw new UserError('This file is empty.')
+  if (!isWavFile(bytes)) throw new UserError('This is not a WAV file.')
+  if (readTag(bytes, 0) !== 'RIFF') {
+    throw new UserError('This is an RF64 or big-endian WAV file. Export it as a standard WAV file.')
+  }
+  const format = readFormat(findChunk(bytes, 'fmt '))
+  const data = findChunk(bytes, 'data')
+  const frameCount = Math.floor(data.byteLength / (format.channelCount * format.bytesPerSample))
+  if (frameCount === 0) throw new UserError('This WAV file holds no audio.')
+  return { ...format, frameCount, data }
+}
+
+export function isWavFile(bytes: Uint8Array): boolean {
+  return readTag(bytes, 8) === 'WAVE'
+}
+
+function readTag(bytes: Uint8Array, offset: number): string {
+  return String.fromCharCode(...bytes.subarray(offset, offset + 4))
+}
+
+/** Ignores the RIFF size, which many programs write incorrectly. */
+function findChunk(bytes: Uint8Array, tag: string): DataView {
+  const file = new DataView(bytes.buffer, bytes.byteOffset, bytes.length)
+  let offset = FIRST_CHUNK_OFFSET
+  for (let index = 0; index < MAX_CHUNK_COUNT; index++) {
+    const start = offset + CHUNK_HEADER_BYTES
+    if (start > bytes.length) throw new UserError(TRUNCATED_MESSAGE)
+    const statedSize = file.getUint32(offset + 4, true)
+    const size = statedSize === UNKNOWN_CHUNK_SIZE ? bytes.length - start : statedSize
+    if (start + size > bytes.length) throw new UserError(TRUNCATED_MESSAGE)
+    if (readTag(bytes, offset) === tag) {
+      return new DataView(bytes.buffer, bytes.byteOffset + start, size)
+    }
+    offset = start + size
+    // Some programs omit the zero byte that pads an odd-sized chunk.
+    if (size % 2 === 1 && bytes[offset] === 0) offset++
+  }
+  throw new UserError(DAMAGED_MESSAGE)
+}
+
+function readFormat(chunk: DataView): Omit<WavHeader, 'frameCount' | 'data'> {
+  if (chunk.byteLength < BASIC_FORMAT_BYTES) throw new UserError(DAMAGED_MESSAGE)
+  const isExtensible = chunk.getUint16(0, true) === EXTENSIBLE_FORMAT
+  const channelCount = chunk.getUint16(2, true)
+  if (channelCount === 0 || (isExtensible && chunk.byteLength < EXTENSIBLE_FORMAT_BYTES)) {
+    throw new UserError(DAMAGED_MESSAGE)
+  }
+  const formatCode = chunk.getUint16(isExtensible ? 24 : 0, true)
+  const sampleRate = chunk.getUint32(4, true)
+  const bytesPerSample = chunk.getUint16(12, true) / channelCount
+  const validBits = chunk.getUint16(isExtensible ? 18 : 14, true)
+
+  const sampleSizes = SAMPLE_SIZES_BY_FORMAT[formatCode]
+  if (!sampleSizes) {
+    throw new UserError('This WAV file is compressed. Export it as PCM or floating point.')
+  }
+  if (!sampleSizes.includes(bytesPerSample)) throw new UserError(DAMAGED_MESSAGE)
+  if (sampleRate < MIN_SAMPLE_RATE || sampleRate > MAX_SAMPLE_RATE) {
+    throw new UserError(
+      `This WAV file's sample rate is ${sampleRate} Hz. Limit: ${MIN_SAMPLE_RATE} to ${MAX_SAMPLE_RATE} Hz.`
+    )
+  }
+  const isFloat = formatCode === FLOAT_FORMAT
+  return { sampleRate, channelCount, isFloat, bytesPerSample, validBits }
+}
