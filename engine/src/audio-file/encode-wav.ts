@@ -1,32 +1,58 @@
 import { clamp } from '@tonekiln/rig/numbers'
-import { WaveFile } from 'wavefile'
 import type { AudioData } from './decode-wav'
+import { BASIC_FORMAT_BYTES, CHUNK_HEADER_BYTES, FLOAT_FORMAT, PCM_FORMAT } from './wav-header'
 
 export type SampleFormat = keyof typeof SAMPLE_FORMATS
 
+const HEADER_BYTES = 44
 const SAMPLE_FORMATS = {
-  float32: { bitDepthCode: '32f', SampleArray: Float32Array, quantize: (sample: number) => sample },
-  int16: {
-    bitDepthCode: '16',
-    SampleArray: Int16Array,
-    quantize: (sample: number) => clamp(Math.round(sample * 2 ** 15), -(2 ** 15), 2 ** 15 - 1),
-  },
+  float32: { formatCode: FLOAT_FORMAT, bytesPerSample: 4, writeSample: writeFloat32 },
+  int16: { formatCode: PCM_FORMAT, bytesPerSample: 2, writeSample: writeInt16 },
 }
 
-export function encodeWav(
-  { sampleRate, channels }: AudioData,
-  format: SampleFormat = 'float32'
-): Uint8Array {
-  const { bitDepthCode, SampleArray, quantize } = SAMPLE_FORMATS[format]
-  const interleaved = new SampleArray(channels.length * channels[0].length)
-  channels.forEach((samples, channel) => {
+export function encodeWav(audio: AudioData, format: SampleFormat = 'float32') {
+  const { bytesPerSample, writeSample } = SAMPLE_FORMATS[format]
+  const bytesPerFrame = audio.channels.length * bytesPerSample
+  const file = new DataView(
+    new ArrayBuffer(HEADER_BYTES + audio.channels[0].length * bytesPerFrame)
+  )
+  writeHeader(file, audio, format)
+  audio.channels.forEach((samples, channel) => {
+    const start = HEADER_BYTES + channel * bytesPerSample
     for (let frame = 0; frame < samples.length; frame++) {
-      interleaved[frame * channels.length + channel] = quantize(samples[frame])
+      writeSample(file, start + frame * bytesPerFrame, samples[frame])
     }
   })
-  const file = new WaveFile()
-  // wavefile packs floats bit by bit, about 100 times slower than a typed array does.
-  file.fromScratch(channels.length, sampleRate, bitDepthCode, [])
-  file.data = { ...file.data, samples: new Uint8Array(interleaved.buffer) }
-  return file.toBuffer()
+  return new Uint8Array(file.buffer)
+}
+
+function writeHeader(file: DataView, { sampleRate, channels }: AudioData, format: SampleFormat) {
+  const { formatCode, bytesPerSample } = SAMPLE_FORMATS[format]
+  const bytesPerFrame = channels.length * bytesPerSample
+  writeTag(file, 0, 'RIFF')
+  file.setUint32(4, file.byteLength - CHUNK_HEADER_BYTES, true)
+  writeTag(file, 8, 'WAVE')
+  writeTag(file, 12, 'fmt ')
+  file.setUint32(16, BASIC_FORMAT_BYTES, true)
+  file.setUint16(20, formatCode, true)
+  file.setUint16(22, channels.length, true)
+  file.setUint32(24, sampleRate, true)
+  file.setUint32(28, sampleRate * bytesPerFrame, true)
+  file.setUint16(32, bytesPerFrame, true)
+  file.setUint16(34, bytesPerSample * 8, true)
+  writeTag(file, 36, 'data')
+  file.setUint32(40, file.byteLength - HEADER_BYTES, true)
+}
+
+function writeTag(file: DataView, offset: number, tag: string) {
+  for (let index = 0; index < tag.length; index++)
+    file.setUint8(offset + index, tag.charCodeAt(index))
+}
+
+function writeFloat32(file: DataView, offset: number, sample: number) {
+  file.setFloat32(offset, sample, true)
+}
+
+function writeInt16(file: DataView, offset: number, sample: number) {
+  file.setInt16(offset, clamp(Math.round(sample * 2 ** 15), -(2 ** 15), 2 ** 15 - 1), true)
 }

@@ -13,15 +13,15 @@ export interface WavHeader {
 }
 
 const FIRST_CHUNK_OFFSET = 12
-const CHUNK_HEADER_BYTES = 8
+export const CHUNK_HEADER_BYTES = 8
 /** Written by encoders that cannot seek; the chunk runs to the end of the file. */
 const UNKNOWN_CHUNK_SIZE = 0xffff_ffff
 const MAX_CHUNK_COUNT = 1000
 
-const BASIC_FORMAT_BYTES = 16
+export const BASIC_FORMAT_BYTES = 16
 const EXTENSIBLE_FORMAT_BYTES = 40
-const PCM_FORMAT = 1
-const FLOAT_FORMAT = 3
+export const PCM_FORMAT = 1
+export const FLOAT_FORMAT = 3
 const EXTENSIBLE_FORMAT = 0xfffe
 const SAMPLE_SIZES_BY_FORMAT: Partial<Record<number, number[]>> = {
   [PCM_FORMAT]: [1, 2, 3, 4],
@@ -36,7 +36,7 @@ const DAMAGED_MESSAGE = 'This WAV file has a damaged header. Download or export 
 
 /**
  * Reads only the format and data chunks. wavefile's reader is not used: it takes extensible float
- * for integers, misaligns padded samples, and runs out of memory on a damaged cue chunk.
+ * for integers, misaligns padded samples, and hangs on a damaged cue chunk.
  */
 export function readWavHeader(bytes: Uint8Array): WavHeader {
   if (bytes.length === 0) throw new UserError('This file is empty.')
