@@ -1,0 +1,20 @@
+import { presetSchema, type Preset } from '@tonekiln/rig/model/preset'
+import type { SqlDatabase } from '@/services/storage/storage-services'
+import { queryRows } from './client'
+import { parseStoredJson } from './stored-json'
+
+export async function readDrafts(): Promise<Preset[]> {
+  const rows = await queryRows<{ body: string }>('SELECT body FROM drafts')
+  return rows.flatMap(({ body }) => presetSchema.safeParse(parseStoredJson(body)).data ?? [])
+}
+
+export function writeDraft(database: SqlDatabase, draft: Preset): Promise<void> {
+  return database.run('INSERT OR REPLACE INTO drafts (preset_id, body) VALUES (?, ?)', [
+    draft.id,
+    JSON.stringify(draft),
+  ])
+}
+
+export function deleteDraft(database: SqlDatabase, presetId: string): Promise<void> {
+  return database.run('DELETE FROM drafts WHERE preset_id = ?', [presetId])
+}

@@ -1,0 +1,99 @@
+import { readChunks, type ByteSource, type Chunks } from '@tonekiln/rig/archive/byte-source'
+import { computeContentHash } from '@tonekiln/rig/content-hash'
+import { contentHashSchema } from '@tonekiln/rig/model/fields'
+import { UserError } from '@tonekiln/rig/user-error'
+import { createTaskQueue } from '@/lib/task-queue'
+import { getServices } from '@/services/services'
+import { createTemporaryPath } from '@/services/storage/file-paths'
+import { convertWriteError } from '@/services/storage/storage-errors'
+import { queryRows } from './client'
+
+export interface StoredMedia {
+  contentHash: string
+  sizeBytes: number
+}
+
+const MEDIA_DIRECTORY = 'media'
+const CONTENT_HASH_PATTERN = /\b[0-9a-f]{64}\b/g
+
+/** Media is written before the row that names it, so cleanup spares what this run has handled. */
+const pinnedHashes = new Set<string>()
+/** Orders pinning against deletion. */
+const enqueueTask = createTaskQueue()
+
+/** Stores a file under its content hash. If that is not `expectedHash`, nothing is stored. */
+export async function storeMedia(chunks: Chunks, expectedHash?: string): Promise<StoredMedia> {
+  const { files, computeSha256 } = getServices()
+  const temporaryPath = createTemporaryPath()
+  await files.write(temporaryPath, chunks)
+  try {
+    const source = await files.open(temporaryPath)
+    if (!source) throw new Error(`The file at temporaryPath ${temporaryPath} does not exist`)
+    const contentHash = await computeContentHash(readChunks(source), computeSha256)
+    if (expectedHash !== undefined && contentHash !== expectedHash) {
+      throw new UserError("A file is damaged: its contents don't match its checksum.")
+    }
+    if (!(await hasMedia(contentHash))) await files.move(temporaryPath, getMediaPath(contentHash))
+    return { contentHash, sizeBytes: source.size }
+  } catch (error) {
+    throw convertWriteError(error)
+  } finally {
+    await files.remove(temporaryPath)
+  }
+}
+
+/** A file that this finds stays until the next start or `releaseMedia`, so a row may name it. */
+export function hasMedia(contentHash: string): Promise<boolean> {
+  return enqueueTask(async () => {
+    pinnedHashes.add(contentHash)
+    return (await openMedia(contentHash)) !== undefined
+  })
+}
+
+export function openMedia(contentHash: string): Promise<ByteSource | undefined> {
+  return getServices().files.open(getMediaPath(contentHash))
+}
+
+export async function readMedia(contentHash: string): Promise<Uint8Array | undefined> {
+  const source = await openMedia(contentHash)
+  return source?.read(0, source.size)
+}
+
+export function getMediaPath(contentHash: string): string {
+  return `${MEDIA_DIRECTORY}/${contentHashSchema.parse(contentHash)}`
+}
+
+export async function listMediaHashes(): Promise<string[]> {
+  const names = await getServices().files.list(MEDIA_DIRECTORY)
+  return names.filter((name) => contentHashSchema.safeParse(name).success)
+}
+
+/** Deletes the file unless a row still names it. */
+export function releaseMedia(contentHash: string): Promise<void> {
+  pinnedHashes.delete(contentHash)
+  return removeIfUnreferenced([contentHash])
+}
+
+export async function removeUnreferencedMedia(): Promise<void> {
+  await removeIfUnreferenced(await listMediaHashes())
+}
+
+function removeIfUnreferenced(contentHashes: string[]): Promise<void> {
+  return enqueueTask(async () => {
+    const referencedHashes = await readReferencedHashes()
+    for (const contentHash of contentHashes) {
+      if (referencedHashes.has(contentHash) || pinnedHashes.has(contentHash)) continue
+      await getServices().files.remove(getMediaPath(contentHash))
+    }
+  })
+}
+
+/** Scans raw text, so that a row which this version cannot parse also keeps its media. */
+async function readReferencedHashes(): Promise<Set<string>> {
+  const rows = await queryRows<{ body: string }>(
+    `SELECT body FROM records WHERE body IS NOT NULL
+     UNION ALL SELECT body FROM drafts
+     UNION ALL SELECT body FROM install_settings`
+  )
+  return new Set(rows.flatMap(({ body }) => body.match(CONTENT_HASH_PATTERN) ?? []))
+}

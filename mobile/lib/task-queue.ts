@@ -1,0 +1,9 @@
+/** Returns a function that runs tasks one at a time, in order. A failure affects only its caller. */
+export function createTaskQueue() {
+  let lastTask: Promise<unknown> = Promise.resolve()
+  return function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = lastTask.then(task)
+    lastTask = result.catch(() => undefined)
+    return result
+  }
+}

@@ -1,0 +1,226 @@
+import { addDefaultMappings } from '@tonekiln/rig/midi/default-mappings'
+import { createDefaultPreset, createPreset, DEFAULT_PRESET_ID } from '@tonekiln/rig/model/defaults'
+import { createId, idSchema, parseName } from '@tonekiln/rig/model/fields'
+import type { Preset } from '@tonekiln/rig/model/preset'
+import { defineSetting } from '@tonekiln/rig/model/settings'
+import {
+  amendLastStep,
+  createHistory,
+  pushStep,
+  redoStep,
+  undoStep,
+  type EditHistory,
+} from '@tonekiln/rig/presets/edit-history'
+import { copyMetadata, hasEqualContent } from '@tonekiln/rig/presets/preset-metadata'
+import { getNextPosition } from '@tonekiln/rig/presets/preset-order'
+import { create } from 'zustand'
+import { commitDrafts, getDrafts, loadDrafts, setDraft } from './drafts'
+import { findWorkingPreset, getBankContents, listOrderedPresets } from './preset-queries'
+import { getRecord, subscribeToRecords, updateRecords, type RecordMap } from './records'
+import { getSetting, saveSetting } from './settings'
+
+export type PresetEdit = (preset: Preset) => Preset
+
+interface EditorState extends EditHistory {
+  /** The revision that the stored preset holds, or null if it is none in this history. */
+  savedRevision: number | null
+  isDirty: boolean
+  /** The label of the drag in progress, whose edits share one undo step. */
+  continuousLabel?: string
+  /** Why unsaved edits are currently not protected against a crash. */
+  draftError?: string
+}
+
+const OPEN_PRESET_ID = defineSetting('openPresetId', 'install', idSchema, DEFAULT_PRESET_ID)
+/** Drags and pedals write their draft at most this often. */
+const DRAFT_INTERVAL_MS = 500
+
+let draftTimer: ReturnType<typeof setTimeout> | undefined
+let unsubscribeFromPresets: (() => void) | undefined
+
+export const useEditorStore = create<EditorState>(() => ({
+  ...createHistory(createDefaultPreset()),
+  savedRevision: 0,
+  isDirty: false,
+}))
+
+/** Call after records and settings have loaded. */
+export async function loadEditor(): Promise<void> {
+  await loadDrafts()
+  startHistory(findWorkingPreset(getSetting(OPEN_PRESET_ID)) ?? getFallbackPreset())
+  unsubscribeFromPresets = subscribeToRecords('preset', followStoredPreset)
+}
+
+export function unloadEditor(): void {
+  unsubscribeFromPresets?.()
+  cancelDraftTimer()
+}
+
+export function applyEdit(label: string, edit: PresetEdit): void {
+  const state = useEditorStore.getState()
+  finishChange(pushStep(state, label, edit(state.preset)))
+}
+
+/** Calls with the same `label` share one undo step until `finishContinuousEdit`. */
+export function applyContinuousEdit(label: string, edit: PresetEdit): void {
+  const state = useEditorStore.getState()
+  const preset = edit(state.preset)
+  const history =
+    state.continuousLabel === label ? amendLastStep(state, preset) : pushStep(state, label, preset)
+  if (history.preset === state.preset) return
+  updateState({ ...history, continuousLabel: label })
+  scheduleDraftWrite()
+}
+
+export function finishContinuousEdit(): void {
+  finishChange({})
+}
+
+/** For scene selection and pedals: adds no undo step and does not make the preset dirty. */
+export function applyLiveChange(edit: PresetEdit): void {
+  const { preset, isDirty } = useEditorStore.getState()
+  updateState({ preset: edit(preset) })
+  if (isDirty) scheduleDraftWrite()
+}
+
+export function undoEdit(): void {
+  finishChange(undoStep(useEditorStore.getState()))
+}
+
+export function redoEdit(): void {
+  finishChange(redoStep(useEditorStore.getState()))
+}
+
+export async function savePreset(): Promise<void> {
+  const { preset, revision } = useEditorStore.getState()
+  await updateRecords((batch) =>
+    batch.put('preset', copyMetadata(preset, getRecord('preset', preset.id) ?? preset))
+  )
+  if (isOpen(preset.id)) updateState({ savedRevision: revision })
+  else setDraft(preset.id, undefined)
+  await writeDrafts()
+}
+
+/** Continues in a new preset, with the undo history. The original keeps its last saved state. */
+export async function savePresetAs(name: string): Promise<void> {
+  const { preset, revision } = useEditorStore.getState()
+  const fields = { id: createId(), name: parseName(name), favorite: false }
+  const copy = await updateRecords((batch) => {
+    const { bank, presets } = getBankContents(preset.bankId)
+    const record = { ...preset, ...fields, bankId: bank.id, position: getNextPosition(presets) }
+    batch.put('preset', record)
+    return record
+  })
+  setDraft(preset.id, undefined)
+  if (isOpen(preset.id)) {
+    const workingPreset = copyMetadata(useEditorStore.getState().preset, copy)
+    updateState({ preset: workingPreset, savedRevision: revision })
+  }
+  await writeDrafts()
+}
+
+/** Returns to the saved state, as a step that can be undone. */
+export function revertPreset(): void {
+  const state = useEditorStore.getState()
+  const savedPreset =
+    getRecord('preset', state.preset.id) ?? copyMetadata(createPreset(), state.preset)
+  const history = pushStep(state, 'Revert', addDefaultMappings(savedPreset))
+  finishChange({ ...history, savedRevision: history.revision })
+}
+
+/** The unsaved edits of the preset that closes stay in its draft. Ignores an unknown `presetId`. */
+export function openPreset(presetId: string): void {
+  const preset = findWorkingPreset(presetId)
+  if (preset && !isOpen(presetId)) startHistory(preset)
+}
+
+/** The next or previous preset across banks, wrapping at the ends. */
+export function findAdjacentPreset(direction: 1 | -1): Preset | undefined {
+  const presets = listOrderedPresets()
+  const openIndex = presets.findIndex(({ id }) => isOpen(id))
+  const adjacent = presets.at((openIndex + direction) % presets.length)
+  return adjacent && !isOpen(adjacent.id) ? findWorkingPreset(adjacent.id) : undefined
+}
+
+export function openAdjacentPreset(direction: 1 | -1): void {
+  const preset = findAdjacentPreset(direction)
+  if (preset) startHistory(preset)
+}
+
+export function hasUnsavedEdits(): boolean {
+  return getDrafts().size > 0
+}
+
+/** Drops the draft of a preset that the player deleted, and leaves the preset if it is open. */
+export async function closeDeletedPreset(presetId: string): Promise<void> {
+  setDraft(presetId, undefined)
+  if (isOpen(presetId)) startHistory(getFallbackPreset())
+  await writeDrafts()
+}
+
+function isOpen(presetId: string): boolean {
+  return useEditorStore.getState().preset.id === presetId
+}
+
+function getFallbackPreset(): Preset {
+  const { bank, presets } = getBankContents(useEditorStore.getState().preset.bankId)
+  const firstPreset = presets.at(0) ?? listOrderedPresets().at(0)
+  return (firstPreset && findWorkingPreset(firstPreset.id)) ?? createPreset({ bankId: bank.id })
+}
+
+function startHistory(preset: Preset): void {
+  const history = createHistory(addDefaultMappings(preset))
+  finishChange({ ...history, savedRevision: getDrafts().has(preset.id) ? null : history.revision })
+}
+
+/** Unsaved edits take precedence over a version that sync or restore brings in. */
+function followStoredPreset(presets: RecordMap<'preset'>, previousPresets: RecordMap<'preset'>) {
+  const { preset, isDirty, revision } = useEditorStore.getState()
+  const stored = presets.get(preset.id)
+  const previous = previousPresets.get(preset.id)
+  if (!stored) {
+    if (isDirty) updateState({ savedRevision: null })
+    else startHistory(getFallbackPreset())
+    return
+  }
+  if (stored === previous) return
+  const renamed = copyMetadata(preset, stored)
+  if (hasEqualContent(stored, preset)) finishChange({ preset: renamed, savedRevision: revision })
+  else if (previous && hasEqualContent(stored, previous)) updateState({ preset: renamed })
+  else if (isDirty) updateState({ preset: renamed, savedRevision: null })
+  else startHistory(stored)
+}
+
+function finishChange(changes: Partial<EditorState>): void {
+  updateState({ ...changes, continuousLabel: undefined })
+  void writeDrafts()
+}
+
+function updateState(changes: Partial<EditorState>): void {
+  const { preset, revision, savedRevision } = { ...useEditorStore.getState(), ...changes }
+  const isDirty = revision !== savedRevision
+  setDraft(preset.id, isDirty ? preset : undefined)
+  useEditorStore.setState({ ...changes, isDirty })
+}
+
+function scheduleDraftWrite(): void {
+  draftTimer ??= setTimeout(writeDrafts, DRAFT_INTERVAL_MS)
+}
+
+function cancelDraftTimer(): void {
+  clearTimeout(draftTimer)
+  draftTimer = undefined
+}
+
+/** Stores what a restart needs: the drafts and which preset is open. */
+async function writeDrafts(): Promise<void> {
+  cancelDraftTimer()
+  try {
+    await commitDrafts()
+    const { preset, draftError } = useEditorStore.getState()
+    if (getSetting(OPEN_PRESET_ID) !== preset.id) await saveSetting(OPEN_PRESET_ID, preset.id)
+    if (draftError) useEditorStore.setState({ draftError: undefined })
+  } catch (error) {
+    useEditorStore.setState({ draftError: (error as Error).message })
+  }
+}

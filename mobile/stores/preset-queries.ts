@@ -1,0 +1,47 @@
+import type { Preset } from '@tonekiln/rig/model/preset'
+import { copyMetadata } from '@tonekiln/rig/presets/preset-metadata'
+import { groupPresetsByBank, type BankContents } from '@tonekiln/rig/presets/preset-order'
+import { useMemo } from 'react'
+import { useShallow } from 'zustand/react/shallow'
+import { getDrafts, useDraftsStore, type DraftMap } from './drafts'
+import { getRecord, getRecords, useRecords, type RecordMap } from './records'
+
+/** The preset as the editor would open it, with its unsaved edits. */
+export function findWorkingPreset(presetId: string): Preset | undefined {
+  const savedPreset = getRecord('preset', presetId)
+  const draft = getDrafts().get(presetId)
+  return draft && savedPreset ? copyMetadata(draft, savedPreset) : (draft ?? savedPreset)
+}
+
+export function listBankContents(): BankContents[] {
+  const presets = getRecords('preset')
+  const orphanedDrafts = listOrphanedDrafts(getDrafts(), presets)
+  return groupPresetsByBank(getRecords('bank').values(), [...presets.values(), ...orphanedDrafts])
+}
+
+export function useBankContents(): BankContents[] {
+  const banks = useRecords('bank')
+  const presets = useRecords('preset')
+  const orphanedDrafts = useDraftsStore(
+    useShallow(({ drafts }) => listOrphanedDrafts(drafts, presets))
+  )
+  return useMemo(
+    () => groupPresetsByBank(banks.values(), [...presets.values(), ...orphanedDrafts]),
+    [banks, presets, orphanedDrafts]
+  )
+}
+
+/** Falls back to the first bank, as the presets of a missing bank do. */
+export function getBankContents(bankId: string): BankContents {
+  const groups = listBankContents()
+  return groups.find(({ bank }) => bank.id === bankId) ?? groups[0]
+}
+
+export function listOrderedPresets(): Preset[] {
+  return listBankContents().flatMap(({ presets }) => presets)
+}
+
+/** Unsaved work whose preset was removed by sync or restore stays listed, so it is not lost. */
+function listOrphanedDrafts(drafts: DraftMap, presets: RecordMap<'preset'>): Preset[] {
+  return [...drafts.values()].filter(({ id }) => !presets.has(id))
+}

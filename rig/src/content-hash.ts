@@ -1,0 +1,41 @@
+import { bytesToHex, concatBytes } from '@noble/hashes/utils.js'
+import type { Chunks } from './archive/byte-source'
+import { MEGABYTE } from './limits'
+
+export type ComputeSha256 = (bytes: Uint8Array) => Promise<Uint8Array>
+
+export const HASH_BLOCK_BYTES = 4 * MEGABYTE
+
+/**
+ * The SHA-256 of the concatenated SHA-256 digests of the content's 4 MiB blocks, in hexadecimal.
+ * Phones and browsers have no streaming SHA-256 in native code; hashing by block lets them use
+ * their one-shot function on a file of any size.
+ */
+export async function computeContentHash(
+  chunks: Chunks,
+  computeSha256: ComputeSha256
+): Promise<string> {
+  const digests: Uint8Array[] = []
+  for await (const block of splitIntoBlocks(chunks)) digests.push(await computeSha256(block))
+  return bytesToHex(await computeSha256(concatBytes(...digests)))
+}
+
+/** Reuses one buffer, so each block is valid only until the next one is requested. */
+async function* splitIntoBlocks(chunks: Chunks): AsyncGenerator<Uint8Array> {
+  const block = new Uint8Array(HASH_BLOCK_BYTES)
+  let blockLength = 0
+  for await (const chunk of chunks) {
+    let offset = 0
+    while (offset < chunk.length) {
+      const slice = chunk.subarray(offset, offset + HASH_BLOCK_BYTES - blockLength)
+      block.set(slice, blockLength)
+      offset += slice.length
+      blockLength += slice.length
+      if (blockLength === HASH_BLOCK_BYTES) {
+        yield block
+        blockLength = 0
+      }
+    }
+  }
+  if (blockLength > 0) yield block.subarray(0, blockLength)
+}

@@ -1,0 +1,25 @@
+/**
+ * Returns a filter that keeps the items whose text contains every word of a query, ignoring case
+ * and accents. It caches each item's text, so items must be immutable.
+ */
+export function createTextSearch<Item extends object>(getText: (item: Item) => string) {
+  const textCache = new WeakMap<Item, string>()
+
+  function getNormalizedText(item: Item): string {
+    const text = textCache.get(item) ?? normalizeText(getText(item))
+    textCache.set(item, text)
+    return text
+  }
+
+  return function searchItems(items: readonly Item[], query: string): Item[] {
+    const words = normalizeText(query).split(/\s+/).filter(Boolean)
+    return items.filter((item) => words.every((word) => getNormalizedText(item).includes(word)))
+  }
+}
+
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+}
