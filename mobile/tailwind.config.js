@@ -1,5 +1,21 @@
+const { COLORS, FONT_FAMILIES, WIDE_LAYOUT_WIDTH } = require('./theme/tokens')
+
+const colors = Object.fromEntries(
+  Object.keys(COLORS.light).map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`])
+)
+
 module.exports = {
   darkMode: 'class',
-  content: { relative: true, files: ['./{app,components}/**/*.tsx', './dev/*.tsx'] },
+  content: {
+    relative: true,
+    files: ['./{app,components,theme}/**/*.tsx', './dev/*.tsx'],
+  },
   presets: [require('nativewind/preset')],
+  // font-medium and font-semibold select a family: see FONT_FAMILIES.
+  corePlugins: { fontWeight: false },
+  future: { hoverOnlyWhenSupported: true },
+  theme: {
+    colors: { transparent: 'transparent', ...colors },
+    extend: { fontFamily: FONT_FAMILIES, screens: { wide: `${WIDE_LAYOUT_WIDTH}px` } },
+  },
 }

@@ -1,0 +1,102 @@
+import type { RangeParameter } from '@tonekiln/rig/catalog/definition'
+import { denormalizeValue, normalizeValue } from '@tonekiln/rig/catalog/parameter-values'
+import type { ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+import { GestureDetector } from 'react-native-gesture-handler'
+import { formatValue } from '@/lib/format-value'
+import { mergeClasses } from '@/lib/merge-classes'
+import { stepParameterValue } from '@/lib/parameter-input'
+import type { ColorName } from '@/theme/tokens'
+import { getAdjustableProps } from './adjustable'
+import { KnobDial } from './knob-dial'
+import { getParameterName, promptForParameterValue } from './parameter-prompt'
+import { Text } from './text'
+import { useKnobGesture } from './use-knob-gesture'
+
+interface KnobProps {
+  parameter: RangeParameter
+  value: number
+  onChange: (value: number) => void
+  /** Called once after a drag, a key press, a typed value or a reset, with the final value. */
+  onChangeEnd?: (value: number) => void
+  color?: ColorName
+  size?: number
+  /** Replaces the label and the value under the dial. */
+  caption?: ReactNode
+  disabled?: boolean
+  className?: string
+}
+
+/** Drag vertically to turn, double-tap to reset, and press the caption or Enter to type. */
+export function Knob({
+  parameter,
+  value,
+  onChange,
+  onChangeEnd,
+  color = 'primary',
+  size = 64,
+  caption,
+  disabled = false,
+  className,
+}: KnobProps) {
+  const { min, max, unit, defaultValue } = parameter
+  const name = getParameterName(parameter)
+  const position = normalizeValue(parameter, value)
+  const valueText = formatValue(unit, value)
+
+  const commitValue = (nextValue: number) => {
+    onChange(nextValue)
+    onChangeEnd?.(nextValue)
+  }
+  const resetValue = () => commitValue(defaultValue)
+  const typeValue = async () => {
+    const typedValue = await promptForParameterValue(parameter, value)
+    if (typedValue !== undefined) commitValue(typedValue)
+  }
+
+  const gesture = useKnobGesture({
+    position,
+    isEnabled: !disabled,
+    onMove: (nextPosition) => onChange(denormalizeValue(parameter, nextPosition)),
+    onRelease: (lastPosition) => onChangeEnd?.(denormalizeValue(parameter, lastPosition)),
+    onDoubleTap: resetValue,
+  })
+  const adjustableProps = getAdjustableProps({
+    label: name,
+    value,
+    min,
+    max,
+    valueText,
+    disabled,
+    getSteppedValue: (stepCount) => stepParameterValue(parameter, value, stepCount),
+    onCommit: commitValue,
+    extraBindings: { enter: typeValue, delete: resetValue, backspace: resetValue },
+  })
+
+  return (
+    <View
+      className={mergeClasses('min-w-[84px] items-center', disabled && 'opacity-40', className)}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} className="cursor-ns-resize rounded-full" {...adjustableProps}>
+          <KnobDial
+            position={position}
+            originPosition={min < 0 && max > 0 ? normalizeValue(parameter, 0) : 0}
+            color={color}
+            size={size}
+          />
+        </View>
+      </GestureDetector>
+      {caption ?? (
+        <Pressable
+          role="button"
+          aria-label={`Type a value for ${name}`}
+          disabled={disabled}
+          onPress={typeValue}
+          className="min-h-11 items-center justify-center self-stretch rounded-lg hover:bg-foreground/5 active:bg-foreground/10">
+          <Text variant="label">{parameter.label}</Text>
+          <Text variant="reading">{valueText}</Text>
+        </Pressable>
+      )}
+    </View>
+  )
+}

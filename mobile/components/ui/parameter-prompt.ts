@@ -1,0 +1,23 @@
+import type { RangeParameter } from '@tonekiln/rig/catalog/definition'
+import { Platform } from 'react-native'
+import { formatValue } from '@/lib/format-value'
+import { describeParameterRange, parseParameterValue } from '@/lib/parameter-input'
+import { promptForValue } from '@/stores/dialog-store'
+
+export function promptForParameterValue(parameter: RangeParameter, value: number) {
+  return promptForValue({
+    title: getParameterName(parameter),
+    label: 'Value',
+    hint: describeParameterRange(parameter),
+    initialValue: formatValue(parameter.unit, value),
+    confirmLabel: 'Set',
+    // The numeric keypad of iOS has no minus sign.
+    keyboardType: Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' }),
+    parse: (text) => parseParameterValue(parameter, text),
+  })
+}
+
+/** The label, qualified by its group so that it is unique within a block. */
+export function getParameterName({ group, label }: Pick<RangeParameter, 'group' | 'label'>) {
+  return group ? `${group} ${label}` : label
+}

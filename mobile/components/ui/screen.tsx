@@ -1,0 +1,75 @@
+import { router } from 'expo-router'
+import ArrowLeft from 'lucide-react-native/icons/arrow-left'
+import type { ReactNode } from 'react'
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { mergeClasses } from '@/lib/merge-classes'
+import { IconButton } from './icon-button'
+import { SafeArea } from './safe-area'
+import { Text } from './text'
+
+interface ScreenProps {
+  title: string
+  subtitle?: string
+  hasBackButton?: boolean
+  actions?: ReactNode
+  footer?: ReactNode
+  /** False for a screen that brings its own list. */
+  isScrollable?: boolean
+  width?: keyof typeof WIDTH_CLASSES
+  children?: ReactNode
+}
+
+const WIDTH_CLASSES = { narrow: 'max-w-[520px]', regular: 'max-w-[840px]', full: '' }
+
+export function Screen({
+  title,
+  subtitle,
+  hasBackButton = false,
+  actions,
+  footer,
+  isScrollable = true,
+  width = 'regular',
+  children,
+}: ScreenProps) {
+  const columnClasses = mergeClasses('mx-auto w-full px-4', WIDTH_CLASSES[width])
+  return (
+    <SafeArea>
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
+        <View
+          className={mergeClasses(columnClasses, 'min-h-[68px] flex-row items-center gap-2 py-2')}>
+          {hasBackButton && (
+            <IconButton icon={ArrowLeft} label="Back" className="-ml-2" onPress={goBack} />
+          )}
+          <View className="flex-1">
+            <Text variant="title" numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle !== undefined && <Text variant="muted">{subtitle}</Text>}
+          </View>
+          {actions}
+        </View>
+        {isScrollable ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName={mergeClasses(columnClasses, 'grow gap-4 pb-6 pt-1')}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View className={mergeClasses(columnClasses, 'flex-1 gap-4 pt-1')}>{children}</View>
+        )}
+        {footer && (
+          <View className="border-t border-border">
+            <View className={mergeClasses(columnClasses, 'gap-2 py-3')}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </SafeArea>
+  )
+}
+
+/** A screen opened by a link has no history, so it returns to the Chain Editor. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back()
+  else router.replace('/')
+}

@@ -1,0 +1,65 @@
+import { useEffect } from 'react'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { runAction } from '@/lib/run-action'
+import { useIsWide } from '@/lib/use-layout'
+import { dismissToast, useToastStore, type Toast } from '@/stores/toast-store'
+import { Banner } from './banner'
+import { SlideIn } from './slide-in'
+
+const SHORT_TIMEOUT_MS = 4000
+const LONG_TIMEOUT_MS = 9000
+const TAB_BAR_CLEARANCE = 72
+const WINDOW_MARGIN = 16
+
+const styles = StyleSheet.create({
+  stack: {
+    position: 'absolute',
+    left: WINDOW_MARGIN,
+    right: WINDOW_MARGIN,
+    alignItems: 'center',
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+  toast: { width: '100%', maxWidth: 440 },
+})
+
+export function ToastHost() {
+  const toasts = useToastStore((state) => state.toasts)
+  const bottom = useSafeAreaInsets().bottom + (useIsWide() ? WINDOW_MARGIN : TAB_BAR_CLEARANCE)
+  return (
+    <View style={[styles.stack, { bottom }]}>
+      {toasts.map((toast) => (
+        <ToastCard key={toast.id} toast={toast} />
+      ))}
+    </View>
+  )
+}
+
+function ToastCard({ toast: { id, message, tone = 'info', action } }: { toast: Toast }) {
+  const timeoutMs = tone === 'error' || action ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message)
+    const timer = setTimeout(() => dismissToast(id), timeoutMs)
+    return () => clearTimeout(timer)
+  }, [id, message, timeoutMs])
+
+  const bannerAction = action && {
+    label: action.label,
+    onPress: () => {
+      dismissToast(id)
+      void runAction(action.onPress)
+    },
+  }
+  return (
+    <SlideIn style={styles.toast}>
+      <Banner
+        tone={tone === 'error' ? 'destructive' : tone}
+        title={message}
+        action={bannerAction}
+        onDismiss={() => dismissToast(id)}
+        className="bg-card shadow-lg"
+      />
+    </SlideIn>
+  )
+}

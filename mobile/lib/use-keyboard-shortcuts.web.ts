@@ -1,0 +1,28 @@
+import { useIsFocused } from 'expo-router'
+import { useEffect, useEffectEvent } from 'react'
+import { dispatchKeyEvent, type KeyBindings } from './key-bindings'
+
+let wasShiftKeyDown = false
+
+// Gesture events carry no modifier keys, so they are read from the pointer event behind them.
+window.addEventListener('pointermove', (event) => (wasShiftKeyDown = event.shiftKey), true)
+
+/** Applies `bindings` while the screen is in front, no dialog is open and no field has focus. */
+export function useKeyboardShortcuts(bindings: KeyBindings): void {
+  const isFocused = useIsFocused()
+  const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
+    const isTyping = event.target instanceof Element && event.target.matches('input, textarea')
+    if (event.defaultPrevented || isTyping || document.querySelector('[aria-modal]')) return
+    dispatchKeyEvent(event, bindings)
+  })
+
+  useEffect(() => {
+    if (!isFocused) return
+    window.addEventListener('keydown', handleKeyDown)
+    return () => window.removeEventListener('keydown', handleKeyDown)
+  }, [isFocused])
+}
+
+export function isShiftKeyDown(): boolean {
+  return wasShiftKeyDown
+}
