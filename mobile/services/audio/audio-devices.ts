@@ -1,5 +1,7 @@
 import type { EngineTransport } from '@tonekiln/engine/transport'
 
+export type InputPermission = 'granted' | 'denied' | 'undetermined'
+
 export interface AudioDevice {
   /** Names one piece of hardware, never "whatever is the default". */
   id: string
@@ -30,8 +32,6 @@ export interface StreamFormat {
 }
 
 export interface StreamStatistics {
-  /** The share of real time spent in the engine since the last report; 1 is the limit. */
-  load: number
   /** Buffers that missed their deadline since the stream opened. */
   underrunCount: number
   /** From input jack to output jack, as the driver reports it. */
@@ -60,8 +60,10 @@ export interface AudioStream {
 }
 
 export interface AudioDeviceService {
-  /** Prompts unless the player has already decided. Resolves with whether input is allowed. */
-  requestPermission(): Promise<boolean>
+  /** Never prompts. */
+  getPermission(): Promise<InputPermission>
+  /** Prompts unless the player has already decided. */
+  requestPermission(): Promise<InputPermission>
   /** Absent where an app cannot open them, as in browsers. */
   openSystemSettings?(): Promise<void>
   listDevices(): Promise<AudioDeviceList>

@@ -1,5 +1,5 @@
 import { UserError } from '@tonekiln/rig/user-error'
-import { requestRecordingPermissionsAsync } from 'expo-audio'
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio'
 import { AppState, Linking } from 'react-native'
 import type { AudioServices } from './audio-services'
 import { createInlineJobRunner } from './inline-job-runner'
@@ -7,7 +7,8 @@ import { createInlineJobRunner } from './inline-job-runner'
 export function createAudioServices(): AudioServices {
   return {
     audioDevices: {
-      requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
+      getPermission: async () => (await getRecordingPermissionsAsync()).status,
+      requestPermission: async () => (await requestRecordingPermissionsAsync()).status,
       openSystemSettings: () => Linking.openSettings(),
       listDevices: rejectWithoutNativeModule,
       subscribeToDeviceChanges: subscribeToForeground,

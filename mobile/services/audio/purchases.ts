@@ -1,7 +1,4 @@
-/** A store's signed record of the Pro purchase, which only the server can verify. */
-export type PurchaseProof =
-  | { store: 'apple'; signedTransaction: string }
-  | { store: 'google'; purchaseData: string; signature: string }
+import type { PurchaseProof } from '@tonekiln/rig/api/purchases'
 
 /** An app store's billing. A refusal or an unreachable store rejects with a `UserError`. */
 export interface PurchaseService {

@@ -1,0 +1,19 @@
+import Volume2 from 'lucide-react-native/icons/volume-2'
+import VolumeX from 'lucide-react-native/icons/volume-x'
+import { Button } from '@/components/ui/button'
+import { IconButton } from '@/components/ui/icon-button'
+import { runAction } from '@/lib/run-action'
+import { setMuted, useAudioStore } from '@/stores/audio'
+
+export function MuteButton() {
+  const isMuted = useAudioStore((state) => state.isMuted)
+  const hasStream = useAudioStore((state) => state.format !== null)
+  const toggleMute = () => runAction(() => setMuted(!isMuted))
+
+  if (isMuted) {
+    return (
+      <Button icon={VolumeX} label="Turn sound on" disabled={!hasStream} onPress={toggleMute} />
+    )
+  }
+  return <IconButton icon={Volume2} label="Mute output" color="success" onPress={toggleMute} />
+}

@@ -1,0 +1,92 @@
+import { purchaseProofSchema, type PurchaseProof } from '@tonekiln/rig/api/purchases'
+import { defineSetting, type SettingDefinition } from '@tonekiln/rig/model/settings'
+import { requirePro, type Entitlement, type ProFeature } from '@tonekiln/rig/pro'
+import { UserError } from '@tonekiln/rig/user-error'
+import { z } from 'zod'
+import { create } from 'zustand'
+import type { PurchaseService } from '@/services/audio/purchases'
+import { getServices } from '@/services/services'
+import { getSetting, saveSetting } from './settings'
+
+const proStateSchema = z.object({
+  /** This device's app store says so. */
+  isPurchased: z.boolean(),
+  /** The server said so for the signed-in account. */
+  isUnlockedByAccount: z.boolean(),
+  /** The server ties it to an account, which unlocks the player's other devices. */
+  proof: purchaseProofSchema.nullable(),
+})
+
+type ProState = z.infer<typeof proStateSchema>
+
+const PRO_UNLOCK = defineSetting('proUnlock', 'install', proStateSchema, {
+  isPurchased: false,
+  isUnlockedByAccount: false,
+  proof: null,
+})
+
+export const useProStore = create<ProState>(() => PRO_UNLOCK.defaultValue)
+
+export function useIsPro(): boolean {
+  return useProStore(selectIsPro)
+}
+
+export function getEntitlement(): Entitlement {
+  return { isPro: selectIsPro(useProStore.getState()) }
+}
+
+/** Call after the settings have loaded. */
+export function loadProUnlock(): void {
+  useProStore.setState(getSetting(PRO_UNLOCK))
+}
+
+/** Follows a refund, or a purchase made elsewhere. A store that fails changes nothing. */
+export async function refreshPurchase(): Promise<void> {
+  const isPurchased = await getServices().purchases?.isPro()
+  if (isPurchased === undefined || isPurchased === useProStore.getState().isPurchased) return
+  await saveProState(isPurchased ? { isPurchased } : { isPurchased, proof: null })
+}
+
+export async function purchasePro(): Promise<void> {
+  const proof = await requirePurchaseService().purchase()
+  if (proof) await savePurchase(proof)
+}
+
+export async function restorePro(): Promise<void> {
+  const proof = await requirePurchaseService().restore()
+  if (!proof) throw new UserError("This store account hasn't bought Tonekiln Pro.")
+  await savePurchase(proof)
+}
+
+export async function setAccountUnlock(isUnlockedByAccount: boolean): Promise<void> {
+  await saveProState({ isUnlockedByAccount })
+}
+
+export async function saveProSetting<Value>(
+  feature: ProFeature,
+  definition: SettingDefinition<Value>,
+  value: NoInfer<Value>
+): Promise<void> {
+  requirePro(feature, getEntitlement())
+  await saveSetting(definition, value)
+}
+
+function selectIsPro({ isPurchased, isUnlockedByAccount }: ProState): boolean {
+  return isPurchased || isUnlockedByAccount
+}
+
+function requirePurchaseService(): PurchaseService {
+  const { purchases } = getServices()
+  if (!purchases) throw new UserError('Buy Pro on your phone or tablet, then sign in here.')
+  return purchases
+}
+
+function savePurchase(proof: PurchaseProof): Promise<void> {
+  return saveProState({ isPurchased: true, proof })
+}
+
+/** The state changes first, so that a failed write cannot withhold what the player has paid for. */
+function saveProState(changes: Partial<ProState>): Promise<void> {
+  useProStore.setState(changes)
+  return saveSetting(PRO_UNLOCK, useProStore.getState())
+}
