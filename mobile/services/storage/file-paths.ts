@@ -11,13 +11,9 @@ export function createTemporaryPath(): string {
   return `${TEMPORARY_DIRECTORY}/${createId()}`
 }
 
-export function removeExtension(fileName: string): string {
-  return fileName.replace(/\.[a-z][a-z0-9]{1,9}$/i, '')
-}
-
 /** Makes a name that contains a user's text valid on every file system. */
 export function sanitizeFileName(fileName: string): string {
-  const stem = removeExtension(fileName)
+  const stem = fileName.replace(/\.[\w-]+$/, '')
   const validStem = stem.replace(RESERVED_CHARACTERS, '-').replace(/^[.\s]+/, '')
   const shortStem = Array.from(validStem).slice(0, MAX_STEM_LENGTH).join('')
   return `${shortStem || 'Untitled'}${fileName.slice(stem.length)}`

@@ -8,14 +8,22 @@ import { sliceByteSource, type ByteSource } from './byte-source'
 export interface DirectoryEntry {
   name: string
   method: number
+  isEncrypted: boolean
+  crc32: number
   packedSize: number
   size: number
   headerOffset: number
 }
 
 const END_RECORD = { signature: 0x06054b50, size: 22 }
+const ZIP64_LOCATOR = { signature: 0x07064b50, size: 20 }
+const ZIP64_END_RECORD = { signature: 0x06064b50, size: 56 }
 const CENTRAL_HEADER = { signature: 0x02014b50, size: 46 }
 const LOCAL_HEADER = { signature: 0x04034b50, size: 30 }
+const ZIP64_EXTRA_ID = 1
+/** A 32-bit field with this value has its real value in the entry's ZIP64 extra field. */
+const ZIP64_PLACEHOLDER = 0xffff_ffff
+const ENCRYPTED_FLAG = 1
 const MAX_COMMENT_BYTES = 0xffff
 const MAX_DIRECTORY_BYTES = 16 * MEGABYTE
 
@@ -43,11 +51,21 @@ async function locateDirectory(source: ByteSource) {
   const tailSize = Math.min(source.size, END_RECORD.size + MAX_COMMENT_BYTES)
   const tail = await readView(source, source.size - tailSize, tailSize)
   for (let offset = tailSize - END_RECORD.size; offset >= 0; offset--) {
-    if (tail?.getUint32(offset, true) === END_RECORD.signature) {
-      return { size: tail.getUint32(offset + 12, true), offset: tail.getUint32(offset + 16, true) }
-    }
+    if (tail?.getUint32(offset, true) !== END_RECORD.signature) continue
+    const zip64Location = await locateZip64Directory(source, source.size - tailSize + offset)
+    if (zip64Location) return zip64Location
+    return { size: tail.getUint32(offset + 12, true), offset: tail.getUint32(offset + 16, true) }
   }
   return undefined
+}
+
+/** Services that stream a folder as a download write ZIP64 whatever its size. */
+async function locateZip64Directory(source: ByteSource, endRecordOffset: number) {
+  const locator = await readView(source, endRecordOffset - ZIP64_LOCATOR.size, ZIP64_LOCATOR.size)
+  if (locator?.getUint32(0, true) !== ZIP64_LOCATOR.signature) return undefined
+  const record = await readView(source, readUint64(locator, 8), ZIP64_END_RECORD.size)
+  if (record?.getUint32(0, true) !== ZIP64_END_RECORD.signature) return undefined
+  return { size: readUint64(record, 40), offset: readUint64(record, 48) }
 }
 
 function parseDirectory(view: DataView): DirectoryEntry[] | undefined {
@@ -58,22 +76,46 @@ function parseDirectory(view: DataView): DirectoryEntry[] | undefined {
     if (nameOffset > view.byteLength) return undefined
     if (view.getUint32(offset, true) !== CENTRAL_HEADER.signature) return undefined
     const nameLength = view.getUint16(offset + 28, true)
-    if (nameOffset + nameLength > view.byteLength) return undefined
-    entries.push({
+    const extraOffset = nameOffset + nameLength
+    const extraLength = view.getUint16(offset + 30, true)
+    if (extraOffset + extraLength > view.byteLength) return undefined
+    const entry = {
       name: strFromU8(new Uint8Array(view.buffer, view.byteOffset + nameOffset, nameLength)),
       method: view.getUint16(offset + 10, true),
+      isEncrypted: (view.getUint16(offset + 8, true) & ENCRYPTED_FLAG) !== 0,
+      crc32: view.getUint32(offset + 16, true),
       packedSize: view.getUint32(offset + 20, true),
       size: view.getUint32(offset + 24, true),
       headerOffset: view.getUint32(offset + 42, true),
-    })
-    const trailerLength = view.getUint16(offset + 30, true) + view.getUint16(offset + 32, true)
-    offset = nameOffset + nameLength + trailerLength
+    }
+    applyZip64Fields(entry, new DataView(view.buffer, view.byteOffset + extraOffset, extraLength))
+    entries.push(entry)
+    const commentLength = view.getUint16(offset + 32, true)
+    offset = extraOffset + extraLength + commentLength
   }
   return entries
 }
 
+/** `extra` is a sequence of fields, each with a 16-bit id and a 16-bit length. */
+function applyZip64Fields(entry: DirectoryEntry, extra: DataView): void {
+  let offset = 0
+  while (offset + 4 <= extra.byteLength && extra.getUint16(offset, true) !== ZIP64_EXTRA_ID) {
+    offset += 4 + extra.getUint16(offset + 2, true)
+  }
+  offset += 4
+  for (const field of ['size', 'packedSize', 'headerOffset'] as const) {
+    if (entry[field] !== ZIP64_PLACEHOLDER || offset + 8 > extra.byteLength) continue
+    entry[field] = readUint64(extra, offset)
+    offset += 8
+  }
+}
+
+function readUint64(view: DataView, offset: number): number {
+  return Number(view.getBigUint64(offset, true))
+}
+
 async function readView(source: ByteSource, offset: number, length: number) {
-  if (offset + length > source.size) return undefined
+  if (offset < 0 || offset + length > source.size) return undefined
   const bytes = await source.read(offset, length)
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length)
 }

@@ -1,7 +1,7 @@
-import { Inflate } from 'fflate'
+import { Inflate, ZipPassThrough } from 'fflate'
 import { MEGABYTE } from '../limits'
 import { UserError } from '../user-error'
-import { readChunks, type ByteSource } from './byte-source'
+import { collectChunks, createByteSource, readChunks, type ByteSource } from './byte-source'
 import { locatePackedData, readDirectory, type DirectoryEntry } from './zip-directory'
 
 export interface ZipOptions {
@@ -12,11 +12,15 @@ export interface ZipOptions {
 }
 
 export interface ZipEntry {
+  name: string
   size: number
   /** Yields exactly `size` bytes or throws. Callers verify the content; the CRC is not checked. */
   readChunks(): AsyncIterable<Uint8Array>
+  /** Unpacks the whole entry into memory and checks its CRC. */
+  readBytes(): Promise<Uint8Array>
 }
 
+const SIGNATURE_PREFIX = [0x50, 0x4b]
 const STORED_METHOD = 0
 const DEFLATE_METHOD = 8
 /** Deflate expands at most 1,032 times, so one input chunk unpacks to 33 MB at worst. */
@@ -35,17 +39,35 @@ export class OversizedArchiveError extends UserError {
   }
 }
 
-/** Lists the entries by name, without unpacking any. */
+export async function isZipFile(source: ByteSource): Promise<boolean> {
+  if (source.size < SIGNATURE_PREFIX.length) return false
+  const prefix = await source.read(0, SIGNATURE_PREFIX.length)
+  return SIGNATURE_PREFIX.every((byte, index) => prefix[index] === byte)
+}
+
+/** Indexes the entries by name, without unpacking any. */
 export async function openZip(
   source: ByteSource,
   options: ZipOptions
 ): Promise<Map<string, ZipEntry>> {
+  const entries = await listZipEntries(source, options)
+  return new Map(entries.map((entry) => [entry.name, entry]))
+}
+
+/** Keeps entries with equal names, which names in a legacy encoding can decode to. */
+export async function listZipEntries(source: ByteSource, options: ZipOptions): Promise<ZipEntry[]> {
   const { subject, maxBytes } = options
   if (source.size > maxBytes) throw new OversizedArchiveError(options)
   const directory = await readDirectory(source)
   if (!directory) throw new DamagedArchiveError(subject)
   if (directory.some(({ name }) => ESCAPING_PATH.test(name))) {
     throw new UserError(`${subject} can't be used: it holds a file with an unsafe path.`)
+  }
+  if (directory.some(({ isEncrypted }) => isEncrypted)) {
+    throw new UserError(`${subject} can't be used: it is protected by a password.`)
+  }
+  if (directory.some(({ method }) => ![STORED_METHOD, DEFLATE_METHOD].includes(method))) {
+    throw new UserError(`${subject} uses a kind of compression that Tonekiln can't unpack.`)
   }
   if (directory.reduce((total, { size }) => total + size, 0) > maxBytes) {
     throw new OversizedArchiveError(options)
@@ -54,19 +76,31 @@ export async function openZip(
   if (directory.reduce((total, { packedSize }) => total + packedSize, 0) > source.size) {
     throw new DamagedArchiveError(subject)
   }
-  return new Map(
-    directory.map((entry) => [
-      entry.name,
-      { size: entry.size, readChunks: () => readEntry(source, entry, subject) },
-    ])
-  )
+  return directory.map((entry) => ({
+    name: entry.name,
+    size: entry.size,
+    readChunks: () => readEntry(source, entry, subject),
+    readBytes: () => readVerifiedEntry(source, entry, subject),
+  }))
+}
+
+async function readVerifiedEntry(source: ByteSource, entry: DirectoryEntry, subject: string) {
+  const bytes = await collectChunks(readEntry(source, entry, subject))
+  if (computeCrc32(bytes) !== entry.crc32) throw new DamagedArchiveError(subject)
+  return bytes
+}
+
+/** fflate offers its CRC only as a property of the entries that it writes. */
+function computeCrc32(bytes: Uint8Array): number {
+  const entry = new ZipPassThrough('')
+  entry.ondata = () => undefined
+  entry.push(bytes, true)
+  return entry.crc >>> 0
 }
 
 async function* readEntry(source: ByteSource, entry: DirectoryEntry, subject: string) {
   const packed = await locatePackedData(source, entry)
-  if (!packed || ![STORED_METHOD, DEFLATE_METHOD].includes(entry.method)) {
-    throw new DamagedArchiveError(subject)
-  }
+  if (!packed) throw new DamagedArchiveError(subject)
   const chunks = entry.method === STORED_METHOD ? readChunks(packed) : inflateData(packed, subject)
   let byteCount = 0
   for await (const chunk of chunks) {
@@ -81,7 +115,7 @@ async function* inflateData(packed: ByteSource, subject: string) {
   const output: Uint8Array[] = []
   const inflater = new Inflate((chunk) => output.push(chunk))
   let remainingBytes = packed.size
-  for await (const chunk of readChunks(packed, INFLATE_CHUNK_BYTES)) {
+  for await (const chunk of readInflateInput(packed)) {
     remainingBytes -= chunk.length
     try {
       inflater.push(chunk, remainingBytes === 0)
@@ -89,5 +123,12 @@ async function* inflateData(packed: ByteSource, subject: string) {
       throw new DamagedArchiveError(subject)
     }
     yield* output.splice(0)
+  }
+}
+
+/** Divides large reads, since every read of a file has a fixed cost. */
+async function* readInflateInput(packed: ByteSource) {
+  for await (const chunk of readChunks(packed)) {
+    yield* readChunks(createByteSource(chunk), INFLATE_CHUNK_BYTES)
   }
 }
