@@ -89,7 +89,7 @@ export function updateRecords<Result>(fillBatch: (batch: RecordBatch) => Result)
     if (writes.length === 0) return result
     const rows = await commitAtomically(database, () => writeRecords(database, writes))
     // RETURNING has no defined order, and a batch may write one record twice.
-    publishChanges(rows.sort((left, right) => left.updatedAt - right.updatedAt).map(parseChange))
+    publishRows(rows.sort((left, right) => left.updatedAt - right.updatedAt))
     for (const listener of localChangeListeners) listener()
     return result
   })
@@ -121,6 +121,11 @@ export function reloadRecords(): Promise<void> {
     const unreadableKinds = changes.filter(({ record }) => !record).map(({ kind }) => kind)
     useRecordsStore.setState({ unreadableKinds })
   })
+}
+
+/** Brings committed rows into memory. Call it in the database task that wrote them. */
+export function publishRows(rows: RecordRow[]): void {
+  publishChanges(rows.map(parseChange))
 }
 
 function validateRecord(kind: RecordKind, record: AnyRecord): AnyRecord {
