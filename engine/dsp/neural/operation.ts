@@ -1,0 +1,53 @@
+import {
+  LSTM_GATE_COUNT,
+  LSTM_GROUP_UNITS,
+  MAX_CONVOLUTION_OUTPUTS,
+  OperationKind,
+} from '../../protocol/capture'
+import { WORD_BYTES } from '../primitives/lanes'
+
+const PIECEWISE_LINEAR_WEIGHT_COUNT = 4
+
+/** One operation of a program, bound to the memory of one network. */
+export class Operation {
+  kind: i32 = 0
+  inputCount: i32 = 0
+  outputCount: i32 = 0
+  /** The addresses of the first input's and the first output's entry in the tap table. */
+  inputTaps: usize = 0
+  outputTaps: usize = 0
+  weights: usize = 0
+  /** The address of an LSTM's recurrent state. */
+  state: usize = 0
+}
+
+export function isConvolution(kind: i32): bool {
+  return kind <= OperationKind.ConvolveRectifier
+}
+
+export function isValidShape(kind: i32, inputCount: i32, outputCount: i32): bool {
+  if (kind < 0 || kind >= OperationKind.Count || inputCount < 1 || outputCount < 1) return false
+  if (isConvolution(kind)) return outputCount <= MAX_CONVOLUTION_OUTPUTS
+  if (kind === OperationKind.Lstm)
+    return inputCount % 2 === 0 && outputCount % LSTM_GROUP_UNITS === 0
+  return outputCount === 1 && inputCount === (kind === OperationKind.Multiply ? 2 : 1)
+}
+
+export function countTaps(kind: i32, inputCount: i64, outputCount: i64): i64 {
+  if (kind === OperationKind.ConvolveResidual) return inputCount + 2 * outputCount
+  const hasSums = kind === OperationKind.ConvolveTanh || kind === OperationKind.ConvolveRectifier
+  return inputCount + (hasSums ? 3 * outputCount : outputCount)
+}
+
+export function countWeights(kind: i32, inputCount: i64, outputCount: i64): i64 {
+  if (isConvolution(kind)) return (2 + inputCount) * outputCount
+  if (kind === OperationKind.Lstm) {
+    return (2 + LSTM_GATE_COUNT * (1 + inputCount + outputCount)) * outputCount
+  }
+  return kind === OperationKind.PiecewiseLinear ? PIECEWISE_LINEAR_WEIGHT_COUNT : 0
+}
+
+/** The samples at `time` of the tap whose entry is `index` entries past `taps` in a tap table. */
+export function locateRow(taps: usize, index: i32, time: usize): usize {
+  return load<usize>(taps + index * WORD_BYTES) + time
+}

@@ -1,0 +1,77 @@
+/**
+ * A capture resource is a program over rows, where a row is one channel's samples in time order.
+ * It is a sequence of 32-bit words: the header, the length of each buffer in frames, the taps, the
+ * operations and the weights. Operations consume taps and weights in order.
+ */
+export enum CaptureHeaderField {
+  SampleRate,
+  IsRaw,
+  BufferCount,
+  TapCount,
+  OperationCount,
+  WeightCount,
+  Count,
+}
+
+/** A position in a row. The first tap is the program's input and the second is its output. */
+export enum TapField {
+  BufferIndex,
+  FrameOffset,
+  /** How many frames of the same row precede the tap. */
+  HistoryFrames,
+  Count,
+}
+
+export enum OperationField {
+  Kind,
+  InputCount,
+  OutputCount,
+  Count,
+}
+
+/**
+ * An operation's taps are its inputs and then its outputs. A convolution's weights are a bias per
+ * output, a rectifier factor per output, and then a weight per output for each input.
+ */
+export enum OperationKind {
+  /** output = bias + weights · inputs */
+  Convolve,
+  /** output = addend + weights · inputs. The addend taps follow the outputs. */
+  ConvolveResidual,
+  /** `Convolve`, then `Tanh`, then sum = addend + output. Addends and sums follow the outputs. */
+  ConvolveTanh,
+  /** As `ConvolveTanh`, with x + factor · |x| as the activation. */
+  ConvolveRectifier,
+  /** Takes its input multiplied by `TANH_INPUT_SCALE`. */
+  Tanh,
+  FastTanh,
+  Softsign,
+  /** Weights: the lower and upper knee, the slope below the lower and above the upper. */
+  PiecewiseLinear,
+  Multiply,
+  /**
+   * Weights: the hidden and the cell state. Then, for every four units, 16 biases (input, forget,
+   * candidate and output gate) and 16 weights per input and per hidden unit. The input count is
+   * even and the output count is a multiple of four.
+   */
+  Lstm,
+  Count,
+}
+
+export const INPUT_TAP_INDEX = 0
+export const OUTPUT_TAP_INDEX = 1
+export const FIRST_OPERATION_TAP_INDEX = 2
+
+export const MAX_CONVOLUTION_OUTPUTS = 6
+export const LSTM_GATE_COUNT = 4
+export const LSTM_GROUP_UNITS = 4
+
+/** The frames that one pass over the operations computes. Each row holds them after its history. */
+export const PASS_FRAMES = 128
+export const MAX_STATE_FRAMES = 8 * 1024 * 1024
+export const MIN_CAPTURE_SAMPLE_RATE = 8000
+export const MAX_CAPTURE_SAMPLE_RATE = 384000
+
+/** Folding this factor into the weights makes both polynomials of the tanh kernel monic. */
+export const TANH_INPUT_SCALE = 0.027752101649069466
+export const SIGMOID_INPUT_SCALE = 0.25
