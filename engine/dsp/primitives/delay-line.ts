@@ -1,5 +1,6 @@
 import { MAX_CHUNK_FRAMES } from '../../protocol/limits'
-import { interpolateLinear } from './math'
+import { scaleLanes } from './lane-math'
+import { convertMillisecondsToWholeFrames, interpolateLinear } from './math'
 
 const INTERPOLATION_FRAMES = 4
 
@@ -50,6 +51,11 @@ export class DelayLine {
     return load<f32>(this.getSpanAddress(delayFrames))
   }
 
+  /** The sample at `delayFrames` and the three newer ones. */
+  readLanes(delayFrames: i32): v128 {
+    return v128.load(this.getSpanAddress(delayFrames))
+  }
+
   /** Copies the span that starts at `delayFrames`, which is at least `frameCount`. */
   readChunk(delayFrames: i32, destination: StaticArray<f32>, frameCount: i32): void {
     const source = this.getSpanAddress(delayFrames)
@@ -64,19 +70,30 @@ export class DelayLine {
     return interpolateLinear(load<f32>(address, 4), load<f32>(address), fraction)
   }
 
-  /** Catmull-Rom. `delayFrames` is at least 2. Loses up to 1.1 dB at a quarter of the rate. */
-  readCubic(delayFrames: f32): f32 {
-    const wholeFrames = i32(delayFrames)
-    const fraction = delayFrames - f32(wholeFrames)
-    const address = this.getSpanAddress(wholeFrames + 2)
-    const oldest = load<f32>(address)
-    const older = load<f32>(address, 4)
-    const newer = load<f32>(address, 8)
-    const newest = load<f32>(address, 12)
-    const linear = (older - newest) * 0.5
-    const cubic = (oldest - newest) * 0.5 + (newer - older) * 1.5
-    const quadratic = older - newer - linear - cubic
-    return newer + fraction * (linear + fraction * (quadratic + fraction * cubic))
+  /**
+   * Reads four consecutive frames, each at its own delay, with Catmull-Rom interpolation. The first
+   * is `frameOffset` frames after the next one to be written. A fractional delay also reads the
+   * two samples newer than itself, so those must have been written.
+   */
+  readCubicLanes(delayFrames: v128, frameOffset: i32): v128 {
+    const wholeFrames = f32x4.floor(delayFrames)
+    const spanStarts = i32x4.sub(i32x4(2, 1, 0, -1), i32x4.splat(frameOffset))
+    const delays = i32x4.add(i32x4.trunc_sat_f32x4_s(wholeFrames), spanStarts)
+    const first = this.readLanes(i32x4.extract_lane(delays, 0))
+    const second = this.readLanes(i32x4.extract_lane(delays, 1))
+    const third = this.readLanes(i32x4.extract_lane(delays, 2))
+    const fourth = this.readLanes(i32x4.extract_lane(delays, 3))
+    const earlyOlder = v128.shuffle<f32>(first, second, 0, 4, 1, 5)
+    const lateOlder = v128.shuffle<f32>(third, fourth, 0, 4, 1, 5)
+    const earlyNewer = v128.shuffle<f32>(first, second, 2, 6, 3, 7)
+    const lateNewer = v128.shuffle<f32>(third, fourth, 2, 6, 3, 7)
+    return interpolateCubic(
+      v128.shuffle<f32>(earlyNewer, lateNewer, 2, 3, 6, 7),
+      v128.shuffle<f32>(earlyNewer, lateNewer, 0, 1, 4, 5),
+      v128.shuffle<f32>(earlyOlder, lateOlder, 2, 3, 6, 7),
+      v128.shuffle<f32>(earlyOlder, lateOlder, 0, 1, 4, 5),
+      f32x4.sub(delayFrames, wholeFrames)
+    )
   }
 
   reset(): void {
@@ -102,4 +119,25 @@ export class DelayLine {
     const destination = changetype<usize>(this.samples) + (usize(index) << 2)
     memory.copy(destination, source, usize(frameCount) << 2)
   }
+}
+
+/** A line from which every frame of a chunk just written can be read `maxMilliseconds` late. */
+export function createDelayLine(maxMilliseconds: f32): DelayLine {
+  return new DelayLine(convertMillisecondsToWholeFrames(maxMilliseconds) + MAX_CHUNK_FRAMES)
+}
+
+/** Interpolates from `start` to `end`, whose outer neighbours are `before` and `after`. */
+function interpolateCubic(
+  before: v128,
+  start: v128,
+  end: v128,
+  after: v128,
+  fractions: v128
+): v128 {
+  const difference = f32x4.sub(end, start)
+  const linear = scaleLanes(f32x4.sub(end, before), 0.5)
+  const cubic = f32x4.sub(scaleLanes(f32x4.sub(after, before), 0.5), scaleLanes(difference, 1.5))
+  const quadratic = f32x4.sub(f32x4.sub(difference, linear), cubic)
+  const curvature = f32x4.add(quadratic, f32x4.mul(fractions, cubic))
+  return f32x4.add(start, f32x4.mul(fractions, f32x4.add(linear, f32x4.mul(fractions, curvature))))
 }

@@ -1,4 +1,5 @@
 import { sampleRate } from '../context'
+import { approximateSineLanes } from './lane-math'
 
 export const PI: f32 = Mathf.PI
 export const TWO_PI: f32 = 2 * Mathf.PI
@@ -25,6 +26,11 @@ export function clamp(value: f32, minimum: f32, maximum: f32): f32 {
 
 export function interpolateLinear(start: f32, end: f32, fraction: f32): f32 {
   return start + (end - start) * fraction
+}
+
+/** An S-curve from 0 to 1 that is flat at both ends. */
+export function computeSmoothStep(fraction: f32): f32 {
+  return fraction * fraction * (f32(3) - fraction * 2)
 }
 
 export function convertDecibelsToGain(decibels: f32): f32 {
@@ -66,8 +72,5 @@ export function approximateTanh(value: f32): f32 {
 
 /** sin(2π · `phase`) for a phase in cycles; the absolute error is under 1e-6. */
 export function approximateSine(phase: f32): f32 {
-  const shifted = phase - 0.25
-  const folded = f32(0.25) - Mathf.abs(shifted - nearest<f32>(shifted))
-  const square = folded * folded
-  return folded * (((square * -70.993433 + 81.340769) * square - 41.337142) * square + 6.283164)
+  return f32x4.extract_lane(approximateSineLanes(f32x4.splat(phase)), 0)
 }

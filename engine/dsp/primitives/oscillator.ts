@@ -1,4 +1,5 @@
 import { sampleRate } from '../context'
+import { approximateSineLanes } from './lane-math'
 import { approximateSine } from './math'
 
 const STEPS_PER_CYCLE: f64 = 4294967296
@@ -38,6 +39,13 @@ export class Oscillator {
     const steps = i32x4.mul(i32x4.splat(this.increment), i32x4(0, 1, 2, 3))
     const phases = i32x4.add(i32x4.splat(this.phase + this.increment * frameOffset), steps)
     return f32x4.mul(f32x4.convert_i32x4_s(phases), f32x4.splat(CYCLES_PER_STEP))
+  }
+
+  /** The next four sines. Advances by four frames, or by `availableFrames` if that is fewer. */
+  getNextSineLanes(availableFrames: i32): v128 {
+    const phases = this.getPhaseLanes(0)
+    this.skipFrames(min(availableFrames, 4))
+    return approximateSineLanes(phases)
   }
 
   skipFrames(frameCount: i32): void {

@@ -1,3 +1,4 @@
+import { storeLanes } from './lane-math'
 import { clamp, convertMillisecondsToWholeFrames, getMaximum, getMinimum } from './math'
 
 export const RAMP_MILLISECONDS: f32 = 10
@@ -65,15 +66,24 @@ export class Ramp {
     return this.value
   }
 
+  /** The next four values. Advances by four frames, or by `availableFrames` if that is fewer. */
+  getNextLanes(availableFrames: i32): v128 {
+    return this.remainingFrames > 0 ? this.advanceLanes(availableFrames) : f32x4.splat(this.value)
+  }
+
   /** Writes the next `frameCount` values. The length of `values` must be a multiple of 4. */
   fillBuffer(values: StaticArray<f32>, frameCount: i32): void {
-    if (this.isMoving()) {
-      for (let frame = 0; frame < frameCount; frame++) values[frame] = this.getNextValue()
-      return
-    }
-    const lanes = f32x4.splat(this.value)
     for (let frame = 0; frame < frameCount; frame += 4) {
-      v128.store(changetype<usize>(values) + (usize(frame) << 2), lanes)
+      storeLanes(values, frame, this.getNextLanes(frameCount - frame))
     }
+  }
+
+  private advanceLanes(availableFrames: i32): v128 {
+    let lanes = f32x4.splat(0)
+    for (let lane = 0; lane < 4; lane++) {
+      const value = lane < availableFrames ? this.skipFrames(1) : this.value
+      lanes = v128.shuffle<f32>(lanes, f32x4.splat(value), 1, 2, 3, 4)
+    }
+    return lanes
   }
 }
