@@ -21,10 +21,10 @@ const MAX_NORMALIZED_CUTOFF: f32 = 0.49
 /**
  * The analog second-order filter
  * (highGain · s² + bandGain · damping · s + lowGain) / (s² + damping · s + 1),
- * with s normalized to `poleHertz`.
+ * with s normalized to `poleFrequency`.
  */
 export class FilterPrototype {
-  poleHertz: f32 = 1000
+  poleFrequency: f32 = 1000
   damping: f32 = 1
   lowGain: f32 = 1
   bandGain: f32 = 1
@@ -33,7 +33,7 @@ export class FilterPrototype {
   configure(shape: FilterShape, hertz: f32, q: f32, gainDb: f32): void {
     const gain: f32 = gainDb === 0 ? 1 : convertDecibelsToGain(gainDb)
     const midpointGain = Mathf.sqrt(gain)
-    this.poleHertz = hertz
+    this.poleFrequency = hertz
     this.damping = f32(1) / q
     switch (shape) {
       case FilterShape.LowPass:
@@ -50,10 +50,10 @@ export class FilterPrototype {
         this.damping /= midpointGain
         return this.setGains(1, gain, 1)
       case FilterShape.LowShelf:
-        this.poleHertz /= Mathf.sqrt(midpointGain)
+        this.poleFrequency /= Mathf.sqrt(midpointGain)
         return this.setGains(gain, midpointGain, 1)
       case FilterShape.HighShelf:
-        this.poleHertz *= Mathf.sqrt(midpointGain)
+        this.poleFrequency *= Mathf.sqrt(midpointGain)
         return this.setGains(1, midpointGain, gain)
     }
   }
@@ -64,39 +64,57 @@ export class FilterPrototype {
     this.highGain = highGain
   }
 
+  copyFrom(other: FilterPrototype): void {
+    this.poleFrequency = other.poleFrequency
+    this.damping = other.damping
+    this.setGains(other.lowGain, other.bandGain, other.highGain)
+  }
+
+  computeMagnitude(frequency: f32): f32 {
+    const ratio = frequency / this.poleFrequency
+    const imaginary = ratio * this.damping
+    const real = this.lowGain - this.highGain * ratio * ratio
+    return Mathf.hypot(real, imaginary * this.bandGain) / Mathf.hypot(ratio * ratio - 1, imaginary)
+  }
+
   isNeutral(): bool {
     return this.lowGain === 1 && this.bandGain === 1 && this.highGain === 1
   }
 }
 
-/**
- * A state-variable filter with trapezoidal integrators (Zavalishin; Simper). It stays stable when
- * `configure` is called on every sample, and passes audio through until the first call.
- */
-export class Filter {
+/** A state-variable filter with trapezoidal integrators (Zavalishin; Simper), in state-space form. */
+export class FilterCoefficients {
+  bandFeedback: f32 = 0
+  crossCoupling: f32 = 0
+  lowCoupling: f32 = 0
+  inputMix: f32 = 1
+  bandMix: f32 = 0
+  lowMix: f32 = 0
+
+  /** `warpedCutoff` is tan(π · cutoff / sample rate). */
+  setCoefficients(prototype: FilterPrototype, warpedCutoff: f32): void {
+    const scale = f32(2) / (warpedCutoff * (warpedCutoff + prototype.damping) + 1)
+    this.bandFeedback = scale - 1
+    this.crossCoupling = scale * warpedCutoff
+    this.lowCoupling = scale * warpedCutoff * warpedCutoff
+    this.inputMix = prototype.highGain
+    this.bandMix = (prototype.bandGain - prototype.highGain) * prototype.damping * 0.5
+    this.lowMix = (prototype.lowGain - prototype.highGain) * 0.5
+  }
+}
+
+/** Stays stable when `configure` is called on every sample; passes audio through until then. */
+export class Filter extends FilterCoefficients {
   private analog: FilterPrototype = new FilterPrototype()
-  private bandFeedback: f32 = 0
-  private crossCoupling: f32 = 0
-  private lowCoupling: f32 = 0
-  private inputMix: f32 = 1
-  private bandMix: f32 = 0
-  private lowMix: f32 = 0
   private bandState: f32 = 0
   private lowState: f32 = 0
 
   /** `gainDb` applies to bells and shelves. A shelf has half of its gain at `hertz`. */
   configure(shape: FilterShape, hertz: f32, q: f32 = BUTTERWORTH_Q, gainDb: f32 = 0): void {
-    const prototype = this.analog
-    prototype.configure(shape, hertz, q, gainDb)
-    const cutoff = prototype.poleHertz / sampleRate
-    const warped = Mathf.tan(PI * clamp(cutoff, MIN_NORMALIZED_CUTOFF, MAX_NORMALIZED_CUTOFF))
-    const scale = f32(2) / (warped * (warped + prototype.damping) + 1)
-    this.bandFeedback = scale - 1
-    this.crossCoupling = scale * warped
-    this.lowCoupling = scale * warped * warped
-    this.inputMix = prototype.highGain
-    this.bandMix = (prototype.bandGain - prototype.highGain) * prototype.damping * 0.5
-    this.lowMix = (prototype.lowGain - prototype.highGain) * 0.5
+    this.analog.configure(shape, hertz, q, gainDb)
+    const cutoff = this.analog.poleFrequency / sampleRate
+    const warpedCutoff = Mathf.tan(PI * clamp(cutoff, MIN_NORMALIZED_CUTOFF, MAX_NORMALIZED_CUTOFF))
+    this.setCoefficients(this.analog, warpedCutoff)
   }
 
   process(input: f32): f32 {
