@@ -1,4 +1,4 @@
-import { multiplyAdd } from '../primitives/simd'
+import { multiplyAdd } from '../primitives/lanes'
 import { CircuitStage } from './circuit-stage'
 import { RcFilter } from './rc-filter'
 

@@ -1,6 +1,6 @@
 import { sampleRate } from '../context'
 import { DecibelGain } from '../primitives/decibel-gain'
-import { Filter } from '../primitives/filter'
+import { Filter, FilterDesign, createFilter } from '../primitives/filter'
 import { interpolateLinear } from '../primitives/math'
 import { OnePole } from '../primitives/one-pole'
 import { Oversampler } from '../primitives/oversampler'
@@ -14,20 +14,23 @@ export const HIGH_GAIN_RATE: f32 = 352800
 const MAX_STAGE_COUNT = 8
 const DC_FILTER_HERTZ: f32 = 10
 
-/** What the gain knob does between its two ends. */
-export class GainTaper {
-  minDb: f32 = 0
-  maxDb: f32 = 0
-  /** The output gains that hold the loudness, at evenly spaced knob positions. */
+export class CircuitDesign {
+  minimumRate: f32 = LOW_GAIN_RATE
+  inputFilter: FilterDesign = new FilterDesign()
+  minGainDb: f32 = 0
+  maxGainDb: f32 = 0
+  clippers: StaticArray<ClippingDesign> = []
+  outputFilter: FilterDesign = new FilterDesign()
+  /** The output gains that hold the loudness, at evenly spaced positions of the gain knob. */
   makeupDb: StaticArray<f32> = [0, 0]
 }
 
 /** A mono amp or pedal: an input filter, the gain knob, oversampled stages and an output filter. */
 export class GainCircuit {
-  readonly inputFilter: Filter = new Filter()
-  readonly outputFilter: Filter = new Filter()
   readonly rate: f32
-  private taper: GainTaper
+  private design: CircuitDesign
+  private inputFilter: Filter
+  private outputFilter: Filter
   private oversampler: Oversampler
   private stages: StaticArray<CircuitStage> = new StaticArray<CircuitStage>(MAX_STAGE_COUNT)
   private stageCount: i32 = 0
@@ -35,27 +38,28 @@ export class GainCircuit {
   private makeup: DecibelGain = new DecibelGain()
   private dcFilter: OnePole = new OnePole(DC_FILTER_HERTZ)
 
-  constructor(minimumRate: f32, taper: GainTaper) {
-    const factor = 4 * i32(Mathf.ceil(minimumRate / sampleRate / 4))
+  constructor(design: CircuitDesign) {
+    const factor = 4 * i32(Mathf.ceil(design.minimumRate / sampleRate / 4))
     this.rate = sampleRate * f32(factor)
-    this.taper = taper
+    this.design = design
+    this.inputFilter = createFilter(design.inputFilter)
+    this.outputFilter = createFilter(design.outputFilter)
     this.oversampler = new Oversampler(factor)
+    for (let index = 0; index < design.clippers.length; index++) {
+      this.addStage(new ClippingStage(design.clippers[index], this.rate))
+    }
   }
 
   addStage(stage: CircuitStage): void {
     this.stages[this.stageCount++] = stage
   }
 
-  addClipper(design: ClippingDesign): void {
-    this.addStage(new ClippingStage(design, this.rate))
-  }
-
   /** `position` runs from 0 to 1. */
   setGain(position: f32): void {
-    const makeupDb = this.taper.makeupDb
+    const makeupDb = this.design.makeupDb
     const scaled = position * f32(makeupDb.length - 1)
     const index = min(i32(scaled), makeupDb.length - 2)
-    this.drive.setTarget(interpolateLinear(this.taper.minDb, this.taper.maxDb, position))
+    this.drive.setTarget(interpolateLinear(this.design.minGainDb, this.design.maxGainDb, position))
     this.makeup.setTarget(
       interpolateLinear(makeupDb[index], makeupDb[index + 1], scaled - f32(index))
     )

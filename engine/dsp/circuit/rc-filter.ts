@@ -1,5 +1,5 @@
 import { TWO_PI, flushDenormal } from '../primitives/math'
-import { multiplyAdd } from '../primitives/simd'
+import { multiplyAdd } from '../primitives/lanes'
 
 /** A one-pole low-pass filter for oversampled signals, four consecutive samples at a time. */
 export class RcFilter {

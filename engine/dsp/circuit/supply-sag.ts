@@ -1,5 +1,5 @@
 import { flushDenormalLanes } from '../primitives/math'
-import { multiplyAdd } from '../primitives/simd'
+import { multiplyAdd } from '../primitives/lanes'
 import { CircuitStage } from './circuit-stage'
 import { RcFilter } from './rc-filter'
 

@@ -1,6 +1,6 @@
 import { sampleRate } from '../context'
 import { RAMP_MILLISECONDS, Ramp } from '../primitives/ramp'
-import { multiplyAdd } from '../primitives/simd'
+import { multiplyAdd } from '../primitives/lanes'
 import { CircuitStage } from './circuit-stage'
 import { RcFilter } from './rc-filter'
 

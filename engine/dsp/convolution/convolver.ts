@@ -1,4 +1,5 @@
 import { FirFilter } from '../primitives/fir-filter'
+import { clearSamples, measurePeak } from '../primitives/samples'
 import { HEAD_FRAMES, MAX_PARTITION_FRAMES, countStages } from './kernel-layout'
 import { PartitionedStage } from './partitioned-stage'
 
@@ -29,7 +30,8 @@ export class Convolver {
 
   /** `input` and `output` are different chunk buffers. */
   process(input: StaticArray<f32>, output: StaticArray<f32>, frameCount: i32): void {
-    if (!isSilent(input, frameCount)) this.framesUntilIdle = this.kernelFrames + PIPELINE_FRAMES
+    if (measurePeak(input, frameCount) !== 0)
+      this.framesUntilIdle = this.kernelFrames + PIPELINE_FRAMES
     if (this.framesUntilIdle > 0) {
       this.head.writeChunk(input, frameCount)
       this.head.readChunk(this.kernel, output, frameCount)
@@ -37,7 +39,7 @@ export class Convolver {
       if (this.framesUntilIdle <= frameCount) this.reset()
       else this.framesUntilIdle -= frameCount
     } else {
-      memory.fill(changetype<usize>(output), 0, usize(frameCount) << 2)
+      clearSamples(output, frameCount)
     }
     this.position = (this.position + frameCount) % MAX_PARTITION_FRAMES
   }
@@ -60,11 +62,4 @@ export class Convolver {
       frame += spanFrames
     }
   }
-}
-
-function isSilent(samples: StaticArray<f32>, frameCount: i32): bool {
-  for (let frame = 0; frame < frameCount; frame++) {
-    if (samples[frame] !== 0) return false
-  }
-  return true
 }

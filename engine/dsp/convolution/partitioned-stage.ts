@@ -1,6 +1,7 @@
 import { RealFft } from '../primitives/fft'
 import { GROUP_BYTES, loadImaginary, loadReal, storeGroup } from '../primitives/fft-passes'
-import { multiplyAdd } from '../primitives/simd'
+import { multiplyAdd } from '../primitives/lanes'
+import { allocateObject } from '../runtime/arena'
 import {
   countPartitions,
   getPartitionFrames,
@@ -39,7 +40,10 @@ export class PartitionedStage {
     this.spectrumBytes = getSpectrumBytes(stage)
     this.isDeferred = stage > 0
     this.kernelSpectra = kernel + usize(getStageOffset(stage, kernelFrames))
-    this.inputSpectra = heap.alloc(partitionCount * getSpectrumBytes(stage))
+    this.inputSpectra = allocateObject(
+      partitionCount * getSpectrumBytes(stage),
+      idof<ArrayBuffer>()
+    )
     this.fft = fft
     this.input = new StaticArray<f32>(fft.size)
     this.sum = fft.createSpectrum()
@@ -53,7 +57,7 @@ export class PartitionedStage {
     const blockFrame = position & (this.partitionFrames - 1)
     const offset = usize(this.partitionFrames + blockFrame) << 2
     memory.copy(changetype<usize>(this.input) + offset, source, usize(frameCount) << 2)
-    addSamples(changetype<usize>(this.output) + offset, destination, frameCount)
+    addSpan(changetype<usize>(this.output) + offset, destination, frameCount)
     const endFrame = blockFrame + frameCount
     this.runStepsUntil((this.stepCount * endFrame) / this.partitionFrames)
     if (endFrame === this.partitionFrames) this.startBlock()
@@ -123,7 +127,8 @@ export class PartitionedStage {
   }
 }
 
-function addSamples(source: usize, destination: usize, frameCount: i32): void {
+/** Unlike `addSamples`, writes nothing past `frameCount`, where the next span begins. */
+function addSpan(source: usize, destination: usize, frameCount: i32): void {
   const end = source + (usize(frameCount) << 2)
   for (; source + 16 <= end; source += 16, destination += 16) {
     v128.store(destination, f32x4.add(v128.load(destination), v128.load(source)))

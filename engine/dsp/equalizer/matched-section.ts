@@ -1,7 +1,7 @@
 import { sampleRate } from '../context'
 import { FilterCoefficients, FilterPrototype } from '../primitives/filter'
 import { PI, flushDenormalLanes, interpolateLinear } from '../primitives/math'
-import { multiplyAdd } from '../primitives/simd'
+import { multiplyAdd } from '../primitives/lanes'
 
 const GAIN_MATCH_HERTZ: f32 = 200
 

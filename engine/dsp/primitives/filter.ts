@@ -101,6 +101,16 @@ export class FilterCoefficients {
     this.bandMix = (prototype.bandGain - prototype.highGain) * prototype.damping * 0.5
     this.lowMix = (prototype.lowGain - prototype.highGain) * 0.5
   }
+
+  /** Tunes a second channel for less than `configure` costs. */
+  copyCoefficients(other: FilterCoefficients): void {
+    this.bandFeedback = other.bandFeedback
+    this.crossCoupling = other.crossCoupling
+    this.lowCoupling = other.lowCoupling
+    this.inputMix = other.inputMix
+    this.bandMix = other.bandMix
+    this.lowMix = other.lowMix
+  }
 }
 
 /** Stays stable when `configure` is called on every sample; passes audio through until then. */
@@ -131,4 +141,18 @@ export class Filter extends FilterCoefficients {
     this.bandState = 0
     this.lowState = 0
   }
+}
+
+/** A fixed filter in a table of voicings. The default is neutral. */
+export class FilterDesign {
+  shape: FilterShape = FilterShape.Bell
+  hertz: f32 = 1000
+  q: f32 = BUTTERWORTH_Q
+  gainDb: f32 = 0
+}
+
+export function createFilter(design: FilterDesign): Filter {
+  const filter = new Filter()
+  filter.configure(design.shape, design.hertz, design.q, design.gainDb)
+  return filter
 }

@@ -1,6 +1,6 @@
 import { MAX_CHUNK_FRAMES } from '../../protocol/limits'
 import { DelayLine } from './delay-line'
-import { multiplyAdd } from './simd'
+import { multiplyAdd } from './lanes'
 
 const TILE_FRAMES = 16
 

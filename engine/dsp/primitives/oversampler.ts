@@ -1,12 +1,11 @@
 import { MAX_CHUNK_FRAMES } from '../../protocol/limits'
 import { DelayLine } from './delay-line'
-import { multiplyAdd, sumLanes } from './simd'
-import { evaluateWindowedSinc } from './windowed-sinc'
+import { multiplyAdd, sumLanes } from './lanes'
+import { computeWindowedSinc } from './resampler'
 
 const KERNEL_FRAMES = 16
-/** In cycles per frame. The stop band starts just above the Nyquist frequency. */
-const CUTOFF = 0.4
-const KAISER_BETA = 7.0
+/** The cutoff as a fraction of the Nyquist frequency, just above which the stopband starts. */
+const BANDWIDTH = 0.8
 const TILE_FRAMES = 4
 
 export const OVERSAMPLER_LATENCY_FRAMES = KERNEL_FRAMES - 1
@@ -73,7 +72,7 @@ function createKernel(factor: i32): StaticArray<f32> {
     let sum: f32 = 0
     for (let index = phase; index < kernel.length; index += factor) {
       const offset = f64(index) / f64(factor) - halfWidth
-      kernel[index] = f32(evaluateWindowedSinc(offset, CUTOFF, halfWidth, KAISER_BETA))
+      kernel[index] = f32(computeWindowedSinc(offset * BANDWIDTH, halfWidth * BANDWIDTH))
       sum += kernel[index]
     }
     for (let index = phase; index < kernel.length; index += factor) kernel[index] /= sum
