@@ -1,4 +1,5 @@
 import { UserError } from '@tonekiln/rig/user-error'
+import { MAX_SAMPLE_RATE, MIN_SAMPLE_RATE } from '../../protocol/limits'
 
 export interface WavHeader {
   sampleRate: number
@@ -27,9 +28,6 @@ const SAMPLE_SIZES_BY_FORMAT: Partial<Record<number, number[]>> = {
   [PCM_FORMAT]: [1, 2, 3, 4],
   [FLOAT_FORMAT]: [4, 8],
 }
-
-const MIN_SAMPLE_RATE = 8000
-const MAX_SAMPLE_RATE = 384_000
 
 const TRUNCATED_MESSAGE = 'This WAV file is incomplete. Download or export it again.'
 const DAMAGED_MESSAGE = 'This WAV file has a damaged header. Download or export it again.'
