@@ -17,7 +17,7 @@ export class CaptureAmp extends MonoAmp {
 
   constructor(options: EffectOptions) {
     super()
-    this.player = new CapturePlayer(options.resource, options.resourceByteLength)
+    this.player = new CapturePlayer(options.resource)
     this.calibrationDb = options.calibrationDb
   }
 
