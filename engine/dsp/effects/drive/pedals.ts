@@ -28,7 +28,7 @@ const OVERDRIVE: PedalDesign = {
     minGainDb: 18,
     maxGainDb: 44,
     clippers: [{ lowCutHertz: 720, highCutHertz: 5600 }],
-    makeupDb: [0, 0, 0],
+    makeupDb: [-3.5, -8.5, -12, -14, -15],
   },
   clippedShare: 0.7,
   toneHertz: 720,
@@ -45,7 +45,7 @@ const DISTORTION: PedalDesign = {
       { gain: 0.16, bias: 0.1, lowCutHertz: 60, highCutHertz: 3200 },
       { gain: 6, lowCutHertz: 35, highCutHertz: 8000 },
     ],
-    makeupDb: [0, 0, 0],
+    makeupDb: [-3, -10.5, -16, -19, -20.5],
   },
   toneHertz: 1400,
   centreTrebleDb: -4,
@@ -61,7 +61,7 @@ const FUZZ: PedalDesign = {
       { gain: 16, bias: -0.6, lowCutHertz: 55, highCutHertz: 7000 },
     ],
     outputFilter: { hertz: 950, q: 0.6, gainDb: -5 },
-    makeupDb: [0, 0, 0],
+    makeupDb: [-17, -19.7, -20.6, -21, -21],
   },
 }
 
@@ -75,7 +75,7 @@ const BASS_DRIVE: PedalDesign = {
       { bias: 0.4, lowCutHertz: 150, highCutHertz: 5000 },
       { gain: 2.5, bias: -0.2, lowCutHertz: 15, highCutHertz: 4500 },
     ],
-    makeupDb: [0, 0, 0],
+    makeupDb: [-5, -10.5, -14, -16, -17],
   },
   toneHertz: 1200,
 }
