@@ -5,6 +5,8 @@ export class EffectOptions {
   /** Read-only prepared capture or impulse response, shared between instances; 0 if absent. */
   resource: usize = 0
   resourceByteLength: i32 = 0
+  /** The input gain that gives a capture the analog level at which it was recorded. */
+  calibrationDb: f32 = 0
 }
 
 /**
@@ -30,6 +32,11 @@ export abstract class Effect {
 
   /** The constant delay that a parallel lane must match. */
   getLatencyFrames(): i32 {
+    return 0
+  }
+
+  /** The delay before the first output after `reset` that lanes do not match. */
+  getOnsetFrames(): i32 {
     return 0
   }
 

@@ -87,6 +87,8 @@ export interface BlockDefinition<Type extends string = string> {
    * dry signal, ducks the wet one, and lets it ring out after a bypass or a preset change.
    */
   hasTail?: boolean
+  /** The effect exchanges audio with something outside the engine. */
+  usesSendReturn?: boolean
   /** A new block gets this expression pedal mapping. */
   pedal?: { parameterId: string; cc: number }
   /** Without this feature the block stays in the preset and passes audio through. */

@@ -47,6 +47,7 @@ const fxLoop = defineBlock({
   category: 'utility',
   icon: 'M2 18h6V9a4 4 0 0 1 8 0v9h6M5 12l3-3 3 3',
   proFeature: 'fxLoop',
+  usesSendReturn: true,
   parameters: [
     defineGain('send', 'Send', -40, 12),
     defineGain('return', 'Return', -40, 12),

@@ -1,0 +1,130 @@
+import { SceneColumn } from '../../protocol/graph'
+import { getMinimum } from '../primitives/math'
+import { Ramp } from '../primitives/ramp'
+import { AlignmentDelay } from './alignment-delay'
+import { EffectInstance } from './effect-instance'
+import { Lane, RigPass } from './lane'
+import { Node } from './node'
+import { isSettledAt, moveRamp, StereoBuffer } from './stereo-buffer'
+
+const input = new StereoBuffer()
+const wet = new StereoBuffer()
+
+/** A block whose output is its latency-matched dry signal plus each of its sounding instances. */
+export class EffectNode extends Node {
+  private firstInstance: EffectInstance | null = null
+  private dryGain: Ramp = new Ramp(1)
+  private dryDelay: AlignmentDelay = new AlignmentDelay()
+
+  addInstance(instance: EffectInstance): void {
+    instance.next = this.firstInstance
+    this.firstInstance = instance
+  }
+
+  findInstance(id: i32): EffectInstance | null {
+    let instance = this.firstInstance
+    while (instance) {
+      if (instance.id === id && !instance.isRemoved) return instance
+      instance = instance.next
+    }
+    return null
+  }
+
+  process(main: Lane, pass: RigPass): void {
+    const lane = this.getOutputLane(main)
+    if (this.spec.hasTail) pass.applyFade(lane)
+    if (!pass.isAudible(lane)) return
+    const isResuming = this.continuity.recordRun(pass.frameCount)
+    const instanceId = i32(this.getSceneValue(pass.sceneIndex, SceneColumn.InstanceId))
+    const selected = this.findInstance(this.isRemoved ? 0 : instanceId)
+    const isEnabled =
+      this.isEnabled(pass.sceneIndex) && (!pass.isTailOnly || this.spec.processesTails)
+    if (selected && selected.isRunning()) selected.applyValues(pass.sceneIndex, pass.beatsPerMinute)
+    if (selected && isEnabled) pass.onsetFrames += selected.effect.getOnsetFrames()
+    this.updateGains(isEnabled ? selected : null, pass.sceneIndex, isResuming)
+    const latencyFrames = selected ? selected.effect.getLatencyFrames() : 0
+    lane.latencyFrames += latencyFrames
+    input.copyFrom(lane.signal, pass.frameCount)
+    this.dryDelay.process(lane.signal, latencyFrames, pass.frameCount, isResuming)
+    lane.signal.applyRamp(this.dryGain, pass.frameCount)
+    this.mixInstances(lane.signal, pass)
+  }
+
+  isTransparent(): bool {
+    let instance = this.firstInstance
+    while (instance) {
+      if (!instance.isSilent()) return false
+      instance = instance.next
+    }
+    return isSettledAt(this.dryGain, 1) && this.dryDelay.isTransparent()
+  }
+
+  override getOutputLane(main: Lane): Lane {
+    const fork = this.fork
+    return fork ? fork.lane : main
+  }
+
+  override collectInstances(): void {
+    let instance = this.firstInstance
+    let lastKept: EffectInstance | null = null
+    while (instance) {
+      const next = instance.next
+      if (instance.isRemoved && !instance.isRunning()) {
+        if (lastKept) lastKept.next = next
+        else this.firstInstance = next
+        instance.destroy()
+      } else {
+        lastKept = instance
+      }
+      instance = next
+    }
+  }
+
+  override resetIdleEffects(): void {
+    let instance = this.firstInstance
+    while (instance) {
+      if (!instance.isRunning()) instance.resetIfUsed()
+      instance = instance.next
+    }
+  }
+
+  override destroy(): void {
+    while (this.firstInstance) {
+      const instance = this.firstInstance!
+      this.firstInstance = instance.next
+      instance.destroy()
+    }
+    super.destroy()
+  }
+
+  private updateGains(enabled: EffectInstance | null, sceneIndex: i32, isResuming: bool): void {
+    let dryLevel: f32 = 1
+    if (enabled) {
+      moveRamp(enabled.sendGain, 1, isResuming)
+      // Whatever sounds now goes on until the new instance has output to fade to.
+      if (!isResuming && !enabled.hasReachedOnset()) return
+      const spec = this.spec
+      const mix: f32 = spec.hasTail ? this.getParameter(sceneIndex, spec.mixIndex) / 100 : 1
+      moveRamp(enabled.returnGain, getMinimum(mix * 2, 1), isResuming)
+      dryLevel = getMinimum(2 - mix * 2, 1)
+    }
+    moveRamp(this.dryGain, dryLevel, isResuming)
+    let instance = this.firstInstance
+    while (instance) {
+      if (instance !== enabled) instance.fadeOut(isResuming)
+      instance = instance.next
+    }
+  }
+
+  private mixInstances(output: StereoBuffer, pass: RigPass): void {
+    let instance = this.firstInstance
+    while (instance) {
+      if (!instance.isSilent()) {
+        wet.copyFrom(input, pass.frameCount)
+        instance.process(wet, pass)
+        output.addBuffer(wet, pass.frameCount)
+      }
+      instance = instance.next
+    }
+  }
+}

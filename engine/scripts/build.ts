@@ -1,0 +1,47 @@
+import { join } from 'node:path'
+import { parseArgs } from 'node:util'
+import { build } from 'esbuild'
+import { getModuleFileName, parseModuleVariant } from '../wasm/module-variant'
+import { checkCatalog } from './check-catalog'
+import { buildModule } from './compile-module'
+import { ENGINE_DIRECTORY, listFileNames, PUBLIC_DIRECTORY, writeIfChanged } from './files'
+import { generateSources } from './generate-sources'
+
+const ENTRY_SUFFIX = '.entry.ts'
+
+try {
+  await buildEngine()
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error)
+  process.exitCode = 1
+}
+
+async function buildEngine(): Promise<void> {
+  const { values } = parseArgs({
+    options: { variant: { type: 'string', multiple: true, default: ['simd', 'relaxed-simd'] } },
+  })
+  checkCatalog()
+  generateSources()
+  for (const variant of values.variant.map(parseModuleVariant)) {
+    const module = await buildModule(variant)
+    if (variant === 'checked') continue
+    writeIfChanged(join(PUBLIC_DIRECTORY, getModuleFileName(variant)), module)
+  }
+  await bundleEntries()
+}
+
+async function bundleEntries(): Promise<void> {
+  const { outputFiles } = await build({
+    entryPoints: listFileNames('web', ENTRY_SUFFIX).map((name) => ({
+      in: join(ENGINE_DIRECTORY, 'web', name + ENTRY_SUFFIX),
+      out: name,
+    })),
+    outdir: PUBLIC_DIRECTORY,
+    bundle: true,
+    minify: true,
+    format: 'esm',
+    target: 'es2022',
+    write: false,
+  })
+  for (const { path, contents } of outputFiles ?? []) writeIfChanged(path, contents)
+}

@@ -1,0 +1,121 @@
+import type { Preset } from '@tonekiln/rig/model/preset'
+import { clamp } from '@tonekiln/rig/numbers'
+import { GraphCommand, MAX_CALIBRATION_DB } from '../../protocol/graph'
+import {
+  compilePreset,
+  getResourceKey,
+  listResourceRequests,
+  type Variant,
+} from '../compiler/compile-preset'
+import { RigUpdate, type InstanceSource, type LoadedRig } from '../compiler/rig-update'
+import { encodeCommand } from '../packets'
+import type { EngineConnection } from './connection'
+import type { EngineSettings } from './engine-settings'
+import type { ResourceCache, UploadedResource } from './resource-cache'
+
+type ResourcesByKey = Map<string, UploadedResource | undefined>
+
+/** Keeps one rig in the engine equal to the latest version of one preset. */
+export class RigSlot {
+  loaded?: LoadedRig
+  /** What the loaded rig and the update in progress use. */
+  resourceKeys: string[] = []
+  private sceneIndex = 0
+  private lastTask: Promise<unknown> = Promise.resolve()
+  private queuedUpdate?: Promise<void>
+
+  constructor(
+    public preset: Preset,
+    private readonly connection: EngineConnection,
+    private readonly resources: ResourceCache,
+    private readonly getSettings: () => EngineSettings
+  ) {}
+
+  /** Calls that arrive during an update are merged into one that follows it. */
+  update(preset: Preset): Promise<void> {
+    this.preset = preset
+    this.queuedUpdate ??= this.enqueueTask(() => {
+      this.queuedUpdate = undefined
+      return this.applyPreset(this.preset, this.getSettings())
+    })
+    return this.queuedUpdate
+  }
+
+  /** Records a scene change that the engine made by itself. */
+  recordScene(sceneIndex: number): void {
+    this.sceneIndex = sceneIndex
+    this.preset = { ...this.preset, activeScene: sceneIndex + 1 }
+  }
+
+  unload(): Promise<void> {
+    return this.enqueueTask(async () => {
+      const id = this.loaded?.id
+      if (id) await this.connection.request([encodeCommand(GraphCommand.RemoveRigs, id, id)])
+      this.loaded = undefined
+      this.sceneIndex = 0
+      this.resourceKeys = []
+    })
+  }
+
+  private enqueueTask(task: () => Promise<void>): Promise<void> {
+    const result = Promise.allSettled([this.connection.ready, this.lastTask]).then(task)
+    this.lastTask = result
+    return result
+  }
+
+  private async applyPreset(preset: Preset, settings: EngineSettings): Promise<void> {
+    // Decided before any wait, so that a scene chosen by foot in the meantime is not undone.
+    const isSceneChange = preset.activeScene - 1 !== this.sceneIndex
+    const plan = compilePreset(preset, settings)
+    const requests = listResourceRequests(plan)
+    this.resourceKeys.push(...requests.keys())
+    const resources: ResourcesByKey = new Map()
+    for (const [key, request] of requests)
+      resources.set(key, await this.resources.getResource(request))
+    const update = new RigUpdate(this.loaded, plan, {
+      allocateId: () => this.connection.allocateId(),
+      resolveVariant: (variant) => resolveVariant(variant, resources, settings),
+    })
+    await this.prepareUpdate(update)
+    const commands = [...update.commitCommands]
+    if (isSceneChange) {
+      this.sceneIndex = preset.activeScene - 1
+      commands.push(encodeCommand(GraphCommand.SelectScene, update.result.id, this.sceneIndex))
+    }
+    this.loaded = update.result
+    this.resourceKeys = [...requests.keys()]
+    if (commands.length > 0) await this.connection.request(commands)
+  }
+
+  private async prepareUpdate({ preparationSteps, rollbackCommands }: RigUpdate): Promise<void> {
+    try {
+      for (const step of preparationSteps) {
+        if (step.length > 0) await this.connection.request(step)
+      }
+    } catch (error) {
+      // The engine refuses the rollback of the steps that never ran, which is harmless.
+      await Promise.allSettled([this.connection.request(rollbackCommands)])
+      throw error
+    }
+  }
+}
+
+function resolveVariant(
+  { voicing, resource: request }: Variant,
+  resources: ResourcesByKey,
+  { inputLevelDbu }: EngineSettings
+): InstanceSource | undefined {
+  if (!request) return { voicing, resourceId: 0, calibrationDb: 0 }
+  const resource = resources.get(getResourceKey(request))
+  if (!resource) return undefined
+  const captureLevelDbu = resource.inputLevelDbu
+  const gainDb =
+    inputLevelDbu === undefined || captureLevelDbu === undefined
+      ? 0
+      : inputLevelDbu - captureLevelDbu
+  return {
+    voicing,
+    resourceId: resource.id,
+    calibrationDb: clamp(gainDb, -MAX_CALIBRATION_DB, MAX_CALIBRATION_DB),
+  }
+}
