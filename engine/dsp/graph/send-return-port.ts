@@ -1,5 +1,5 @@
 import { SEND_RETURN_PORT_COUNT } from '../../protocol/graph'
-import { FIRST_AUXILIARY_CHANNEL, MAX_CHANNELS, MAX_LATENCY_FRAMES } from '../../protocol/limits'
+import { MAX_CHANNELS, MAX_LATENCY_FRAMES } from '../../protocol/limits'
 import { addSamples, averageSamples } from '../primitives/samples'
 import {
   hasChannel,
