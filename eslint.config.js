@@ -81,7 +81,7 @@ export default defineConfig(
     },
   },
   restrictImports(['rig/src/**'], ['rig'], [NODE_IMPORTS]),
-  restrictImports(['engine/{src,web}/**'], ['rig', 'engine'], [NODE_IMPORTS]),
+  restrictImports(['engine/{src,wasm,web}/**'], ['rig', 'engine'], [NODE_IMPORTS]),
   restrictImports(['engine/node/**'], ['rig', 'engine']),
   restrictImports(
     ['engine/{dsp,protocol}/**'],
