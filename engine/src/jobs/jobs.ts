@@ -1,10 +1,14 @@
+import { inspectLibraryFile } from '../library-file'
 import type { JobContext } from './job-context'
 
 /**
  * Work that is too slow for the UI thread. To add a job, list an async function of
  * `(input, context)` whose input and result survive structured cloning.
  */
-export const JOBS = {} satisfies Record<string, (input: never, context: JobContext) => unknown>
+export const JOBS = {
+  inspectLibraryFile: ({ bytes }: { bytes: Uint8Array }, context: JobContext) =>
+    inspectLibraryFile(bytes, context.createOfflineTransport),
+} satisfies Record<string, (input: never, context: JobContext) => unknown>
 
 export type JobName = keyof typeof JOBS
 export type JobInput<Name extends JobName> = Parameters<(typeof JOBS)[Name]>[0]

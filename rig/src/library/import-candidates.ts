@@ -14,6 +14,7 @@ export const MAX_PACK_BYTES = 2048 * MEGABYTE
 export const MAX_PACK_FILES = 10_000
 
 const SYSTEM_FILE_PATTERN = /(^|[/\\])(__MACOSX[/\\]|\._|(\.DS_Store|Thumbs\.db|desktop\.ini)$)/i
+const BACKUP_MEDIA_PATTERN = /^media\/[0-9a-f]{64}$/
 const DOCUMENT_PATTERN =
   /(\.(txt|md|rtf|pdf|docx?|xlsx?|csv|html?|url|webloc|nfo|png|jpe?g|gif|webp)|readme|licen[cs]e)$/i
 
@@ -39,6 +40,9 @@ async function listPackCandidates(source: ByteSource): Promise<ImportCandidate[]
   const entries = await listZipEntries(source, options).catch(rethrowPackError)
   if (entries.some(({ name }) => name === MANIFEST_ENTRY_NAME)) {
     throw new UserError('This is a preset. Import it in Presets, which also adds its files.')
+  }
+  if (entries.some(({ name }) => BACKUP_MEDIA_PATTERN.test(name))) {
+    throw new UserError('This is a backup. Restore it in Settings, under Backup.')
   }
   const candidates = entries
     .filter(({ name }) => !SYSTEM_FILE_PATTERN.test(name) && !DOCUMENT_PATTERN.test(name))

@@ -1,4 +1,4 @@
-import { BLOCK_DEFINITIONS, getBlockDefinition } from '../catalog/catalog'
+import { getBlockDefinition } from '../catalog/catalog'
 import { setBlockFile } from '../edits/block-edits'
 import { addBlock } from '../edits/chain-edits'
 import { createBlock } from '../model/defaults'
@@ -6,11 +6,14 @@ import { createFileReference, type ModelFile } from '../model/library'
 import { getPathLayout, type BlockLocation } from '../model/path-layout'
 import type { Block, Preset } from '../model/preset'
 import { getPath, listBlocks } from '../model/preset-queries'
-import { getFileKind } from './library-search'
+
+export function getFileBlockDefinition({ kind }: ModelFile) {
+  return getBlockDefinition(kind === 'ir' ? 'cab' : 'amp')
+}
 
 /** Loads `file` into the preset's first Amp Model or IR Cab block, adding one if there is none. */
 export function loadFileIntoPreset(preset: Preset, file: ModelFile): Preset {
-  const [{ type }] = BLOCK_DEFINITIONS.filter(({ fileKind }) => fileKind === getFileKind(file))
+  const { type } = getFileBlockDefinition(file)
   const existingBlock = listBlocks(preset).find((block) => block.type === type)
   if (existingBlock) return setBlockFile(preset, existingBlock.id, createFileReference(file))
   const block = createBlock(type)

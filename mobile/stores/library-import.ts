@@ -1,0 +1,103 @@
+import {
+  deriveLibraryName,
+  listImportCandidates,
+  type ImportCandidate,
+} from '@tonekiln/rig/library/import-candidates'
+import { getTrimNotice } from '@tonekiln/rig/library/trim-notice'
+import type { ModelFile } from '@tonekiln/rig/model/library'
+import { UserError } from '@tonekiln/rig/user-error'
+import { create } from 'zustand'
+import { createTaskQueue } from '@/lib/task-queue'
+import { getServices } from '@/services/services'
+import type { PickedFile } from '@/services/storage/storage-services'
+import { importLibraryFile } from './library'
+
+export interface ImportResult {
+  fileName: string
+  outcome: 'added' | 'duplicate' | 'refused'
+  file?: ModelFile
+  /** The reason for a refusal, or a notice about a file that is in the library. */
+  message?: string
+}
+
+export interface ImportProgress {
+  fileName: string
+  completedCount: number
+  totalCount: number
+}
+
+interface ImportState {
+  /** Present while an import runs. */
+  progress?: ImportProgress
+  /** Of the last import, and of any that were queued with it. */
+  results: ImportResult[]
+  isCancelled: boolean
+}
+
+const enqueueImport = createTaskQueue()
+
+export const useImportStore = create<ImportState>(() => ({ results: [], isCancelled: false }))
+
+export async function pickAndImportFiles(): Promise<ModelFile[]> {
+  return importFiles(await getServices().fileExchange.pickFiles({ multiple: true }))
+}
+
+/** Resolves to the files that are now in the library. Refusals go to `useImportStore`. */
+export async function importFiles(pickedFiles: PickedFile[]): Promise<ModelFile[]> {
+  if (pickedFiles.length === 0) return []
+  if (!useImportStore.getState().progress) dismissImportResults()
+  const results = await enqueueImport(() => runImport(pickedFiles))
+  return results.flatMap(({ file }) => file ?? [])
+}
+
+/** Stops after the current file. The files imported so far stay. */
+export function cancelImport(): void {
+  useImportStore.setState({ isCancelled: true })
+}
+
+export function dismissImportResults(): void {
+  useImportStore.setState({ results: [] })
+}
+
+async function runImport(pickedFiles: PickedFile[]): Promise<ImportResult[]> {
+  useImportStore.setState({
+    progress: { fileName: pickedFiles[0].name, completedCount: 0, totalCount: pickedFiles.length },
+    isCancelled: false,
+  })
+  const candidates: ImportCandidate[] = []
+  for (const file of pickedFiles) candidates.push(...(await listCandidates(file)))
+
+  const results: ImportResult[] = []
+  for (const candidate of candidates) {
+    if (useImportStore.getState().isCancelled) break
+    const counts = { completedCount: results.length, totalCount: candidates.length }
+    useImportStore.setState({ progress: { fileName: candidate.fileName, ...counts } })
+    results.push(await importCandidate(candidate))
+  }
+  useImportStore.setState((state) => ({
+    progress: undefined,
+    results: [...state.results, ...results],
+  }))
+  return results
+}
+
+/** A pack that cannot be opened becomes one candidate that is refused with the reason. */
+function listCandidates(file: PickedFile): Promise<ImportCandidate[]> {
+  return listImportCandidates(file.name, file).catch((error) => [
+    { fileName: file.name, readBytes: () => Promise.reject(error) },
+  ])
+}
+
+async function importCandidate({ fileName, readBytes }: ImportCandidate): Promise<ImportResult> {
+  try {
+    const name = deriveLibraryName(fileName)
+    const { file, isDuplicate } = await importLibraryFile({ name, bytes: await readBytes() })
+    if (!isDuplicate) return { fileName, outcome: 'added', file, message: getTrimNotice(file) }
+    const message = file.name === name ? undefined : `Already in your library as "${file.name}".`
+    return { fileName, outcome: 'duplicate', file, message }
+  } catch (error) {
+    const message =
+      error instanceof UserError ? error.message : `This file couldn't be read (${error}).`
+    return { fileName, outcome: 'refused', message }
+  }
+}

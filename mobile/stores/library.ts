@@ -1,0 +1,96 @@
+import { computeContentHash } from '@tonekiln/rig/content-hash'
+import { createId, parseName } from '@tonekiln/rig/model/fields'
+import type { ModelFile } from '@tonekiln/rig/model/library'
+import type { Preset } from '@tonekiln/rig/model/preset'
+import { UserError } from '@tonekiln/rig/user-error'
+import { hasMedia, releaseMedia, storeMedia } from '@/db/media'
+import { getServices } from '@/services/services'
+import { findLibraryFile, listPresetsUsingFile } from './library-queries'
+import { listRecords, updateRecords, type RecordBatch } from './records'
+
+export interface LibraryImport {
+  name: string
+  bytes: Uint8Array
+  /** Set for a download from the tone library. */
+  remoteId?: string
+  /** These two take precedence over the file's metadata. */
+  maker?: string
+  gear?: string
+}
+
+export interface ImportedFile {
+  file: ModelFile
+  isDuplicate: boolean
+}
+
+export class FileInUseError extends UserError {
+  constructor(readonly presets: Preset[]) {
+    super(`This file is used by: ${presets.map(({ name }) => name).join(', ')}`)
+  }
+}
+
+export async function importLibraryFile(request: LibraryImport): Promise<ImportedFile> {
+  const file = await stageLibraryFile(request)
+  try {
+    return await updateRecords((batch) => addStagedFile(batch, file))
+  } catch (error) {
+    await releaseMedia(file.contentHash)
+    throw error
+  }
+}
+
+/** Validates the file and stores its media. Returns its record, which may not be stored yet. */
+export async function stageLibraryFile(request: LibraryImport): Promise<ModelFile> {
+  const contentHash = await computeContentHash([request.bytes], getServices().computeSha256)
+  const file = findLibraryFile(contentHash) ?? (await createFileRecord(request, contentHash))
+  // A synced record can arrive before its media, so a duplicate may still supply it.
+  if (!(await hasMedia(contentHash))) await storeMedia([request.bytes], contentHash)
+  return file
+}
+
+export function addStagedFile(batch: RecordBatch, file: ModelFile): ImportedFile {
+  const existingFile = findLibraryFile(file.contentHash)
+  if (existingFile) return { file: existingFile, isDuplicate: true }
+  batch.put('modelFile', file)
+  return { file, isDuplicate: false }
+}
+
+export function renameLibraryFile(contentHash: string, name: string): Promise<void> {
+  return updateRecords((batch) => {
+    for (const file of listFileRecords(contentHash)) {
+      batch.put('modelFile', { ...file, name: parseName(name) })
+    }
+  })
+}
+
+export async function deleteLibraryFile(contentHash: string): Promise<void> {
+  await updateRecords((batch) => {
+    const presets = listPresetsUsingFile(contentHash)
+    if (presets.length > 0) throw new FileInUseError(presets)
+    for (const { id } of listFileRecords(contentHash)) batch.remove('modelFile', id)
+  })
+  await releaseMedia(contentHash)
+}
+
+/** More than one only if two synced devices each imported the file. */
+function listFileRecords(contentHash: string): ModelFile[] {
+  return listRecords('modelFile').filter((file) => file.contentHash === contentHash)
+}
+
+async function createFileRecord(request: LibraryImport, contentHash: string): Promise<ModelFile> {
+  const { name, bytes, remoteId, maker, gear } = request
+  const details = await getServices().jobs.runJob('inspectLibraryFile', { bytes })
+  return {
+    ...details,
+    id: createId(),
+    name: parseName(name),
+    maker: maker || details.maker,
+    gear: gear || details.gear,
+    contentHash,
+    sizeBytes: bytes.length,
+    source: remoteId === undefined ? 'import' : 'online',
+    remoteId,
+    createdAt: Date.now(),
+    updatedAt: 0,
+  }
+}
