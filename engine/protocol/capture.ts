@@ -63,6 +63,8 @@ export const OUTPUT_TAP_INDEX = 1
 export const FIRST_OPERATION_TAP_INDEX = 2
 
 export const MAX_CONVOLUTION_OUTPUTS = 6
+/** A convolution with at most this many outputs lists the weights of each input twice. */
+export const MAX_NARROW_OUTPUTS = 3
 export const LSTM_GATE_COUNT = 4
 export const LSTM_GROUP_UNITS = 4
 
@@ -74,4 +76,3 @@ export const MAX_CAPTURE_SAMPLE_RATE = 384000
 
 /** Folding this factor into the weights makes both polynomials of the tanh kernel monic. */
 export const TANH_INPUT_SCALE = 0.027752101649069466
-export const SIGMOID_INPUT_SCALE = 0.25

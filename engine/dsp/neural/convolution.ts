@@ -1,5 +1,5 @@
 import { OperationKind } from '../../protocol/capture'
-import { convolveNarrow, convolveWide } from './convolution-tiles'
+import { convolveTiles } from './convolution-tile'
 import { Operation } from './operation'
 
 /**
@@ -32,10 +32,10 @@ function convolveRectifier(operation: Operation, clock: usize, frameCount: i32):
 
 function convolve(operation: Operation, kind: i32, clock: usize, frameCount: i32): void {
   const outputCount = operation.outputCount
-  if (outputCount === 4) inline.always(convolveWide(operation, kind, 4, clock, frameCount))
-  else if (outputCount === 5) inline.always(convolveWide(operation, kind, 5, clock, frameCount))
-  else if (outputCount === 6) inline.always(convolveWide(operation, kind, 6, clock, frameCount))
-  else if (outputCount === 3) inline.always(convolveNarrow(operation, kind, 3, clock, frameCount))
-  else if (outputCount === 2) inline.always(convolveNarrow(operation, kind, 2, clock, frameCount))
-  else inline.always(convolveNarrow(operation, kind, 1, clock, frameCount))
+  if (outputCount === 4) inline.always(convolveTiles(operation, kind, 4, clock, frameCount))
+  else if (outputCount === 5) inline.always(convolveTiles(operation, kind, 5, clock, frameCount))
+  else if (outputCount === 6) inline.always(convolveTiles(operation, kind, 6, clock, frameCount))
+  else if (outputCount === 3) inline.always(convolveTiles(operation, kind, 3, clock, frameCount))
+  else if (outputCount === 2) inline.always(convolveTiles(operation, kind, 2, clock, frameCount))
+  else inline.always(convolveTiles(operation, kind, 1, clock, frameCount))
 }

@@ -1,18 +1,21 @@
-import { LSTM_GATE_COUNT, LSTM_GROUP_UNITS, TANH_INPUT_SCALE } from '../../protocol/capture'
-import { computeSigmoid, computeTanh } from './activations'
+import { LSTM_GATE_COUNT } from '../../protocol/capture'
 import { multiplyAdd, VECTOR_BYTES, WORD_BYTES } from '../primitives/lanes'
+import { computePreciseSigmoid, computePreciseTanh } from './activations'
 import { locateRow, Operation } from './operation'
 
-// Each frame depends on the previous one, so vectors run across hidden units. The state is the
-// hidden values, the cell values and the operands: one frame's inputs and previous hidden values.
-// Gate weights and cell values are stored multiplied by their activation's input scale.
+// Each frame depends on the previous one, so vectors run across hidden units. The state is one
+// frame's inputs, the hidden values, the cell values and the gate sums. Each step is a loop of its
+// own, because independent iterations hide the latency of the activations.
 
 const GATE_BYTES = LSTM_GATE_COUNT * VECTOR_BYTES
 /** Keeps a decaying cell value and its square out of the denormal range. */
 const CELL_OFFSET: f32 = 1e-15
 
+/** Returns the address of the hidden values. */
 export function allocateLstmState(operation: Operation): usize {
-  return changetype<usize>(new StaticArray<f32>(operation.inputCount + 3 * operation.outputCount))
+  const inputBytes = (operation.inputCount * WORD_BYTES + VECTOR_BYTES - 1) & -VECTOR_BYTES
+  const unitBytes = operation.outputCount * (2 + LSTM_GATE_COUNT) * WORD_BYTES
+  return changetype<usize>(new StaticArray<u8>(inputBytes + unitBytes)) + inputBytes
 }
 
 export function restoreLstmState(operation: Operation): void {
@@ -24,30 +27,36 @@ export function saveLstmState(operation: Operation): void {
 }
 
 export function runLstm(operation: Operation, clock: usize, frameCount: i32): void {
+  const inputCount = operation.inputCount
+  const outputTaps = operation.outputTaps
+  const hiddenBytes = operation.outputCount * WORD_BYTES
+  const hidden = operation.state
+  const inputs = hidden - inputCount * WORD_BYTES
+  const cells = hidden + hiddenBytes
+  const gates = cells + hiddenBytes
+  const weights = operation.weights + 2 * hiddenBytes
   for (let frame = 0; frame < frameCount; frame++) {
     const time = clock + frame * WORD_BYTES
-    inline.always(gatherOperands(operation, time))
-    inline.always(updateUnits(operation, time))
+    for (let input = 0; input < inputCount; input++) {
+      store<f32>(
+        inputs + input * WORD_BYTES,
+        load<f32>(locateRow(operation.inputTaps, input, time))
+      )
+    }
+    inline.always(sumGates(weights, inputs, cells, gates, hiddenBytes))
+    inline.always(updateCells(gates, cells, hiddenBytes))
+    inline.always(updateHidden(gates, cells, hidden, hiddenBytes, outputTaps, time))
   }
 }
 
-function gatherOperands(operation: Operation, time: usize): void {
-  const hiddenBytes = operation.outputCount * WORD_BYTES
-  let operand = operation.state + 2 * hiddenBytes
-  for (let input = 0; input < operation.inputCount; input++, operand += WORD_BYTES) {
-    store<f32>(operand, load<f32>(locateRow(operation.inputTaps, input, time)))
-  }
-  for (let offset = 0; offset < hiddenBytes; offset += VECTOR_BYTES) {
-    v128.store(operand + offset, v128.load(operation.state + offset))
-  }
-}
-
-function updateUnits(operation: Operation, time: usize): void {
-  const hiddenBytes = operation.outputCount * WORD_BYTES
-  const operands = operation.state + 2 * hiddenBytes
-  const operandsEnd = operands + operation.inputCount * WORD_BYTES + hiddenBytes
-  let weights = operation.weights + 2 * hiddenBytes
-  for (let unit = 0; unit < operation.outputCount; unit += LSTM_GROUP_UNITS) {
+function sumGates(
+  weights: usize,
+  operands: usize,
+  operandsEnd: usize,
+  gates: usize,
+  hiddenBytes: i32
+): void {
+  for (let offset = 0; offset < hiddenBytes; offset += VECTOR_BYTES, gates += GATE_BYTES) {
     // Separate sums for even and odd operands hide the latency of the multiply-add.
     let inputEven = v128.load(weights)
     let forgetEven = v128.load(weights, 16)
@@ -73,22 +82,39 @@ function updateUnits(operation: Operation, time: usize): void {
       weights += 2 * GATE_BYTES
       operand += 2 * WORD_BYTES
     } while (operand !== operandsEnd)
-    const inputGate = inline.always(computeSigmoid(f32x4.add(inputEven, inputOdd)))
-    const forgetGate = inline.always(computeSigmoid(f32x4.add(forgetEven, forgetOdd)))
-    const candidate = inline.always(computeTanh(f32x4.add(candidateEven, candidateOdd)))
-    const outputGate = inline.always(computeSigmoid(f32x4.add(outputEven, outputOdd)))
-    const hiddenAddress = operation.state + unit * WORD_BYTES
-    const cellAddress = hiddenAddress + hiddenBytes
-    const retained = multiplyAdd(forgetGate, v128.load(cellAddress), f32x4.splat(CELL_OFFSET))
-    const cell = multiplyAdd(
-      inputGate,
-      f32x4.mul(candidate, f32x4.splat(f32(TANH_INPUT_SCALE))),
-      retained
+    v128.store(gates, f32x4.add(inputEven, inputOdd))
+    v128.store(gates, f32x4.add(forgetEven, forgetOdd), 16)
+    v128.store(gates, f32x4.add(candidateEven, candidateOdd), 32)
+    v128.store(gates, f32x4.add(outputEven, outputOdd), 48)
+  }
+}
+
+function updateCells(gates: usize, cells: usize, hiddenBytes: i32): void {
+  for (let offset = 0; offset < hiddenBytes; offset += VECTOR_BYTES, gates += GATE_BYTES) {
+    const candidate = inline.always(computePreciseTanh(v128.load(gates, 32)))
+    const forgetGate = inline.always(computePreciseSigmoid(v128.load(gates, 16)))
+    const inputGate = inline.always(computePreciseSigmoid(v128.load(gates)))
+    const retained = multiplyAdd(forgetGate, v128.load(cells + offset), f32x4.splat(CELL_OFFSET))
+    v128.store(cells + offset, multiplyAdd(inputGate, candidate, retained))
+  }
+}
+
+function updateHidden(
+  gates: usize,
+  cells: usize,
+  hidden: usize,
+  hiddenBytes: i32,
+  outputTaps: usize,
+  time: usize
+): void {
+  for (let offset = 0; offset < hiddenBytes; offset += VECTOR_BYTES, gates += GATE_BYTES) {
+    const outputGate = inline.always(computePreciseSigmoid(v128.load(gates, 48)))
+    const values = f32x4.mul(
+      outputGate,
+      inline.always(computePreciseTanh(v128.load(cells + offset)))
     )
-    const hidden = f32x4.mul(outputGate, inline.always(computeTanh(cell)))
-    v128.store(cellAddress, cell)
-    v128.store(hiddenAddress, hidden)
-    scatterLanes(hidden, operation.outputTaps + unit * WORD_BYTES, time)
+    v128.store(hidden + offset, values)
+    scatterLanes(values, outputTaps + offset, time)
   }
 }
 

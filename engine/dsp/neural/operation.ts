@@ -2,6 +2,7 @@ import {
   LSTM_GATE_COUNT,
   LSTM_GROUP_UNITS,
   MAX_CONVOLUTION_OUTPUTS,
+  MAX_NARROW_OUTPUTS,
   OperationKind,
 } from '../../protocol/capture'
 import { WORD_BYTES } from '../primitives/lanes'
@@ -40,7 +41,9 @@ export function countTaps(kind: i32, inputCount: i64, outputCount: i64): i64 {
 }
 
 export function countWeights(kind: i32, inputCount: i64, outputCount: i64): i64 {
-  if (isConvolution(kind)) return (2 + inputCount) * outputCount
+  if (isConvolution(kind)) {
+    return (2 + inputCount * (outputCount <= MAX_NARROW_OUTPUTS ? 2 : 1)) * outputCount
+  }
   if (kind === OperationKind.Lstm) {
     return (2 + LSTM_GATE_COUNT * (1 + inputCount + outputCount)) * outputCount
   }

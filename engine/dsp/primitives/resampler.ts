@@ -1,3 +1,5 @@
+import { sumLanes } from './lanes'
+
 /** About 80 dB of stopband attenuation. */
 const KAISER_BETA: f64 = 8
 const KAISER_PEAK = computeBesselI0(KAISER_BETA)

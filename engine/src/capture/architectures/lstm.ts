@@ -1,11 +1,5 @@
 import { z } from 'zod'
-import {
-  LSTM_GATE_COUNT,
-  LSTM_GROUP_UNITS,
-  OperationKind,
-  SIGMOID_INPUT_SCALE,
-  TANH_INPUT_SCALE,
-} from '../../../protocol/capture'
+import { LSTM_GATE_COUNT, LSTM_GROUP_UNITS, OperationKind } from '../../../protocol/capture'
 import type { ProgramBuilder } from '../program/program-builder'
 import { convolveSignal, createChannel, type Convolution, type Signal } from '../program/signal'
 import { parseCaptureData, requireCount } from '../refusal'
@@ -19,7 +13,6 @@ interface LstmLayer {
   cellState: Float32Array
 }
 
-const CANDIDATE_GATE = 2
 const MAX_LAYERS = 64
 
 const configSchema = z.object({
@@ -63,7 +56,7 @@ function lowerLayer(builder: ProgramBuilder, layer: LstmLayer, input: Signal): S
   const outputs = builder.createRows(Math.ceil(unitCount / LSTM_GROUP_UNITS) * LSTM_GROUP_UNITS)
   const weights = [
     ...padValues(layer.hiddenState, outputs.length),
-    ...padValues(layer.cellState, outputs.length).map((value) => value * TANH_INPUT_SCALE),
+    ...padValues(layer.cellState, outputs.length),
   ]
   for (let firstUnit = 0; firstUnit < unitCount; firstUnit += LSTM_GROUP_UNITS) {
     const lanes = Array.from({ length: LSTM_GATE_COUNT * LSTM_GROUP_UNITS }, (_, lane) => {
@@ -86,7 +79,7 @@ function lowerLayer(builder: ProgramBuilder, layer: LstmLayer, input: Signal): S
   return outputs.slice(0, unitCount).map((tap) => createChannel(tap))
 }
 
-/** The bias, input weights and hidden weights of one gate, scaled for the tanh kernel. */
+/** The bias, input weights and hidden weights of one gate. */
 function listGateWeights(
   { gates, hiddenState }: LstmLayer,
   gate: number,
@@ -96,10 +89,7 @@ function listGateWeights(
   const output = gate * hiddenState.length + unit
   const weights = gates.weights.subarray(output * gates.inputCount, (output + 1) * gates.inputCount)
   const inputWeights = padValues(weights.subarray(0, -hiddenState.length), paddedInputCount)
-  const scale = gate === CANDIDATE_GATE ? TANH_INPUT_SCALE : SIGMOID_INPUT_SCALE
-  return [gates.biases[output], ...inputWeights, ...weights.subarray(-hiddenState.length)].map(
-    (weight) => weight * scale
-  )
+  return [gates.biases[output], ...inputWeights, ...weights.subarray(-hiddenState.length)]
 }
 
 function padValues(values: Float32Array, length: number): number[] {

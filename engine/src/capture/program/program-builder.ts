@@ -1,4 +1,8 @@
-import { MAX_CONVOLUTION_OUTPUTS, OperationKind } from '../../../protocol/capture'
+import {
+  MAX_CONVOLUTION_OUTPUTS,
+  MAX_NARROW_OUTPUTS,
+  OperationKind,
+} from '../../../protocol/capture'
 import { createRefusal } from '../refusal'
 import { createChannel, listTaps, MAX_ROWS, type Channel, type Signal, type Tap } from './signal'
 
@@ -89,6 +93,7 @@ export class ProgramBuilder {
       const tile = signal.slice(start, end)
       const taps = listTaps(tile)
       const inputs = taps.length > 0 ? taps : [INPUT_ROW]
+      const slots = tile.length <= MAX_NARROW_OUTPUTS ? [...tile, ...tile] : tile
       this.operations.push({
         kind,
         inputs,
@@ -98,7 +103,7 @@ export class ProgramBuilder {
         weights: [
           ...tile.map(({ bias }) => bias),
           ...tile.map((_, index) => factors[start + index] ?? 0),
-          ...inputs.flatMap((tap) => tile.map(({ terms }) => terms.get(tap) ?? 0)),
+          ...inputs.flatMap((tap) => slots.map(({ terms }) => terms.get(tap) ?? 0)),
         ],
       })
     }
