@@ -10,9 +10,9 @@ export const GLOBAL_EQ_SPECTRUM_SOURCE = -1
 export enum OutputCommand {
   /** isMuted */
   SetMuted = 0x200,
-  /** isEnabled. A real-time instance refuses it. */
+  /** isEnabled. A real-time instance refuses to turn it off. */
   SetLimiter,
-  /** isEnabled, then one f32 for each parameter of the EQ block */
+  /** One f32 for each parameter of the EQ block */
   SetGlobalEq,
   /** nodeId, `GLOBAL_EQ_SPECTRUM_SOURCE` or `NO_SPECTRUM_SOURCE` */
   SetSpectrumSource,

@@ -8,6 +8,7 @@ import { outputChannelCount, outputChannels } from '../runtime/channels'
 import { PayloadReader } from '../runtime/payload-reader'
 import { isStreamStart } from '../runtime/stream-clock'
 import { analyzer } from './analyzer'
+import { GlobalEq } from './global-eq'
 import { Limiter } from './limiter'
 
 const MUTE_RAMP_MILLISECONDS: f32 = 5
@@ -30,6 +31,7 @@ class OutputPair {
 /** What every device output passes after the rig: Global EQ, mute and limiter. */
 export class OutputStage {
   private pairs: StaticArray<OutputPair> = new StaticArray<OutputPair>(FIRST_AUXILIARY_CHANNEL / 2)
+  private globalEq: GlobalEq = new GlobalEq()
   private muteGain: Ramp = new Ramp(0, MUTE_RAMP_MILLISECONDS)
   private muteGains: StaticArray<f32> = new StaticArray<f32>(MAX_CHUNK_FRAMES)
   private isLimiterEnabled: bool = true
@@ -42,20 +44,18 @@ export class OutputStage {
 
   /** Returns whether `code` is an `OutputCommand`. */
   handleCommand(code: i32, payload: PayloadReader): bool {
-    if (code < OutputCommand.SetMuted || code > OutputCommand.SetSpectrumSource) return false
-    const value = payload.readI32()
-    if (code === OutputCommand.SetLimiter && isRealTime) payload.refuse(Refusal.InvalidPayload)
-    if (!payload.isValid) return true
-    if (code === OutputCommand.SetMuted) setMuted(MuteReason.Client, value !== 0)
-    if (code === OutputCommand.SetLimiter) this.isLimiterEnabled = value !== 0
-    if (code === OutputCommand.SetSpectrumSource) analyzer.setSource(value)
+    if (code === OutputCommand.SetMuted) readMute(payload)
+    else if (code === OutputCommand.SetLimiter) this.readLimiterSwitch(payload)
+    else if (code === OutputCommand.SetGlobalEq) this.globalEq.readValues(payload)
+    else if (code === OutputCommand.SetSpectrumSource) analyzer.setSource(payload.readI32())
+    else return false
     return true
   }
 
   applyEqualizer(frameCount: i32): void {
     for (let index = 0; index < getPairCount(); index++) {
       const pair = this.pairs[index]
-      if (!pair.signal.isUsable(frameCount)) pair.signal.clear(frameCount)
+      this.globalEq.process(index, pair.signal, frameCount)
       if (analyzer.source === GLOBAL_EQ_SPECTRUM_SOURCE) analyzer.addChunk(pair.signal, frameCount)
     }
   }
@@ -80,6 +80,17 @@ export class OutputStage {
     }
     return isLimiting
   }
+
+  private readLimiterSwitch(payload: PayloadReader): void {
+    const isEnabled = payload.readBool()
+    if (isRealTime && !isEnabled) payload.refuse(Refusal.InvalidPayload)
+    if (payload.isValid) this.isLimiterEnabled = isEnabled
+  }
+}
+
+function readMute(payload: PayloadReader): void {
+  const isMuted = payload.readBool()
+  if (payload.isValid) setMuted(MuteReason.Client, isMuted)
 }
 
 function getPairCount(): i32 {

@@ -1,3 +1,4 @@
+import { getBlockDefinition } from '@tonekiln/rig/catalog/catalog'
 import {
   FX_LOOP,
   GLOBAL_BPM,
@@ -9,6 +10,7 @@ import {
 import { clamp } from '@tonekiln/rig/numbers'
 import { FX_LOOP_PORT, GraphCommand } from '../../protocol/graph'
 import { MAX_LATENCY_FRAMES } from '../../protocol/limits'
+import { OutputCommand } from '../../protocol/output'
 import { encodeCommand } from '../packets'
 
 /** Everything besides the preset that decides the sound. */
@@ -56,5 +58,14 @@ export function encodeSettings(settings: EngineSettings): Uint8Array[] {
       fxLoop.returnCh,
       latencyFrames
     ),
+    encodeGlobalEq(settings),
   ]
+}
+
+function encodeGlobalEq({ isPro, globalEq }: EngineSettings): Uint8Array {
+  const params = isPro && globalEq.isEnabled ? globalEq.params : {}
+  const values = getBlockDefinition('eq').parameters.map(({ id, defaultValue }) => ({
+    f32: params[id] ?? defaultValue,
+  }))
+  return encodeCommand(OutputCommand.SetGlobalEq, ...values)
 }

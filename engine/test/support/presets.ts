@@ -1,20 +1,16 @@
-import { findParameter, type BlockType } from '@tonekiln/rig/catalog/catalog'
+import type { BlockType } from '@tonekiln/rig/catalog/catalog'
 import { createBlock, createPreset } from '@tonekiln/rig/model/defaults'
 import { flattenLayout, type PathLayout } from '@tonekiln/rig/model/path-layout'
 import type { Block, Path, Preset } from '@tonekiln/rig/model/preset'
+import { parseParameterValue } from '../../node/parse-effect'
 
 /** A choice may be given by its option's id, as in `{ voicing: 'tape' }`. */
 export type TestParameters = Record<string, number | string>
 
 export function resolveParameters(type: BlockType, params: TestParameters) {
-  const entries = Object.entries(params).map(([id, value]) => {
-    if (typeof value === 'number') return [id, value] as const
-    const parameter = findParameter(type, id)
-    const options = parameter?.kind === 'choice' ? parameter.options : []
-    const index = options.findIndex((option) => option.id === value)
-    if (index < 0) throw new Error(`Parameter ${type}.${id} has no option "${value}"`)
-    return [id, index] as const
-  })
+  const entries = Object.entries(params).map(
+    ([id, value]) => [id, parseParameterValue(type, id, String(value))] as const
+  )
   return Object.fromEntries(entries)
 }
 
