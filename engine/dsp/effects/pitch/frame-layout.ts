@@ -1,0 +1,36 @@
+import { approximateSine, convertMillisecondsToWholeFrames } from '../../primitives/math'
+
+const RISE_MILLISECONDS: f32 = 69
+const FALL_MILLISECONDS: f32 = 16
+const HOP_MILLISECONDS: f32 = 4
+
+/**
+ * The analysis window is two unequal halves of Hann windows. Its long rise separates the notes of
+ * a low chord, and only its short fall adds delay. The peak is time zero of the transform.
+ */
+export class FrameLayout {
+  readonly riseFrames: i32 = convertToAlignedFrames(RISE_MILLISECONDS)
+  readonly fallFrames: i32 = convertToAlignedFrames(FALL_MILLISECONDS)
+  readonly hopFrames: i32 = convertToAlignedFrames(HOP_MILLISECONDS)
+  readonly fftSize: i32 = roundUpToPowerOfTwo(
+    convertToAlignedFrames(RISE_MILLISECONDS + FALL_MILLISECONDS)
+  )
+
+  /** `time` is in frames from the window's peak. */
+  getWindowValue(time: i32): f32 {
+    return computeHannHalf(time, time < 0 ? this.riseFrames : this.fallFrames)
+  }
+}
+
+/** Falls from 1 at time 0 to 0 at ±`halfFrames`. */
+export function computeHannHalf(time: i32, halfFrames: i32): f32 {
+  return approximateSine(f32(time) / f32(halfFrames * 2) + 0.25) * 0.5 + 0.5
+}
+
+function convertToAlignedFrames(milliseconds: f32): i32 {
+  return convertMillisecondsToWholeFrames(milliseconds) & ~3
+}
+
+function roundUpToPowerOfTwo(value: i32): i32 {
+  return 1 << (32 - clz(value - 1))
+}
