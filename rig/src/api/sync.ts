@@ -1,0 +1,57 @@
+import { z } from 'zod'
+import { MEGABYTE } from '../limits'
+import { contentHashSchema, idSchema, timestampSchema } from '../model/fields'
+
+export const MAX_SYNC_PAGE_CHANGES = 2000
+/** A page ends with the change that takes it past this many characters of JSON. */
+export const SYNC_PAGE_LENGTH = 4 * MEGABYTE
+export const MAX_SYNC_REQUEST_BYTES = 24 * MEGABYTE
+export const MEDIA_UPLOAD_FIELD = 'media'
+
+/** The server stores `data` unread, so it can relay records from a newer app. null is a delete. */
+export const syncChangeSchema = z.object({
+  kind: z.string().regex(/^[a-zA-Z]{1,40}$/),
+  id: z.string().min(1).max(64),
+  updatedAt: timestampSchema,
+  data: z.looseObject({}).nullable(),
+})
+
+const replicaShape = {
+  /** Names one install's copy of one account's data. */
+  replicaId: idSchema,
+  /** The highest revision that the replica has pulled. */
+  cursor: z.coerce.number().int().nonnegative().default(0),
+}
+
+/** `id` narrows the pull to one record. */
+export const pullQuerySchema = z
+  .object({ ...replicaShape, id: syncChangeSchema.shape.id })
+  .partial({ replicaId: true, id: true })
+
+export const pullResponseSchema = z.object({
+  changes: z.array(syncChangeSchema),
+  cursor: z.int(),
+  hasMore: z.boolean(),
+})
+
+const pushedChangeSchema = syncChangeSchema.extend({
+  /** The device's clock at the edit, if not `updatedAt`. 0 never replaces a stored record. */
+  editedAt: timestampSchema.optional(),
+})
+
+export const pushRequestSchema = z.object({
+  ...replicaShape,
+  /** The device's clock when it sent the request. */
+  sentAt: timestampSchema,
+  changes: z.array(pushedChangeSchema).max(MAX_SYNC_PAGE_CHANGES),
+})
+
+export const pushResponseSchema = z.object({ acceptedCount: z.int() })
+
+export const mediaListSchema = z.object({
+  contentHashes: z.array(contentHashSchema).max(MAX_SYNC_PAGE_CHANGES),
+})
+
+export type SyncChange = z.infer<typeof syncChangeSchema>
+export type PullQuery = z.infer<typeof pullQuerySchema>
+export type PushRequest = z.infer<typeof pushRequestSchema>

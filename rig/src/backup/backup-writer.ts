@@ -1,0 +1,84 @@
+import { strToU8 } from 'fflate'
+import { createByteSource, readChunks, type ByteSource } from '../archive/byte-source'
+import { OversizedArchiveError } from '../archive/zip-reader'
+import { writeZip } from '../archive/zip-writer'
+import { computeContentHash, type ComputeSha256 } from '../content-hash'
+import { MAX_BACKUP_BYTES } from '../limits'
+import { RECORD_KINDS } from '../model/records'
+import { listContentHashes } from '../sync/media-references'
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  getMediaEntryName,
+  getRecordsEntryName,
+  MANIFEST_ENTRY,
+  mapRecordKinds,
+  type BackupManifest,
+  type RecordsByKind,
+} from './manifest'
+import { createProgressTracker, type ReportProgress } from './progress'
+
+export interface BackupContents {
+  records: RecordsByKind
+  openMedia(contentHash: string): Promise<ByteSource | undefined>
+  computeSha256: ComputeSha256
+}
+
+interface Entry {
+  name: string
+  source: ByteSource
+  isCompressed: boolean
+}
+
+/** An upper bound on the zip headers of one entry. */
+const ENTRY_OVERHEAD_BYTES = 256
+
+/** Refuses contents over the limit at once. Media is read only as `chunks` is consumed. */
+export async function writeBackup(contents: BackupContents, onProgress?: ReportProgress) {
+  const payload = [...(await listRecordEntries(contents)), ...(await listMediaEntries(contents))]
+  const manifest: BackupManifest = {
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    createdAt: new Date().toISOString(),
+    itemCounts: mapRecordKinds((kind) => contents.records[kind].length),
+    checksums: Object.fromEntries(payload.map(({ name, checksum }) => [name, checksum])),
+  }
+  const entries = [createJsonEntry(MANIFEST_ENTRY, manifest), ...payload]
+  const totalBytes = entries.reduce((total, { source }) => total + source.size, 0)
+  if (totalBytes + entries.length * ENTRY_OVERHEAD_BYTES > MAX_BACKUP_BYTES) {
+    throw new OversizedArchiveError({ subject: 'This backup', maxBytes: MAX_BACKUP_BYTES })
+  }
+  const trackProgress = createProgressTracker(totalBytes, onProgress)
+  const inputs = entries.map((entry) => ({
+    ...entry,
+    chunks: trackProgress(readChunks(entry.source)),
+  }))
+  return { manifest, chunks: writeZip(inputs) }
+}
+
+function listRecordEntries({ records, computeSha256 }: BackupContents) {
+  return Promise.all(
+    RECORD_KINDS.map(async (kind) => {
+      const entry = createJsonEntry(getRecordsEntryName(kind), records[kind])
+      return {
+        ...entry,
+        checksum: await computeContentHash(readChunks(entry.source), computeSha256),
+      }
+    })
+  )
+}
+
+/** A record whose media this device lacks is backed up without it. */
+async function listMediaEntries({ records, openMedia }: BackupContents) {
+  const entries: (Entry & { checksum: string })[] = []
+  for (const checksum of listContentHashes(Object.values(records).flat())) {
+    const source = await openMedia(checksum)
+    if (source)
+      entries.push({ name: getMediaEntryName(checksum), source, checksum, isCompressed: false })
+  }
+  return entries
+}
+
+function createJsonEntry(name: string, value: unknown): Entry {
+  return { name, source: createByteSource(strToU8(JSON.stringify(value))), isCompressed: true }
+}
