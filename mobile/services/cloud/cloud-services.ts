@@ -1,1 +1,25 @@
-export type CloudServices = object
+import type { SessionTokens } from '@tonekiln/rig/api/accounts'
+import type { PushService } from './push-service'
+
+export interface TokenStore {
+  /** Whether the refresh token lives in an HttpOnly cookie instead of this store. */
+  usesCookie: boolean
+  load(): Promise<SessionTokens | undefined>
+  /** undefined clears the store. */
+  save(tokens: SessionTokens | undefined): Promise<void>
+}
+
+export interface NetworkMonitor {
+  isOnline(): Promise<boolean>
+  subscribe(listener: (isOnline: boolean) => void): () => void
+}
+
+export interface CloudServices {
+  /** Undefined in a build that was made without a server address. */
+  serverUrl: string | undefined
+  tokenStore: TokenStore
+  network: NetworkMonitor
+  push?: PushService
+  /** Lets the web app open without a network. Absent where the app is installed. */
+  installOfflineCache?: () => Promise<void>
+}

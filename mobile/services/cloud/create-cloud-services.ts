@@ -1,5 +1,11 @@
 import type { CloudServices } from './cloud-services'
+import { networkMonitor } from './network-monitor'
+import { secureTokenStore } from './secure-token-store'
 
 export function createCloudServices(): CloudServices {
-  return {}
+  return {
+    serverUrl: process.env.EXPO_PUBLIC_SERVER_URL,
+    tokenStore: secureTokenStore,
+    network: networkMonitor,
+  }
 }

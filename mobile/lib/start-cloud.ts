@@ -1,0 +1,39 @@
+import { router } from 'expo-router'
+import { AppState } from 'react-native'
+import { getServices } from '@/services/services'
+import { useOwnershipStore } from '@/stores/cloud/ownership'
+import { startCloudScheduler, updateCloud } from '@/stores/cloud/scheduler'
+import { useSessionStore } from '@/stores/cloud/session'
+import { showToast } from '@/stores/toast-store'
+import { watchForBackupReminder } from './backup-reminder'
+
+/** Call once, after the stores and the Pro unlock have loaded. */
+export function startCloud(): void {
+  const { push, installOfflineCache } = getServices()
+  useSessionStore.subscribe(({ isExpired }, previous) => {
+    if (isExpired && !previous.isExpired) promptForSignIn()
+  })
+  useOwnershipStore.subscribe(
+    ({ undecidedAccountId }) => undecidedAccountId && promptForDataChoice()
+  )
+  AppState.addEventListener('change', (state) => state === 'active' && updateCloud())
+  startCloudScheduler()
+  watchForBackupReminder()
+  push?.onMessage(({ title, body }) => showToast(`${title}: ${body}`))
+  push?.register().catch((error) => console.warn('Push registration failed', error))
+  installOfflineCache?.().catch((error) =>
+    console.warn('Service worker registration failed', error)
+  )
+}
+
+function promptForSignIn(): void {
+  showToast('Backup and sync are paused until you sign in again.', {
+    action: { label: 'Sign in', onPress: () => router.navigate('/sign-in') },
+  })
+}
+
+function promptForDataChoice(): void {
+  showToast('Choose which data this device should use.', {
+    action: { label: 'Choose', onPress: () => router.navigate('/backup') },
+  })
+}

@@ -1,0 +1,101 @@
+import {
+  BACKUP_UPLOAD_FIELD,
+  cloudBackupSchema,
+  type BackupUpload,
+  type CloudBackup,
+} from '@tonekiln/rig/api/backups'
+import type { Chunks } from '@tonekiln/rig/archive/byte-source'
+import type { ZipEntry } from '@tonekiln/rig/archive/zip-reader'
+import { BackupReader } from '@tonekiln/rig/backup/backup-reader'
+import { writeBackup } from '@tonekiln/rig/backup/backup-writer'
+import { mapRecordKinds } from '@tonekiln/rig/backup/manifest'
+import { createProgressTracker } from '@tonekiln/rig/backup/progress'
+import type { RecordKind, RecordOf } from '@tonekiln/rig/model/records'
+import { listContentHashes } from '@tonekiln/rig/sync/media-references'
+import { hasMedia, openMedia, storeMedia } from '@/db/media'
+import { createUploadForm, downloadFile } from '@/services/cloud/transfers'
+import { getServices } from '@/services/services'
+import { createTemporaryPath } from '@/services/storage/file-paths'
+import { listRecords } from '../records'
+import { startPhase } from './activity'
+import { getApiClient } from './session'
+
+export interface UnpackedRecord {
+  kind: RecordKind
+  id: string
+  record: RecordOf<RecordKind>
+}
+
+export function packLocalData() {
+  const { computeSha256 } = getServices()
+  const contents = { records: mapRecordKinds(listRecords), openMedia, computeSha256 }
+  return writeBackup(contents, startPhase('Packing the backup'))
+}
+
+export async function uploadLocalData(upload: BackupUpload): Promise<CloudBackup> {
+  const { chunks } = await packLocalData()
+  return processTemporaryFile(chunks, async (path) =>
+    getApiClient().fetchJson(cloudBackupSchema, {
+      method: 'post',
+      url: '/backups',
+      ...createUploadForm(
+        BACKUP_UPLOAD_FIELD,
+        await getServices().files.getUploadBody(path),
+        upload
+      ),
+      onUploadProgress: startPhase('Uploading the backup'),
+    })
+  )
+}
+
+/** The reader is valid until `readBackup` settles. */
+export function readCloudBackup<Result>(
+  { id, sizeBytes }: CloudBackup,
+  readBackup: (reader: BackupReader) => Promise<Result>
+): Promise<Result> {
+  const { files, computeSha256 } = getServices()
+  const reportProgress = startPhase('Downloading the backup')
+  const chunks = downloadFile(getApiClient(), `/backups/${id}/archive`, (byteCount) =>
+    reportProgress(byteCount / sizeBytes)
+  )
+  return processTemporaryFile(chunks, async (path) => {
+    const source = await files.open(path)
+    if (!source) throw new Error(`The downloaded file at path ${path} does not exist`)
+    return readBackup(await BackupReader.open(source, computeSha256))
+  })
+}
+
+/** Verifies the whole archive, then stores the media of `kinds`. Changes no record. */
+export async function unpackBackup(reader: BackupReader, kinds: RecordKind[]) {
+  await reader.verifyChecksums(startPhase('Checking the backup'))
+  const unpacked: UnpackedRecord[] = []
+  for (const kind of kinds) {
+    for (const record of await reader.readRecords(kind))
+      unpacked.push({ kind, id: record.id, record })
+  }
+  await unpackMedia(reader, listContentHashes(unpacked.map(({ record }) => record)))
+  return unpacked
+}
+
+async function unpackMedia(reader: BackupReader, contentHashes: string[]): Promise<void> {
+  const missingEntries = new Map<string, ZipEntry>()
+  for (const contentHash of contentHashes) {
+    const entry = reader.findMedia(contentHash)
+    if (!(await hasMedia(contentHash)) && entry) missingEntries.set(contentHash, entry)
+  }
+  const totalBytes = [...missingEntries.values()].reduce((total, { size }) => total + size, 0)
+  const trackProgress = createProgressTracker(totalBytes, startPhase('Restoring'))
+  for (const [contentHash, entry] of missingEntries) {
+    await storeMedia(trackProgress(entry.readChunks()), contentHash)
+  }
+}
+
+async function processTemporaryFile<Result>(
+  chunks: Chunks,
+  processFile: (path: string) => Promise<Result>
+): Promise<Result> {
+  const { files } = getServices()
+  const path = createTemporaryPath()
+  await files.write(path, chunks)
+  return processFile(path).finally(() => files.remove(path))
+}
