@@ -4,7 +4,13 @@ import { build } from 'esbuild'
 import { getModuleFileName, parseModuleVariant } from '../wasm/module-variant'
 import { checkCatalog } from './check-catalog'
 import { buildModule } from './compile-module'
-import { ENGINE_DIRECTORY, listFileNames, PUBLIC_DIRECTORY, writeIfChanged } from './files'
+import {
+  ENGINE_DIRECTORY,
+  hashSources,
+  listFileNames,
+  PUBLIC_DIRECTORY,
+  writeIfChanged,
+} from './files'
 import { generateSources } from './generate-sources'
 
 const ENTRY_SUFFIX = '.entry.ts'
@@ -22,12 +28,26 @@ async function buildEngine(): Promise<void> {
   })
   checkCatalog()
   generateSources()
+  writeBuildId()
   for (const variant of values.variant.map(parseModuleVariant)) {
     const module = await buildModule(variant)
     if (variant === 'checked') continue
     writeIfChanged(join(PUBLIC_DIRECTORY, getModuleFileName(variant)), module)
   }
   await bundleEntries()
+}
+
+/** The id changes with any code that shapes a prepared resource, so it can key caches of them. */
+function writeBuildId(): void {
+  const hash = hashSources([
+    'dsp',
+    'protocol',
+    'src/capture',
+    'src/impulse-response',
+    'src/audio-file',
+  ])
+  const source = `export const ENGINE_BUILD_ID = '${hash.slice(0, 12)}'\n`
+  writeIfChanged(join(ENGINE_DIRECTORY, 'src/generated/build-id.ts'), source)
 }
 
 async function bundleEntries(): Promise<void> {

@@ -21,7 +21,7 @@ function* listProblems(definition: BlockDefinition<BlockType>): Generator<string
   const parameterIds = parameters.map(({ id }) => id)
   const effectPath = `dsp/effects/${type}.ts`
   if (!isRoutingBlock(definition) && !existsSync(join(ENGINE_DIRECTORY, effectPath))) {
-    console.warn(`Block type "${type}" has no file ${effectPath}`)
+    yield `has no file ${effectPath}`
   }
   if (parameters.length > MAX_BLOCK_PARAMETERS) {
     yield `has ${parameters.length} parameters; the limit is ${MAX_BLOCK_PARAMETERS}`

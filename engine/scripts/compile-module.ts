@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto'
 import { existsSync, readFileSync } from 'node:fs'
 import { createRequire } from 'node:module'
 import { join } from 'node:path'
@@ -7,7 +6,7 @@ import {
   BUILD_DIRECTORY,
   ENGINE_DIRECTORY,
   hasContents,
-  listFileNames,
+  hashSources,
   writeIfChanged,
 } from './files'
 
@@ -34,26 +33,13 @@ const MAX_INLINED_FUNCTION_SIZE = 200
 export async function buildModule(variant: ModuleVariant): Promise<Uint8Array> {
   const modulePath = join(BUILD_DIRECTORY, getModuleFileName(variant))
   const hashPath = `${modulePath}.sha256`
-  const sourceHash = hashSources()
+  const compilerManifest = createRequire(import.meta.url).resolve('assemblyscript/package.json')
+  const sourceHash = hashSources(['dsp', 'protocol'], [compilerManifest, import.meta.filename])
   if (!existsSync(modulePath) || !hasContents(hashPath, sourceHash)) {
     writeIfChanged(modulePath, await compileModule(variant))
     writeIfChanged(hashPath, sourceHash)
   }
   return readFileSync(modulePath)
-}
-
-function hashSources(): string {
-  const compilerManifest = createRequire(import.meta.url).resolve('assemblyscript/package.json')
-  const sourcePaths = ['dsp', 'protocol'].flatMap((directory) =>
-    listFileNames(directory, '.ts', true).map((name) =>
-      join(ENGINE_DIRECTORY, directory, `${name}.ts`)
-    )
-  )
-  const hash = createHash('sha256')
-  for (const path of [compilerManifest, import.meta.filename, ...sourcePaths]) {
-    hash.update(readFileSync(path))
-  }
-  return hash.digest('hex')
 }
 
 async function compileModule(variant: ModuleVariant): Promise<Uint8Array> {

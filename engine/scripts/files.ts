@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto'
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { dirname, join } from 'node:path'
 
@@ -13,6 +14,18 @@ export function listFileNames(directory: string, suffix: string, recursive = fal
     .filter((fileName) => fileName.endsWith(suffix))
     .map((fileName) => fileName.slice(0, -suffix.length))
     .sort()
+}
+
+/** The SHA-256 of all TypeScript files under some directories of the engine, and of `extraPaths`. */
+export function hashSources(directories: string[], extraPaths: string[] = []): string {
+  const paths = directories.flatMap((directory) =>
+    listFileNames(directory, '.ts', true).map((name) =>
+      join(ENGINE_DIRECTORY, directory, `${name}.ts`)
+    )
+  )
+  const hash = createHash('sha256')
+  for (const path of [...paths, ...extraPaths]) hash.update(readFileSync(path))
+  return hash.digest('hex')
 }
 
 export function hasContents(path: string, contents: string | Uint8Array): boolean {

@@ -46,10 +46,7 @@ function generateBlocks(): string[] {
 }
 
 function generateEffects(): string[] {
-  const effects = BLOCK_DEFINITIONS.filter(
-    (definition) =>
-      !isRoutingBlock(definition) && listFileNames('dsp/effects', '.ts').includes(definition.type)
-  )
+  const effects = BLOCK_DEFINITIONS.filter((definition) => !isRoutingBlock(definition))
   const types = effects.map(({ type }) => type)
   const fileTypes = effects.filter(({ fileKind }) => fileKind).map(({ type }) => type)
   const formatCase = (call: string, argumentList: string) => (type: string) => {
