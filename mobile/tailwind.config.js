@@ -6,10 +6,8 @@ const colors = Object.fromEntries(
 
 module.exports = {
   darkMode: 'class',
-  content: {
-    relative: true,
-    files: ['./{app,components,theme}/**/*.tsx', './dev/*.tsx'],
-  },
+  // Absolute, because the dev entry loads this file from another directory.
+  content: [`${__dirname}/{app,components,theme}/**/*.tsx`, `${__dirname}/dev/*.tsx`],
   presets: [require('nativewind/preset')],
   // font-medium and font-semibold select a family: see FONT_FAMILIES.
   corePlugins: { fontWeight: false },

@@ -1,6 +1,6 @@
 import { ProRequiredError } from '@tonekiln/rig/pro'
 import { UserError } from '@tonekiln/rig/user-error'
-import { router } from 'expo-router'
+import { openUpsell } from '@/components/pro/open-upsell'
 import { showToast } from '@/stores/toast-store'
 
 /** Starts `action` synchronously. If it fails, reports the error and resolves to undefined. */
@@ -16,10 +16,7 @@ export async function runAction<Result>(
 }
 
 export function reportError(error: unknown): void {
-  if (error instanceof ProRequiredError) {
-    router.navigate({ pathname: '/pro', params: { feature: error.feature } })
-    return
-  }
+  if (error instanceof ProRequiredError) return openUpsell(error.feature)
   if (!(error instanceof UserError)) console.error(error)
   showToast(describeError(error), { tone: 'error' })
 }

@@ -2,11 +2,6 @@ import { useIsFocused } from 'expo-router'
 import { useEffect, useEffectEvent } from 'react'
 import { dispatchKeyEvent, type KeyBindings } from './key-bindings'
 
-let wasShiftKeyDown = false
-
-// Gesture events carry no modifier keys, so they are read from the pointer event behind them.
-window.addEventListener('pointermove', (event) => (wasShiftKeyDown = event.shiftKey), true)
-
 /** Applies `bindings` while the screen is in front, no dialog is open and no field has focus. */
 export function useKeyboardShortcuts(bindings: KeyBindings): void {
   const isFocused = useIsFocused()
@@ -21,8 +16,4 @@ export function useKeyboardShortcuts(bindings: KeyBindings): void {
     window.addEventListener('keydown', handleKeyDown)
     return () => window.removeEventListener('keydown', handleKeyDown)
   }, [isFocused])
-}
-
-export function isShiftKeyDown(): boolean {
-  return wasShiftKeyDown
 }

@@ -70,6 +70,11 @@ export function showActionMenu(options: MenuOptions): void {
   void openDialog({ kind: 'menu', options })
 }
 
+/** Cancels every open confirmation, prompt and menu. */
+export function closeAllDialogs(): void {
+  for (const dialog of useDialogStore.getState().dialogs) dialog.close()
+}
+
 function openDialog(request: DialogRequest): Promise<unknown> {
   return new Promise((resolve) => {
     const id = nextDialogId++

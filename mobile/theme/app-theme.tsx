@@ -3,6 +3,8 @@ import { StatusBar } from 'expo-status-bar'
 import { setBackgroundColorAsync } from 'expo-system-ui'
 import { useEffect, type ReactNode } from 'react'
 import { useColorScheme } from 'react-native'
+import { useSetting } from '@/stores/settings'
+import { APPEARANCE } from './appearance'
 import { ThemeScope } from './theme-scope'
 import { COLORS, type ColorScheme } from './tokens'
 
@@ -33,6 +35,8 @@ export function AppTheme({ children }: { children: ReactNode }) {
 
 function useAppScheme(): ColorScheme {
   const systemScheme = useColorScheme()
+  const appearance = useSetting(APPEARANCE)
   if (DARK_PATHNAMES.includes(usePathname())) return 'dark'
+  if (appearance !== 'system') return appearance
   return systemScheme === 'dark' ? 'dark' : 'light'
 }

@@ -1,6 +1,5 @@
 import type { RangeParameter } from '@tonekiln/rig/catalog/definition'
 import { denormalizeValue, normalizeValue } from '@tonekiln/rig/catalog/parameter-values'
-import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { formatValue } from '@/lib/format-value'
@@ -21,8 +20,8 @@ interface KnobProps {
   onChangeEnd?: (value: number) => void
   color?: ColorName
   size?: number
-  /** Replaces the label and the value under the dial. */
-  caption?: ReactNode
+  /** False leaves out the label and the value under the dial. */
+  hasCaption?: boolean
   disabled?: boolean
   className?: string
 }
@@ -35,7 +34,7 @@ export function Knob({
   onChangeEnd,
   color = 'primary',
   size = 64,
-  caption,
+  hasCaption = true,
   disabled = false,
   className,
 }: KnobProps) {
@@ -86,7 +85,7 @@ export function Knob({
           />
         </View>
       </GestureDetector>
-      {caption ?? (
+      {hasCaption && (
         <Pressable
           role="button"
           aria-label={`Type a value for ${name}`}

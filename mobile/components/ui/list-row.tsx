@@ -9,6 +9,8 @@ import { Text } from './text'
 interface ListRowProps {
   title: string
   subtitle?: string
+  /** Rendered under the title and the subtitle. */
+  detail?: ReactNode
   icon?: LucideIcon
   leading?: ReactNode
   /** Rendered beside the pressable area, so it can hold buttons. */
@@ -36,6 +38,7 @@ export function ListRow(props: ListRowProps) {
             {subtitle}
           </Text>
         )}
+        {props.detail}
       </View>
       {hasChevron && <Icon as={ChevronRight} size={18} color="muted-foreground" />}
     </>

@@ -1,6 +1,5 @@
 import NativeSlider from '@react-native-community/slider'
 import { clamp } from '@tonekiln/rig/numbers'
-import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { mergeClasses } from '@/lib/merge-classes'
 import { useColors } from '@/theme/theme-scope'
@@ -12,8 +11,8 @@ interface SliderProps extends RangeProps {
   /** Called once after a drag or a key press, with the final value. */
   onChangeEnd?: (value: number) => void
   color?: ColorName
-  /** Replaces the row with the label and the value. */
-  header?: ReactNode
+  /** False leaves out the row with the label and the value. */
+  hasHeader?: boolean
 }
 
 const CONTINUOUS_KEY_STEP_COUNT = 100
@@ -28,7 +27,7 @@ export function Slider({
   onChange,
   onChangeEnd,
   color = 'primary',
-  header,
+  hasHeader = true,
   disabled = false,
   className,
 }: SliderProps) {
@@ -51,7 +50,7 @@ export function Slider({
 
   return (
     <View aria-disabled={disabled} className={mergeClasses(disabled && 'opacity-40', className)}>
-      {header ?? (
+      {hasHeader && (
         <View className="flex-row items-center justify-between gap-3">
           <Text className="shrink font-medium">{label}</Text>
           <Text variant="reading">{formatValue(value)}</Text>

@@ -1,7 +1,7 @@
 import { clamp } from '@tonekiln/rig/numbers'
 import { useRef } from 'react'
 import { Gesture } from 'react-native-gesture-handler'
-import { isShiftKeyDown } from '@/lib/use-keyboard-shortcuts'
+import { isShiftKeyDown } from '@/lib/pointer'
 import { useStableCallback } from '@/lib/use-stable-callback'
 
 interface KnobGestureOptions {
