@@ -1,3 +1,4 @@
+/* global __dirname */
 const { COLORS, FONT_FAMILIES, WIDE_LAYOUT_WIDTH } = require('./theme/tokens')
 
 const colors = Object.fromEntries(
