@@ -1,10 +1,14 @@
 import { contentHashSchema } from '@tonekiln/rig/model/fields'
 import { channelIndexSchema } from '@tonekiln/rig/model/preset'
-import { defineSetting } from '@tonekiln/rig/model/settings'
+import { defineSetting, type SettingValue } from '@tonekiln/rig/model/settings'
 import { z } from 'zod'
+
+export type InputSourceName = SettingValue<typeof INPUT_SOURCE>
 
 export const BUFFER_SIZES = [32, 64, 128, 256, 512, 1024] as const
 export const SAMPLE_RATES = [44_100, 48_000, 88_200, 96_000] as const
+export const MIN_LEVEL_DBU = -20
+export const MAX_LEVEL_DBU = 30
 
 /** `null` until a stream has opened once. */
 const deviceSchema = z.object({ id: z.string(), name: z.string() }).nullable()
@@ -26,7 +30,7 @@ export const SAMPLE_RATE = defineSetting(
 export const INPUT_CALIBRATION = defineSetting(
   'inputCalibration',
   'install',
-  z.object({ isEnabled: z.boolean(), levelDbu: z.number().min(-10).max(30) }),
+  z.object({ isEnabled: z.boolean(), levelDbu: z.number().min(MIN_LEVEL_DBU).max(MAX_LEVEL_DBU) }),
   { isEnabled: false, levelDbu: 12 }
 )
 

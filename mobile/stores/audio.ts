@@ -4,9 +4,8 @@ import type {
   AudioDeviceList,
   InputPermission,
   StreamFormat,
-  StreamStatistics,
 } from '@/services/audio/audio-devices'
-import { INPUT_CHANNEL, INPUT_SOURCE, UNMUTED_PAIRINGS } from './audio-settings'
+import { INPUT_CHANNEL, UNMUTED_PAIRINGS } from './audio-settings'
 import { getSetting, saveSetting, useSetting } from './settings'
 
 export type AudioStatus =
@@ -20,8 +19,13 @@ export interface AudioState {
   inputDevice: AudioDevice | null
   outputDevice: AudioDevice | null
   format: StreamFormat | null
-  statistics: StreamStatistics | null
   isMuted: boolean
+  underrunCount: number
+  /** The device has been failing to keep up for a few seconds. */
+  isOverloaded: boolean
+  reportedRoundTripSeconds?: number
+  /** Why the engine is not playing the editor's preset. */
+  presetError?: string
   /** Set while `status` is `disconnected`. */
   missingDeviceName?: string
   /** Set while `status` is `failed`. */
@@ -38,8 +42,9 @@ export const useAudioStore = create<AudioState>(() => ({
   inputDevice: null,
   outputDevice: null,
   format: null,
-  statistics: null,
   isMuted: true,
+  underrunCount: 0,
+  isOverloaded: false,
 }))
 
 /** Takes effect before it is stored, so that a failed write cannot keep the sound on. */
@@ -81,6 +86,5 @@ function resolveChannel(channel: number, format: StreamFormat | null): number {
 
 function getPairingKey(): string {
   const { inputDevice, outputDevice } = useAudioStore.getState()
-  const isLiveInput = getSetting(INPUT_SOURCE) === 'device'
-  return JSON.stringify([inputDevice?.name, outputDevice?.name, isLiveInput])
+  return JSON.stringify([inputDevice?.name, outputDevice?.name])
 }

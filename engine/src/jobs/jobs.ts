@@ -1,4 +1,5 @@
 import { inspectLibraryFile } from '../library-file'
+import { prepareResource, type PreparationRequest, type SourceFile } from '../prepare-resource'
 import type { JobContext } from './job-context'
 
 /**
@@ -8,11 +9,16 @@ import type { JobContext } from './job-context'
 export const JOBS = {
   inspectLibraryFile: ({ bytes }: { bytes: Uint8Array }, context: JobContext) =>
     inspectLibraryFile(bytes, context.createOfflineTransport),
+  prepareResource: (
+    input: { request: PreparationRequest; file: SourceFile },
+    context: JobContext
+  ) => prepareResource(input.request, input.file, context.createOfflineTransport),
 } satisfies Record<string, (input: never, context: JobContext) => unknown>
 
 export type JobName = keyof typeof JOBS
 export type JobInput<Name extends JobName> = Parameters<(typeof JOBS)[Name]>[0]
-export type JobResult<Name extends JobName> = Awaited<ReturnType<(typeof JOBS)[Name]>>
+export type JobResult<Name extends JobName> =
+  ReturnType<(typeof JOBS)[Name]> extends Promise<infer Result> ? Result : never
 
 export function executeJob<Name extends JobName>(
   name: Name,

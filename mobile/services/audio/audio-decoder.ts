@@ -1,16 +1,12 @@
+import type { FrameSource } from '@tonekiln/engine/streaming/paged-audio'
+
 export interface DecodeOptions {
   sampleRate: number
   maxDurationSeconds: number
 }
 
-/** Decoded audio that is read in pieces, so that a phone can keep it outside the JavaScript heap. */
-export interface DecodedAudio {
-  readonly sampleRate: number
-  /** 1 or 2: files with more channels give their first two. */
-  readonly channelCount: number
-  readonly frameCount: number
-  /** One array per channel, shorter than `frameCount` only at the end of the audio. */
-  readFrames(startFrame: number, frameCount: number): Promise<Float32Array[]>
+/** The file's first two channels. A phone can keep them outside the JavaScript heap. */
+export interface DecodedAudio extends FrameSource {
   dispose(): void
 }
 

@@ -65,7 +65,7 @@ export interface AudioDeviceService {
   /** Prompts unless the player has already decided. */
   requestPermission(): Promise<InputPermission>
   /** Absent where an app cannot open them, as in browsers. */
-  openSystemSettings?(): Promise<void>
+  openSystemSettings?: () => Promise<void>
   listDevices(): Promise<AudioDeviceList>
   /** Also fires when the permission may have changed. */
   subscribeToDeviceChanges(listener: () => void): () => void

@@ -1,0 +1,81 @@
+import { expect, type Page } from '@playwright/test'
+import { join } from 'node:path'
+import { OWNS_PRO_KEY } from '../../mobile/dev/purchase-flags'
+
+export interface OpenOptions {
+  path?: string
+  isPro?: boolean
+  /** Needs a screen with the mute button: the Chain Editor or Settings. */
+  isSoundOn?: boolean
+}
+
+export interface Recording {
+  /** The first channel. */
+  samples: Float32Array
+  channels: Float32Array[]
+  sampleRate: number
+}
+
+/** See audio-harness.js. */
+interface AudioHarness {
+  isEngineRunning(): boolean
+  listOpenInputs(): (MediaTrackSettings & { label: string })[]
+  recordOutput(seconds: number): Promise<Recording>
+  unplugInput(): void
+  replugInput(): void
+  connectLoopback(delaySeconds: number): void
+  setUnderrunning(isUnderrunning: boolean): void
+}
+
+declare global {
+  const audioHarness: AudioHarness
+}
+
+export type App = Awaited<ReturnType<typeof createApp>>
+
+const ONBOARDING_KEY = 'tonekiln.hasOnboarded'
+
+/** Call before the page's first navigation. */
+export async function createApp(page: Page) {
+  const consoleErrors: string[] = []
+  const allowedPatterns: RegExp[] = []
+  page.on('pageerror', (error) => consoleErrors.push(error.stack ?? error.message))
+  page.on('console', (message) => {
+    if (message.type() === 'error')
+      consoleErrors.push(`${message.text()} ${message.location().url}`)
+  })
+  await page.addInitScript({ path: join(import.meta.dirname, 'audio-harness.js') })
+
+  async function turnSoundOn() {
+    await page.getByRole('button', { name: 'Turn sound on' }).click()
+    await expect(page.getByRole('button', { name: 'Mute output' })).toBeVisible()
+  }
+
+  return {
+    turnSoundOn,
+
+    /** Opens the app past onboarding. */
+    async open({ path = '/', isPro = false, isSoundOn = false }: OpenOptions = {}) {
+      const flags = isPro ? [ONBOARDING_KEY, OWNS_PRO_KEY] : [ONBOARDING_KEY]
+      await page.addInitScript((keys) => {
+        for (const key of keys) localStorage[key] ??= crypto.randomUUID()
+      }, flags)
+      await page.goto(path)
+      await expect(page.getByRole('heading').first()).toBeVisible()
+      if (isSoundOn) await turnSoundOn()
+    },
+
+    /** Records what leaves the engine's worklet, from now on. */
+    async recordOutput(seconds = 0.5): Promise<Recording> {
+      await expect.poll(() => page.evaluate(() => audioHarness.isEngineRunning())).toBe(true)
+      return page.evaluate((duration) => audioHarness.recordOutput(duration), seconds)
+    },
+
+    allowConsoleError(pattern: RegExp) {
+      allowedPatterns.push(pattern)
+    },
+
+    listUnexpectedErrors: () =>
+      consoleErrors.filter((text) => !allowedPatterns.some((pattern) => pattern.test(text))),
+  }
+}

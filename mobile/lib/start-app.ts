@@ -1,0 +1,39 @@
+import { startAudio } from '@/stores/audio-stream'
+import { registerEngineBindings } from '@/stores/engine-bindings/register-bindings'
+import { loadStorage } from '@/stores/load-storage'
+import { loadOnboardingFlag, useHasOnboarded } from '@/stores/onboarding'
+import { prunePreparedResources } from '@/stores/prepared-resources'
+import { loadProUnlock, refreshPurchase } from '@/stores/pro'
+import { startCloud } from './start-cloud'
+
+/** Keeps housekeeping out of the time to the first sound. */
+const CACHE_PRUNE_DELAY_MS = 30_000
+
+let pendingStart: Promise<void> | undefined
+
+/** Resolves once the screens can be shown. It starts the app once, and retries after a failure. */
+export function startApp(): Promise<void> {
+  pendingStart ??= loadData().then(startFeatures, (error: unknown) => {
+    pendingStart = undefined
+    throw error
+  })
+  return pendingStart
+}
+
+async function loadData(): Promise<void> {
+  await Promise.all([loadStorage(), loadOnboardingFlag()])
+  loadProUnlock()
+}
+
+function startFeatures(): void {
+  registerEngineBindings()
+  // Onboarding explains the permission prompt before it starts audio.
+  if (useHasOnboarded.getState()) void startAudio()
+  startCloud()
+  refreshPurchase().catch(logBackgroundError)
+  setTimeout(() => prunePreparedResources().catch(logBackgroundError), CACHE_PRUNE_DELAY_MS)
+}
+
+function logBackgroundError(error: unknown): void {
+  console.warn('A start-up task failed', error)
+}
