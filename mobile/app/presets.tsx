@@ -1,0 +1,1 @@
+export { PresetBrowserScreen as default } from '@/components/presets/preset-browser-screen'
