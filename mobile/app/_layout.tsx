@@ -1,27 +1,25 @@
 import { useFonts } from 'expo-font'
 import { Stack } from 'expo-router'
-import * as SplashScreen from 'expo-splash-screen'
-import { useEffect } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { StartupGate } from '@/components/startup/startup-gate'
 import { DialogHost } from '@/components/ui/dialog-host'
 import { ModalHost } from '@/components/ui/modal'
 import { ToastHost } from '@/components/ui/toast-host'
 import { AppTheme } from '@/theme/app-theme'
 import { FONT_SOURCES } from '@/theme/fonts'
 
-void SplashScreen.preventAutoHideAsync()
-
 export default function RootLayout() {
   const [hasLoadedFonts, fontError] = useFonts(FONT_SOURCES)
-  const isReady = hasLoadedFonts || fontError !== null
-  useEffect(() => {
-    if (isReady) SplashScreen.hide()
-  }, [isReady])
+  if (!hasLoadedFonts && !fontError) return null
 
   return (
     <GestureHandlerRootView>
       <AppTheme>
-        <ModalHost>{isReady && <Stack screenOptions={{ headerShown: false }} />}</ModalHost>
+        <ModalHost>
+          <StartupGate>
+            <Stack screenOptions={{ headerShown: false }} />
+          </StartupGate>
+        </ModalHost>
         <DialogHost />
         <ToastHost />
       </AppTheme>

@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/screen'
-
-export default function ChainEditorRoute() {
-  return <Screen title="Chain" />
-}
+export { ChainEditor as default } from '@/components/chain/chain-editor'

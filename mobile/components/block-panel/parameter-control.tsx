@@ -1,0 +1,147 @@
+import type { ParameterDefinition } from '@tonekiln/rig/catalog/definition'
+import Keyboard from 'lucide-react-native/icons/keyboard'
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
+import { Pressable, View } from 'react-native'
+import { Knob } from '@/components/ui/knob'
+import { getParameterName, promptForParameterValue } from '@/components/ui/parameter-prompt'
+import { Select } from '@/components/ui/select'
+import { Slider } from '@/components/ui/slider'
+import { Switch } from '@/components/ui/switch'
+import { Text } from '@/components/ui/text'
+import { useAnchoredMenu } from '@/components/ui/use-anchored-menu'
+import { formatValue } from '@/lib/format-value'
+import { mergeClasses } from '@/lib/merge-classes'
+import type { MenuItem } from '@/stores/dialog-store'
+import type { ColorName } from '@/theme/tokens'
+import { SceneMark } from './scene-mark'
+
+export interface ParameterControlProps {
+  parameter: ParameterDefinition
+  value: number
+  onChange: (value: number) => void
+  /** Called once after each drag, and after every other kind of change. */
+  onChangeEnd?: () => void
+  color?: ColorName
+  isLarge?: boolean
+  /** Draws a range as a slider instead of a knob. */
+  isSlider?: boolean
+  isPerScene?: boolean
+  /** Entries that follow typing and reset in the caption's menu. */
+  listMenuItems?: () => MenuItem[]
+}
+
+const KNOB_SIZE = 60
+const LARGE_KNOB_SIZE = 76
+
+/** The control for any catalogue parameter, above a caption that opens its menu. */
+export function ParameterControl(props: ParameterControlProps) {
+  const { parameter, value, isLarge, isPerScene } = props
+  const [setAnchor, openMenu] = useAnchoredMenu()
+  const name = getParameterName(parameter)
+
+  return (
+    <View className={isLarge ? 'min-w-[104px]' : 'min-w-[86px]'}>
+      <View
+        style={{ minHeight: isLarge ? LARGE_KNOB_SIZE : KNOB_SIZE }}
+        className="items-center justify-center px-1">
+        <ParameterInput {...props} />
+      </View>
+      <Pressable
+        ref={setAnchor}
+        role="button"
+        aria-label={`${name} options`}
+        aria-haspopup="menu"
+        onPress={() => openMenu({ title: name, items: listCaptionMenuItems(props) })}
+        className="min-h-11 select-none items-center rounded-lg px-1 pt-1 hover:bg-foreground/5 active:bg-foreground/10">
+        <Text variant="label">{parameter.label}</Text>
+        {parameter.kind !== 'choice' && (
+          <Text variant="reading" className={mergeClasses(isPerScene && 'text-primary')}>
+            {formatParameterValue(parameter, value)}
+          </Text>
+        )}
+      </Pressable>
+      {isPerScene && <SceneMark className="absolute -top-1.5 right-0" />}
+    </View>
+  )
+}
+
+export function formatParameterValue(parameter: ParameterDefinition, value: number): string {
+  if (parameter.kind === 'range') return formatValue(parameter.unit, value)
+  if (parameter.kind === 'choice') return parameter.options[value].label
+  return value ? 'On' : 'Off'
+}
+
+function ParameterInput(props: ParameterControlProps) {
+  const { parameter, value, onChange, onChangeEnd, color, isLarge, isSlider } = props
+  const label = getParameterName(parameter)
+
+  if (parameter.kind === 'toggle') {
+    return (
+      <Switch
+        label={label}
+        value={value === 1}
+        onChange={(isOn) => commitValue(props, Number(isOn))}
+      />
+    )
+  }
+  if (parameter.kind === 'choice') {
+    const options = parameter.options.map((option, index) => ({ ...option, value: index }))
+    return (
+      <Select
+        label={label}
+        options={options}
+        value={value}
+        onChange={(index) => commitValue(props, index)}
+      />
+    )
+  }
+  const rangeProps = { value, onChange, onChangeEnd, color }
+  if (isSlider) {
+    const { min, max, step, unit } = parameter
+    return (
+      <Slider
+        {...rangeProps}
+        label={label}
+        min={min}
+        max={max}
+        step={step}
+        formatValue={(position) => formatValue(unit, position)}
+        hasHeader={false}
+        className={isLarge ? 'w-[200px]' : 'w-[164px]'}
+      />
+    )
+  }
+  return (
+    <Knob
+      {...rangeProps}
+      parameter={parameter}
+      size={isLarge ? LARGE_KNOB_SIZE : KNOB_SIZE}
+      hasCaption={false}
+      className="min-w-0"
+    />
+  )
+}
+
+function commitValue({ onChange, onChangeEnd }: ParameterControlProps, value: number | undefined) {
+  if (value === undefined) return
+  onChange(value)
+  onChangeEnd?.()
+}
+
+function listCaptionMenuItems(props: ParameterControlProps): MenuItem[] {
+  const { parameter, value, listMenuItems } = props
+  const items: MenuItem[] = []
+  if (parameter.kind === 'range') {
+    items.push({
+      label: 'Type a value',
+      icon: Keyboard,
+      onSelect: async () => commitValue(props, await promptForParameterValue(parameter, value)),
+    })
+  }
+  items.push({
+    label: `Reset to ${formatParameterValue(parameter, parameter.defaultValue)}`,
+    icon: RotateCcw,
+    onSelect: () => commitValue(props, parameter.defaultValue),
+  })
+  return [...items, ...(listMenuItems?.() ?? [])]
+}

@@ -1,0 +1,83 @@
+import { getBlockDefinition } from '@tonekiln/rig/catalog/catalog'
+import { listVisibleParameters, normalizeValue } from '@tonekiln/rig/catalog/parameter-values'
+import type { Block, Scene } from '@tonekiln/rig/model/preset'
+import { getBlockSubtitle, resolveBlockState } from '@tonekiln/rig/model/preset-queries'
+import Lock from 'lucide-react-native/icons/lock'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import { memo } from 'react'
+import { Pressable, View } from 'react-native'
+import { SceneMark } from '@/components/block-panel/scene-mark'
+import { Icon } from '@/components/ui/icon'
+import { mergeClasses } from '@/lib/merge-classes'
+import { toggleBypass } from '@/stores/chain-actions'
+import { setSelection } from '@/stores/chain-selection'
+import { getPedalWidth, type BoardMetrics } from './board-layout'
+import { NodeCaption } from './node-caption'
+import { PedalFace } from './pedal-face'
+import { BLOCK_ISSUE_LABELS, useBlockIssue } from './use-block-issue'
+
+export interface PedalProps {
+  block: Block
+  scene: Scene
+  metrics: BoardMetrics
+  isSelected: boolean
+}
+
+export const Pedal = memo(function Pedal({ block, scene, metrics, isSelected }: PedalProps) {
+  const definition = getBlockDefinition(block.type)
+  const { bypassed, params } = resolveBlockState(block, scene)
+  const issue = useBlockIssue(block, params)
+  const override = scene.overrides[block.id]
+  const hasSceneValues =
+    override !== undefined &&
+    (override.bypassed !== undefined || Object.keys(override.params).length > 0)
+  const details = [
+    bypassed && 'Off',
+    issue ? BLOCK_ISSUE_LABELS[issue] : getBlockSubtitle(block, params),
+  ].filter(Boolean)
+  const knobPositions = listVisibleParameters(definition, params)
+    .filter(({ kind }) => kind === 'range')
+    .map((parameter) => normalizeValue(parameter, params[parameter.id]))
+  // On a smaller pedal a 44-point switch would take the taps meant to select it.
+  const hasFootswitch = metrics.pedalScale >= 1
+
+  return (
+    <View>
+      {isSelected && <View className="absolute -inset-1 rounded-[14px] border-2 border-primary" />}
+      <Pressable
+        role="button"
+        aria-label={[definition.label, ...details].join(', ')}
+        aria-expanded={isSelected}
+        onPress={() => setSelection(block.id)}
+        className="select-none rounded-[10px] active:opacity-80">
+        <PedalFace
+          definition={definition}
+          width={getPedalWidth(block)}
+          scale={metrics.pedalScale}
+          isBypassed={bypassed}
+          knobPositions={knobPositions}
+        />
+      </Pressable>
+      <NodeCaption
+        text={details.join(' · ')}
+        overhang={metrics.pedalGap / 2 - 2}
+        className={mergeClasses(isSelected && 'text-foreground', issue && 'text-warning')}
+      />
+      {hasFootswitch && (
+        <Pressable
+          role="button"
+          aria-label={`Turn ${bypassed ? 'on' : 'off'} ${definition.label}`}
+          tabIndex={-1}
+          onPress={() => toggleBypass(block)}
+          className="absolute -bottom-1 h-11 w-11 self-center rounded-full hover:bg-card/15 active:bg-card/30"
+        />
+      )}
+      {hasSceneValues && <SceneMark className="absolute -right-2 -top-2" />}
+      {issue && (
+        <View className="absolute -left-2 -top-2 h-[22px] w-[22px] items-center justify-center rounded-full border border-warning bg-card">
+          <Icon as={issue === 'locked' ? Lock : TriangleAlert} size={12} color="warning" />
+        </View>
+      )}
+    </View>
+  )
+})

@@ -1,0 +1,26 @@
+import { getBlockDefinition, type ParameterValues } from '@tonekiln/rig/catalog/catalog'
+import type { Block } from '@tonekiln/rig/model/preset'
+import { usesFile } from '@tonekiln/rig/model/preset-queries'
+import { useHasFxLoopChannels } from '@/stores/audio'
+import { useLibraryFile } from '@/stores/library-queries'
+import { useIsPro } from '@/stores/pro'
+
+export type BlockIssue = keyof typeof BLOCK_ISSUE_LABELS
+
+export const BLOCK_ISSUE_LABELS = {
+  locked: 'Needs Pro',
+  'no-channels': 'No channels',
+  'no-file': 'No file',
+  'missing-file': 'Missing',
+}
+
+/** Why the block passes audio through unchanged, if it does. */
+export function useBlockIssue(block: Block, params: ParameterValues): BlockIssue | undefined {
+  const isPro = useIsPro()
+  const hasFxLoopChannels = useHasFxLoopChannels()
+  const file = useLibraryFile(block.file?.contentHash)
+  if (getBlockDefinition(block.type).proFeature && !isPro) return 'locked'
+  if (block.type === 'fx-loop' && !hasFxLoopChannels) return 'no-channels'
+  if (usesFile(block, params) && !file) return block.file ? 'missing-file' : 'no-file'
+  return undefined
+}

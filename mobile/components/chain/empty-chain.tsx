@@ -1,0 +1,28 @@
+import { router } from 'expo-router'
+import Guitar from 'lucide-react-native/icons/guitar'
+import { ScrollView, View } from 'react-native'
+import { PLACEMENT_CLASSES, type PanelPlacement } from '@/components/block-panel/panel-frame'
+import { Button } from '@/components/ui/button'
+import { EmptyState } from '@/components/ui/empty-state'
+import { mergeClasses } from '@/lib/merge-classes'
+import { insertAmpAndCab } from '@/stores/chain-actions'
+
+export function EmptyChain({ placement }: { placement: PanelPlacement }) {
+  return (
+    <View className={mergeClasses('border-border bg-card', PLACEMENT_CLASSES[placement])}>
+      <ScrollView contentContainerClassName="grow">
+        <EmptyState
+          icon={Guitar}
+          title="Build your tone"
+          description="This chain is empty, so you hear your instrument as it is. Start with an amp, or press + on a cable for any block.">
+          <Button label="Start with an amp" onPress={insertAmpAndCab} />
+          <Button
+            variant="secondary"
+            label="Pick a preset"
+            onPress={() => router.navigate('/presets')}
+          />
+        </EmptyState>
+      </ScrollView>
+    </View>
+  )
+}

@@ -1,0 +1,73 @@
+import { defineGain } from '@tonekiln/rig/catalog/definition'
+import { editPreset } from '@tonekiln/rig/edits/edit-preset'
+import CopyPlus from 'lucide-react-native/icons/copy-plus'
+import Gauge from 'lucide-react-native/icons/gauge'
+import ListRestart from 'lucide-react-native/icons/list-restart'
+import Pencil from 'lucide-react-native/icons/pencil'
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
+import { promptForParameterValue } from '@/components/ui/parameter-prompt'
+import { formatValue } from '@/lib/format-value'
+import { getOpenPreset } from '@/stores/chain-actions'
+import { promptForName, showActionMenu, type MenuItem } from '@/stores/dialog-store'
+import { applyEdit, revertPreset, savePresetAs, undoEdit, useEditorStore } from '@/stores/editor'
+import { renamePreset } from '@/stores/presets'
+
+const PRESET_LEVEL = defineGain('trimDb', 'Preset level', -24, 24)
+
+export function listPresetMenuItems(): MenuItem[] {
+  const { preset, isDirty, undoStack } = useEditorStore.getState()
+  return [
+    { label: 'Save as…', icon: CopyPlus, onSelect: promptSaveAs },
+    { label: 'Rename…', icon: Pencil, onSelect: promptRename },
+    {
+      label: 'Preset level…',
+      description: formatValue('decibels', preset.trimDb),
+      icon: Gauge,
+      onSelect: promptPresetLevel,
+    },
+    {
+      label: 'Undo history…',
+      icon: ListRestart,
+      disabled: undoStack.length === 0,
+      onSelect: showUndoHistory,
+    },
+    { label: 'Revert to saved', icon: RotateCcw, disabled: !isDirty, onSelect: revertPreset },
+  ]
+}
+
+export async function promptSaveAs(): Promise<void> {
+  const name = await promptForName({
+    title: 'Save as a new preset',
+    initialValue: getOpenPreset().name,
+  })
+  if (name) await savePresetAs(name)
+}
+
+async function promptRename(): Promise<void> {
+  const preset = getOpenPreset()
+  const name = await promptForName({
+    title: 'Rename preset',
+    initialValue: preset.name,
+    confirmLabel: 'Rename',
+  })
+  if (name) await renamePreset(preset.id, name)
+}
+
+async function promptPresetLevel(): Promise<void> {
+  const trimDb = await promptForParameterValue(PRESET_LEVEL, getOpenPreset().trimDb)
+  if (trimDb === undefined) return
+  applyEdit(PRESET_LEVEL.label, (preset) => editPreset(preset, (draft) => (draft.trimDb = trimDb)))
+}
+
+function showUndoHistory(): void {
+  const newestFirst = [...useEditorStore.getState().undoStack].reverse()
+  const items = newestFirst.map(({ label }, index) => ({
+    label: `Undo ${label}`,
+    onSelect: () => undoSteps(index + 1),
+  }))
+  showActionMenu({ title: 'Undo back to', items })
+}
+
+function undoSteps(stepCount: number): void {
+  for (let step = 0; step < stepCount; step++) undoEdit()
+}
