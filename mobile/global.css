@@ -2,9 +2,19 @@
 @tailwind components;
 @tailwind utilities;
 
+/* Drawn inside the control, so that a scroll view never clips it. */
 :focus-visible {
-  outline: 2px solid rgb(var(--primary));
-  outline-offset: 1px;
+  outline: 2px solid rgb(var(--foreground));
+  outline-offset: -2px;
+}
+
+input:focus-visible {
+  outline-color: rgb(var(--primary));
+}
+
+[role='slider']:focus-visible,
+[role='switch']:focus-visible {
+  outline-offset: 2px;
 }
 
 [aria-modal]:focus-visible,

@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font'
 import { Stack } from 'expo-router'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { AppBanners } from '@/components/banners/app-banners'
 import { StartupGate } from '@/components/startup/startup-gate'
 import { DialogHost } from '@/components/ui/dialog-host'
 import { ModalHost } from '@/components/ui/modal'
@@ -17,7 +18,9 @@ export default function RootLayout() {
       <AppTheme>
         <ModalHost>
           <StartupGate>
-            <Stack screenOptions={{ headerShown: false }} />
+            <AppBanners>
+              <Stack screenOptions={{ headerShown: false }} />
+            </AppBanners>
           </StartupGate>
         </ModalHost>
         <DialogHost />

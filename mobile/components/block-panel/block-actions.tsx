@@ -2,6 +2,7 @@ import { getBlock } from '@tonekiln/rig/model/preset-queries'
 import { memo } from 'react'
 import { MenuButton } from '@/components/ui/menu-button'
 import { Switch } from '@/components/ui/switch'
+import { Text } from '@/components/ui/text'
 import { getOpenPreset, toggleBypass } from '@/stores/chain-actions'
 import { listBlockMenuItems } from './block-menu'
 import { SceneMark } from './scene-mark'
@@ -26,11 +27,16 @@ export const BlockActions = memo(function BlockActions({
     <>
       {isBypassPerScene && <SceneMark className="mr-1" />}
       {isBypassed !== undefined && (
-        <Switch
-          label={`${label} on`}
-          value={!isBypassed}
-          onChange={() => toggleBypass(readBlock())}
-        />
+        <>
+          <Text aria-hidden variant="label" className="min-w-6 text-right">
+            {isBypassed ? 'Off' : 'On'}
+          </Text>
+          <Switch
+            label={`${label} on`}
+            value={!isBypassed}
+            onChange={() => toggleBypass(readBlock())}
+          />
+        </>
       )}
       <MenuButton
         label="Block options"

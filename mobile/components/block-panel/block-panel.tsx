@@ -57,7 +57,7 @@ export function BlockPanel({ blockId, placement }: { blockId: string; placement:
         )}
         <ScrollView
           className={isDocked ? 'flex-1' : ''}
-          contentContainerClassName="grow justify-center gap-3 px-4 pb-2">
+          contentContainerClassName="grow justify-center gap-3 px-4 pb-2 pt-1.5">
           <BlockIssueBanner block={block} params={params} picker={picker} />
           {hasSources && !isDocked && <SourceStepper {...picker} />}
           {block.type === 'eq' ? (
@@ -78,14 +78,7 @@ function BlockEq({ blockId, params }: { blockId: string; params: ParameterValues
       spectrumTarget={blockId}
       onChange={(values) => adjustParameters('EQ band', blockId, values)}
       onChangeEnd={finishContinuousEdit}
-      renderParameter={(parameter) => (
-        <BlockParameter
-          blockId={blockId}
-          parameter={parameter}
-          value={params[parameter.id]}
-          color="filter"
-        />
-      )}
+      renderParameter={(controlProps) => <BlockParameter blockId={blockId} {...controlProps} />}
     />
   )
 }

@@ -11,6 +11,7 @@ import { createFileReference, type ModelFile } from '@tonekiln/rig/model/library
 import type { Block } from '@tonekiln/rig/model/preset'
 import { findBlock, usesFile } from '@tonekiln/rig/model/preset-queries'
 import { createTextSearch } from '@tonekiln/rig/text-search'
+import { UserError } from '@tonekiln/rig/user-error'
 import { useMemo } from 'react'
 import { adjustParameters, getOpenPreset } from '@/stores/chain-actions'
 import { applyContinuousEdit, finishContinuousEdit } from '@/stores/editor'
@@ -33,7 +34,7 @@ export interface SourcePickerProps {
   selectedKey: string | undefined
 }
 
-export const FILE_NOUNS = { capture: 'capture', 'impulse-response': 'IR' }
+export const FILE_NOUNS = { capture: 'captures', 'impulse-response': 'IRs' }
 
 const searchVoicings = createTextSearch(
   ({ name, description = '' }: Voicing) => `${name} ${description}`
@@ -88,9 +89,12 @@ export function auditionSource(
 
 /** Imports the picked files into the library, and plays the first that fits the block. */
 export async function importSource(picker: SourcePickerProps): Promise<void> {
-  const { fileKind } = getBlockDefinition(picker.blockType)
-  const file = (await pickAndImportFiles()).find((candidate) => getFileKind(candidate) === fileKind)
-  if (!file || !findBlock(getOpenPreset(), picker.blockId)) return
+  const { fileKind, label } = getBlockDefinition(picker.blockType)
+  const files = await pickAndImportFiles()
+  if (files.length === 0 || !findBlock(getOpenPreset(), picker.blockId)) return
+  const file = files.find((candidate) => getFileKind(candidate) === fileKind)
+  if (!file)
+    throw new UserError(`"${files[0].name}" is in your library, but an ${label} can't play it.`)
   auditionSource(picker, file)
   finishContinuousEdit()
 }

@@ -20,7 +20,7 @@ interface PanelFrameProps {
 }
 
 export const PLACEMENT_CLASSES = {
-  sheet: 'max-h-[66%] rounded-t-2xl border border-b-0',
+  sheet: 'max-h-[68%] rounded-t-2xl border border-b-0',
   side: 'w-[380px] border-l',
   docked: 'h-[42%] max-h-[460px] min-h-[240px] border-t',
 }
@@ -62,7 +62,11 @@ export function PanelFrame({
       <GestureDetector gesture={swipeGesture}>
         <View collapsable={false}>
           {isSheet && <View className="-mb-1 mt-1.5 h-1 w-9 self-center rounded-full bg-border" />}
-          <View className="min-h-16 flex-row items-center gap-1 py-2 pl-4 pr-2">
+          <View
+            className={mergeClasses(
+              'flex-row items-center gap-1 pl-4 pr-2',
+              placement === 'docked' ? 'py-3' : 'pb-1 pt-2'
+            )}>
             {swatch}
             <View className="ml-2 flex-1">
               <Text variant="heading" numberOfLines={1}>

@@ -25,26 +25,33 @@ export interface ParameterControlProps {
   isLarge?: boolean
   /** Draws a range as a slider instead of a knob. */
   isSlider?: boolean
+  /** Puts the label beside a switch or a choice instead of under it. */
+  isInline?: boolean
   isPerScene?: boolean
   /** Entries that follow typing and reset in the caption's menu. */
   listMenuItems?: () => MenuItem[]
 }
 
 const KNOB_SIZE = 60
-const LARGE_KNOB_SIZE = 76
+const LARGE_KNOB_SIZE = 84
 
 /** The control for any catalogue parameter, above a caption that opens its menu. */
 export function ParameterControl(props: ParameterControlProps) {
-  const { parameter, value, isLarge, isPerScene } = props
+  const { parameter, value, isLarge, isInline, isPerScene } = props
+  const knobSize = isLarge ? LARGE_KNOB_SIZE : KNOB_SIZE
   const [setAnchor, openMenu] = useAnchoredMenu()
   const name = getParameterName(parameter)
 
   return (
-    <View className={isLarge ? 'min-w-[104px]' : 'min-w-[86px]'}>
+    <View
+      className={mergeClasses(
+        isLarge ? 'min-w-[100px]' : 'min-w-[84px]',
+        isInline && 'flex-row-reverse'
+      )}>
       <View
-        style={{ minHeight: isLarge ? LARGE_KNOB_SIZE : KNOB_SIZE }}
+        style={{ minHeight: isInline ? 0 : knobSize }}
         className="items-center justify-center px-1">
-        <ParameterInput {...props} />
+        <ParameterInput {...props} knobSize={knobSize} />
       </View>
       <Pressable
         ref={setAnchor}
@@ -52,9 +59,12 @@ export function ParameterControl(props: ParameterControlProps) {
         aria-label={`${name} options`}
         aria-haspopup="menu"
         onPress={() => openMenu({ title: name, items: listCaptionMenuItems(props) })}
-        className="min-h-11 select-none items-center rounded-lg px-1 pt-1 hover:bg-foreground/5 active:bg-foreground/10">
+        className={mergeClasses(
+          'min-h-11 min-w-11 select-none items-center rounded-lg px-1 hover:bg-foreground/5 active:bg-foreground/10',
+          isInline ? 'justify-center' : 'pt-1'
+        )}>
         <Text variant="label">{parameter.label}</Text>
-        {parameter.kind !== 'choice' && (
+        {parameter.kind !== 'choice' && !isInline && (
           <Text variant="reading" className={mergeClasses(isPerScene && 'text-primary')}>
             {formatParameterValue(parameter, value)}
           </Text>
@@ -71,7 +81,7 @@ export function formatParameterValue(parameter: ParameterDefinition, value: numb
   return value ? 'On' : 'Off'
 }
 
-function ParameterInput(props: ParameterControlProps) {
+function ParameterInput(props: ParameterControlProps & { knobSize: number }) {
   const { parameter, value, onChange, onChangeEnd, color, isLarge, isSlider } = props
   const label = getParameterName(parameter)
 
@@ -115,7 +125,7 @@ function ParameterInput(props: ParameterControlProps) {
     <Knob
       {...rangeProps}
       parameter={parameter}
-      size={isLarge ? LARGE_KNOB_SIZE : KNOB_SIZE}
+      size={props.knobSize}
       hasCaption={false}
       className="min-w-0"
     />

@@ -41,7 +41,7 @@ export function ParameterGrid({ block, params, isLarge }: ParameterGridProps) {
           <View
             className={mergeClasses(
               'flex-row flex-wrap justify-center gap-y-2',
-              isLarge && 'gap-x-2'
+              isLarge && 'xl:gap-x-4'
             )}>
             {parameters
               .filter((parameter) => parameter.group === group)
@@ -63,8 +63,8 @@ export function ParameterGrid({ block, params, isLarge }: ParameterGridProps) {
   )
 }
 
-/** A pedal's travel and a stereo position are straight lines, so they get a slider. */
+/** The parameter that an expression pedal sweeps gets a slider, which shows its travel. */
 function isSliderParameter({ pedal }: BlockDefinition, parameter: ParameterDefinition): boolean {
   if (parameter.kind !== 'range' || parameter.taper !== 'linear') return false
-  return parameter.unit === 'pan' || parameter.id === pedal?.parameterId
+  return parameter.id === pedal?.parameterId
 }

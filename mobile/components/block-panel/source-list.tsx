@@ -1,8 +1,8 @@
 import { getBlockDefinition } from '@tonekiln/rig/catalog/catalog'
-import FileAudio from 'lucide-react-native/icons/file-music'
+import FileMusic from 'lucide-react-native/icons/file-music'
 import Import from 'lucide-react-native/icons/import'
-import { memo, useState } from 'react'
-import { FlatList, View } from 'react-native'
+import { memo, useRef, useState } from 'react'
+import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native'
 import { formatFileCredit, formatFileSummary } from '@/components/library/file-text'
 import { ImportStatus } from '@/components/library/import-status'
 import { Button } from '@/components/ui/button'
@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ui/list-row'
 import { SearchField } from '@/components/ui/search-field'
 import { Text } from '@/components/ui/text'
 import { runAction } from '@/lib/run-action'
+import { useImportStore } from '@/stores/library-import'
 import {
   auditionSource,
   FILE_NOUNS,
@@ -21,59 +22,94 @@ import {
   type SourcePickerProps,
 } from './block-sources'
 
+const ROW_HEIGHT = 60
+
 /** A block's library files and built-in voicings. Pressing a row auditions it. */
 export const SourceList = memo(function SourceList(picker: SourcePickerProps) {
   const { fileKind } = getBlockDefinition(picker.blockType)
   const [query, setQuery] = useState('')
   const sources = useBlockSources(picker.blockType, query)
+  const listRef = useRef<FlatList<BlockSource>>(null)
+  const rowHeight = ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale)
+
+  const scrollToSelection = () => {
+    const index = sources.findIndex((source) => getSourceKey(source) === picker.selectedKey)
+    listRef.current?.scrollToOffset({ offset: Math.max(0, index - 2) * rowHeight, animated: false })
+  }
+
+  const renderSource = (source: BlockSource) => (
+    <View style={{ height: rowHeight }}>
+      <ListRow
+        title={source.name}
+        detail={
+          <Text variant="muted" numberOfLines={1}>
+            {describeSource(source)}
+          </Text>
+        }
+        icon={isFileSource(source) ? FileMusic : undefined}
+        isSelected={getSourceKey(source) === picker.selectedKey}
+        onPress={() => auditionSource(picker, source)}
+      />
+    </View>
+  )
 
   return (
     <View className="flex-1 gap-2">
       {fileKind && (
-        <View className="flex-row gap-2">
-          <SearchField
-            label={`Search ${FILE_NOUNS[fileKind]}s`}
-            placeholder="Search"
-            value={query}
-            onChangeText={setQuery}
-            className="flex-1"
-          />
-          <Button
-            variant="secondary"
-            icon={Import}
-            label="Import"
-            className="px-3"
-            onPress={() => runAction(() => importSource(picker))}
-          />
-        </View>
+        <>
+          <View className="flex-row gap-2">
+            <SearchField
+              label={`Search ${FILE_NOUNS[fileKind]}`}
+              placeholder="Search"
+              value={query}
+              onChangeText={setQuery}
+              className="flex-1"
+            />
+            <Button
+              variant="secondary"
+              icon={Import}
+              label="Import"
+              aria-label={`Import ${FILE_NOUNS[fileKind]}`}
+              className="px-3"
+              onPress={() => runAction(() => importSource(picker))}
+            />
+          </View>
+          <SourceImportStatus />
+        </>
       )}
       <FlatList
+        ref={listRef}
         data={sources}
         keyExtractor={getSourceKey}
+        renderItem={({ item }) => renderSource(item)}
+        getItemLayout={(_sources, index) => ({
+          index,
+          length: rowHeight,
+          offset: index * rowHeight,
+        })}
+        onContentSizeChange={scrollToSelection}
         keyboardShouldPersistTaps="handled"
         windowSize={5}
         contentContainerClassName="pb-3"
-        ListHeaderComponent={fileKind && <ImportStatus className="pb-2" />}
         ListEmptyComponent={
           <Text variant="muted" className="p-3">
             Nothing matches. Try another word, or import a file.
           </Text>
         }
-        renderItem={({ item: source }) => (
-          <ListRow
-            title={source.name}
-            subtitle={describeSource(source)}
-            icon={isFileSource(source) ? FileAudio : undefined}
-            isSelected={getSourceKey(source) === picker.selectedKey}
-            onPress={() => auditionSource(picker, source)}
-          />
-        )}
       />
     </View>
   )
 })
 
-function describeSource(source: BlockSource): string | undefined {
-  if (!isFileSource(source)) return source.description
-  return [formatFileSummary(source), formatFileCredit(source)].filter(Boolean).join(' · ')
+/** Progress, refusals and notices. A clean import needs no report, since the file starts playing. */
+export function SourceImportStatus() {
+  const isRelevant = useImportStore(
+    ({ progress, results }) => progress !== undefined || results.some(({ message }) => message)
+  )
+  if (!isRelevant) return null
+  return (
+    <ScrollView className="max-h-44 shrink-0 grow-0">
+      <ImportStatus />
+    </ScrollView>
+  )
 }

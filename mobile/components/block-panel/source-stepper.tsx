@@ -16,10 +16,11 @@ import {
   useBlockSources,
   type SourcePickerProps,
 } from './block-sources'
-import { SourceList } from './source-list'
+import { SourceImportStatus, SourceList } from './source-list'
 
 /** The picker for a narrow panel: previous, next, and the full list in a dialog. */
 export const SourceStepper = memo(function SourceStepper(picker: SourcePickerProps) {
+  const { label, fileKind } = getBlockDefinition(picker.blockType)
   const [isBrowsing, setIsBrowsing] = useState(false)
   const sources = useBlockSources(picker.blockType)
   const selectedIndex = sources.findIndex((source) => getSourceKey(source) === picker.selectedKey)
@@ -33,37 +34,40 @@ export const SourceStepper = memo(function SourceStepper(picker: SourcePickerPro
   }
 
   return (
-    <View className="flex-row rounded-lg bg-muted">
-      <IconButton
-        icon={ChevronLeft}
-        label="Previous type"
-        onPress={() => auditionAt(selectedIndex - 1)}
-      />
-      <Pressable
-        role="button"
-        aria-label={`Type: ${selectedName}`}
-        aria-haspopup="dialog"
-        onPress={() => setIsBrowsing(true)}
-        className="flex-1 select-none flex-row items-center justify-center gap-2 rounded-lg px-2 hover:bg-foreground/5 active:bg-foreground/10">
-        <Icon as={List} size={16} color="muted-foreground" />
-        <Text variant="strong" numberOfLines={1} className="shrink">
-          {selectedName}
-        </Text>
-      </Pressable>
-      <IconButton
-        icon={ChevronRight}
-        label="Next type"
-        onPress={() => auditionAt(selectedIndex + 1)}
-      />
+    <>
+      {fileKind && !isBrowsing && <SourceImportStatus />}
+      <View className="flex-row rounded-lg bg-muted">
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous type"
+          onPress={() => auditionAt(selectedIndex - 1)}
+        />
+        <Pressable
+          role="button"
+          aria-label={`Type: ${selectedName}`}
+          aria-haspopup="dialog"
+          onPress={() => setIsBrowsing(true)}
+          className="flex-1 select-none flex-row items-center justify-center gap-2 rounded-lg px-2 hover:bg-foreground/5 active:bg-foreground/10">
+          <Icon as={List} size={16} color="muted-foreground" />
+          <Text variant="strong" numberOfLines={1} className="shrink">
+            {selectedName}
+          </Text>
+        </Pressable>
+        <IconButton
+          icon={ChevronRight}
+          label="Next type"
+          onPress={() => auditionAt(selectedIndex + 1)}
+        />
+      </View>
       <Dialog
         isOpen={isBrowsing}
         onClose={closeBrowser}
-        title={getBlockDefinition(picker.blockType).label}
+        title={label}
         description="Keep playing: you hear each one as you pick it."
         isScrollable={false}
         footer={<Button label="Done" className="flex-1" onPress={closeBrowser} />}>
         <SourceList {...picker} />
       </Dialog>
-    </View>
+    </>
   )
 })

@@ -1,3 +1,4 @@
+import { clamp } from '@tonekiln/rig/numbers'
 import { memo, useId } from 'react'
 import { StyleSheet } from 'react-native'
 import Svg, { Circle, Defs, Path, Pattern, Rect } from 'react-native-svg'
@@ -12,7 +13,8 @@ interface CableDrawingProps {
   plugPath: string
 }
 
-const SAG_PER_POINT = 0.07
+const MAX_TAUT_LENGTH = 64
+const SAG_PER_POINT = 0.06
 const MAX_SAG = 14
 const PLUG_LENGTH = 4
 const HOLE_SPACING = 22
@@ -80,6 +82,7 @@ const CableDrawing = memo(function CableDrawing(props: CableDrawingProps) {
 
 function createCablePath({ start, end }: Cable): string {
   const middleX = (start.x + end.x) / 2
-  const sag = start.y === end.y ? Math.min(MAX_SAG, (end.x - start.x) * SAG_PER_POINT) : 0
+  const slack = start.y === end.y ? end.x - start.x - MAX_TAUT_LENGTH : 0
+  const sag = clamp(slack * SAG_PER_POINT, 0, MAX_SAG)
   return `M${start.x} ${start.y}C${middleX} ${start.y + sag} ${middleX} ${end.y + sag} ${end.x} ${end.y}`
 }

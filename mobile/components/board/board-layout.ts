@@ -61,7 +61,7 @@ const DEFAULT_PEDAL_WIDTH = 82
 const HORIZONTAL_PADDING = 16
 const VERTICAL_PADDING = 6
 const LANE_MARGIN = 8
-const FORK_WIDTH = 24
+const FORK_WIDTH = 32
 
 export function getPedalWidth({ type }: Block): number {
   return PEDAL_WIDTHS[type] ?? DEFAULT_PEDAL_WIDTH

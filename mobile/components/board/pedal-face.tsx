@@ -102,7 +102,7 @@ export function PedalFace({ definition, width, scale, isBypassed, knobPositions 
         numberOfLines={1}
         allowFontScaling={false}
         className="absolute inset-x-0 text-center font-semibold"
-        style={{ color: ink, top: 56 * scale, fontSize: 12.5 * scale, lineHeight: 16 * scale }}>
+        style={{ color: ink, top: 56 * scale, fontSize: 12 * scale, lineHeight: 16 * scale }}>
         {definition.label}
       </Text>
     </View>

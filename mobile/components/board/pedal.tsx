@@ -6,11 +6,14 @@ import Lock from 'lucide-react-native/icons/lock'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { memo } from 'react'
 import { Pressable, View } from 'react-native'
+import { listBlockMenuItems } from '@/components/block-panel/block-menu'
 import { SceneMark } from '@/components/block-panel/scene-mark'
 import { Icon } from '@/components/ui/icon'
 import { mergeClasses } from '@/lib/merge-classes'
+import { getContextMenuProps } from '@/lib/pointer'
 import { toggleBypass } from '@/stores/chain-actions'
 import { setSelection } from '@/stores/chain-selection'
+import { showActionMenu } from '@/stores/dialog-store'
 import { getPedalWidth, type BoardMetrics } from './board-layout'
 import { NodeCaption } from './node-caption'
 import { PedalFace } from './pedal-face'
@@ -49,6 +52,9 @@ export const Pedal = memo(function Pedal({ block, scene, metrics, isSelected }: 
         aria-label={[definition.label, ...details].join(', ')}
         aria-expanded={isSelected}
         onPress={() => setSelection(block.id)}
+        {...getContextMenuProps((anchor) =>
+          showActionMenu({ title: definition.label, items: listBlockMenuItems(block), anchor })
+        )}
         className="select-none rounded-[10px] active:opacity-80">
         <PedalFace
           definition={definition}

@@ -96,7 +96,7 @@ function BoardContent({ viewport }: { viewport: Size }) {
             y={y}
             {...node.location}
             label={getSlotLabel(node)}
-            isPathEnd={node.isPathEnd}
+            isProminent={node.isPathEnd && node.location.path === 'A'}
           />
         )
       case 'pedal':

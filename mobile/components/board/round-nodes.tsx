@@ -79,9 +79,9 @@ export const Junction = memo(function Junction({
 })
 
 export const Slot = memo(function Slot(
-  props: Point & BlockLocation & { label: string; isPathEnd: boolean }
+  props: Point & BlockLocation & { label: string; isProminent: boolean }
 ) {
-  const { x, y, label, isPathEnd, ...location } = props
+  const { x, y, label, isProminent, ...location } = props
   return (
     <Pressable
       role="button"
@@ -91,13 +91,15 @@ export const Slot = memo(function Slot(
       className="absolute h-11 w-11 items-center justify-center rounded-full hover:bg-primary/10 active:bg-primary/20">
       <View
         className={mergeClasses(
-          'mt-1 items-center justify-center rounded-full border',
-          isPathEnd ? 'h-8 w-8 border-primary bg-primary' : 'h-[22px] w-[22px] border-input bg-card'
+          'items-center justify-center rounded-full border',
+          isProminent
+            ? 'h-8 w-8 border-primary bg-primary'
+            : 'h-[22px] w-[22px] border-input bg-card'
         )}>
         <Icon
           as={Plus}
-          size={isPathEnd ? 20 : 14}
-          color={isPathEnd ? 'primary-foreground' : 'muted-foreground'}
+          size={isProminent ? 20 : 14}
+          color={isProminent ? 'primary-foreground' : 'muted-foreground'}
         />
       </View>
     </Pressable>

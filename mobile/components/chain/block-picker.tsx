@@ -94,7 +94,7 @@ function PickerRow({
       aria-label={definition.proFeature ? `${title}, Pro` : title}
       accessibilityHint={description}
       onPress={onPress}
-      className="min-h-[60px] w-full select-none flex-row items-center gap-3 rounded-lg px-2 py-1 -outline-offset-2 hover:bg-foreground/5 active:bg-foreground/10 wide:w-1/2">
+      className="min-h-[60px] w-full select-none flex-row items-center gap-3 rounded-lg px-2 py-1.5 hover:bg-foreground/5 active:bg-foreground/10 wide:w-1/2">
       <BlockSwatch definition={definition} />
       <View className="flex-1">
         <Text variant="strong">{title}</Text>

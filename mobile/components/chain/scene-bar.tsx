@@ -1,6 +1,7 @@
 import { addScene } from '@tonekiln/rig/edits/scene-edits'
 import { MAX_SCENES } from '@tonekiln/rig/limits'
 import Plus from 'lucide-react-native/icons/plus'
+import { useEffect, useRef, type Ref } from 'react'
 import { Pressable, ScrollView, View } from 'react-native'
 import { useShallow } from 'zustand/react/shallow'
 import { IconButton } from '@/components/ui/icon-button'
@@ -15,47 +16,32 @@ import { activateScene } from '@/stores/chain-actions'
 import { applyEdit, useEditorStore } from '@/stores/editor'
 import { listSceneMenuItems } from './scene-menu'
 
+interface SceneButtonProps {
+  sceneIndex: number
+  name: string
+  isActive: boolean
+  isNameVisible: boolean
+  ref?: Ref<View>
+}
+
+/** Shows the button on either side of the active scene. */
+const REVEAL_MARGIN = 48
+
 /** A compact bar names only the active scene. */
 export function SceneBar({ isCompact }: { isCompact: boolean }) {
   const names = useEditorStore(useShallow(({ preset }) => preset.scenes.map(({ name }) => name)))
   const activeScene = useEditorStore(({ preset }) => preset.activeScene)
   const [viewport, handleLayout] = useMeasuredSize()
-  const [scroll, scrollProps] = useScrollAxis('x', viewport.width, Infinity)
+  const [{ revealRange }, scrollProps] = useScrollAxis('x', viewport.width, Infinity)
+  const groupRef = useRef<View>(null)
+  const activeButtonRef = useRef<View>(null)
 
-  const renderScene = (name: string, sceneIndex: number) => {
-    const isActive = sceneIndex === activeScene
-    return (
-      <Pressable
-        key={sceneIndex}
-        role="radio"
-        aria-label={`Scene ${sceneIndex}: ${name}`}
-        aria-checked={isActive}
-        onPress={() => activateScene(sceneIndex)}
-        {...getKeyProps({ space: () => activateScene(sceneIndex) })}
-        onLayout={({ nativeEvent: { layout } }) =>
-          isActive && scroll.revealRange(layout.x, layout.x + layout.width)
-        }
-        className={mergeClasses(
-          'min-h-11 min-w-11 max-w-[150px] select-none flex-row items-center justify-center gap-2 rounded-lg border px-3 -outline-offset-2 active:opacity-70',
-          isActive ? 'border-primary bg-accent' : 'border-border bg-card'
-        )}>
-        <Text variant="reading" className={isActive ? 'text-primary' : 'text-muted-foreground'}>
-          {sceneIndex}
-        </Text>
-        {(isActive || !isCompact) && (
-          <Text
-            variant="muted"
-            numberOfLines={1}
-            className={mergeClasses(
-              'shrink font-medium',
-              isActive && 'font-semibold text-foreground'
-            )}>
-            {name}
-          </Text>
-        )}
-      </Pressable>
+  useEffect(() => {
+    if (!groupRef.current || viewport.width === 0) return
+    activeButtonRef.current?.measureLayout(groupRef.current, (x, _y, width) =>
+      revealRange(x - REVEAL_MARGIN, x + width + REVEAL_MARGIN)
     )
-  }
+  }, [activeScene, names, viewport, revealRange])
 
   return (
     <View className="flex-1 flex-row items-center">
@@ -63,22 +49,34 @@ export function SceneBar({ isCompact }: { isCompact: boolean }) {
         horizontal
         {...scrollProps}
         onLayout={handleLayout}
-        role="radiogroup"
-        aria-label="Scenes"
         showsHorizontalScrollIndicator={false}
-        className="mr-1 grow-0"
+        className="grow-0"
         contentContainerClassName="gap-1">
-        {names.map((name, index) => renderScene(name, index + 1))}
+        <View ref={groupRef} role="radiogroup" aria-label="Scenes" className="flex-row gap-1">
+          {names.map((name, index) => {
+            const isActive = index + 1 === activeScene
+            return (
+              <SceneButton
+                key={index}
+                ref={isActive ? activeButtonRef : undefined}
+                sceneIndex={index + 1}
+                name={name}
+                isActive={isActive}
+                isNameVisible={isActive || !isCompact}
+              />
+            )
+          })}
+        </View>
+        {names.length < MAX_SCENES && (
+          <IconButton
+            icon={Plus}
+            label="Add scene"
+            color="muted-foreground"
+            className="border-dashed border-input"
+            onPress={() => runAction(() => applyEdit('New scene', addScene))}
+          />
+        )}
       </ScrollView>
-      {names.length < MAX_SCENES && (
-        <IconButton
-          icon={Plus}
-          label="Add scene"
-          color="muted-foreground"
-          className="border-dashed border-input"
-          onPress={() => runAction(() => applyEdit('New scene', addScene))}
-        />
-      )}
       <MenuButton
         label="Scene options"
         title={names[activeScene - 1]}
@@ -86,5 +84,33 @@ export function SceneBar({ isCompact }: { isCompact: boolean }) {
         items={listSceneMenuItems}
       />
     </View>
+  )
+}
+
+function SceneButton({ sceneIndex, name, isActive, isNameVisible, ref }: SceneButtonProps) {
+  return (
+    <Pressable
+      ref={ref}
+      role="radio"
+      aria-label={`Scene ${sceneIndex}: ${name}`}
+      aria-checked={isActive}
+      onPress={() => activateScene(sceneIndex)}
+      {...getKeyProps({ space: () => activateScene(sceneIndex) })}
+      className={mergeClasses(
+        'min-h-11 min-w-11 max-w-[140px] select-none flex-row items-center justify-center gap-2 rounded-lg border px-3 active:opacity-70',
+        isActive ? 'border-primary bg-accent' : 'border-border bg-card'
+      )}>
+      <Text variant="reading" className={isActive ? 'text-primary' : 'text-muted-foreground'}>
+        {sceneIndex}
+      </Text>
+      {isNameVisible && (
+        <Text
+          variant="muted"
+          numberOfLines={1}
+          className={mergeClasses('shrink font-medium', isActive && 'text-foreground')}>
+          {name}
+        </Text>
+      )}
+    </Pressable>
   )
 }

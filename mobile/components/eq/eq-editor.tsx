@@ -8,13 +8,18 @@ import { listVisibleParameters } from '@tonekiln/rig/catalog/parameter-values'
 import { readEqBands } from '@tonekiln/rig/eq/bands'
 import { Fragment, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { ParameterControl } from '@/components/block-panel/parameter-control'
+import {
+  ParameterControl,
+  type ParameterControlProps,
+} from '@/components/block-panel/parameter-control'
 import { mergeClasses } from '@/lib/merge-classes'
 import { useIsShort, useIsWide, useMeasuredSize } from '@/lib/use-layout'
 import { useStableCallback } from '@/lib/use-stable-callback'
 import { BandHandle } from './band-handle'
 import { EqCurve, EqGrid } from './eq-plot'
 import { SpectrumAnalyzer } from './spectrum-analyzer'
+
+type BandControlProps = Pick<ParameterControlProps, 'parameter' | 'value' | 'color' | 'isInline'>
 
 interface EqEditorProps {
   /** An absent parameter has its default value. */
@@ -25,7 +30,7 @@ interface EqEditorProps {
   /** A block's id, or `output` for the Global EQ. */
   spectrumTarget: string
   /** Replaces the plain control of each parameter of the selected band. */
-  renderParameter?: (parameter: ParameterDefinition) => ReactNode
+  renderParameter?: (props: BandControlProps) => ReactNode
 }
 
 const INITIAL_BAND_NUMBER = 4
@@ -50,27 +55,31 @@ export function EqEditor({
     ({ group }) => group === `Band ${selectedNumber}`
   )
 
+  const renderPlainControl = (props: BandControlProps) => (
+    <ParameterControl
+      {...props}
+      onChange={(value) => onChange({ [props.parameter.id]: value })}
+      onChangeEnd={onChangeEnd}
+    />
+  )
   const renderControl = (parameter: ParameterDefinition) => (
     <Fragment key={parameter.id}>
-      {renderParameter?.(parameter) ?? (
-        <ParameterControl
-          parameter={parameter}
-          value={values[parameter.id]}
-          color="filter"
-          onChange={(value) => onChange({ [parameter.id]: value })}
-          onChangeEnd={onChangeEnd}
-        />
-      )}
+      {(renderParameter ?? renderPlainControl)({
+        parameter,
+        value: values[parameter.id],
+        color: 'filter',
+        isInline: parameter.kind !== 'range',
+      })}
     </Fragment>
   )
 
   return (
-    <View className={mergeClasses('grow gap-3', isSideBySide && 'flex-row pb-2')}>
+    <View className={mergeClasses('grow gap-2', isSideBySide && 'flex-row gap-3 pb-2')}>
       <View
         role="radiogroup"
         aria-label="EQ bands"
         onLayout={handleLayout}
-        className="min-h-[168px] grow rounded-xl bg-background">
+        className="min-h-[156px] grow rounded-xl bg-background">
         {size.width > 0 && (
           <>
             <EqGrid size={size} />
@@ -91,7 +100,7 @@ export function EqEditor({
           </>
         )}
       </View>
-      <View className="min-w-[260px] items-center justify-center">
+      <View className="min-w-[260px] items-center justify-center gap-1">
         <View className="flex-row">
           {bandParameters.filter(({ kind }) => kind === 'range').map(renderControl)}
         </View>

@@ -32,7 +32,7 @@ export function LevelMeter({ label, shortLabel = label, source, className }: Lev
       <Text variant="label" className="min-w-6">
         {shortLabel}
       </Text>
-      <View className="h-2 flex-1 flex-row overflow-hidden rounded-sm bg-success">
+      <View className="h-2 flex-1 flex-row overflow-hidden bg-success">
         <View className="ml-auto w-[15%] bg-primary" />
         <View className="w-[5%] bg-destructive" />
         <LevelOffset levelDb={levelDb}>

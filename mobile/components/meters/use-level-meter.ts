@@ -36,7 +36,7 @@ export function useLevelMeter(source: MeterSource) {
     }
     const unsubscribe = subscribeToMeters((meters) => applySample(readSample(meters, sourceId)))
     const timer = setInterval(() => {
-      // A stopped engine sends no events, and the bar must still fall.
+      // A stopped engine sends no further events, and the bar must still fall.
       applySample(SILENT_SAMPLE)
       setReadingDb(Math.round(state.heldPeakDb))
       setIsOverloaded(isOverloadHeld(state))

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native'
 import { Pressable } from 'react-native'
 import { mergeClasses } from '@/lib/merge-classes'
+import { getTooltipProps } from '@/lib/pointer'
 import type { ColorName } from '@/theme/tokens'
 import { BUTTON_CONTENT_COLORS, buttonVariants, type ButtonProps } from './button'
 import { Icon } from './icon'
@@ -37,6 +38,7 @@ export function IconButton({
         isSelected && !isFilled && 'border-primary bg-accent',
         className
       )}
+      {...getTooltipProps(label)}
       {...pressableProps}>
       <Icon as={icon} color={color ?? defaultColor} isFilled={isFilled} />
     </Pressable>

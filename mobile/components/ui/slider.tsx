@@ -32,6 +32,8 @@ export function Slider({
   className,
 }: SliderProps) {
   const colors = useColors()
+  // The native slider treats a value of 0 as unset, so it is given the offset from `min`.
+  const convertOffset = (offset: number) => clamp(Number((min + offset).toFixed(4)), min, max)
   const keyStep = step ?? (max - min) / CONTINUOUS_KEY_STEP_COUNT
   const adjustableProps = getAdjustableProps({
     label,
@@ -60,13 +62,12 @@ export function Slider({
         <View aria-hidden>
           <NativeSlider
             tapToSeek
-            value={value}
-            minimumValue={min}
-            maximumValue={max}
+            value={value - min}
+            maximumValue={max - min}
             step={step}
             disabled={disabled}
-            onValueChange={onChange}
-            onSlidingComplete={onChangeEnd}
+            onValueChange={(offset) => onChange(convertOffset(offset))}
+            onSlidingComplete={(offset) => onChangeEnd?.(convertOffset(offset))}
             minimumTrackTintColor={colors[color]}
             maximumTrackTintColor={colors.border}
             thumbTintColor={colors[color]}
