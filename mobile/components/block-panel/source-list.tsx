@@ -113,3 +113,8 @@ export function SourceImportStatus() {
     </ScrollView>
   )
 }
+
+function describeSource(source: BlockSource): string | undefined {
+  if (!isFileSource(source)) return source.description
+  return [formatFileSummary(source), formatFileCredit(source)].filter(Boolean).join(' · ')
+}
