@@ -1,0 +1,34 @@
+import type { Locator, Page } from '@playwright/test'
+
+export type FileContents = Record<string, Uint8Array>
+
+/** Presses `button`, and answers the file chooser that it opens with files by name. */
+export async function chooseFiles(button: Locator, contents: FileContents): Promise<void> {
+  const [chooser] = await Promise.all([button.page().waitForEvent('filechooser'), button.click()])
+  await chooser.setFiles(
+    Object.entries(contents).map(([name, bytes]) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(bytes),
+    }))
+  )
+}
+
+/** Needs the Library on screen. */
+export function importLibraryFiles(page: Page, contents: FileContents): Promise<void> {
+  return chooseFiles(page.getByRole('button', { name: 'Import', exact: true }), contents)
+}
+
+/** The menu button of a library file or a preset, which also shows that its row is listed. */
+export function getRowMenu(page: Page, name: string): Locator {
+  return page.getByRole('button', { name: `Options for ${name}`, exact: true })
+}
+
+export async function chooseRowAction(page: Page, name: string, action: string): Promise<void> {
+  await getRowMenu(page, name).click()
+  await page.getByRole('menuitem', { name: action }).click()
+}
+
+export async function confirmDialog(page: Page, buttonName: string): Promise<void> {
+  await page.getByRole('dialog').getByRole('button', { name: buttonName, exact: true }).click()
+}
