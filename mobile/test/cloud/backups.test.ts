@@ -1,0 +1,80 @@
+import { describe, expect, test } from 'vitest'
+import { createCloudBackup, deleteCloudBackup, fetchBackups } from '@/stores/cloud/backups'
+import { checkDailyBackup } from '@/stores/cloud/scheduler'
+import { advanceClock, startTestServer } from '../../../server/test/support/test-server'
+import { createBackup, savePresetNamed, startTestDevice, syncNow } from '../support/test-device'
+
+const DAY_MS = 24 * 3600_000
+
+async function startWithBackups(backupCount) {
+  const device = await startTestDevice(await startTestServer())
+  await device.signIn()
+  for (let index = 0; index < backupCount; index++) await createBackup()
+  return { device, backups: await fetchBackups() }
+}
+
+async function editAndCheckAfter(milliseconds) {
+  advanceClock(milliseconds)
+  await savePresetNamed('Edit')
+  await checkDailyBackup()
+  return fetchBackups()
+}
+
+test('a confirmed fourth backup replaces the oldest', async () => {
+  const { backups } = await startWithBackups(3)
+  const newest = await createBackup()
+  expect(await fetchBackups()).toEqual([newest, backups[0], backups[1]])
+})
+
+test('a declined fourth backup changes nothing', async () => {
+  const { backups } = await startWithBackups(3)
+  await createCloudBackup(async () => false)
+  expect(await fetchBackups()).toEqual(backups)
+})
+
+test('a delete made offline is refused and not queued', async () => {
+  const { device, backups } = await startWithBackups(1)
+  device.connectivity.isOnline = false
+  await expect(deleteCloudBackup(backups[0].id)).rejects.toThrow('Offline, try later')
+  device.connectivity.isOnline = true
+  await syncNow()
+  expect(await fetchBackups()).toEqual(backups)
+})
+
+test('a backup leaves no temporary file', async () => {
+  const { device } = await startWithBackups(1)
+  expect(await device.services.files.list('temporary')).toEqual([])
+})
+
+describe('the daily backup', () => {
+  test('takes a free slot', async () => {
+    const { backups } = await startWithBackups(2)
+    expect(await editAndCheckAfter(DAY_MS)).toMatchObject([
+      { automaticInstallId: expect.any(String) },
+      ...backups,
+    ])
+  })
+
+  test('replaces its own predecessor', async () => {
+    await startWithBackups(0)
+    await editAndCheckAfter(DAY_MS)
+    expect(await editAndCheckAfter(DAY_MS)).toMatchObject([{ itemCounts: { preset: 3 } }])
+  })
+
+  test('never replaces a manual backup', async () => {
+    const { backups } = await startWithBackups(3)
+    expect(await editAndCheckAfter(DAY_MS)).toEqual(backups)
+  })
+
+  test('waits a day after the last backup', async () => {
+    const { backups } = await startWithBackups(1)
+    expect(await editAndCheckAfter(DAY_MS / 2)).toEqual(backups)
+  })
+
+  test.each([0, 1])('skips an unchanged install that has %d backups', async (backupCount) => {
+    const { backups } = await startWithBackups(backupCount)
+    advanceClock(2 * DAY_MS)
+    await checkDailyBackup()
+    expect(await fetchBackups()).toEqual(backups)
+  })
+})

@@ -1,0 +1,131 @@
+import { createDefaultPreset, createPreset } from '@tonekiln/rig/model/defaults'
+import fastCheck from 'fast-check'
+import { randomUUID } from 'node:crypto'
+import { expect, onTestFinished, test, vi } from 'vitest'
+import { readMedia } from '@/db/media'
+import { keepLocalData } from '@/stores/cloud/ownership'
+import { restoreBackup } from '@/stores/cloud/restore'
+import { deleteRecord, getRecord, listRecords, saveRecord } from '@/stores/records'
+import { startTestServer } from '../../../server/test/support/test-server'
+import {
+  createBackup,
+  EMAIL,
+  listNames,
+  readAllRecords,
+  saveFileNamed,
+  savePresetNamed,
+  startTestDevice,
+  syncNow,
+} from '../support/test-device'
+
+/** Returns two signed-in Pro devices. The second is the active one. */
+async function startTwoDevices(server, email = EMAIL) {
+  await server.signInAsPro(email)
+  const first = await startTestDevice(server)
+  await first.signIn(email)
+  const second = await startTestDevice(server)
+  await second.signIn(email)
+  return [first, second]
+}
+
+async function syncInTurn(...devices) {
+  for (const device of devices) {
+    await device.restart()
+    await syncNow()
+  }
+}
+
+test('media follows its record', async () => {
+  const [first, second] = await startTwoDevices(await startTestServer())
+  const { contentHash } = await saveFileNamed('Cabinet')
+  await syncInTurn(second, first)
+  expect(Buffer.from(await readMedia(contentHash)).toString()).toBe('Cabinet')
+})
+
+test('an edit made during a push is sent by the next sync', async () => {
+  const server = await startTestServer()
+  const [first, second] = await startTwoDevices(server)
+  const preset = await savePresetNamed('Before')
+  server.httpServer.on('request', function editOnce({ method }) {
+    if (method !== 'PUT') return
+    server.httpServer.off('request', editOnce)
+    void saveRecord('preset', { ...preset, name: 'During' })
+  })
+  await syncInTurn(second, second, first)
+  expect(listNames('preset')).toEqual(['Default', 'During'])
+})
+
+test('a restore reaches the other device instead of being reverted', async () => {
+  const [first, second] = await startTwoDevices(await startTestServer())
+  const preset = await savePresetNamed('Old')
+  const backup = await createBackup()
+  await syncInTurn(second, first)
+  await saveRecord('preset', { ...preset, name: 'New' })
+  await syncNow()
+  await second.restart()
+  await restoreBackup(backup, ['preset'])
+  await syncInTurn(second, first)
+  expect(listNames('preset')).toEqual(['Default', 'Old'])
+})
+
+test('two installs that each built a tone in the default preset keep both', async () => {
+  const server = await startTestServer()
+  await server.signInAsPro(EMAIL)
+  for (const tempoBpm of [80, 90]) {
+    const device = await startTestDevice(server)
+    await saveRecord('preset', { ...createDefaultPreset(), tempoBpm })
+    await device.signIn()
+  }
+  await keepLocalData()
+  await syncNow()
+  expect(
+    listRecords('preset')
+      .map(({ tempoBpm }) => tempoBpm)
+      .sort()
+  ).toEqual([80, 90])
+})
+
+test('a device whose media exceeds the quota still receives changes', async () => {
+  const [first, second] = await startTwoDevices(await startTestServer({ syncQuotaBytes: 100_000 }))
+  await savePresetNamed('Lead')
+  await syncInTurn(second)
+  await first.restart()
+  await saveFileNamed('Large', Buffer.alloc(100_001))
+  await expect(syncNow()).rejects.toThrow('sync storage is full')
+  expect(listNames('preset')).toEqual(['Default', 'Lead'])
+})
+
+test('two devices converge on the last write of each record', async () => {
+  const server = await startTestServer()
+  onTestFinished(() => void vi.useRealTimers())
+  const presets = [createPreset(), createPreset(), createPreset()]
+  const step = fastCheck.record({
+    deviceIndex: fastCheck.nat(1),
+    action: fastCheck.constantFrom('edit', 'edit', 'delete', 'sync'),
+    preset: fastCheck.constantFrom(...presets),
+  })
+
+  const property = fastCheck.asyncProperty(
+    fastCheck.array(step, { minLength: 4, maxLength: 16 }),
+    async (steps) => {
+      const devices = await startTwoDevices(server, `${randomUUID()}@example.com`)
+      const expectedNames = new Map()
+      for (const [stepIndex, { deviceIndex, action, preset }] of steps.entries()) {
+        vi.setSystemTime(Date.now() + 1000)
+        await devices[deviceIndex].restart()
+        const name = action === 'edit' ? `Edit ${stepIndex}` : undefined
+        if (action === 'edit') await saveRecord('preset', { ...preset, name })
+        if (action === 'delete') await deleteRecord('preset', preset.id)
+        if (action === 'sync') await syncNow()
+        else expectedNames.set(preset.id, name)
+      }
+
+      await syncInTurn(devices[0], devices[1])
+      const secondDeviceRecords = readAllRecords()
+      await syncInTurn(devices[0])
+      expect(readAllRecords()).toEqual(secondDeviceRecords)
+      for (const [id, name] of expectedNames) expect(getRecord('preset', id)?.name).toBe(name)
+    }
+  )
+  await fastCheck.assert(property, { numRuns: 15 })
+})
