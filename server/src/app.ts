@@ -23,9 +23,12 @@ export function createApp(context: AppContext): Express {
   const uploads = new UploadReceiver(storage.uploadDirectory, context.maxUploadBytes)
   const limitRequests = createRateLimiter(context.rateLimits.requestsPerAccount, {
     keyGenerator: (_request, response) => getAccount(response).id,
+    legacyHeaders: false,
   })
 
-  const app = express().set('trust proxy', context.proxyCount ?? 0)
+  const app = express()
+    .disable('etag')
+    .set('trust proxy', context.proxyCount ?? 0)
   app.use(createRequestLog(logger), createSecurityHeaders())
   if (allowedOrigins) app.use(cors({ ...CORS_OPTIONS, origin: allowedOrigins }))
   app.use(API_PATHS, (_request, response, next) => {

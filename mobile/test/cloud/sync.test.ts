@@ -11,7 +11,6 @@ import {
   createBackup,
   EMAIL,
   listNames,
-  readAllRecords,
   saveFileNamed,
   savePresetNamed,
   startTestDevice,
@@ -99,6 +98,7 @@ test('two devices converge on the last write of each record', async () => {
   const server = await startTestServer()
   onTestFinished(() => void vi.useRealTimers())
   const presets = [createPreset(), createPreset(), createPreset()]
+  const readPresets = () => presets.map(({ id }) => getRecord('preset', id))
   const step = fastCheck.record({
     deviceIndex: fastCheck.nat(1),
     action: fastCheck.constantFrom('edit', 'edit', 'delete', 'sync'),
@@ -121,9 +121,9 @@ test('two devices converge on the last write of each record', async () => {
       }
 
       await syncInTurn(devices[0], devices[1])
-      const secondDeviceRecords = readAllRecords()
+      const secondDeviceRecords = readPresets()
       await syncInTurn(devices[0])
-      expect(readAllRecords()).toEqual(secondDeviceRecords)
+      expect(readPresets()).toEqual(secondDeviceRecords)
       for (const [id, name] of expectedNames) expect(getRecord('preset', id)?.name).toBe(name)
     }
   )

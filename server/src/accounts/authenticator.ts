@@ -1,29 +1,22 @@
 import { SIGN_IN_CODE_LENGTH, type Account, type SessionTokens } from '@tonekiln/rig/api/accounts'
-import { errors, jwtVerify, SignJWT } from 'jose'
-import { createHmac, randomBytes, randomInt, subtle, type webcrypto } from 'node:crypto'
+import { createHmac, randomBytes, randomInt } from 'node:crypto'
 import type { Database } from '../db/database'
-import { deleteSession, insertSession, rotateSession, type Session } from '../db/sessions'
+import { deleteSession, insertSession, rotateSession } from '../db/sessions'
 import { consumeSignInCode, saveSignInCode } from '../db/sign-in-codes'
 import { ensureUser, findAccountBySession } from '../db/users'
+import { AccessTokens } from './access-tokens'
 
 export type IssuedTokens = Required<SessionTokens>
 
-const TOKEN_ALGORITHM = 'HS256'
-const TOKEN_LIFETIME = '1h'
-
 /** Issues and checks sign-in codes, access tokens and refresh tokens. */
 export class Authenticator {
-  private readonly signingKey: Promise<webcrypto.CryptoKey>
+  private readonly accessTokens: AccessTokens
 
   constructor(
     private readonly database: Database,
     private readonly tokenSecret: string
   ) {
-    const algorithm = { name: 'HMAC', hash: 'SHA-256' }
-    this.signingKey = subtle.importKey('raw', Buffer.from(tokenSecret), algorithm, false, [
-      'sign',
-      'verify',
-    ])
+    this.accessTokens = new AccessTokens(tokenSecret)
   }
 
   issueCode(email: string): string {
@@ -40,48 +33,28 @@ export class Authenticator {
     const refreshToken = createRefreshToken()
     const userId = ensureUser(this.database, email)
     const session = insertSession(this.database, userId, this.hashSecret(refreshToken))
-    return { token: await this.signToken(session), refreshToken }
+    return { token: await this.accessTokens.signToken(session), refreshToken }
   }
 
   async refreshSession(currentRefreshToken: string): Promise<IssuedTokens | undefined> {
     const refreshToken = createRefreshToken()
     const currentHash = this.hashSecret(currentRefreshToken)
     const session = rotateSession(this.database, currentHash, this.hashSecret(refreshToken))
-    return session && { token: await this.signToken(session), refreshToken }
+    return session && { token: await this.accessTokens.signToken(session), refreshToken }
   }
 
   /** Either token identifies the session. */
   async endSession({ token, refreshToken }: Partial<SessionTokens>): Promise<void> {
     deleteSession(this.database, {
-      id: token && (await this.readSessionId(token)),
+      id: token && (await this.accessTokens.readSessionId(token)),
       tokenHash: refreshToken && this.hashSecret(refreshToken),
     })
   }
 
   /** Looks the session up as well, so that sign-out and account deletion take effect at once. */
   async findAccount(token: string): Promise<Account | undefined> {
-    const sessionId = await this.readSessionId(token)
+    const sessionId = await this.accessTokens.readSessionId(token)
     return sessionId ? findAccountBySession(this.database, sessionId) : undefined
-  }
-
-  private async signToken(session: Session): Promise<string> {
-    return new SignJWT({ sid: session.id })
-      .setProtectedHeader({ alg: TOKEN_ALGORITHM })
-      .setSubject(session.userId)
-      .setIssuedAt()
-      .setExpirationTime(TOKEN_LIFETIME)
-      .sign(await this.signingKey)
-  }
-
-  private async readSessionId(token: string): Promise<string | undefined> {
-    try {
-      const options = { algorithms: [TOKEN_ALGORITHM] }
-      const { payload } = await jwtVerify<{ sid: string }>(token, await this.signingKey, options)
-      return payload.sid
-    } catch (error) {
-      if (error instanceof errors.JOSEError) return undefined
-      throw error
-    }
   }
 
   /** Keyed, because a plain hash of six digits could be reversed from a copy of the database. */

@@ -27,7 +27,7 @@ export const DEFAULT_RATE_LIMITS: RateLimits = {
 /** Counts by client address unless `keyGenerator` is given. */
 export function createRateLimiter(
   { limit, windowMs }: RateLimit,
-  options: Partial<Pick<Options, 'keyGenerator' | 'skip'>> = {}
+  options: Partial<Options> = {}
 ): RequestHandler {
   return rateLimit({
     limit,
