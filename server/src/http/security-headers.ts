@@ -7,7 +7,8 @@ export function createSecurityHeaders(): RequestHandler {
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'"],
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        // Worklet modules fall under script-src, not worker-src.
+        scriptSrc: ["'self'", 'blob:', "'wasm-unsafe-eval'"],
         workerSrc: ["'self'", 'blob:'],
         connectSrc: ["'self'", 'blob:', 'data:'],
         // react-native-web writes its rules into style elements.
