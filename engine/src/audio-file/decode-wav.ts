@@ -43,16 +43,19 @@ function createSampleReader({ data, isFloat, bytesPerSample, validBits }: WavHea
   if (isFloat) return (offset) => data.getFloat32(offset, true)
   if (bytesPerSample === 1) return (offset) => data.getUint8(offset) / 2 ** 7 - 1
   if (bytesPerSample === 2) return (offset) => data.getInt16(offset, true) / 2 ** 15
-  if (bytesPerSample === 3 || (validBits === 24 && isLowByteUsed(data))) {
+  if (bytesPerSample === 3 || (validBits === 24 && isPaddedAbove(data))) {
     return (offset) => ((data.getInt8(offset + 2) << 16) | data.getUint16(offset, true)) / 2 ** 23
   }
   return (offset) => data.getInt32(offset, true) / 2 ** 31
 }
 
 /** The standard pads 24 bits to 32 with a zero low byte; ALSA's recorder pads the high byte. */
-function isLowByteUsed(data: DataView): boolean {
-  for (let offset = 0; offset < data.byteLength; offset += 4) {
-    if (data.getUint8(offset) !== 0) return true
+function isPaddedAbove(data: DataView): boolean {
+  let isLowByteUsed = false
+  for (let offset = 0; offset + 4 <= data.byteLength; offset += 4) {
+    const highByte = data.getInt8(offset + 3)
+    if (highByte !== 0 && highByte !== -1) return false
+    isLowByteUsed ||= data.getUint8(offset) !== 0
   }
-  return false
+  return isLowByteUsed
 }

@@ -42,8 +42,6 @@ describe('decodeWav', () => {
         createChunk('data', Float32Array.from(SAMPLES))
       ),
     ],
-    ['24 bits padded below', createPaddedFile((sample) => sample * 2 ** 31)],
-    ['24 bits padded above', createPaddedFile((sample) => (sample * 2 ** 23) & 0xffffff)],
     [
       'a padded odd-sized chunk',
       createFile(
@@ -67,6 +65,18 @@ describe('decodeWav', () => {
     ['an odd offset into its buffer', Buffer.concat([Buffer.of(0), PLAIN_FILE]).subarray(1)],
   ])('reads a file with %s', (_, bytes) => {
     expect([...decodeWav(bytes).channels[0]]).toEqual(SAMPLES)
+  })
+
+  it.each([
+    ['below', (value) => value << 8],
+    ['below with stray bits', (value) => (value << 8) | 1],
+    ['above with zeros', (value) => value & 0xffffff],
+    ['above with the sign', (value) => value],
+  ])('reads 24-bit samples padded %s', (_, padSample) => {
+    const values = [-97, 23_052, 8_388_607]
+    const data = createChunk('data', Int32Array.from(values, padSample))
+    const { channels } = decodeWav(createFile(createFormatChunk({ bits: 32, validBits: 24 }), data))
+    expect([...channels[0]].map((sample) => Math.round(sample * 2 ** 23))).toEqual(values)
   })
 
   it('skips channels and frames beyond its limits', () => {
@@ -149,13 +159,6 @@ function createFormatChunk({ code = 1, bits = 16, validBits = 0 } = {}) {
   return createChunk(
     'fmt ',
     Uint16Array.from(validBits ? [0xfffe, ...fields, ...extension] : [code, ...fields])
-  )
-}
-
-function createPaddedFile(encodeSample) {
-  return createFile(
-    createFormatChunk({ bits: 32, validBits: 24 }),
-    createChunk('data', Int32Array.from(SAMPLES, encodeSample))
   )
 }
 
