@@ -1,4 +1,4 @@
-import { multiplyAdd } from '../primitives/lanes'
+import { VECTOR_BYTES, multiplyAdd } from '../primitives/lanes'
 import { CircuitStage } from './circuit-stage'
 import { RcFilter } from './rc-filter'
 
@@ -38,7 +38,7 @@ export class ClippingStage extends CircuitStage {
     const idleOutput = f32x4.div(bias, computeAntiderivative(bias))
     let previousInput = f32x4.splat(this.previousInput)
     let previousRoot = computeAntiderivative(previousInput)
-    for (let address = start; address < end; address += sizeof<v128>()) {
+    for (let address = start; address < end; address += VECTOR_BYTES) {
       const samples = v128.load(address)
       const input = multiplyAdd(f32x4.sub(samples, coupling.process(samples)), gain, bias)
       const root = computeAntiderivative(input)

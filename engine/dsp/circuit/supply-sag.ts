@@ -1,5 +1,5 @@
 import { flushDenormalLanes } from '../primitives/math'
-import { multiplyAdd } from '../primitives/lanes'
+import { VECTOR_BYTES, multiplyAdd } from '../primitives/lanes'
 import { CircuitStage } from './circuit-stage'
 import { RcFilter } from './rc-filter'
 
@@ -21,7 +21,7 @@ export class SupplySag extends CircuitStage {
   process(start: usize, end: usize): void {
     const reservoir = this.reservoir
     const depth = f32x4.splat(this.depth)
-    for (let address = start; address < end; address += sizeof<v128>()) {
+    for (let address = start; address < end; address += VECTOR_BYTES) {
       const input = flushDenormalLanes(v128.load(address))
       const power = reservoir.process(f32x4.mul(input, input))
       v128.store(address, f32x4.div(input, multiplyAdd(power, depth, f32x4.splat(1))))

@@ -1,6 +1,6 @@
 import { sampleRate } from '../context'
 import { RAMP_MILLISECONDS, Ramp } from '../primitives/ramp'
-import { multiplyAdd } from '../primitives/lanes'
+import { VECTOR_BYTES, multiplyAdd } from '../primitives/lanes'
 import { CircuitStage } from './circuit-stage'
 import { RcFilter } from './rc-filter'
 
@@ -36,7 +36,7 @@ export class ToneStack extends CircuitStage {
   }
 
   process(start: usize, end: usize): void {
-    for (let address = start; address < end; address += sizeof<v128>()) {
+    for (let address = start; address < end; address += VECTOR_BYTES) {
       const input = v128.load(address)
       const bass = this.bassFilter.process(input)
       const treble = f32x4.sub(input, this.trebleFilter.process(input))

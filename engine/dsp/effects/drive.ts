@@ -1,4 +1,4 @@
-import { MAX_CHUNK_FRAMES } from '../../protocol/limits'
+import { createChunkBuffer } from '../primitives/lane-math'
 import { interpolateLinear } from '../primitives/math'
 import { OVERSAMPLER_LATENCY_FRAMES } from '../primitives/oversampler'
 import { Ramp } from '../primitives/ramp'
@@ -18,7 +18,7 @@ class Drive extends Effect {
   private leftChannel: PedalChannel
   private rightChannel: PedalChannel
   private rightShare: Ramp = new Ramp(0, STEREO_FADE_MILLISECONDS)
-  private rightSamples: StaticArray<f32> = new StaticArray<f32>(MAX_CHUNK_FRAMES)
+  private rightSamples: StaticArray<f32> = createChunkBuffer()
   private hasPlayedMono: bool = false
 
   constructor(voicing: i32) {

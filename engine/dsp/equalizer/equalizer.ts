@@ -1,6 +1,7 @@
 import { MAX_CHUNK_FRAMES } from '../../protocol/limits'
 import { BUTTERWORTH_Q, FilterShape } from '../primitives/filter'
 import { FirFilter } from '../primitives/fir-filter'
+import { createChunkBuffer } from '../primitives/lane-math'
 import { flushDenormalLanes, interpolateLinear } from '../primitives/math'
 import { Ramp } from '../primitives/ramp'
 import { CORRECTION_TAP_COUNT, CorrectionDesigner } from './correction-designer'
@@ -18,9 +19,9 @@ export class Equalizer {
   private rightCorrection: FirFilter = new FirFilter(CORRECTION_TAP_COUNT)
   private taps: StaticArray<f32> = new StaticArray<f32>(CORRECTION_TAP_COUNT)
   private previousTaps: StaticArray<f32> = new StaticArray<f32>(CORRECTION_TAP_COUNT)
-  private previousOutput: StaticArray<f32> = new StaticArray<f32>(MAX_CHUNK_FRAMES)
+  private previousOutput: StaticArray<f32> = createChunkBuffer()
   private transition: Ramp = new Ramp(1)
-  private progress: StaticArray<f32> = new StaticArray<f32>(MAX_CHUNK_FRAMES)
+  private progress: StaticArray<f32> = createChunkBuffer()
   private hasPendingChange: bool = false
   private isActive: bool = false
 

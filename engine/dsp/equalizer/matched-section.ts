@@ -1,7 +1,7 @@
 import { sampleRate } from '../context'
 import { FilterCoefficients, FilterPrototype } from '../primitives/filter'
 import { PI, flushDenormalLanes, interpolateLinear } from '../primitives/math'
-import { multiplyAdd } from '../primitives/lanes'
+import { VECTOR_BYTES, multiplyAdd } from '../primitives/lanes'
 
 const GAIN_MATCH_HERTZ: f32 = 200
 
@@ -67,7 +67,7 @@ export class MatchedSection extends FilterCoefficients {
     const lowMix = f32x4.splat(this.lowMix)
     let band = this.bandState
     let low = this.lowState
-    for (const end = frames + (usize(frameCount) << 4); frames < end; frames += sizeof<v128>()) {
+    for (const end = frames + (usize(frameCount) << 4); frames < end; frames += VECTOR_BYTES) {
       const input = v128.load(frames)
       const difference = f32x4.sub(input, low)
       const nextBand = multiplyAdd(difference, crossCoupling, f32x4.mul(band, bandFeedback))

@@ -1,5 +1,6 @@
 import { MAX_CHUNK_FRAMES } from '../../protocol/limits'
 import { DelayLine } from './delay-line'
+import { createChunkBuffer } from './lane-math'
 import { Ramp } from './ramp'
 import { blendSamples } from './samples'
 
@@ -8,8 +9,8 @@ export class DryBlend {
   readonly wetShare: Ramp = new Ramp(1)
   private history: DelayLine
   private latencyFrames: i32
-  private dry: StaticArray<f32> = new StaticArray<f32>(MAX_CHUNK_FRAMES)
-  private weights: StaticArray<f32> = new StaticArray<f32>(MAX_CHUNK_FRAMES)
+  private dry: StaticArray<f32> = createChunkBuffer()
+  private weights: StaticArray<f32> = createChunkBuffer()
 
   constructor(latencyFrames: i32) {
     this.history = new DelayLine(latencyFrames + MAX_CHUNK_FRAMES)

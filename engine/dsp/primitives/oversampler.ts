@@ -1,6 +1,6 @@
 import { MAX_CHUNK_FRAMES } from '../../protocol/limits'
 import { DelayLine } from './delay-line'
-import { multiplyAdd, sumLanes } from './lanes'
+import { VECTOR_BYTES, multiplyAdd, sumLanes } from './lanes'
 import { computeWindowedSinc } from './resampler'
 
 const KERNEL_FRAMES = 16
@@ -35,7 +35,7 @@ export class Oversampler {
     const stride = usize(this.factor) << 2
     for (let frame = 0; frame < frameCount; frame += TILE_FRAMES) {
       const destination = changetype<usize>(this.samples) + usize(frame) * stride
-      for (let phase: usize = 0; phase < stride; phase += sizeof<v128>()) {
+      for (let phase: usize = 0; phase < stride; phase += VECTOR_BYTES) {
         const kernel = changetype<usize>(this.kernel) + phase
         interpolateTile(chunk + (usize(frame) << 2), kernel, stride, destination + phase)
       }

@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest'
 import { createOfflineTransport } from '../../node/offline-transport'
 import { inspectCapture } from '../../src/capture/inspect-capture'
-import { prepareCapture } from '../../src/capture/prepare-capture'
+import { TARGET_LOUDNESS_DB, prepareCapture } from '../../src/capture/prepare-capture'
 import { generateCapture } from '../support/captures'
 import { measureDistortion } from '../support/distortion-measurements'
+import { createPowerChord, measureLoudnessDecibels } from '../support/loudness'
 import {
   measureErrorToSignalDecibels,
   measurePeak,
-  measureRmsDecibels,
   measureToneDecibels,
 } from '../support/measurements'
 import { renderBlock } from '../support/render-block'
@@ -26,6 +26,7 @@ const TONE_CONTROLS = [
   ['treble', 6000],
   ['presence', 9000],
 ] as const
+const CHORD = createPowerChord()
 const NOTE = createPluckedNote(196, { seconds: 0.4, amplitude: 0.14 })
 
 const captureBytes = generateCapture('a2-lite')
@@ -43,11 +44,10 @@ describe('a built-in amp', () => {
     }
   })
 
-  it.each(VOICES)('%s is about as loud as a levelled capture at any gain', async (voicing) => {
-    const captureDb = measureRmsDecibels(await renderCapture(NOTE))
+  it.each(VOICES)('%s has the loudness of a levelled capture at any gain', async (voicing) => {
     for (const gain of [0, 50, 100]) {
-      const { left } = await renderBlock('amp', NOTE, { params: { voicing, gain } })
-      expect(Math.abs(measureRmsDecibels(left) - captureDb)).toBeLessThan(4)
+      const { left } = await renderBlock('amp', CHORD, { params: { voicing, gain } })
+      expect(Math.abs((await measureLoudnessDecibels(left)) - TARGET_LOUDNESS_DB)).toBeLessThan(3)
     }
   })
 

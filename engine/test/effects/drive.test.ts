@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest'
 import { measureDistortion } from '../support/distortion-measurements'
+import { createPowerChord, measureLoudnessDecibels } from '../support/loudness'
 import {
   findPeakIndex,
   measureErrorToSignalDecibels,
   measureResponseDecibels,
-  measureRmsDecibels,
 } from '../support/measurements'
 import { renderBlock } from '../support/render-block'
 import {
@@ -16,6 +16,7 @@ import {
 } from '../support/signals'
 
 const CLIPPING_VOICINGS = ['overdrive', 'distortion', 'fuzz', 'bass']
+const CHORD = createPowerChord()
 const NOTE = createPluckedNote(196, { seconds: 0.5, amplitude: 0.15 })
 const SMALL_IMPULSE = createImpulse({ seconds: 0.2, amplitude: 1e-4 })
 
@@ -40,10 +41,13 @@ describe('drive', () => {
     expect(harmonicsDb).toBeGreaterThan(-18)
   })
 
-  it.each(CLIPPING_VOICINGS)('%s stays near the bypassed level at any gain', async (voicing) => {
+  it.each(CLIPPING_VOICINGS)('%s is a little louder than bypass at any gain', async (voicing) => {
+    const bypassedDb = await measureLoudnessDecibels(CHORD)
     for (const gain of [0, 50, 100]) {
-      const { left } = await renderBlock('drive', NOTE, { params: { voicing, gain } })
-      expect(Math.abs(measureRmsDecibels(left) - measureRmsDecibels(NOTE))).toBeLessThan(5)
+      const { left } = await renderBlock('drive', CHORD, { params: { voicing, gain } })
+      const boostDb = (await measureLoudnessDecibels(left)) - bypassedDb
+      expect(boostDb).toBeGreaterThan(0)
+      expect(boostDb).toBeLessThan(6)
     }
   })
 

@@ -1,7 +1,7 @@
-import { MAX_CHUNK_FRAMES } from '../../../protocol/limits'
 import { Convolver } from '../../convolution/convolver'
 import { ImpulseResponseHeader, getKernelOffset } from '../../convolution/impulse-response'
-import { addSamples, copySamples, loadFrames, storeFrames } from '../../primitives/samples'
+import { createChunkBuffer, loadLanes, storeLanes } from '../../primitives/lane-math'
+import { addSamples, copySamples } from '../../primitives/samples'
 import { Speaker } from './speaker'
 
 /**
@@ -12,7 +12,7 @@ export class ConvolvedSpeaker extends Speaker {
   private first: Convolver
   private second: Convolver
   private isMono: bool
-  private input: StaticArray<f32> = new StaticArray<f32>(MAX_CHUNK_FRAMES)
+  private input: StaticArray<f32> = createChunkBuffer()
 
   /** `resource` has passed `measureImpulseResponse`. */
   constructor(resource: usize) {
@@ -50,6 +50,6 @@ function subtractSamples(
   frameCount: i32
 ): void {
   for (let frame = 0; frame < frameCount; frame += 4) {
-    storeFrames(target, frame, f32x4.sub(loadFrames(target, frame), loadFrames(source, frame)))
+    storeLanes(target, frame, f32x4.sub(loadLanes(target, frame), loadLanes(source, frame)))
   }
 }

@@ -1,5 +1,5 @@
-import { MAX_CHUNK_FRAMES } from '../../../protocol/limits'
 import { Equalizer } from '../../equalizer/equalizer'
+import { createChunkBuffer } from '../../primitives/lane-math'
 import { convertDecibelsToGain } from '../../primitives/math'
 import { multiplySamples } from '../../primitives/samples'
 import { CabinetDesign } from './cabinets'
@@ -7,7 +7,7 @@ import { Speaker } from './speaker'
 
 export class FilteredSpeaker extends Speaker {
   private equalizer: Equalizer
-  private makeupGains: StaticArray<f32> = new StaticArray<f32>(MAX_CHUNK_FRAMES)
+  private makeupGains: StaticArray<f32> = createChunkBuffer()
 
   constructor(design: CabinetDesign) {
     super()
