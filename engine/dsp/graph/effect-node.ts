@@ -15,6 +15,7 @@ export class EffectNode extends Node {
   private firstInstance: EffectInstance | null = null
   private dryGain: Ramp = new Ramp(1)
   private dryDelay: AlignmentDelay = new AlignmentDelay()
+  private appliesFade: bool = false
 
   addInstance(instance: EffectInstance): void {
     instance.next = this.firstInstance
@@ -32,7 +33,8 @@ export class EffectNode extends Node {
 
   process(main: Lane, pass: RigPass): void {
     const lane = this.getOutputLane(main)
-    if (this.spec.hasTail) pass.applyFade(lane)
+    if (pass.isFadedIn || !this.continuity.isRunning()) this.appliesFade = this.spec.hasTail
+    if (this.appliesFade) pass.applyFade(lane)
     if (!pass.isAudible(lane)) return
     const isResuming = this.continuity.recordRun(pass.frameCount)
     const instanceId = i32(this.getSceneValue(pass.sceneIndex, SceneColumn.InstanceId))

@@ -91,13 +91,18 @@ function collectNode(index: i32): bool {
   const node = nodes.getItem(index)
   const rig = rigs.findItem(node.rigId)!
   node.collectInstances()
-  const hasFadedOut = node.isRemoved && (!node.continuity.isRunning() || node.isTransparent())
-  if (node.isReferenced() || !(hasFadedOut || isDisposable(rig))) return false
+  if (!isGarbage(node, rig)) return false
   if (node.pathIndex >= 0) rig.paths[node.pathIndex].unlinkNode(node)
   rig.nodeCount--
   nodes.removeItem(index)
   node.destroy()
   return true
+}
+
+function isGarbage(node: Node, rig: Rig): bool {
+  if (node.isReferenced()) return false
+  if (!node.isRemoved) return isDisposable(rig)
+  return !node.continuity.isRunning() || (node.isTransparent() && rig.pass.isFadedIn)
 }
 
 function collectRigs(): void {

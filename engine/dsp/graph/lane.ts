@@ -16,6 +16,8 @@ export class RigPass {
   beatsPerMinute: f32 = 0
   /** The rig has faded out, so only the nodes behind the crossfade still run. */
   isTailOnly: bool = false
+  /** The crossfade is at unity, so the point at which it applies may move without a step. */
+  isFadedIn: bool = false
   readonly fadeGains: StaticArray<f32> = new StaticArray<f32>(MAX_CHUNK_FRAMES)
   /** The Wet Duck of the current path; null while it does nothing. */
   duckGains: StaticArray<f32> | null = null

@@ -103,6 +103,7 @@ export class Rig {
     const pass = this.pass
     pass.frameCount = frameCount
     pass.isTailOnly = this.isTailOnly()
+    pass.isFadedIn = isSettledAt(this.fadeGain, 1)
     // Tails keep the scene and tempo in which they were played.
     if (!pass.isTailOnly) {
       pass.sceneIndex = this.sceneIndex

@@ -40,10 +40,10 @@ export class RigManager {
     for (const preset of presets) {
       if (this.preloads !== presets) return
       const slot = this.getSlot(preset)
-      if (slot === this.activeSlot || slot === this.requestedSlot) continue
+      if (this.isSelected(slot)) continue
       await slot.update(preset).catch((error: unknown) => {
         if (!isOutOfMemory(error)) throw error
-        return slot.unload()
+        return slot.unloadUnless(() => this.isSelected(slot))
       })
     }
     await this.unloadUnused()
@@ -109,16 +109,19 @@ export class RigManager {
     ])
   }
 
+  private isSelected(slot: RigSlot): boolean {
+    return slot === this.activeSlot || slot === this.requestedSlot
+  }
+
   private isInUse(slot: RigSlot): boolean {
-    const isPreloaded = this.preloads.some(({ id }) => id === slot.preset.id)
-    return isPreloaded || slot === this.activeSlot || slot === this.requestedSlot
+    return this.isSelected(slot) || this.preloads.some(({ id }) => id === slot.preset.id)
   }
 
   private async unloadUnused(): Promise<void> {
     for (const [presetId, slot] of this.slots) {
       if (this.isInUse(slot)) continue
-      await slot.unload()
-      if (!this.isInUse(slot) && this.slots.get(presetId) === slot) this.slots.delete(presetId)
+      await slot.unloadUnless(() => this.isInUse(slot))
+      if (slot.isEmpty && this.slots.get(presetId) === slot) this.slots.delete(presetId)
     }
     const keysInUse = [...this.slots.values()].flatMap(({ resourceKeys }) => resourceKeys)
     this.resources.releaseUnused(new Set(keysInUse))

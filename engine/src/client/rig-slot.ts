@@ -21,6 +21,7 @@ export class RigSlot {
   /** What the loaded rig and the update in progress use. */
   resourceKeys: string[] = []
   private sceneIndex = 0
+  private pendingTaskCount = 0
   private lastTask: Promise<unknown> = Promise.resolve()
   private queuedUpdate?: Promise<void>
 
@@ -30,6 +31,11 @@ export class RigSlot {
     private readonly resources: ResourceCache,
     private readonly getSettings: () => EngineSettings
   ) {}
+
+  /** Whether the engine holds nothing of this preset, and nothing is on its way. */
+  get isEmpty(): boolean {
+    return !this.loaded && this.pendingTaskCount === 0
+  }
 
   /** Calls that arrive during an update are merged into one that follows it. */
   update(preset: Preset): Promise<void> {
@@ -47,18 +53,23 @@ export class RigSlot {
     this.preset = { ...this.preset, activeScene: sceneIndex + 1 }
   }
 
-  unload(): Promise<void> {
+  /** Asks `isNeeded` after the queued updates, since the preset may be requested during them. */
+  unloadUnless(isNeeded: () => boolean): Promise<void> {
     return this.enqueueTask(async () => {
+      if (isNeeded()) return
       const id = this.loaded?.id
-      if (id) await this.connection.request([encodeCommand(GraphCommand.RemoveRigs, id, id)])
       this.loaded = undefined
       this.sceneIndex = 0
       this.resourceKeys = []
+      if (id) await this.connection.request([encodeCommand(GraphCommand.RemoveRigs, id, id)])
     })
   }
 
   private enqueueTask(task: () => Promise<void>): Promise<void> {
-    const result = Promise.allSettled([this.connection.ready, this.lastTask]).then(task)
+    this.pendingTaskCount++
+    const result = Promise.allSettled([this.connection.ready, this.lastTask])
+      .then(task)
+      .finally(() => this.pendingTaskCount--)
     this.lastTask = result
     return result
   }

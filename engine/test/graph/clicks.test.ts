@@ -17,6 +17,7 @@ import {
 } from '../support/measurements'
 import {
   createChainPreset,
+  createFileBlock,
   createSplitBlocks,
   createTestBlock,
   resolveParameters,
@@ -24,7 +25,6 @@ import {
 import {
   addScenes,
   createEcho,
-  createFileBlock,
   createFileLoader,
   PRO,
   renderChanges,

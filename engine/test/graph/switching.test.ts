@@ -6,11 +6,10 @@ import { GraphCommand } from '../../protocol/graph'
 import { decodePacket } from '../../src/packets'
 import { generateCapture } from '../support/captures'
 import { measureErrorToSignalDecibels, measurePeak } from '../support/measurements'
-import { createChainPreset, createTestBlock } from '../support/presets'
+import { createChainPreset, createFileBlock, createTestBlock } from '../support/presets'
 import {
   addScenes,
   createEcho,
-  createFileBlock,
   createFileLoader,
   measureGains,
   PRO,
@@ -184,6 +183,22 @@ describe('presets', () => {
       [slowToLoad, quiet, preset, quiet].map((next) => engine.client.setPreset(next))
     )
     expect((await measureGains(engine))[0]).toBeCloseTo(-20)
+  })
+
+  it('applies edits to a preset that was left and requested again while it loaded', async () => {
+    let finishLoading = () => {}
+    const loading = new Promise<undefined>((resolve) => (finishLoading = () => resolve(undefined)))
+    const engine = await createTestEngine(quiet, { loadResource: () => loading })
+    const slow = createChainPreset([createFileBlock('amp'), volume])
+    const requests = []
+    for (const next of [slow, slow, quiet, slow]) {
+      requests.push(engine.client.setPreset(next))
+      await new Promise(setImmediate)
+    }
+    finishLoading()
+    await Promise.all(requests)
+    await engine.client.setPreset(setParameters(slow, volume.id, { level: -6 }))
+    expect((await measureGains(engine))[0]).toBeCloseTo(-6)
   })
 
   it('plays the old preset while the files of the new one load', async () => {

@@ -10,11 +10,10 @@ import {
   measureClickDecibels,
   measureDipDecibels,
 } from '../support/measurements'
-import { createChainPreset, createTestBlock } from '../support/presets'
+import { createChainPreset, createFileBlock, createTestBlock } from '../support/presets'
 import {
   addScenes,
   createEcho,
-  createFileBlock,
   createFileLoader,
   measureGains,
   PRO,

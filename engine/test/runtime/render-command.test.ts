@@ -11,8 +11,7 @@ import { decodeWav } from '../../src/audio-file/decode-wav'
 import { encodeWav } from '../../src/audio-file/encode-wav'
 import { generateCapture } from '../support/captures'
 import { findPeakIndex, measureErrorToSignalDecibels, measurePeak } from '../support/measurements'
-import { createChainPreset, createTestBlock } from '../support/presets'
-import { createFileBlock } from '../support/rig-scenarios'
+import { createChainPreset, createFileBlock, createTestBlock } from '../support/presets'
 import { createImpulse } from '../support/signals'
 
 const SAMPLE_RATE = 44_100

@@ -1,5 +1,6 @@
 import type { BlockType } from '@tonekiln/rig/catalog/catalog'
 import { createBlock, createPreset } from '@tonekiln/rig/model/defaults'
+import { createId } from '@tonekiln/rig/model/fields'
 import { flattenLayout, type PathLayout } from '@tonekiln/rig/model/path-layout'
 import type { Block, Path, Preset } from '@tonekiln/rig/model/preset'
 import { parseParameterValue } from '../../node/parse-effect'
@@ -20,6 +21,16 @@ export function createTestBlock(
   fields: Partial<Block> = {}
 ): Block {
   return { ...createBlock(type, resolveParameters(type, params)), ...fields }
+}
+
+/** A block whose content hash, read as a number, is `fileIndex`. */
+export function createFileBlock(type: 'amp' | 'cab', fileIndex = 0) {
+  const contentHash = String(fileIndex).padStart(64, '0')
+  return createTestBlock(
+    type,
+    { voicing: 0 },
+    { file: { modelFileId: createId(), contentHash, name: `File ${fileIndex}` } }
+  )
 }
 
 /** A preset with `blocks` in path A. */

@@ -30,16 +30,7 @@ export function createEcho(params: TestParameters = {}) {
   })
 }
 
-/** A block that plays file `fileIndex` of `createFileLoader`. */
-export function createFileBlock(type: 'amp' | 'cab', fileIndex = 0) {
-  const contentHash = String(fileIndex).padStart(64, '0')
-  return createTestBlock(
-    type,
-    { voicing: 0 },
-    { file: { modelFileId: createId(), contentHash, name: `File ${fileIndex}` } }
-  )
-}
-
+/** Serves the blocks of `createFileBlock`. */
 export function createFileLoader(files: Uint8Array[]): LoadResource {
   return async (request) => {
     const bytes = files[Number(request.file.contentHash)]

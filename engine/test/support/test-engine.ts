@@ -6,6 +6,9 @@ import type { LoadResource } from '../../src/client/resource-cache'
 import { createWasmOfflineTransport } from '../../wasm/offline-transport'
 import { DEFAULT_SAMPLE_RATE } from './signals'
 
+/** Of mono audio. V8 runs a full collection for every few dozen megabytes of new memory. */
+const ARENA_SECONDS = 120
+
 export interface TestEngineOptions {
   sampleRate?: number
   blockSize?: number
@@ -22,7 +25,7 @@ export type TestEngine = Awaited<ReturnType<typeof createTestEngine>>
 /** An offline engine that plays `preset`. Consecutive `render` calls continue one stream. */
 export async function createTestEngine(preset: Preset, options: TestEngineOptions = {}) {
   const { sampleRate = DEFAULT_SAMPLE_RATE, blockSize = 128, outputChannelCount = 2 } = options
-  const { arenaBytes = 64 * 1024 * 1024 } = options
+  const { arenaBytes = ARENA_SECONDS * sampleRate * Float32Array.BYTES_PER_ELEMENT } = options
   const transport = createWasmOfflineTransport(loadEngineModule(), sampleRate, { arenaBytes })
   const client = new EngineClient(transport, options.loadResource)
   const faults: EngineFault[] = []
