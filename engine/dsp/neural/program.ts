@@ -67,24 +67,23 @@ function locateOperations(program: usize): usize {
   return locateTaps(program) + tapCount * TapField.Count * WORD_BYTES
 }
 
-/** Counts are read as unsigned, so that a negative one fails the comparison with `byteLength`. */
 function hasValidHeader(program: usize, byteLength: i32): bool {
   if (byteLength < CaptureHeaderField.Count * WORD_BYTES) return false
   const captureRate = readHeader(program, CaptureHeaderField.SampleRate)
   if (captureRate < MIN_CAPTURE_SAMPLE_RATE || captureRate > MAX_CAPTURE_SAMPLE_RATE) return false
   const wordCount =
     i64(CaptureHeaderField.Count) +
-    i64(u32(readHeader(program, CaptureHeaderField.BufferCount))) +
-    i64(u32(readHeader(program, CaptureHeaderField.TapCount))) * TapField.Count +
-    i64(u32(readHeader(program, CaptureHeaderField.OperationCount))) * OperationField.Count +
-    i64(u32(readHeader(program, CaptureHeaderField.WeightCount)))
+    widenUnsigned(readHeader(program, CaptureHeaderField.BufferCount)) +
+    widenUnsigned(readHeader(program, CaptureHeaderField.TapCount)) * TapField.Count +
+    widenUnsigned(readHeader(program, CaptureHeaderField.OperationCount)) * OperationField.Count +
+    widenUnsigned(readHeader(program, CaptureHeaderField.WeightCount))
   return wordCount * WORD_BYTES === byteLength
 }
 
 function countStateFrames(program: usize): i64 {
   let frameCount: i64 = 0
   for (let index = 0; index < readHeader(program, CaptureHeaderField.BufferCount); index++) {
-    frameCount += u32(readBufferFrames(program, index))
+    frameCount += widenUnsigned(readBufferFrames(program, index))
   }
   return frameCount
 }
@@ -116,4 +115,9 @@ function hasValidOperations(program: usize): bool {
     if (remainingTaps < 0 || remainingWeights < 0) return false
   }
   return remainingTaps === 0 && remainingWeights === 0
+}
+
+/** A negative count becomes a huge one, which then fails its upper limit. */
+function widenUnsigned(count: i32): i64 {
+  return i64(count) & 0xffffffff
 }

@@ -10,7 +10,7 @@ const DECAY_MILLISECONDS: f32 = 300
 const PICKUP_RESONANCE_HERTZ: f32 = 2000
 /** A plucked string's velocity is a pulse wave whose width is the plucking position. */
 const PULSE_WIDTH: f32 = 0.2
-const PLUCK_LEVEL: f32 = 0.125
+const PLUCK_LEVEL: f32 = 0.138
 
 /** Four power chords at the level of a guitar's direct signal, about -26 dBFS RMS. */
 export class ReferenceSignal {

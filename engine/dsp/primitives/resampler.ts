@@ -79,7 +79,7 @@ export class Resampler {
   private interpolate(taps: usize): f32 {
     const phase = f64(this.remainder * this.phaseCount) / this.outputRate
     const kernelBytes = usize(this.tapCount) * sizeof<f32>()
-    const kernel = changetype<usize>(this.kernels) + i32(phase) * kernelBytes
+    const kernel = changetype<usize>(this.kernels) + usize(i32(phase)) * kernelBytes
     let earlier = f32x4.splat(0)
     let later = earlier
     for (let offset: usize = 0; offset < kernelBytes; offset += sizeof<v128>()) {

@@ -43,18 +43,18 @@ const ARCHITECTURE_READERS = new Map([
   ['Sequential', readSequential],
 ])
 
-const modelFileSchema = z.object(
-  {
-    architecture: z.string('It is not a .nam model').max(100),
-    version: z.string().regex(/^\d{1,4}\.\d{1,4}\.\d{1,4}$/, 'Invalid version number'),
-    config: z.unknown(),
-    weights: z.custom<unknown[]>(Array.isArray, 'It has no list of weights'),
-    // Files state an unknown rate as null, NaN or -1.
-    sample_rate: z.coerce.number().positive().transform(Math.round).optional().catch(undefined),
-    metadata: z.unknown().optional(),
-  },
-  'It is not a .nam model'
-)
+const identitySchema = z.object({
+  architecture: z.string('It is not a .nam model').max(100),
+  version: z.string().regex(/^\d{1,4}\.\d{1,4}\.\d{1,4}$/, 'Invalid version number'),
+})
+
+const modelFileSchema = identitySchema.extend({
+  config: z.unknown(),
+  weights: z.custom<unknown[]>(Array.isArray, 'It has no list of weights'),
+  // Files state an unknown rate as null, NaN or -1.
+  sample_rate: z.coerce.number().positive().transform(Math.round).optional().catch(undefined),
+  metadata: z.unknown().optional(),
+})
 
 /** Validates a .nam file. Throws a `UserError` with the reason if it cannot be played. */
 export function readCapture(bytes: Uint8Array): Capture {
@@ -99,8 +99,8 @@ function readModel(
   if (depth > MAX_CAPTURE_NESTING) {
     throw createRefusal(`Its models are nested too deeply. Limit: ${MAX_CAPTURE_NESTING} levels`)
   }
+  requireSupportedVersion(parseCaptureData(identitySchema, data).version)
   const file = parseCaptureData(modelFileSchema, data)
-  requireSupportedVersion(file.version)
   const readArchitecture = ARCHITECTURE_READERS.get(file.architecture)
   if (!readArchitecture)
     throw createRefusal(`Its architecture, "${file.architecture}", is unknown.`)
