@@ -64,8 +64,8 @@ async function prepareAndCache(request: ResourceRequest, file: ModelFile, sample
     request: { fileKind, size, sampleRate },
     file: { bytes, details: file },
   })
-  // The sound neither waits for this write nor depends on it.
-  files
+  // A full disk must not cost the sound.
+  await files
     .write(getCachePath(request, sampleRate), [resource.bytes])
     .catch((error: unknown) => console.warn('Caching a prepared resource failed', error))
   return resource.bytes

@@ -81,11 +81,13 @@ function requirePurchaseService(): PurchaseService {
   return purchases
 }
 
+/** A failed write is not a failed purchase: the store reports it again at the next start. */
 function savePurchase(proof: PurchaseProof): Promise<void> {
-  return saveProState({ isPurchased: true, proof })
+  return saveProState({ isPurchased: true, proof }).catch((error: unknown) =>
+    console.warn('Storing the purchase failed', error)
+  )
 }
 
-/** The state changes first, so that a failed write cannot withhold what the player has paid for. */
 function saveProState(changes: Partial<ProState>): Promise<void> {
   useProStore.setState(changes)
   return saveSetting(PRO_UNLOCK, useProStore.getState())

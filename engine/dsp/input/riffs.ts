@@ -9,7 +9,7 @@ export function createGuitarRiff(): RiffPlayer {
     attackHertz: 3000,
     inharmonicity: 0.00006,
     resonanceHertz: 3400,
-    gain: 0.13,
+    gain: 0.19,
   }
   const openNotes: StaticArray<i32> = [40, 45, 50, 55, 59, 64]
   return new RiffPlayer(timbre, openNotes, [
@@ -49,9 +49,9 @@ export function createBassRiff(): RiffPlayer {
   const timbre: Timbre = {
     pluckPosition: 0.22,
     pickupPosition: 0.17,
-    attackHertz: 600,
+    attackHertz: 1100,
     inharmonicity: 0.00015,
-    resonanceHertz: 2200,
+    resonanceHertz: 2600,
     gain: 0.3,
   }
   const openNotes: StaticArray<i32> = [28, 33, 38, 43]

@@ -1,0 +1,1 @@
+export const ENGINE_BUILD_ID = 'abc123'
