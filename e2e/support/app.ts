@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test'
 import { join } from 'node:path'
 import { OWNS_PRO_KEY } from '../../mobile/dev/purchase-flags'
+import { MICROPHONE_HERTZ } from './microphone'
+import { measureSteadyTone } from './sound'
 
 export interface OpenOptions {
   path?: string
@@ -20,7 +22,8 @@ export interface Recording {
 interface AudioHarness {
   isEngineRunning(): boolean
   listOpenInputs(): (MediaTrackSettings & { label: string })[]
-  recordOutput(seconds: number): Promise<Recording>
+  /** Resolves with undefined if the engine is replaced meanwhile. */
+  recordOutput(seconds: number): Promise<Recording | undefined>
   unplugInput(): void
   replugInput(): void
   connectLoopback(delaySeconds: number): void
@@ -51,8 +54,19 @@ export async function createApp(page: Page) {
     await expect(page.getByRole('button', { name: 'Mute output' })).toBeVisible()
   }
 
+  /** Records what leaves the engine's worklet, from now on. */
+  async function recordOutput(seconds = 0.5): Promise<Recording> {
+    await expect.poll(() => page.evaluate(() => audioHarness.isEngineRunning())).toBe(true)
+    const recording = await page.evaluate(
+      (duration) => audioHarness.recordOutput(duration),
+      seconds
+    )
+    return recording ?? recordOutput(seconds)
+  }
+
   return {
     turnSoundOn,
+    recordOutput,
 
     /** Opens the app past onboarding. */
     async open({ path = '/', isPro = false, isSoundOn = false }: OpenOptions = {}) {
@@ -65,11 +79,9 @@ export async function createApp(page: Page) {
       if (isSoundOn) await turnSoundOn()
     },
 
-    /** Records what leaves the engine's worklet, from now on. */
-    async recordOutput(seconds = 0.5): Promise<Recording> {
-      await expect.poll(() => page.evaluate(() => audioHarness.isEngineRunning())).toBe(true)
-      return page.evaluate((duration) => audioHarness.recordOutput(duration), seconds)
-    },
+    /** The output's level at `hertz`, in dBFS. Poll it, as a change takes a moment to sound. */
+    measureOutputTone: async (hertz = MICROPHONE_HERTZ) =>
+      measureSteadyTone(await recordOutput(), hertz),
 
     allowConsoleError(pattern: RegExp) {
       allowedPatterns.push(pattern)

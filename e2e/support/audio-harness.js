@@ -43,20 +43,8 @@
     listOpenInputs: () =>
       listLiveTracks().map((track) => ({ label: track.label, ...track.getSettings() })),
 
-    async recordOutput(seconds) {
-      const source = engineNode
-      const { context } = source
-      const frameCount = Math.round(seconds * context.sampleRate)
-      await context.audioWorklet.addModule(recorderUrl)
-      const recorder = new NativeWorkletNode(context, 'recorder', {
-        numberOfOutputs: 0,
-        processorOptions: { frameCount },
-      })
-      source.connect(recorder)
-      const { data } = await new Promise((resolve) => (recorder.port.onmessage = resolve))
-      source.disconnect(recorder)
-      return { samples: data[0], channels: data, sampleRate: context.sampleRate }
-    },
+    recordOutput: (seconds) =>
+      Promise.race([recordNode(engineNode, seconds), waitUntilClosed(engineNode.context)]),
 
     unplugInput() {
       for (const track of listLiveTracks()) {
@@ -87,6 +75,28 @@
   const recorderUrl = URL.createObjectURL(
     new Blob([`(${registerRecorder})()`], { type: 'text/javascript' })
   )
+
+  async function recordNode(source, seconds) {
+    const { context } = source
+    await context.audioWorklet.addModule(recorderUrl)
+    if (context.state === 'closed') return undefined
+    const recorder = new NativeWorkletNode(context, 'recorder', {
+      numberOfOutputs: 0,
+      processorOptions: { frameCount: Math.round(seconds * context.sampleRate) },
+    })
+    source.connect(recorder)
+    const { data } = await new Promise((resolve) => (recorder.port.onmessage = resolve))
+    source.disconnect(recorder)
+    return { samples: data[0], channels: data, sampleRate: context.sampleRate }
+  }
+
+  function waitUntilClosed(context) {
+    return new Promise((resolve) => {
+      const resolveIfClosed = () => context.state === 'closed' && resolve()
+      context.addEventListener('statechange', resolveIfClosed)
+      resolveIfClosed()
+    })
+  }
 
   /** Runs in the worklet's scope, so that a busy main thread cannot drop frames. */
   function registerRecorder() {

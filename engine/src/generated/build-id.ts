@@ -1,1 +1,1 @@
-export const ENGINE_BUILD_ID = 'abc123'
+export const ENGINE_BUILD_ID = 'e7084f8bdacb'
