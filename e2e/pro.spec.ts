@@ -1,4 +1,4 @@
-import { OWNS_PRO_KEY, STORE_REFUSES_KEY } from '../mobile/dev/purchase-flags'
+import { OWNS_PRO_KEY, STORE_REFUSES_KEY } from './support/app'
 import { expect, test } from './support/fixtures'
 
 test('a locked feature leads to a purchase that outlasts a reload', async ({ app, page }) => {

@@ -1,6 +1,5 @@
 import { expect, type Page } from '@playwright/test'
 import { join } from 'node:path'
-import { OWNS_PRO_KEY } from '../../mobile/dev/purchase-flags'
 import { MICROPHONE_HERTZ } from './microphone'
 import { measureSteadyTone } from './sound'
 
@@ -35,6 +34,10 @@ declare global {
 }
 
 export type App = Awaited<ReturnType<typeof createApp>>
+
+/** These two localStorage keys steer mobile/dev/purchases.ts. */
+export const OWNS_PRO_KEY = 'dev.store.ownsPro'
+export const STORE_REFUSES_KEY = 'dev.store.refuses'
 
 const ONBOARDING_KEY = 'tonekiln.hasOnboarded'
 

@@ -3,7 +3,10 @@ import type { PurchaseProof } from '@tonekiln/rig/api/purchases'
 import { createId } from '@tonekiln/rig/model/fields'
 import { UserError } from '@tonekiln/rig/user-error'
 import type { PurchaseService } from '@/services/audio/purchases'
-import { OWNS_PRO_KEY, STORE_REFUSES_KEY } from './purchase-flags'
+
+/** AsyncStorage keys. In a browser, set or remove them in localStorage. */
+const OWNS_PRO_KEY = 'dev.store.ownsPro'
+const STORE_REFUSES_KEY = 'dev.store.refuses'
 
 /** An app store that charges nothing. Only the dev server accepts its proofs. */
 export const purchaseStandIn: PurchaseService = {
