@@ -1,11 +1,13 @@
 // Operations on chunk buffers. They may write past `frameCount` up to the next multiple of 4.
 
+import { averageLanes, interpolateLanes, loadLanes, storeLanes } from './lane-math'
+
 /** +120 dBFS. Only a diverging filter gets here, and it would overflow soon after. */
 const MAX_USABLE_PEAK: f32 = 1e6
 const MAGNITUDE_MASK = 0x7fffffff
 
 export function clearSamples(samples: StaticArray<f32>, frameCount: i32): void {
-  for (let frame = 0; frame < frameCount; frame += 4) storeFrames(samples, frame, f32x4.splat(0))
+  for (let frame = 0; frame < frameCount; frame += 4) storeLanes(samples, frame, f32x4.splat(0))
 }
 
 export function copySamples(
@@ -14,7 +16,7 @@ export function copySamples(
   frameCount: i32
 ): void {
   for (let frame = 0; frame < frameCount; frame += 4) {
-    storeFrames(target, frame, loadFrames(source, frame))
+    storeLanes(target, frame, loadLanes(source, frame))
   }
 }
 
@@ -24,7 +26,7 @@ export function addSamples(
   frameCount: i32
 ): void {
   for (let frame = 0; frame < frameCount; frame += 4) {
-    storeFrames(target, frame, f32x4.add(loadFrames(target, frame), loadFrames(source, frame)))
+    storeLanes(target, frame, f32x4.add(loadLanes(target, frame), loadLanes(source, frame)))
   }
 }
 
@@ -34,7 +36,7 @@ export function multiplySamples(
   frameCount: i32
 ): void {
   for (let frame = 0; frame < frameCount; frame += 4) {
-    storeFrames(target, frame, f32x4.mul(loadFrames(target, frame), loadFrames(gains, frame)))
+    storeLanes(target, frame, f32x4.mul(loadLanes(target, frame), loadLanes(gains, frame)))
   }
 }
 
@@ -45,8 +47,7 @@ export function averageSamples(
   frameCount: i32
 ): void {
   for (let frame = 0; frame < frameCount; frame += 4) {
-    const sum = f32x4.add(loadFrames(first, frame), loadFrames(second, frame))
-    storeFrames(target, frame, f32x4.mul(sum, f32x4.splat(0.5)))
+    storeLanes(target, frame, averageLanes(loadLanes(first, frame), loadLanes(second, frame)))
   }
 }
 
@@ -58,9 +59,9 @@ export function blendSamples(
   frameCount: i32
 ): void {
   for (let frame = 0; frame < frameCount; frame += 4) {
-    const start = loadFrames(other, frame)
-    const distance = f32x4.sub(loadFrames(target, frame), start)
-    storeFrames(target, frame, f32x4.add(start, f32x4.mul(distance, loadFrames(weights, frame))))
+    const start = loadLanes(other, frame)
+    const end = loadLanes(target, frame)
+    storeLanes(target, frame, interpolateLanes(start, end, loadLanes(weights, frame)))
   }
 }
 
@@ -69,7 +70,7 @@ export function measurePeak(samples: StaticArray<f32>, frameCount: i32): f32 {
   let lanes = i32x4.splat(0)
   let frame = 0
   for (; frame + 4 <= frameCount; frame += 4) {
-    lanes = i32x4.max_s(lanes, v128.and(loadFrames(samples, frame), i32x4.splat(MAGNITUDE_MASK)))
+    lanes = i32x4.max_s(lanes, v128.and(loadLanes(samples, frame), i32x4.splat(MAGNITUDE_MASK)))
   }
   let peak = max(
     max(i32x4.extract_lane(lanes, 0), i32x4.extract_lane(lanes, 1)),
@@ -83,12 +84,4 @@ export function measurePeak(samples: StaticArray<f32>, frameCount: i32): f32 {
 
 export function isUsableSignal(samples: StaticArray<f32>, frameCount: i32): bool {
   return measurePeak(samples, frameCount) <= MAX_USABLE_PEAK
-}
-
-export function loadFrames(samples: StaticArray<f32>, frame: i32): v128 {
-  return v128.load(changetype<usize>(samples) + (usize(frame) << 2))
-}
-
-export function storeFrames(samples: StaticArray<f32>, frame: i32, lanes: v128): void {
-  v128.store(changetype<usize>(samples) + (usize(frame) << 2), lanes)
 }

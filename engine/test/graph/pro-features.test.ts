@@ -1,4 +1,7 @@
 import { describe, expect, it } from 'vitest'
+import { FX_LOOP_PORT, GraphCommand } from '../../protocol/graph'
+import { FIRST_AUXILIARY_CHANNEL } from '../../protocol/limits'
+import { encodeCommand } from '../../src/packets'
 import {
   CLICK_LIMIT_DECIBELS,
   measureClickDecibels,
@@ -107,6 +110,21 @@ describe('FX Loop', () => {
     const engine = await createTestEngine(createChainPreset(blocks), { ...options, settings })
     const [left] = await engine.render(guitar, concatenateSignals(new Float32Array(700), guitar))
     expect(measurePeak(left)).toBe(0)
+  })
+
+  it('exchanges stereo audio on auxiliary channels', async () => {
+    const { client, transport } = await createTestEngine(createLoopPreset(), options)
+    const { instance } = transport
+    const channel = FIRST_AUXILIARY_CHANNEL
+    await client.connection.request([
+      encodeCommand(GraphCommand.SetSendReturnPort, FX_LOOP_PORT, 2, channel, channel, 0),
+    ])
+    instance.inputs[0][0] = 0.5
+    instance.inputs[channel + 1][0] = 0.25
+    instance.process(1, 1, 2, 2)
+    expect([0, 1, channel, channel + 1].map((index) => instance.outputs[index][0])).toEqual([
+      0, 0.25, 0.5, 0.5,
+    ])
   })
 
   it('keeps its send steady through a preset change', async () => {
