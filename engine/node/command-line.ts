@@ -28,11 +28,6 @@ export function writeOutputFile(path: string, bytes: Uint8Array): Promise<void> 
   return writeFile(resolvePath(path), bytes)
 }
 
-/** NaN for blank text, which `Number` would read as 0. */
-export function parseNumber(text: string): number {
-  return text.trim() === '' ? NaN : Number(text)
-}
-
 /** npm runs scripts in the repository's root, and passes the caller's directory as `INIT_CWD`. */
 function resolvePath(path: string): string {
   return resolve(process.env.INIT_CWD ?? '.', path)

@@ -9,7 +9,7 @@ import { createBlock } from '@tonekiln/rig/model/defaults'
 import { isRoutingBlock } from '@tonekiln/rig/model/path-layout'
 import type { Block } from '@tonekiln/rig/model/preset'
 import { UserError } from '@tonekiln/rig/user-error'
-import { parseNumber } from './command-line'
+import { parseNumber } from './parse-number'
 
 const EFFECT_TYPES = BLOCK_TYPES.filter(
   (type) => !isRoutingBlock({ type }) && !getBlockDefinition(type).usesSendReturn

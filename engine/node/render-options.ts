@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util'
 import { UserError } from '@tonekiln/rig/user-error'
 import { MAX_BLOCK_FRAMES } from '../protocol/limits'
-import { parseNumber } from './command-line'
+import { parseNumber } from './parse-number'
 
 const USAGE =
   'Usage: npm run render -- --in A.wav --out B.wav [--preset FILE] [--fx TYPE[:k=v,…]]… ' +

@@ -85,3 +85,5 @@ export function measurePeak(samples: StaticArray<f32>, frameCount: i32): f32 {
 export function isUsableSignal(samples: StaticArray<f32>, frameCount: i32): bool {
   return measurePeak(samples, frameCount) <= MAX_USABLE_PEAK
 }
+
+export { loadLanes as loadFrames, storeLanes as storeFrames } from './lane-math'
