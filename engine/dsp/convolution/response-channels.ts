@@ -91,7 +91,7 @@ function getRingingFrames(fileRate: i32, deviceRate: i32): i32 {
 }
 
 function measureWeightedEnergy(taps: StaticArray<f32>): f64 {
-  const body = createFilter({ shape: FilterShape.BandPass, hertz: 500, q: 0.2 })
+  const body = createFilter({ shape: FilterShape.BandPass, hertz: 350, q: 0.25 })
   const rolloff = createFilter({ shape: FilterShape.LowPass, hertz: 4000 })
   const frameCount = taps.length + convertMillisecondsToWholeFrames(WEIGHTING_DECAY_MILLISECONDS)
   let energy: f64 = 0

@@ -6,7 +6,7 @@ import { FilterDesign, FilterShape } from '../../primitives/filter'
  */
 export class CabinetDesign {
   filters: StaticArray<FilterDesign> = []
-  /** Gives the same weighted energy as a normalized impulse response. */
+  /** Keeps an instrument about as loud as without the cabinet. */
   makeupDb: f32 = 0
 }
 
