@@ -1,6 +1,6 @@
 import { FirFilter } from '../primitives/fir-filter'
 import { clearSamples, measurePeak } from '../primitives/samples'
-import { HEAD_FRAMES, MAX_PARTITION_FRAMES, countStages } from './kernel-layout'
+import { HEAD_FRAMES, MAX_PARTITION_FRAMES, countStages, getPartitionFrames } from './kernel-layout'
 import { PartitionedStage } from './partitioned-stage'
 
 /** Input stays in a stage's window, ring and output for less than this after the kernel's end. */
@@ -15,10 +15,11 @@ export class Convolver {
   private kernelFrames: i32
   private head: FirFilter = new FirFilter(HEAD_FRAMES)
   private stages: StaticArray<PartitionedStage>
-  private position: i32 = 0
+  private position: i32
   private framesUntilIdle: i32 = 0
 
-  constructor(kernel: usize, kernelFrames: i32) {
+  /** A staggered convolver's blocks end halfway between those of an unstaggered one. */
+  constructor(kernel: usize, kernelFrames: i32, isStaggered: bool) {
     const stages = new StaticArray<PartitionedStage>(countStages(kernelFrames))
     for (let stage = 0; stage < stages.length; stage++) {
       stages[stage] = new PartitionedStage(kernel, kernelFrames, stage)
@@ -26,6 +27,7 @@ export class Convolver {
     this.kernel = kernel
     this.kernelFrames = kernelFrames
     this.stages = stages
+    this.position = isStaggered ? computeStaggerFrames(stages.length) : 0
   }
 
   /** `input` and `output` are different chunk buffers. */
@@ -62,4 +64,10 @@ export class Convolver {
       frame += spanFrames
     }
   }
+}
+
+function computeStaggerFrames(stageCount: i32): i32 {
+  let frameCount = 0
+  for (let stage = 0; stage < stageCount; stage++) frameCount += getPartitionFrames(stage) / 2
+  return frameCount
 }

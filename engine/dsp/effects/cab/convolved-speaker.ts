@@ -19,12 +19,10 @@ export class ConvolvedSpeaker extends Speaker {
     super()
     const header = changetype<ImpulseResponseHeader>(resource)
     const frameCount = header.frameCount
-    const lastChannel = header.channelCount - 1
-    this.first = new Convolver(resource + usize(getKernelOffset(0, frameCount)), frameCount)
-    this.second = new Convolver(
-      resource + usize(getKernelOffset(lastChannel, frameCount)),
-      frameCount
-    )
+    const firstKernel = resource + usize(getKernelOffset(0, frameCount))
+    const lastKernel = resource + usize(getKernelOffset(header.channelCount - 1, frameCount))
+    this.first = new Convolver(firstKernel, frameCount, false)
+    this.second = new Convolver(lastKernel, frameCount, true)
     this.isMono = header.channelCount === 1
     this.latencyFrames = header.preRingFrames
   }

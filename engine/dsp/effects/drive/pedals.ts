@@ -39,16 +39,16 @@ const OVERDRIVE: PedalDesign = {
 const DISTORTION: PedalDesign = {
   circuit: {
     inputFilter: { shape: FilterShape.LowShelf, hertz: 500, q: 0.5, gainDb: -12 },
-    minGainDb: 14,
-    maxGainDb: 52,
+    minGainDb: 24,
+    maxGainDb: 56,
     clippers: [
       { gain: 0.16, bias: 0.1, lowCutHertz: 60, highCutHertz: 3200 },
       { gain: 6, lowCutHertz: 35, highCutHertz: 8000 },
     ],
-    makeupDb: [-3, -10.5, -16, -19, -20.5],
+    makeupDb: [-11.3, -15.8, -18.6, -20.4, -21.4],
   },
   toneHertz: 1400,
-  centreTrebleDb: -4,
+  centreTrebleDb: -2,
 }
 
 /** Two lopsided transistor stages that clip the whole bass range, then a scooped tone network. */
