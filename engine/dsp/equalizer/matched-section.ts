@@ -121,7 +121,9 @@ function matchPolesAndZeros(analog: FilterPrototype, warped: FilterPrototype): v
 /** cos ω for the roots of s² + 2 · decay · s + product; ω is imaginary when the roots are real. */
 function computeRootCosine(decay: f64, product: f64): f64 {
   const square = product - decay * decay
-  return square >= 0 ? Math.cos(Math.sqrt(square)) : Math.cosh(Math.sqrt(-square))
+  if (square < 0) return Math.cosh(Math.sqrt(-square))
+  // A root above the Nyquist frequency would fold back into the audible range.
+  return Math.cos(Math.min(Math.sqrt(square), Math.PI))
 }
 
 function computeMagnitudeRatio(analog: FilterPrototype, warped: FilterPrototype, hertz: f32): f32 {

@@ -1,1 +1,1 @@
-export const ENGINE_BUILD_ID = 'e7084f8bdacb'
+export const ENGINE_BUILD_ID = '2ce0ee0205be'

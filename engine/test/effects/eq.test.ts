@@ -86,6 +86,15 @@ describe('eq', () => {
     expect(measureToneDecibels(sliceSeconds(left, 0.1), 640)).toBeCloseTo(-14, 1)
   })
 
+  it('does not fold a band above the Nyquist frequency back down', async () => {
+    const params = { band7Frequency: 14_000, band7Gain: 18, band7Q: 16 }
+    const { left } = await renderBlock('eq', createImpulse({ seconds: 0.05 }), {
+      params,
+      sampleRate: 16_000,
+    })
+    expect(measureResponseDecibels(left, 2000, 16_000)).toBeCloseTo(0, 0)
+  })
+
   it('keeps the channels apart', async () => {
     const input = [createNoise({ seconds: 0.05 }), createSilence({ seconds: 0.05 })]
     const { right } = await renderBlock('eq', input, { params: { band4Gain: 12 } })
