@@ -116,7 +116,7 @@ export class EffectInstance {
 
   private trackTail(wet: StereoBuffer, pass: RigPass): void {
     const isTrailing = pass.isTailOnly || isSettledAt(this.sendGain, 0)
-    const isSilent = isTrailing && wet.measurePeak(pass.frameCount) < SILENCE_THRESHOLD
+    const isSilent = isTrailing && wet.isWithin(SILENCE_THRESHOLD, pass.frameCount)
     this.tailFrames = isTrailing ? this.tailFrames + pass.frameCount : 0
     this.silentFrames = isSilent ? this.silentFrames + pass.frameCount : 0
     if (!this.hasTailEnded()) pass.tailCount++

@@ -46,6 +46,10 @@ export class EffectNode extends Node {
     this.updateGains(isEnabled ? selected : null, pass.sceneIndex, isResuming)
     const latencyFrames = selected ? selected.effect.getLatencyFrames() : 0
     lane.latencyFrames += latencyFrames
+    if (selected && this.isOnlySource(selected) && !isResuming) {
+      this.dryDelay.recordHistory(lane.signal, latencyFrames, pass.frameCount)
+      return selected.process(lane.signal, pass)
+    }
     input.copyFrom(lane.signal, pass.frameCount)
     this.dryDelay.process(lane.signal, latencyFrames, pass.frameCount, isResuming)
     lane.signal.applyRamp(this.dryGain, pass.frameCount)
@@ -53,12 +57,9 @@ export class EffectNode extends Node {
   }
 
   isTransparent(): bool {
-    let instance = this.firstInstance
-    while (instance) {
-      if (!instance.isSilent()) return false
-      instance = instance.next
-    }
-    return isSettledAt(this.dryGain, 1) && this.dryDelay.isTransparent()
+    return (
+      this.areOthersSilent(null) && isSettledAt(this.dryGain, 1) && this.dryDelay.isTransparent()
+    )
   }
 
   override getOutputLane(main: Lane): Lane {
@@ -116,6 +117,20 @@ export class EffectNode extends Node {
       if (instance !== enabled) instance.fadeOut(isResuming)
       instance = instance.next
     }
+  }
+
+  /** Whether `source` can process the lane in place, because nothing is mixed with it. */
+  private isOnlySource(source: EffectInstance): bool {
+    return isSettledAt(this.dryGain, 0) && !source.isSilent() && this.areOthersSilent(source)
+  }
+
+  private areOthersSilent(source: EffectInstance | null): bool {
+    let instance = this.firstInstance
+    while (instance) {
+      if (instance !== source && !instance.isSilent()) return false
+      instance = instance.next
+    }
+    return true
   }
 
   private mixInstances(output: StereoBuffer, pass: RigPass): void {

@@ -16,7 +16,7 @@ export class RigPass {
   beatsPerMinute: f32 = 0
   /** The rig has faded out, so only the nodes behind the crossfade still run. */
   isTailOnly: bool = false
-  /** The crossfade is at unity, so the point at which it applies may move without a step. */
+  /** All of the rig's gains rest at unity, so they are skipped and the fade's position may move. */
   isFadedIn: bool = false
   readonly fadeGains: StaticArray<f32> = new StaticArray<f32>(MAX_CHUNK_FRAMES)
   /** The Wet Duck of the current path; null while it does nothing. */
@@ -29,7 +29,7 @@ export class RigPass {
 
   /** Applied before a lane's first delay or reverb, or else at the end of its path. */
   applyFade(lane: Lane): void {
-    if (!lane.isFaded) lane.signal.applyGains(this.fadeGains, this.frameCount)
+    if (!lane.isFaded && !this.isFadedIn) lane.signal.applyGains(this.fadeGains, this.frameCount)
     lane.isFaded = true
   }
 

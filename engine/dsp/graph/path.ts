@@ -83,10 +83,9 @@ export class Path {
     this.panner.process(this.lane.signal, frameCount)
   }
 
-  mixOutput(delayFrames: i32, gains: StaticArray<f32>, frameCount: i32): void {
+  mixOutput(delayFrames: i32, frameCount: i32): void {
     const signal = this.lane.signal
     this.outputDelay.process(signal, delayFrames, frameCount, this.isResuming)
-    signal.applyGains(gains, frameCount)
     if (this.output.advance(frameCount)) {
       scratch.clear(frameCount)
       scratch.blendWith(signal, this.output.weights, frameCount)

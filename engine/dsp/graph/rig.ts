@@ -88,8 +88,8 @@ export class Rig {
     const latencyB = laneB ? laneB.latencyFrames : 0
     // Paths on one input are parallel lanes. Separate instruments need not wait for each other.
     const lagFrames = pathA.input.current === pathB.input.current ? latencyB - latencyA : 0
-    if (laneA) pathA.mixOutput(max(lagFrames, 0), outputGains, frameCount)
-    if (laneB) pathB.mixOutput(max(-lagFrames, 0), outputGains, frameCount)
+    if (laneA) this.mixPath(pathA, max(lagFrames, 0))
+    if (laneB) this.mixPath(pathB, max(-lagFrames, 0))
     this.latencyFrames = max(latencyA, latencyB)
     if (this.isWarmingUp) this.warmUpFrames += frameCount
     if (this.pass.isTailOnly && this.pass.tailCount === 0) this.stop(false)
@@ -112,6 +112,7 @@ export class Rig {
     pass.effectCount = 0
     pass.tailCount = 0
     pass.onsetFrames = 0
+    if (pass.isFadedIn) return
     this.inputGain.fillBuffer(inputGains, frameCount)
     this.fadeGain.fillBuffer(pass.fadeGains, frameCount)
     this.outputGain.fillBuffer(outputGains, frameCount)
@@ -121,8 +122,14 @@ export class Rig {
   private processPath(path: Path, feed: Lane | null): Lane | null {
     if (path.isOff()) return null
     path.readInput(feed, this.pass.frameCount)
-    if (!path.lane.isFaded) path.lane.signal.applyGains(inputGains, this.pass.frameCount)
+    if (!path.lane.isFaded && !this.pass.isFadedIn)
+      path.lane.signal.applyGains(inputGains, this.pass.frameCount)
     path.processNodes(this.pass)
     return path.lane
+  }
+
+  private mixPath(path: Path, delayFrames: i32): void {
+    if (!this.pass.isFadedIn) path.lane.signal.applyGains(outputGains, this.pass.frameCount)
+    path.mixOutput(delayFrames, this.pass.frameCount)
   }
 }

@@ -1,5 +1,4 @@
 import { MAX_CHUNK_FRAMES } from '../../protocol/limits'
-import { getMaximum } from '../primitives/math'
 import { Ramp } from '../primitives/ramp'
 import {
   addSamples,
@@ -57,8 +56,12 @@ export class StereoBuffer {
     this.applyGains(rampValues, frameCount)
   }
 
-  measurePeak(frameCount: i32): f32 {
-    return getMaximum(measurePeak(this.left, frameCount), measurePeak(this.right, frameCount))
+  /** False if any sample is NaN. */
+  isWithin(maxPeak: f32, frameCount: i32): bool {
+    return (
+      measurePeak(this.left, frameCount) <= maxPeak &&
+      measurePeak(this.right, frameCount) <= maxPeak
+    )
   }
 
   isUsable(frameCount: i32): bool {

@@ -27,10 +27,11 @@ export class Limiter {
     this.remainingHoldFrames = 0
   }
 
-  /** Returns whether the chunk exceeded the ceiling. */
+  /** Returns whether the chunk exceeded the ceiling. A non-finite chunk becomes silence. */
   process(signal: StereoBuffer, frameCount: i32): bool {
-    const isOverCeiling = signal.measurePeak(frameCount) > CEILING
+    const isOverCeiling = !signal.isWithin(CEILING, frameCount)
     if (!isOverCeiling && this.gain === 1) return false
+    if (!signal.isUsable(frameCount)) signal.clear(frameCount)
     for (let frame = 0; frame < frameCount; frame++) {
       this.updateGain(getMaximum(Mathf.abs(signal.left[frame]), Mathf.abs(signal.right[frame])))
       signal.left[frame] *= f32(this.gain)

@@ -75,7 +75,6 @@ export class OutputStage {
     for (let index = 0; index < getPairCount(); index++) {
       const pair = this.pairs[index]
       if (isStreamStart) pair.limiter.reset()
-      if (!pair.signal.isUsable(frameCount)) pair.signal.clear(frameCount)
       if (this.isLimiterEnabled && pair.limiter.process(pair.signal, frameCount)) isLimiting = true
     }
     return isLimiting

@@ -5,9 +5,19 @@ import { averageLanes, interpolateLanes, loadLanes, storeLanes } from './lane-ma
 /** +120 dBFS. Only a diverging filter gets here, and it would overflow soon after. */
 const MAX_USABLE_PEAK: f32 = 1e6
 const MAGNITUDE_MASK = 0x7fffffff
+/** V8 checks for interrupts in every iteration, which costs more than one vector operation. */
+const UNROLLED_FRAMES = 16
 
 export function clearSamples(samples: StaticArray<f32>, frameCount: i32): void {
-  for (let frame = 0; frame < frameCount; frame += 4) storeLanes(samples, frame, f32x4.splat(0))
+  let frame = 0
+  for (; frame + UNROLLED_FRAMES <= frameCount; frame += UNROLLED_FRAMES) {
+    const address = getFrameAddress(samples, frame)
+    v128.store(address, f32x4.splat(0))
+    v128.store(address, f32x4.splat(0), 16)
+    v128.store(address, f32x4.splat(0), 32)
+    v128.store(address, f32x4.splat(0), 48)
+  }
+  for (; frame < frameCount; frame += 4) storeLanes(samples, frame, f32x4.splat(0))
 }
 
 export function copySamples(
@@ -15,9 +25,11 @@ export function copySamples(
   source: StaticArray<f32>,
   frameCount: i32
 ): void {
-  for (let frame = 0; frame < frameCount; frame += 4) {
-    storeLanes(target, frame, loadLanes(source, frame))
-  }
+  memory.copy(
+    changetype<usize>(target),
+    changetype<usize>(source),
+    usize((frameCount + 3) & ~3) << 2
+  )
 }
 
 export function addSamples(
@@ -69,8 +81,11 @@ export function blendSamples(
 export function measurePeak(samples: StaticArray<f32>, frameCount: i32): f32 {
   let lanes = i32x4.splat(0)
   let frame = 0
-  for (; frame + 4 <= frameCount; frame += 4) {
-    lanes = i32x4.max_s(lanes, v128.and(loadLanes(samples, frame), i32x4.splat(MAGNITUDE_MASK)))
+  for (; frame + UNROLLED_FRAMES <= frameCount; frame += UNROLLED_FRAMES) {
+    const address = getFrameAddress(samples, frame)
+    const firstHalf = getLargerMagnitudes(v128.load(address), v128.load(address, 16))
+    const secondHalf = getLargerMagnitudes(v128.load(address, 32), v128.load(address, 48))
+    lanes = i32x4.max_s(lanes, i32x4.max_s(firstHalf, secondHalf))
   }
   let peak = max(
     max(i32x4.extract_lane(lanes, 0), i32x4.extract_lane(lanes, 1)),
@@ -84,6 +99,15 @@ export function measurePeak(samples: StaticArray<f32>, frameCount: i32): f32 {
 
 export function isUsableSignal(samples: StaticArray<f32>, frameCount: i32): bool {
   return measurePeak(samples, frameCount) <= MAX_USABLE_PEAK
+}
+
+function getLargerMagnitudes(first: v128, second: v128): v128 {
+  const mask = i32x4.splat(MAGNITUDE_MASK)
+  return i32x4.max_s(v128.and(first, mask), v128.and(second, mask))
+}
+
+function getFrameAddress(samples: StaticArray<f32>, frame: i32): usize {
+  return changetype<usize>(samples) + (usize(frame) << 2)
 }
 
 export { loadLanes as loadFrames, storeLanes as storeFrames } from './lane-math'

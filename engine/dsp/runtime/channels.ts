@@ -31,7 +31,9 @@ export function loadInputChunks(frameOffset: i32, frameCount: i32): void {
     const isPresent = hasChannel(channel, inputChannelCount)
     if (isPresent) copyFrames(samples, 0, inputBlocks[channel], frameOffset, frameCount)
     if (!isPresent || !isUsableSignal(samples, frameCount)) clearSamples(samples, frameCount)
-    clearSamples(outputChannels[channel], frameCount)
+    // The output stage works on pairs, so it also reads the channel after an odd last one.
+    if (hasChannel(channel & ~1, outputChannelCount))
+      clearSamples(outputChannels[channel], frameCount)
   }
 }
 

@@ -1,1 +1,0 @@
-export const ENGINE_BUILD_ID = '2ce0ee0205be'
