@@ -1,8 +1,9 @@
-import { computeSpectrum, estimateFrequency, measureCents, measurePeak } from './measurements'
+import { computeSpectrum, estimateFrequency, measureCents } from './measurements'
 import { DEFAULT_SAMPLE_RATE } from './signals'
 
 const SEMITONE = 2 ** (1 / 12)
 const MAIN_LOBE_BINS = 4
+const SWING_WINDOW_FRAMES = 0.02 * DEFAULT_SAMPLE_RATE
 
 export function transposeFrequency(hertz: number, semitones: number): number {
   return hertz * SEMITONE ** semitones
@@ -27,10 +28,21 @@ export function measureInharmonicDecibels(samples: Float32Array, fundamentals: n
   return 10 * Math.log10(sumValues(inharmonicPowers) / sumValues(powers))
 }
 
-/** The time at which the signal first reaches half of its peak. */
-export function measureOnsetMilliseconds(samples: Float32Array): number {
-  const threshold = measurePeak(samples) / 2
-  return (samples.findIndex((sample) => Math.abs(sample) >= threshold) * 1000) / DEFAULT_SAMPLE_RATE
+/** The largest distance of a tone from `hertz` in any 20 ms after the first 100 ms. */
+export function measurePitchSwingCents(samples: Float32Array, hertz: number): number {
+  let swing = 0
+  for (let end = 6 * SWING_WINDOW_FRAMES; end <= samples.length; end += SWING_WINDOW_FRAMES) {
+    const actualHertz = estimateFrequency(samples.subarray(end - SWING_WINDOW_FRAMES, end))
+    swing = Math.max(swing, Math.abs(measureCents(actualHertz, hertz)))
+  }
+  return swing
+}
+
+/** The mean time of the signal's energy. */
+export function measureCentroidMilliseconds(samples: Float32Array): number {
+  const energies = Float64Array.from(samples, (sample) => sample * sample)
+  const meanFrame = sumValues(energies.map((energy, frame) => energy * frame)) / sumValues(energies)
+  return (meanFrame * 1000) / DEFAULT_SAMPLE_RATE
 }
 
 function sumValues(values: Float64Array): number {

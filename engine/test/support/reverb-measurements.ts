@@ -34,6 +34,14 @@ export function measureEchoDensity(samples: Float32Array): number {
   return outlierCount / samples.length / GAUSSIAN_OUTLIER_SHARE
 }
 
+/** The strongest bin from 1 to 2 kHz relative to their mean. Noise gives about 8 dB. */
+export function measureRingingDecibels(samples: Float32Array): number {
+  const { powers, binHertz } = computeSpectrum(samples)
+  const band = powers.subarray(1000 / binHertz, 2000 / binHertz)
+  const meanPower = band.reduce((sum, power) => sum + power) / band.length
+  return 10 * Math.log10(Math.max(...band) / meanPower)
+}
+
 /** 1 for equal channels, 0 for unrelated ones. */
 export function measureCorrelation(left: Float32Array, right: Float32Array): number {
   const meanProduct =

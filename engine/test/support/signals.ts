@@ -15,6 +15,13 @@ export function createSine(hertz: number, options: SignalOptions = {}) {
   return createSignal((time) => Math.sin(2 * Math.PI * hertz * time), options)
 }
 
+/** A sine that fades in and out along a Hann window. */
+export function createToneBurst(hertz: number, options: SignalOptions = {}) {
+  return createSine(hertz, options).map(
+    (sample, frame, { length }) => sample * Math.sin((Math.PI * frame) / length) ** 2
+  )
+}
+
 /** Uniform white noise. The same `seed` gives the same samples. */
 export function createNoise({ seed = 1, ...options }: SignalOptions & { seed?: number } = {}) {
   let state = seed

@@ -5,8 +5,8 @@ const FALL_MILLISECONDS: f32 = 16
 const HOP_MILLISECONDS: f32 = 4
 
 /**
- * The analysis window is two unequal halves of Hann windows. Its long rise separates the notes of
- * a low chord, and only its short fall adds delay. The peak is time zero of the transform.
+ * The analysis window rises along a long quarter sine, which separates the notes of a chord, and
+ * falls along a short half Hann window, which alone adds delay. Its peak is the transform's time 0.
  */
 export class FrameLayout {
   readonly riseFrames: i32 = convertToAlignedFrames(RISE_MILLISECONDS)
@@ -18,7 +18,8 @@ export class FrameLayout {
 
   /** `time` is in frames from the window's peak. */
   getWindowValue(time: i32): f32 {
-    return computeHannHalf(time, time < 0 ? this.riseFrames : this.fallFrames)
+    if (time >= 0) return computeHannHalf(time, this.fallFrames)
+    return approximateSine(f32(time + this.riseFrames) / f32(this.riseFrames * 4))
   }
 }
 

@@ -25,8 +25,10 @@ export class SinusoidTable {
     for (let index = 0; index < this.rows.binCount; index++) {
       const fraction = f32(index / SPAN_BINS) / f32(STEPS_PER_BIN)
       const distance = f32((index % SPAN_BINS) - BINS_BELOW_PEAK) - fraction
-      const real = integrateHannHalf(rise, distance, 0.25) + integrateHannHalf(fall, distance, 0.25)
-      const imaginary = integrateHannHalf(rise, distance, 0) - integrateHannHalf(fall, distance, 0)
+      const real =
+        integrateCosineHalf(rise, distance, 0.25) + integrateHannHalf(fall, distance, 0.25)
+      const imaginary =
+        integrateCosineHalf(rise, distance, 0) - integrateHannHalf(fall, distance, 0)
       this.rows.setBin(index, real, imaginary)
     }
   }
@@ -63,6 +65,12 @@ function integrateHannHalf(length: f32, frequency: f32, phase: f32): f32 {
   const cycles = frequency * length
   const sidebands = averageSine(cycles - 0.5, phase) + averageSine(cycles + 0.5, phase)
   return length * (averageSine(cycles, phase) * 0.5 + sidebands * 0.25)
+}
+
+/** The integral of cos(πt / 2·length) · sin(2π(frequency·t + phase)) from 0 to `length`. */
+function integrateCosineHalf(length: f32, frequency: f32, phase: f32): f32 {
+  const cycles = frequency * length
+  return length * (averageSine(cycles - 0.25, phase) + averageSine(cycles + 0.25, phase)) * 0.5
 }
 
 /** The mean of a sine over `cycles`, starting at `phase`. */
