@@ -1,6 +1,6 @@
 import { MAX_CHUNK_FRAMES } from '../../protocol/limits'
 import { scaleLanes } from './lane-math'
-import { convertMillisecondsToWholeFrames, interpolateLinear } from './math'
+import { convertMillisecondsToWholeFrames } from './math'
 
 const INTERPOLATION_FRAMES = 4
 
@@ -14,6 +14,7 @@ export class DelayLine {
   private capacity: i32
   private mirrorFrames: i32
   private writeIndex: i32 = 0
+  private isEmpty: bool = true
 
   constructor(maxDelayFrames: i32, maxSpanFrames: i32 = MAX_CHUNK_FRAMES) {
     const mirrorFrames = maxSpanFrames + INTERPOLATION_FRAMES
@@ -25,14 +26,16 @@ export class DelayLine {
 
   writeSample(sample: f32): void {
     const index = this.writeIndex
-    unchecked((this.samples[index] = sample))
-    if (index < this.mirrorFrames) unchecked((this.samples[index + this.capacity] = sample))
+    this.isEmpty = false
+    this.samples[index] = sample
+    if (index < this.mirrorFrames) this.samples[index + this.capacity] = sample
     this.writeIndex = index + 1 === this.capacity ? 0 : index + 1
   }
 
   /** `frameCount` is at most `maxSpanFrames`. */
   writeChunk(source: StaticArray<f32>, frameCount: i32): void {
     const index = this.writeIndex
+    this.isEmpty = false
     if (index < this.mirrorFrames || index + frameCount >= this.capacity) {
       this.writeWrappedChunk(changetype<usize>(source), frameCount)
       return
@@ -62,14 +65,6 @@ export class DelayLine {
     memory.copy(changetype<usize>(destination), source, usize(frameCount) << 2)
   }
 
-  /** `delayFrames` is at least 1. Loses up to 3 dB at a quarter of the sample rate. */
-  readLinear(delayFrames: f32): f32 {
-    const wholeFrames = i32(delayFrames)
-    const address = this.getSpanAddress(wholeFrames + 1)
-    const fraction = delayFrames - f32(wholeFrames)
-    return interpolateLinear(load<f32>(address, 4), load<f32>(address), fraction)
-  }
-
   /**
    * Reads four consecutive frames, each at its own delay, with Catmull-Rom interpolation. The first
    * is `frameOffset` frames after the next one to be written. A fractional delay also reads the
@@ -97,6 +92,9 @@ export class DelayLine {
   }
 
   reset(): void {
+    // The audio thread would otherwise clear each new line a second time.
+    if (this.isEmpty) return
+    this.isEmpty = true
     memory.fill(changetype<usize>(this.samples), 0, usize(this.samples.length) << 2)
     this.writeIndex = 0
   }

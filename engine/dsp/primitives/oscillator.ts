@@ -1,6 +1,5 @@
 import { sampleRate } from '../context'
 import { approximateSineLanes } from './lane-math'
-import { approximateSine } from './math'
 
 const STEPS_PER_CYCLE: f64 = 4294967296
 const CYCLES_PER_STEP = f32(1 / STEPS_PER_CYCLE)
@@ -28,10 +27,6 @@ export class Oscillator {
     const phase = this.getPhase()
     this.phase += this.increment
     return phase
-  }
-
-  getNextSine(): f32 {
-    return approximateSine(this.getNextPhase())
   }
 
   /** The phases of the four frames that start `frameOffset` frames from now. Does not advance. */

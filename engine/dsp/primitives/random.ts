@@ -22,11 +22,6 @@ export class Random {
     return f32(i32(state)) * INTEGER_TO_BIPOLAR
   }
 
-  /** Uniform from 0 to 1. */
-  getNextUnipolar(): f32 {
-    return this.getNextBipolar() * 0.5 + 0.5
-  }
-
   reset(): void {
     this.state = this.seed
   }

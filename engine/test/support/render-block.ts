@@ -1,5 +1,7 @@
 import type { BlockType } from '@tonekiln/rig/catalog/catalog'
+import { MEGABYTE } from '@tonekiln/rig/limits'
 import { createId } from '@tonekiln/rig/model/fields'
+import type { Preset } from '@tonekiln/rig/model/preset'
 import {
   createChainPreset,
   createTestBlock,
@@ -7,7 +9,7 @@ import {
   type TestParameters,
 } from './presets'
 import { concatenateSignals } from './signals'
-import { createTestEngine, type TestEngineOptions } from './test-engine'
+import { createTestEngine, type TestEngine, type TestEngineOptions } from './test-engine'
 
 export interface BlockChange {
   frame: number
@@ -25,8 +27,14 @@ export interface RenderBlockOptions extends TestEngineOptions {
   changes?: BlockChange[]
 }
 
+/** A reused engine holds the previous block for a while. */
+const POOLED_ARENA_BYTES = 128 * MEGABYTE
+
+/** By their options. Creating an engine costs more than most renders do. */
+const idleEngines = new Map<string, TestEngine>()
+
 /**
- * Renders a mono or stereo `input` through one block on a new engine, with its latency left in.
+ * Renders a mono or stereo `input` through one new block, with its latency left in.
  * Throws if the block produces a non-finite sample or allocates while it processes.
  */
 export async function renderBlock(
@@ -40,7 +48,10 @@ export async function renderBlock(
   const preset = createChainPreset([block], { tempoBpm })
   if (inputs.length === 2) preset.paths[0].input = { source: 'stereo', pair: 0 }
   const loadResource = async () => resource && { bytes: resource }
-  const engine = await createTestEngine(preset, { loadResource, ...options })
+  const poolKey = JSON.stringify(options)
+  const idleEngine = resource ? undefined : await restartIdleEngine(poolKey, preset)
+  const defaults = resource ? { loadResource } : { arenaBytes: POOLED_ARENA_BYTES }
+  const engine = idleEngine ?? (await createTestEngine(preset, { ...defaults, ...options }))
 
   const segments: Float32Array[][] = []
   let startFrame = 0
@@ -60,5 +71,16 @@ export async function renderBlock(
     concatenateSignals(...segments.map((outputs) => outputs[channel]))
   )
   const { latencyFrames } = await engine.client.getStatus()
-  return { left, right, latencyFrames, arenaBytesInUse: await engine.getArenaBytesInUse() }
+  const arenaBytesInUse = await engine.getArenaBytesInUse()
+  if (!resource) idleEngines.set(poolKey, engine)
+  return { left, right, latencyFrames, arenaBytesInUse }
+}
+
+async function restartIdleEngine(poolKey: string, preset: Preset) {
+  const engine = idleEngines.get(poolKey)
+  if (!engine) return undefined
+  idleEngines.delete(poolKey)
+  await engine.client.setPreset(preset)
+  engine.client.restartStream()
+  return engine
 }
