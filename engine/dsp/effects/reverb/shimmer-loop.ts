@@ -10,7 +10,7 @@ import { computeLoudness } from './tank'
 
 const GRAIN_MILLISECONDS: f32 = 110
 const LOWEST_HERTZ: f32 = 150
-const HIGHEST_HERTZ: f32 = 3500
+const HIGHEST_HERTZ: f32 = 2500
 /** The mean time that sound takes from the tank's output back into its lines. */
 const LOOP_SECONDS: f32 = 0.06
 const MAX_LOOP_GAIN: f32 = 0.85

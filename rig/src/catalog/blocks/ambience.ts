@@ -64,7 +64,7 @@ const reverb = defineBlock({
       35,
       showForVoicings('room', 'hall', 'plate', 'shimmer')
     ),
-    definePercent('shimmer', 'Shimmer', 75, showForVoicings('shimmer')),
+    definePercent('shimmer', 'Shimmer', 65, showForVoicings('shimmer')),
     definePercent('mix', 'Mix', 20),
   ],
 })
