@@ -56,8 +56,8 @@ describe.each(VOICINGS)('$name', ({ definition, params: voicing }) => {
         listExtremes(controls).map((params) => ({ params })),
         0
       )
-      // Eight stacked EQ boosts would take a full-scale input past the engine's overload guard.
-      const amplitude = type === 'eq' ? 0.001 : 1
+      // Eight stacked resonances would take a full-scale input past the engine's overload guard.
+      const amplitude = type === 'eq' ? 1e-6 : 1
       const input = createNoise({ seconds: getDurationSeconds(changes), amplitude })
       const { left, right } = await renderBlock(type, input, { params, changes, sampleRate })
       expect(measurePeak(left) + measurePeak(right)).toBeLessThan(Infinity)
