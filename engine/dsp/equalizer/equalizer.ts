@@ -1,4 +1,5 @@
 import { MAX_CHUNK_FRAMES } from '../../protocol/limits'
+import { sampleRate } from '../context'
 import { BUTTERWORTH_Q, FilterShape } from '../primitives/filter'
 import { FirFilter } from '../primitives/fir-filter'
 import { createChunkBuffer } from '../primitives/lane-math'
@@ -38,7 +39,8 @@ export class Equalizer {
     q: f32 = BUTTERWORTH_Q,
     gainDb: f32 = 0
   ): void {
-    this.sections[band].analog.configure(shape, hertz, q, gainDb)
+    // At a very low sample rate, the poles of a band far above it would not be representable.
+    this.sections[band].analog.configure(shape, Mathf.min(hertz, sampleRate), q, gainDb)
     this.hasPendingChange = true
   }
 
