@@ -40,7 +40,7 @@ export enum OperationKind {
   ConvolveResidual,
   /** `Convolve`, then `Tanh`, then sum = addend + output. Addends and sums follow the outputs. */
   ConvolveTanh,
-  /** As `ConvolveTanh`, with x + factor · |x| as the activation. */
+  /** As `ConvolveTanh`, with x + factor · min(x, 0) as the activation. */
   ConvolveRectifier,
   /** Takes its input multiplied by `TANH_INPUT_SCALE`. */
   Tanh,

@@ -54,8 +54,9 @@ export function computePreciseTanh(input: v128): v128 {
   )
 }
 
+/** `factor` is the negative slope minus 1. A float is negative when its bits are. */
 export function computeRectifier(input: v128, factor: v128): v128 {
-  return multiplyAdd(f32x4.abs(input), factor, input)
+  return multiplyAdd(i32x4.min_s(input, i32x4.splat(0)), factor, input)
 }
 
 /** The activation that the format calls Fasttanh. Its coefficients are part of the format. */

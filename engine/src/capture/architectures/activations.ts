@@ -96,12 +96,9 @@ export function activateAndAccumulate(
       skip
     )
   }
-  const slopes = signal.map((_, index) => getNegativeSlope(activation, index))
-  if (activation.type.endsWith('ReLU') && slopes.every((slope) => slope >= 0)) {
-    // With y = x · (1 + slope) / 2, the rectifier is y + |y| · (1 - slope) / (1 + slope).
-    const scaled = signal.map((channel, index) => scaleChannel(channel, (1 + slopes[index]) / 2))
-    const factors = slopes.map((slope) => (1 - slope) / (1 + slope))
-    return builder.addFusedActivation(OperationKind.ConvolveRectifier, scaled, skip, factors)
+  if (activation.type.endsWith('ReLU')) {
+    const factors = signal.map((_, index) => getNegativeSlope(activation, index) - 1)
+    return builder.addFusedActivation(OperationKind.ConvolveRectifier, signal, skip, factors)
   }
   const activated = activateSignal(builder, signal, activation)
   return { activated, skip: addSignals(skip, activated) }
