@@ -38,10 +38,15 @@ export enum OperationKind {
   Convolve,
   /** output = addend + weights · inputs. The addend taps follow the outputs. */
   ConvolveResidual,
-  /** `Convolve`, then `Tanh`, then sum = addend + output. Addends and sums follow the outputs. */
+  /** `Convolve`, then `Tanh`, then sum = addend + output. Sums and addends follow the outputs. */
   ConvolveTanh,
   /** As `ConvolveTanh`, with x + factor · min(x, 0) as the activation. */
   ConvolveRectifier,
+  /**
+   * `ConvolveRectifier` and a `ConvolveResidual` of its result, for `FUSED_LAYER_CHANNELS` outputs.
+   * The second step's addends come last, as do its weights, output by output.
+   */
+  ConvolveLayer,
   /** Takes its input multiplied by `TANH_INPUT_SCALE`. */
   Tanh,
   FastTanh,
@@ -65,6 +70,8 @@ export const FIRST_OPERATION_TAP_INDEX = 2
 export const MAX_CONVOLUTION_OUTPUTS = 6
 /** A convolution with at most this many outputs lists the weights of each input twice. */
 export const MAX_NARROW_OUTPUTS = 3
+/** The width of A2 Lite. So narrow a layer would spend a third of its time between operations. */
+export const FUSED_LAYER_CHANNELS = 3
 export const LSTM_GATE_COUNT = 4
 export const LSTM_GROUP_UNITS = 4
 

@@ -1,9 +1,7 @@
 import { MAX_NARROW_OUTPUTS, OperationKind } from '../../protocol/capture'
 import { loadSplat, multiplyAdd, VECTOR_BYTES, WORD_BYTES } from '../primitives/lanes'
-import { computeRectifier, computeTanh } from './activations'
+import { SLOT_BYTES, storeLayer, storeSlot } from './convolution-output'
 import { locateRow, Operation } from './operation'
-
-const SLOT_BYTES = 2 * VECTOR_BYTES
 
 /**
  * Computes `width` outputs, rounding `frameCount` up to whole tiles. Vectors run along time and
@@ -87,6 +85,27 @@ export function convolveTiles(
       weights += slotCount * WORD_BYTES
       tap += WORD_BYTES
     } while (tap !== outputTaps)
+    if (kind === OperationKind.ConvolveLayer) {
+      const nextTime = time + SLOT_BYTES
+      inline.always(
+        storeLayer(outputTaps, biases, weights, time, early0, late0, early1, late1, early2, late2)
+      )
+      inline.always(
+        storeLayer(
+          outputTaps,
+          biases,
+          weights,
+          nextTime,
+          early3,
+          late3,
+          early4,
+          late4,
+          early5,
+          late5
+        )
+      )
+      continue
+    }
     inline.always(storeSlot(kind, width, 0, outputTaps, biases, time, early0, late0))
     inline.always(storeSlot(kind, width, 1, outputTaps, biases, time, early1, late1))
     if (slotCount > 2)
@@ -112,35 +131,4 @@ function loadInitialSum(
   const output = slot % width
   if (kind !== OperationKind.ConvolveResidual) return loadSplat(biases, output)
   return v128.load(locateRow(outputTaps, width + output, tileTime + (slot / width) * SLOT_BYTES))
-}
-
-function storeSlot(
-  kind: i32,
-  width: i32,
-  slot: i32,
-  outputTaps: usize,
-  biases: usize,
-  tileTime: usize,
-  early: v128,
-  late: v128
-): void {
-  const output = slot % width
-  const time = tileTime + (slot / width) * SLOT_BYTES
-  if (kind === OperationKind.ConvolveTanh) {
-    early = inline.always(computeTanh(early))
-    late = inline.always(computeTanh(late))
-  } else if (kind === OperationKind.ConvolveRectifier) {
-    const factor = loadSplat(biases, width + output)
-    early = computeRectifier(early, factor)
-    late = computeRectifier(late, factor)
-  }
-  const destination = locateRow(outputTaps, output, time)
-  v128.store(destination, early)
-  v128.store(destination, late, 16)
-  if (kind === OperationKind.ConvolveTanh || kind === OperationKind.ConvolveRectifier) {
-    const addend = locateRow(outputTaps, width + output, time)
-    const sum = locateRow(outputTaps, 2 * width + output, time)
-    v128.store(sum, f32x4.add(early, v128.load(addend)))
-    v128.store(sum, f32x4.add(late, v128.load(addend, 16)), 16)
-  }
 }

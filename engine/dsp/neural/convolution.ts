@@ -1,4 +1,4 @@
-import { OperationKind } from '../../protocol/capture'
+import { FUSED_LAYER_CHANNELS, OperationKind } from '../../protocol/capture'
 import { convolveTiles } from './convolution-tile'
 import { Operation } from './operation'
 
@@ -11,6 +11,7 @@ export function runConvolution(operation: Operation, clock: usize, frameCount: i
   if (kind === OperationKind.Convolve) convolveLinear(operation, clock, frameCount)
   else if (kind === OperationKind.ConvolveResidual) convolveResidual(operation, clock, frameCount)
   else if (kind === OperationKind.ConvolveTanh) convolveTanh(operation, clock, frameCount)
+  else if (kind === OperationKind.ConvolveLayer) convolveLayer(operation, clock, frameCount)
   else convolveRectifier(operation, clock, frameCount)
 }
 
@@ -28,6 +29,12 @@ function convolveTanh(operation: Operation, clock: usize, frameCount: i32): void
 
 function convolveRectifier(operation: Operation, clock: usize, frameCount: i32): void {
   inline.always(convolve(operation, OperationKind.ConvolveRectifier, clock, frameCount))
+}
+
+function convolveLayer(operation: Operation, clock: usize, frameCount: i32): void {
+  inline.always(
+    convolveTiles(operation, OperationKind.ConvolveLayer, FUSED_LAYER_CHANNELS, clock, frameCount)
+  )
 }
 
 function convolve(operation: Operation, kind: i32, clock: usize, frameCount: i32): void {

@@ -1,4 +1,5 @@
 import {
+  FUSED_LAYER_CHANNELS,
   LSTM_GATE_COUNT,
   LSTM_GROUP_UNITS,
   MAX_CONVOLUTION_OUTPUTS,
@@ -23,11 +24,12 @@ export class Operation {
 }
 
 export function isConvolution(kind: i32): bool {
-  return kind <= OperationKind.ConvolveRectifier
+  return kind <= OperationKind.ConvolveLayer
 }
 
 export function isValidShape(kind: i32, inputCount: i32, outputCount: i32): bool {
   if (kind < 0 || kind >= OperationKind.Count || inputCount < 1 || outputCount < 1) return false
+  if (kind === OperationKind.ConvolveLayer) return outputCount === FUSED_LAYER_CHANNELS
   if (isConvolution(kind)) return outputCount <= MAX_CONVOLUTION_OUTPUTS
   if (kind === OperationKind.Lstm)
     return inputCount % 2 === 0 && outputCount % LSTM_GROUP_UNITS === 0
@@ -36,13 +38,16 @@ export function isValidShape(kind: i32, inputCount: i32, outputCount: i32): bool
 
 export function countTaps(kind: i32, inputCount: i64, outputCount: i64): i64 {
   if (kind === OperationKind.ConvolveResidual) return inputCount + 2 * outputCount
+  if (kind === OperationKind.ConvolveLayer) return inputCount + 4 * outputCount
   const hasSums = kind === OperationKind.ConvolveTanh || kind === OperationKind.ConvolveRectifier
   return inputCount + (hasSums ? 3 * outputCount : outputCount)
 }
 
 export function countWeights(kind: i32, inputCount: i64, outputCount: i64): i64 {
   if (isConvolution(kind)) {
-    return (2 + inputCount * (outputCount <= MAX_NARROW_OUTPUTS ? 2 : 1)) * outputCount
+    const copyCount = outputCount <= MAX_NARROW_OUTPUTS ? 2 : 1
+    const projectedCount = kind === OperationKind.ConvolveLayer ? outputCount : 0
+    return (2 + inputCount * copyCount + projectedCount) * outputCount
   }
   if (kind === OperationKind.Lstm) {
     return (2 + LSTM_GATE_COUNT * (1 + inputCount + outputCount)) * outputCount

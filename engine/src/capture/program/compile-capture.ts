@@ -5,6 +5,7 @@ import {
   TapField,
 } from '../../../protocol/capture'
 import type { Capture } from '../read-capture'
+import { fuseLayers } from './fuse-layers'
 import { INPUT_ROW, ProgramBuilder, type Operation } from './program-builder'
 import { layOutRows, type RowPosition } from './row-layout'
 import { createChannel, getTapDelay, getTapRow, scaleSignal, type Tap } from './signal'
@@ -26,8 +27,8 @@ export function compileCapture(
   const builder = new ProgramBuilder()
   const signal = capture.model.lower(builder, [createChannel(INPUT_ROW)], size)
   const [output] = builder.evaluate(scaleSignal(signal, outputGain ?? 1))
-  const { operations } = builder
-  const { bufferLengths, positions } = layOutRows(builder, output)
+  const operations = fuseLayers(builder.operations, output)
+  const { bufferLengths, positions } = layOutRows(operations, builder.rowCount, output)
   const taps = [INPUT_ROW, output, ...operations.flatMap(listOperationTaps)]
   const weights = Float32Array.from(operations.flatMap((operation) => operation.weights))
 
@@ -52,7 +53,7 @@ export function compileCapture(
 }
 
 function listOperationTaps({ inputs, outputs, addends, sums }: Operation): Tap[] {
-  return [...inputs, ...outputs, ...addends, ...sums]
+  return [...inputs, ...outputs, ...sums, ...addends]
 }
 
 function encodeTaps(taps: Tap[], positions: RowPosition[]): Int32Array {

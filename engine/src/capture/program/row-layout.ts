@@ -1,7 +1,7 @@
 import { MEGABYTE } from '@tonekiln/rig/limits'
 import { MAX_STATE_FRAMES, PASS_FRAMES } from '../../../protocol/capture'
 import { createRefusal } from '../refusal'
-import { INPUT_ROW, type ProgramBuilder } from './program-builder'
+import { INPUT_ROW, type Operation } from './program-builder'
 import { getTapDelay, getTapRow, type Tap } from './signal'
 
 export interface RowPosition {
@@ -21,13 +21,13 @@ const PREFERRED_BUFFER_FRAMES = 8192
 const CACHE_LINE_FRAMES = 16
 
 /** Gives each row a position. A row without history reuses the position of one that has expired. */
-export function layOutRows(builder: ProgramBuilder, output: Tap): RowLayout {
-  const { histories, lastReads } = analyzeRows(builder, output)
+export function layOutRows(operations: Operation[], rowCount: number, output: Tap): RowLayout {
+  const { histories, lastReads } = analyzeRows(operations, rowCount, output)
   const bufferLengths: number[] = []
-  const positions = new Array<RowPosition>(builder.rowCount)
+  const positions = new Array<RowPosition>(rowCount)
   const freePositions: RowPosition[] = []
   positions[INPUT_ROW] = appendRow(bufferLengths, histories[INPUT_ROW])
-  builder.operations.forEach(({ inputs, outputs, addends, sums }, operationIndex) => {
+  operations.forEach(({ inputs, outputs, addends, sums }, operationIndex) => {
     for (const row of [...outputs, ...sums]) {
       const reused = histories[row] === 0 ? freePositions.pop() : undefined
       positions[row] = reused ?? appendRow(bufferLengths, histories[row])
@@ -44,7 +44,7 @@ export function layOutRows(builder: ProgramBuilder, output: Tap): RowLayout {
   return { bufferLengths, positions }
 }
 
-function analyzeRows({ operations, rowCount }: ProgramBuilder, output: Tap) {
+function analyzeRows(operations: Operation[], rowCount: number, output: Tap) {
   const histories = new Int32Array(rowCount)
   const lastReads = new Int32Array(rowCount)
   const reads = [...operations.map(({ inputs, addends }) => [...inputs, ...addends]), [output]]
