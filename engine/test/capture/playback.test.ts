@@ -1,4 +1,5 @@
 import { MEGABYTE } from '@tonekiln/rig/limits'
+import { createId } from '@tonekiln/rig/model/fields'
 import { describe, expect, test } from 'vitest'
 import { createOfflineTransport } from '../../node/offline-transport'
 import { inspectCapture } from '../../src/capture/inspect-capture'
@@ -10,12 +11,15 @@ import {
   generateWaveNet,
 } from '../support/captures'
 import {
+  computeSpectrum,
   findPeakIndex,
+  measureBandDecibels,
   measureErrorToSignalDecibels,
   measurePeak,
   measureResponseDecibels,
   measureRmsDecibels,
 } from '../support/measurements'
+import { createChainPreset, createTestBlock } from '../support/presets'
 import {
   prepareLevelledCapture,
   prepareRawCapture,
@@ -29,6 +33,7 @@ import {
   createSilence,
   createSine,
 } from '../support/signals'
+import { createTestEngine } from '../support/test-engine'
 
 const COMMON_RATES = [44_100, 48_000, 96_000]
 const RATE_PAIRS = COMMON_RATES.flatMap((captureRate) =>
@@ -61,6 +66,34 @@ test('a resampled capture starts settled', async () => {
     1e-5
   )
 })
+
+test.each(['a1-feather', 'a2', 'lstm-1x16'])(
+  'a reset returns %s to its first state',
+  async (shape) => {
+    const bytes = await prepareRawCapture(generateCapture(shape))
+    const file = { modelFileId: createId(), contentHash: '0'.repeat(64), name: shape }
+    const preset = createChainPreset([createTestBlock('amp', { voicing: 'capture' }, { file })])
+    const engine = await createTestEngine(preset, {
+      sampleRate: 44_100,
+      loadResource: async () => ({ bytes }),
+    })
+    const firstOutputs = await engine.render(NOTE)
+    engine.client.restartStream()
+    expect(await engine.render(NOTE)).toEqual(firstOutputs)
+  }
+)
+
+test.each(['a1-standard', 'a1-feather', 'a2', 'lstm-1x16'])(
+  '%s adds harmonics to a tone',
+  async (shape) => {
+    const resource = await prepareRawCapture(generateCapture(shape))
+    const output = await renderCapture(resource, createSine(220, { seconds: 0.4 }))
+    const spectrum = computeSpectrum(output.subarray(output.length / 2))
+    expect(
+      measureBandDecibels(spectrum, 330, 5000) - measureBandDecibels(spectrum, 110, 330)
+    ).toBeGreaterThan(-26)
+  }
+)
 
 test('one A1 standard holds under 4 MB', async () => {
   const resource = await prepareRawCapture(generateCapture('a1-standard'))

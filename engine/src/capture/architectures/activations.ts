@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { OperationKind, TANH_INPUT_SCALE } from '../../../protocol/capture'
 import type { ProgramBuilder } from '../program/program-builder'
-import { addSignals, scaleChannel, scaleSignal, type Signal } from '../program/signal'
+import { addSignals, scaleSignal, type Signal } from '../program/signal'
 import { createListSchema } from './config-fields'
 
 const ACTIVATION_NAMES = [
