@@ -1,4 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test'
+import { measureToneDecibels } from '../../engine/test/support/measurements'
+import type { App } from './app'
+import { MICROPHONE_HERTZ } from './microphone'
 
 export function getChain(page: Page): Locator {
   return page.getByRole('region', { name: 'Signal chain' })
@@ -68,4 +71,12 @@ export async function dragBy(target: Locator, offsetX: number, offsetY: number):
 export async function dragOnto(source: Locator, target: Locator): Promise<void> {
   const [start, end] = [await getCenter(source), await getCenter(target)]
   await dragBy(source, end.x - start.x, end.y - start.y)
+}
+
+/** The output's third harmonic, relative to the microphone tone's fundamental. */
+export async function measureDistortionDb(app: App): Promise<number> {
+  const { samples, sampleRate } = await app.recordOutput(0.2)
+  const measureHarmonic = (order: number) =>
+    measureToneDecibels(samples, order * MICROPHONE_HERTZ, sampleRate)
+  return measureHarmonic(3) - measureHarmonic(1)
 }

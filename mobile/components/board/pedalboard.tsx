@@ -122,6 +122,7 @@ function BoardContent({ viewport }: { viewport: Size }) {
           {layout.nodes.map(renderNode)}
           {drag && (
             <View
+              testID="drop-indicator"
               style={{
                 left: drag.target.x,
                 top: drag.target.y - pedalHeight / 2,
