@@ -9,18 +9,23 @@ import { ToastHost } from '@/components/ui/toast-host'
 import { AppTheme } from '@/theme/app-theme'
 import { FONT_SOURCES } from '@/theme/fonts'
 
+export { ErrorScreen as ErrorBoundary } from '@/components/navigation/error-screen'
+
 export default function RootLayout() {
   const [hasLoadedFonts, fontError] = useFonts(FONT_SOURCES)
-  if (!hasLoadedFonts && !fontError) return null
+  // Only the screens wait for the fonts. Storage and audio start meanwhile.
+  const areFontsSettled = hasLoadedFonts || fontError !== null
 
   return (
     <GestureHandlerRootView>
       <AppTheme>
         <ModalHost>
           <StartupGate>
-            <AppBanners>
-              <Stack screenOptions={{ headerShown: false }} />
-            </AppBanners>
+            {areFontsSettled && (
+              <AppBanners>
+                <Stack screenOptions={{ headerShown: false }} />
+              </AppBanners>
+            )}
           </StartupGate>
         </ModalHost>
         <DialogHost />
