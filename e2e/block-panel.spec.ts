@@ -1,6 +1,5 @@
 import { encodeWav } from '@tonekiln/engine/audio-file/encode-wav'
 import { convertGainToDecibels } from '@tonekiln/rig/numbers'
-import { measureToneDecibels } from '../engine/test/support/measurements'
 import {
   addBlock,
   chooseMenuItem,
@@ -138,10 +137,7 @@ test('dragging an EQ band down cuts the tone by its reading', async ({ app, page
   await expectReading(getSlider(page, 'Band 4 Gain'), '−18.0 dB')
 
   await expect
-    .poll(async () => {
-      const { samples, sampleRate } = await app.recordOutput(0.2)
-      return measureToneDecibels(samples, MICROPHONE_HERTZ, sampleRate)
-    })
+    .poll(() => app.measureOutputTone())
     .toBeCloseTo(convertGainToDecibels(MICROPHONE_AMPLITUDE) - 18, 0)
 })
 

@@ -28,7 +28,7 @@ export const BlockActions = memo(function BlockActions({
       {isBypassPerScene && <SceneMark className="mr-1" />}
       {isBypassed !== undefined && (
         <>
-          <Text aria-hidden variant="label" className="min-w-6 text-right">
+          <Text aria-hidden variant="label" className="mr-0.5 min-w-6 text-right">
             {isBypassed ? 'Off' : 'On'}
           </Text>
           <Switch

@@ -18,7 +18,7 @@ export function NodeCaption({ text, overhang, className }: NodeCaptionProps) {
       maxFontSizeMultiplier={1.25}
       style={{ left: -overhang, right: -overhang }}
       className={mergeClasses(
-        'absolute top-full mt-1.5 max-w-none select-none text-center font-medium',
+        'absolute top-full mt-1.5 select-none text-center font-medium web:max-w-none',
         className
       )}>
       {text}

@@ -14,7 +14,7 @@ export function EmptyChain({ placement }: { placement: PanelPlacement }) {
         <EmptyState
           icon={Guitar}
           title="Build your tone"
-          description="This chain is empty, so you hear your instrument as it is. Start with an amp, or press + on a cable for any block.">
+          description="This chain is empty. Start with an amp and its cab, or press + on a cable for any block.">
           <Button label="Start with an amp" onPress={insertAmpAndCab} />
           <Button
             variant="secondary"

@@ -5,12 +5,12 @@ import Gauge from 'lucide-react-native/icons/gauge'
 import ListRestart from 'lucide-react-native/icons/list-restart'
 import Pencil from 'lucide-react-native/icons/pencil'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
+import { promptPresetRename } from '@/components/presets/preset-actions'
 import { promptForParameterValue } from '@/components/ui/parameter-prompt'
 import { formatValue } from '@/lib/format-value'
 import { getOpenPreset } from '@/stores/chain-actions'
 import { promptForName, showActionMenu, type MenuItem } from '@/stores/dialog-store'
 import { applyEdit, revertPreset, savePresetAs, undoEdit, useEditorStore } from '@/stores/editor'
-import { renamePreset } from '@/stores/presets'
 
 const PRESET_LEVEL = defineGain('trimDb', 'Preset level', -24, 24)
 
@@ -18,7 +18,7 @@ export function listPresetMenuItems(): MenuItem[] {
   const { preset, isDirty, undoStack } = useEditorStore.getState()
   return [
     { label: 'Save as…', icon: CopyPlus, onSelect: promptSaveAs },
-    { label: 'Rename…', icon: Pencil, onSelect: promptRename },
+    { label: 'Rename…', icon: Pencil, onSelect: () => promptPresetRename(preset) },
     {
       label: 'Preset level…',
       description: formatValue('decibels', preset.trimDb),
@@ -41,16 +41,6 @@ export async function promptSaveAs(): Promise<void> {
     initialValue: getOpenPreset().name,
   })
   if (name) await savePresetAs(name)
-}
-
-async function promptRename(): Promise<void> {
-  const preset = getOpenPreset()
-  const name = await promptForName({
-    title: 'Rename preset',
-    initialValue: preset.name,
-    confirmLabel: 'Rename',
-  })
-  if (name) await renamePreset(preset.id, name)
 }
 
 async function promptPresetLevel(): Promise<void> {

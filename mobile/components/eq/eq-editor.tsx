@@ -100,11 +100,15 @@ export function EqEditor({
           </>
         )}
       </View>
-      <View className="min-w-[260px] items-center justify-center gap-1">
+      <View
+        className={mergeClasses(
+          'items-center justify-center gap-1',
+          isSideBySide && 'w-[300px] gap-3'
+        )}>
         <View className="flex-row">
           {bandParameters.filter(({ kind }) => kind === 'range').map(renderControl)}
         </View>
-        <View className="flex-row">
+        <View className="flex-row flex-wrap justify-center gap-x-3">
           {bandParameters.filter(({ kind }) => kind !== 'range').map(renderControl)}
         </View>
       </View>
