@@ -26,3 +26,8 @@ div {
   scrollbar-color: rgb(var(--input) / 0.5) transparent;
   scrollbar-width: thin;
 }
+
+/* Tailwind's reset outranks the placeholderTextColor prop. */
+input::placeholder {
+  color: rgb(var(--muted-foreground));
+}
