@@ -23,6 +23,7 @@ interface AudioHarness {
   listOpenInputs(): (MediaTrackSettings & { label: string })[]
   /** Resolves with undefined if the engine is replaced meanwhile. */
   recordOutput(seconds: number): Promise<Recording | undefined>
+  suspendEngine(): Promise<void>
   unplugInput(): void
   replugInput(): void
   connectLoopback(delaySeconds: number): void

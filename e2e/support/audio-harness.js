@@ -46,6 +46,8 @@
     recordOutput: (seconds) =>
       Promise.race([recordNode(engineNode, seconds), waitUntilClosed(engineNode.context)]),
 
+    suspendEngine: () => engineNode.context.suspend(),
+
     unplugInput() {
       for (const track of listLiveTracks()) {
         unpluggedLabels.add(track.label)

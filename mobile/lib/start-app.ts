@@ -6,7 +6,7 @@ import { prunePreparedResources } from '@/stores/prepared-resources'
 import { loadProUnlock, refreshPurchase } from '@/stores/pro'
 import { startCloud } from './start-cloud'
 
-/** Keeps housekeeping out of the time to the first sound. */
+/** Keeps the scan of the cache out of the time to the first sound. */
 const CACHE_PRUNE_DELAY_MS = 30_000
 
 let pendingStart: Promise<void> | undefined

@@ -18,7 +18,13 @@ import {
   OUTPUT_DEVICE,
   SAMPLE_RATE,
 } from './audio-settings'
-import { chooseDevices, isDeviceInput, pinDevices, type DeviceChoice } from './device-choice'
+import {
+  chooseDevices,
+  isDeviceInput,
+  offerNewDevice,
+  pinDevices,
+  type DeviceChoice,
+} from './device-choice'
 import { setEngineClient } from './engine'
 import { loadPreparedResource } from './prepared-resources'
 import { getSetting, subscribeToSetting } from './settings'
@@ -67,6 +73,7 @@ function refreshStream(): Promise<void> {
 function refreshWithPermission({ mayPrompt }: { mayPrompt: boolean }): Promise<void> {
   return enqueueTask(async () => {
     const { audioDevices } = getServices()
+    const previousDevices = useAudioStore.getState().devices
     try {
       const permission = await (mayPrompt
         ? audioDevices.requestPermission()
@@ -74,6 +81,7 @@ function refreshWithPermission({ mayPrompt }: { mayPrompt: boolean }): Promise<v
       useAudioStore.setState({ permission, devices: await audioDevices.listDevices() })
       if (permission === 'denied' && isDeviceInput()) await closeStream({ status: 'denied' })
       else await applyChoice(chooseDevices(useAudioStore.getState().devices))
+      offerNewDevice(previousDevices)
     } catch (error) {
       await closeStream({ status: 'failed', errorMessage: describeError(error) })
     }

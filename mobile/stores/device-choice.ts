@@ -3,6 +3,7 @@ import type { AudioDevice, AudioDeviceList } from '@/services/audio/audio-device
 import { useAudioStore } from './audio'
 import { INPUT_DEVICE, INPUT_SOURCE, OUTPUT_DEVICE } from './audio-settings'
 import { getSetting, saveSetting } from './settings'
+import { showToast } from './toast-store'
 
 export interface DeviceChoice {
   inputDevice: AudioDevice | null
@@ -41,11 +42,36 @@ export async function selectInterface(inputDevice: AudioDevice): Promise<void> {
   ])
 }
 
+/** The stream never moves by itself, so a device that has just been plugged in is offered. */
+export function offerNewDevice(previousDevices: AudioDeviceList): void {
+  const { devices, inputDevice, outputDevice } = useAudioStore.getState()
+  const newInput = findNewDevice(devices.inputs, previousDevices.inputs, inputDevice)
+  const newOutput = findNewDevice(devices.outputs, previousDevices.outputs, outputDevice)
+  const newDevice = newInput ?? newOutput
+  if (!newDevice) return
+  const selectDevice = () =>
+    newInput ? selectInterface(newInput) : saveSetting(OUTPUT_DEVICE, newDevice)
+  showToast(`${newDevice.name} is connected.`, {
+    action: { label: 'Use it', onPress: selectDevice },
+  })
+}
+
+/** After an empty list nothing is new: it was empty for lack of permission, or at start-up. */
+function findNewDevice(
+  devices: AudioDevice[],
+  previous: AudioDevice[],
+  openDevice: AudioDevice | null
+) {
+  if (previous.length === 0) return undefined
+  const knownIds = [openDevice, ...previous].map((device) => device?.id)
+  return devices.find(({ id }) => !knownIds.includes(id))
+}
+
 /** An interface can come back with a new id, for example from another USB port. */
 function findDevice(devices: AudioDevice[], storedDevice: AudioDevice | null): AudioDevice | null {
   if (!storedDevice) return devices.at(0) ?? null
-  const namesakes = devices.filter(({ name }) => name === storedDevice.name)
-  return namesakes.find(({ id }) => id === storedDevice.id) ?? namesakes.at(0) ?? null
+  const nameMatches = devices.filter(({ name }) => name === storedDevice.name)
+  return nameMatches.find(({ id }) => id === storedDevice.id) ?? nameMatches.at(0) ?? null
 }
 
 async function pinDevice(

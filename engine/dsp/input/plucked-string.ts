@@ -1,7 +1,7 @@
 import { sampleRate } from '../context'
+import { loadLanes, storeLanes } from '../primitives/lane-math'
 import { sumLanes } from '../primitives/lanes'
 import { approximateSine, clamp, getMinimum } from '../primitives/math'
-import { loadFrames as loadLanes, storeFrames as storeLanes } from '../primitives/samples'
 import { Stroke, Technique, Timbre } from './score'
 
 const MAX_MODES = 64

@@ -109,5 +109,3 @@ function getLargerMagnitudes(first: v128, second: v128): v128 {
 function getFrameAddress(samples: StaticArray<f32>, frame: i32): usize {
   return changetype<usize>(samples) + (usize(frame) << 2)
 }
-
-export { loadLanes as loadFrames, storeLanes as storeFrames } from './lane-math'

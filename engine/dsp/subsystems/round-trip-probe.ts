@@ -1,9 +1,10 @@
 import { InputCommand, InputEvent } from '../../protocol/input'
 import { FIRST_AUXILIARY_CHANNEL } from '../../protocol/limits'
 import { sampleRate } from '../context'
+import { loadLanes } from '../primitives/lane-math'
 import { sumLanes } from '../primitives/lanes'
 import { approximateSine } from '../primitives/math'
-import { clearSamples, copySamples, loadFrames } from '../primitives/samples'
+import { clearSamples, copySamples } from '../primitives/samples'
 import { inputChannels, outputChannelCount, outputChannels } from '../runtime/channels'
 import { beginEvent, writeF32, writeI32 } from '../runtime/events'
 import { PayloadReader } from '../runtime/payload-reader'
@@ -105,8 +106,8 @@ function sumProducts(
 ): f32 {
   let sum = f32x4.splat(0)
   for (let frame = 0; frame < CHIRP_FRAMES; frame += 4) {
-    const firstLanes = loadFrames(first, firstStart + frame)
-    sum = f32x4.add(sum, f32x4.mul(firstLanes, loadFrames(second, secondStart + frame)))
+    const firstLanes = loadLanes(first, firstStart + frame)
+    sum = f32x4.add(sum, f32x4.mul(firstLanes, loadLanes(second, secondStart + frame)))
   }
   return sumLanes(sum)
 }

@@ -6,6 +6,7 @@ import { runAction } from '@/lib/run-action'
 import type { AudioDevice } from '@/services/audio/audio-devices'
 import { useAudioStore } from '@/stores/audio'
 import { INPUT_DEVICE, OUTPUT_DEVICE } from '@/stores/audio-settings'
+import { startAudio } from '@/stores/audio-stream'
 import { selectInterface } from '@/stores/device-choice'
 import { saveSetting, useSetting } from '@/stores/settings'
 
@@ -27,6 +28,7 @@ export function InputDeviceRow() {
       <Banner
         title="No audio input found"
         description="Plug in your interface, or play a built-in riff for now."
+        action={{ label: 'Check again', onPress: startAudio }}
       />
     )
   }

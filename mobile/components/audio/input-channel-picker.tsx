@@ -18,7 +18,11 @@ export function InputChannelPicker() {
 
   return (
     <View role="group" aria-label="Input channel" className="gap-1">
-      <SettingRow label="Input channel" description="Play a note, and pick the one that moves." />
+      <SettingRow
+        label="Input channel"
+        description="Play a note, and pick the one that moves."
+        className="mb-1"
+      />
       {Array.from({ length: channelCount }, (_, channel) => (
         <ListRow
           key={channel}

@@ -44,7 +44,7 @@ export function AudioStatusBanner() {
           tone="warning"
           icon={Unplug}
           title={`${missingDeviceName ?? 'Your audio device'} is unplugged`}
-          description="The sound is muted. Plug it in again, or choose another device in Settings."
+          description="Muted until it's back, or you pick another in Settings."
           action={retryAction}
         />
       )

@@ -20,7 +20,7 @@ export function PermissionStep({ onNext }: { onNext: () => void }) {
   return (
     <StepFrame
       stepNumber={1}
-      title="Your whole rig, fired up."
+      title="Your whole rig, fired&nbsp;up."
       description="Amps, cabinets and effects for guitar, bass and voice, from the desk to the stage."
       mainAction={{ label: 'Allow audio', isLoading: isAsking, onPress: askForPermission }}>
       <KilnIllustration />

@@ -10,6 +10,7 @@ import { startAudio } from '@/stores/audio-stream'
 import { selectInterface } from '@/stores/device-choice'
 import { measureRoundTrip } from '@/stores/round-trip'
 import { saveSetting } from '@/stores/settings'
+import { useToastStore } from '@/stores/toast-store'
 
 const UNPLUGGED = { inputs: [MICROPHONE], outputs: [SPEAKERS] }
 const TONE = createSine(220, { seconds: 0.05, amplitude: 0.25 })
@@ -98,6 +99,14 @@ describe('devices', () => {
     const { hardware } = await startTestAudio(createFakeHardware(UNPLUGGED))
     await hardware.applyChange({ inputs: [INTERFACE, MICROPHONE], outputs: [INTERFACE, SPEAKERS] })
     expect(hardware.requests).toHaveLength(1)
+  })
+
+  test('headphones that are plugged in are offered as the output', async () => {
+    const { hardware } = await startTestAudio(createFakeHardware(UNPLUGGED))
+    const headphones = { id: 'headphones', name: 'Headphones' }
+    await hardware.applyChange({ outputs: [headphones, SPEAKERS] })
+    await useToastStore.getState().toasts[0].action.onPress()
+    await expect.poll(() => hardware.requests.at(-1).outputDeviceId).toBe(headphones.id)
   })
 
   test("choosing an interface also chooses that interface's outputs", async () => {

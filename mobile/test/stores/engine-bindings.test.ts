@@ -130,7 +130,7 @@ describe('library files', () => {
   })
 
   test('a file is prepared once for each sample rate', async () => {
-    const { jobs, measureGainDb } = await startPlaying()
+    const { jobs, measureGainDb, services } = await startPlaying()
     const { block } = await importCabinet()
     const runJob = vi.spyOn(jobs, 'runJob')
     setChain(block)
@@ -138,8 +138,9 @@ describe('library files', () => {
     await saveSetting(BUFFER_FRAMES, 512)
     await measureGainDb()
     await saveSetting(SAMPLE_RATE, 96_000)
-    const listPreparedRates = () => runJob.mock.calls.map(([, { request }]) => request.sampleRate)
-    await expect.poll(listPreparedRates, POLLING).toEqual([48_000, 96_000])
+    await expect.poll(() => services.files.list('prepared'), POLLING).toHaveLength(2)
+    const preparedRates = runJob.mock.calls.map(([, { request }]) => request.sampleRate)
+    expect(preparedRates).toEqual([48_000, 96_000])
   })
 
   test('pruning keeps only the cache entries that this build needs for a preset', async () => {

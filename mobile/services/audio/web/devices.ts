@@ -1,5 +1,5 @@
 import { UserError } from '@tonekiln/rig/user-error'
-import { getRecordingPermissionsAsync } from 'expo-audio'
+import { requestRecordingPermissionsAsync } from 'expo-audio'
 import type { AudioDevice, AudioDeviceList, InputPermission } from '../audio-devices'
 
 /** Chromium's entries that follow the system's choice, and would hide an unplugged interface. */
@@ -11,11 +11,12 @@ export async function getPermission(): Promise<InputPermission> {
 }
 
 export async function requestPermission(): Promise<InputPermission> {
-  // In a browser, this call prompts unless the player has decided.
-  if ((await getRecordingPermissionsAsync()).granted) return 'granted'
-  // It also reports a denial when there is no input to ask about.
-  const devices = await enumerateDevices()
-  return devices.some(({ kind }) => kind === 'audioinput') ? 'denied' : 'undetermined'
+  const inputs = (await enumerateDevices()).filter(({ kind }) => kind === 'audioinput')
+  // With no input to ask about, a request would fail as if it had been denied.
+  if (inputs.length === 0) return 'undetermined'
+  // Safari and Firefox hide the labels until this page has asked, whatever the stored permission.
+  if (inputs.some(({ label }) => label !== '')) return 'granted'
+  return (await requestRecordingPermissionsAsync()).status
 }
 
 export async function listDevices(): Promise<AudioDeviceList> {

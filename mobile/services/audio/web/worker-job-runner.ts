@@ -12,7 +12,7 @@ interface JobWorker {
   api: Remote<JobWorkerApi>
 }
 
-/** A place in the pool. Its worker starts on first use, and again after a cancellation. */
+/** A slot's worker starts on first use, and again after a cancellation. */
 interface WorkerSlot {
   worker?: JobWorker
 }

@@ -1,0 +1,70 @@
+import { createPreset } from '@tonekiln/rig/model/defaults'
+import { beforeAll, expect, test, vi } from 'vitest'
+import { loadEngineModule } from '../../node/offline-transport'
+import { MAX_PACKET_BYTES } from '../../protocol/limits'
+import { EngineClient } from '../../src/client/engine-client'
+import { createRoutedPreset } from '../support/presets'
+
+const QUANTUM_FRAMES = 128
+/** Longer than the mute's ramp. */
+const SETTLING_QUANTA = 20
+
+let EngineProcessor
+
+beforeAll(async () => {
+  vi.stubGlobal('sampleRate', 48_000)
+  vi.stubGlobal(
+    'AudioWorkletProcessor',
+    class {
+      port = {}
+    }
+  )
+  vi.stubGlobal('registerProcessor', (_name, processorClass) => (EngineProcessor = processorClass))
+  await import('../../web/worklet.entry')
+})
+
+async function startProcessor(preset = createPreset()) {
+  const processorOptions = {
+    module: loadEngineModule(),
+    inputChannelCount: 4,
+    outputChannelCount: 4,
+  }
+  const processor = new EngineProcessor({ processorOptions })
+  const client = new EngineClient({
+    sampleRate: 48_000,
+    sendCommands: (data) => processor.port.onmessage({ data }),
+    subscribeToEvents(listener) {
+      processor.port.postMessage = listener
+      return vi.fn()
+    },
+  })
+  await client.setPreset(preset)
+  client.setMuted(false)
+  return processor
+}
+
+/** Feeds each input a constant, and returns the constant that each output settles on. */
+function processLevels(processor, inputLevels) {
+  const inputs = inputLevels.map((level) => new Float32Array(QUANTUM_FRAMES).fill(level))
+  const outputs = Array.from({ length: 4 }, () => new Float32Array(QUANTUM_FRAMES))
+  for (let index = 0; index < SETTLING_QUANTA; index++) processor.process([inputs], [outputs])
+  return outputs.map((samples) => samples.at(-1))
+}
+
+test('channels beyond the first pair reach the engine and leave it', async () => {
+  const preset = createRoutedPreset({ input: { source: 'channel', channel: 3 }, outputPair: 1 })
+  const processor = await startProcessor(preset)
+  expect(processLevels(processor, [0.125, 0.125, 0.125, 0.5])).toEqual([0, 0, 0.5, 0.5])
+})
+
+test('an input that stops delivering is silent, and does not repeat its last quantum', async () => {
+  const processor = await startProcessor()
+  processLevels(processor, [0.5, 0, 0, 0])
+  expect(processLevels(processor, [])).toEqual([0, 0, 0, 0])
+})
+
+test('a failure while applying commands stops the processor', async () => {
+  const processor = await startProcessor()
+  processor.port.onmessage({ data: new Uint8Array(MAX_PACKET_BYTES + 1) })
+  expect(() => processLevels(processor, [])).toThrow(RangeError)
+})
