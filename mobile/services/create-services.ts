@@ -1,8 +1,14 @@
 import { createAudioServices } from './audio/create-audio-services'
 import { createCloudServices } from './cloud/create-cloud-services'
+import { createMidiService } from './midi/create-midi-service'
 import type { Services } from './services'
 import { createStorageServices } from './storage/create-storage-services'
 
 export function createServices(): Services {
-  return { ...createStorageServices(), ...createAudioServices(), ...createCloudServices() }
+  return {
+    ...createStorageServices(),
+    ...createAudioServices(),
+    ...createCloudServices(),
+    midi: createMidiService(),
+  }
 }
