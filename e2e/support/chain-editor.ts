@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test'
-import { measureToneDecibels } from '../../engine/test/support/measurements'
 import type { App } from './app'
 import { MICROPHONE_HERTZ } from './microphone'
+import { measureSteadyTone } from './sound'
 
 export function getChain(page: Page): Locator {
   return page.getByRole('region', { name: 'Signal chain' })
@@ -75,8 +75,7 @@ export async function dragOnto(source: Locator, target: Locator): Promise<void> 
 
 /** The output's third harmonic, relative to the microphone tone's fundamental. */
 export async function measureDistortionDb(app: App): Promise<number> {
-  const { samples, sampleRate } = await app.recordOutput(0.2)
-  const measureHarmonic = (order: number) =>
-    measureToneDecibels(samples, order * MICROPHONE_HERTZ, sampleRate)
+  const recording = await app.recordOutput()
+  const measureHarmonic = (order: number) => measureSteadyTone(recording, order * MICROPHONE_HERTZ)
   return measureHarmonic(3) - measureHarmonic(1)
 }
