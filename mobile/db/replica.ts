@@ -1,3 +1,4 @@
+import type { RecordKind } from '@tonekiln/rig/model/records'
 import type { SqlDatabase } from '@/services/storage/storage-services'
 import type { RecordRow } from './records'
 
@@ -43,8 +44,16 @@ export function deleteTombstones(database: SqlDatabase): Promise<void> {
   return database.run('DELETE FROM records WHERE body IS NULL')
 }
 
+export async function hasPendingEdit(database: SqlDatabase, kind: RecordKind, id: string) {
+  const rows = await database.query(
+    'SELECT 1 FROM records WHERE kind = ? AND id = ? AND pending_version > 0 AND edited_at > 0',
+    [kind, id]
+  )
+  return rows.length > 0
+}
+
 /** Lets the server's version of a record replace the local one. */
-export function discardPendingEdit(database: SqlDatabase, { kind, id }: RecordRow): Promise<void> {
+export function discardPendingEdit(database: SqlDatabase, kind: RecordKind, id: string) {
   return database.run('UPDATE records SET pending_version = 0 WHERE kind = ? AND id = ?', [
     kind,
     id,

@@ -9,12 +9,11 @@ import type { AppContext } from '../src/app-context'
 import { Storage } from '../src/storage/storage'
 import { Mailbox } from './mailbox'
 import { verifyDevPurchase } from './purchases'
+import { TEST_LOGIN } from './test-login'
 
 export interface DevContext extends AppContext {
   mailer: Mailbox
 }
-
-export const TEST_LOGIN = { email: 'player@tonekiln.test', code: '424242' }
 
 const DEV_TOKEN_SECRET = 'tonekiln-dev-secret-that-protects-nothing'
 const NO_LIMIT = { limit: Number.MAX_SAFE_INTEGER, windowMs: 60_000 }

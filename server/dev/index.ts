@@ -1,9 +1,10 @@
 import { fileURLToPath } from 'node:url'
 import { resolveOperatorPath } from '../src/operator-paths'
 import { runServer } from '../src/run-server'
-import { createDevApp, createDevContext, TEST_LOGIN } from './dev-app'
+import { createDevApp, createDevContext } from './dev-app'
 import { addExampleTones } from './example-tones'
 import { Mailbox } from './mailbox'
+import { TEST_LOGIN } from './test-login'
 
 const DEFAULT_DATA_DIRECTORY = fileURLToPath(new URL('../../.data/dev', import.meta.url))
 const APP_ORIGIN = 'http://localhost:8081'

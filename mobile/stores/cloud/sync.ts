@@ -6,7 +6,7 @@ import { hasEqualContent } from '@tonekiln/rig/presets/preset-metadata'
 import { z } from 'zod'
 import { create } from 'zustand'
 import { runDatabaseTask, runTransaction } from '@/db/client'
-import { discardPendingEdit, selectPendingRows } from '@/db/replica'
+import { discardPendingEdit, hasPendingEdit } from '@/db/replica'
 import { isRefusal } from '@/services/cloud/cloud-errors'
 import { getRecord, saveRecord } from '../records'
 import type { DataOwner } from './data-owner'
@@ -52,14 +52,13 @@ async function exchangeChanges(owner: DataOwner): Promise<void> {
  * presets, not two versions of one, so the local one continues under a new id.
  */
 async function separateDefaultPresets({ replicaId }: DataOwner): Promise<void> {
-  const pendingRows = await runDatabaseTask(selectPendingRows)
-  const localRow = pendingRows.find(({ id, editedAt }) => id === DEFAULT_PRESET_ID && editedAt > 0)
-  if (!localRow) return
+  if (!(await runDatabaseTask((database) => hasPendingEdit(database, 'preset', DEFAULT_PRESET_ID))))
+    return
   const { changes } = await fetchChanges({ replicaId, cursor: 0, id: DEFAULT_PRESET_ID })
   if (changes.length === 0) return
   const localPreset = getRecord('preset', DEFAULT_PRESET_ID)
   const remotePreset = presetSchema.safeParse(changes[0].data).data
   if (localPreset && remotePreset && hasEqualContent(localPreset, remotePreset)) return
   if (localPreset) await saveRecord('preset', { ...localPreset, id: createId() })
-  await runTransaction((database) => discardPendingEdit(database, localRow))
+  await runTransaction((database) => discardPendingEdit(database, 'preset', DEFAULT_PRESET_ID))
 }
