@@ -1,9 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { measureRmsDecibels } from '../engine/test/support/measurements'
-import { OWNS_PRO_KEY } from '../mobile/dev/purchase-flags'
 import { TEST_LOGIN } from '../server/dev/test-login'
 import { startProductionServer } from '../server/test/support/production-server'
+import { OWNS_PRO_KEY } from './support/app'
 import { getButton, signInWithCode } from './support/cloud'
 import { test as appTest, expect } from './support/fixtures'
 

@@ -41,6 +41,8 @@ async function createAccount(serverUrl: string) {
   return {
     api,
     signIn: (page: Page) => signInWithCode(page, email, readCode),
+    purchasePro: () =>
+      api.post('/me/purchases', { store: 'apple', signedTransaction: `dev-purchase:${email}` }),
     uploadBackup: (archive: Uint8Array) => api.post('/backups', createForm('archive', archive)),
     listBackupIds: async () => (await api.get('/backups')).data.map(({ id }) => id),
   }

@@ -10,12 +10,26 @@ import { Switch } from '@/components/ui/switch'
 import { describeError, runAction } from '@/lib/run-action'
 import { updateCloud, useCloudUpdateStore } from '@/stores/cloud/scheduler'
 import { IS_SYNC_ENABLED, useSyncStore } from '@/stores/cloud/sync'
+import { restorePro, useProStore } from '@/stores/pro'
 import { saveSetting, useSetting } from '@/stores/settings'
 
 export function SyncRow({ account }: { account: Account }) {
   const isEnabled = useSetting(IS_SYNC_ENABLED)
+  const isPurchased = useProStore((state) => state.isPurchased)
   const status = useSyncStatus()
 
+  if (!account.isPro && isPurchased) {
+    // After a reinstall the store reports the purchase, but gives its proof only on request.
+    return (
+      <SettingRow label="Sync" description="This device has Pro, but your account doesn't yet.">
+        <Button
+          variant="secondary"
+          label="Add Pro to account"
+          onPress={() => runAction(() => restorePro().then(updateCloud))}
+        />
+      </SettingRow>
+    )
+  }
   if (!account.isPro) {
     return (
       <SettingRow label="Sync" description="The same rig on all your devices.">
