@@ -1,10 +1,10 @@
-import { router } from 'expo-router'
 import { AppState } from 'react-native'
 import { getServices } from '@/services/services'
 import { useOwnershipStore } from '@/stores/cloud/ownership'
 import { startCloudScheduler, updateCloud } from '@/stores/cloud/scheduler'
 import { useSessionStore } from '@/stores/cloud/session'
 import { showToast } from '@/stores/toast-store'
+import { promptForDataChoice, promptForSignIn } from './account-prompts'
 import { watchForBackupReminder } from './backup-reminder'
 
 /** Call once, after the stores and the Pro unlock have loaded. */
@@ -24,16 +24,4 @@ export function startCloud(): void {
   installOfflineCache?.().catch((error) =>
     console.warn('Service worker registration failed', error)
   )
-}
-
-function promptForSignIn(): void {
-  showToast('Backup and sync are paused until you sign in again.', {
-    action: { label: 'Sign in', onPress: () => router.navigate('/sign-in') },
-  })
-}
-
-function promptForDataChoice(): void {
-  showToast('Choose which data this device should use.', {
-    action: { label: 'Choose', onPress: () => router.navigate('/backup') },
-  })
 }

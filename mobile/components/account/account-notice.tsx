@@ -1,4 +1,5 @@
 import { Banner } from '@/components/ui/banner'
+import { openSignIn } from '@/lib/account-prompts'
 import { describeError } from '@/lib/run-action'
 import { useAccount, usePurchaseClaimStore } from '@/stores/cloud/account'
 import { DATA_OWNER } from '@/stores/cloud/data-owner'
@@ -7,7 +8,6 @@ import { updateCloud, useCloudUpdateStore } from '@/stores/cloud/scheduler'
 import { useSessionStore } from '@/stores/cloud/session'
 import { useSetting } from '@/stores/settings'
 import { DataChoice } from './data-choice'
-import { openSignIn } from './sign-in-button'
 
 /** The most urgent thing that keeps the account from working, if any. */
 export function AccountNotice() {

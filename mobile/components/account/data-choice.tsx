@@ -1,6 +1,8 @@
+import { useFocusEffect } from 'expo-router'
 import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { Text } from '@/components/ui/text'
+import { dismissDataChoicePrompt } from '@/lib/account-prompts'
 import { runAction } from '@/lib/run-action'
 import { useIsBusy } from '@/stores/cloud/activity'
 import { keepLocalData, replaceLocalData } from '@/stores/cloud/ownership'
@@ -14,6 +16,7 @@ interface DataChoiceProps {
 
 export function DataChoice({ email, previousEmail }: DataChoiceProps) {
   const isBusy = useIsBusy()
+  useFocusEffect(dismissDataChoicePrompt)
   const situation = previousEmail
     ? `The presets and files here belong to ${previousEmail}.`
     : 'This device has work of its own, and so does your account.'

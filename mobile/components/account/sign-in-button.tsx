@@ -1,10 +1,6 @@
-import { router } from 'expo-router'
 import { Button } from '@/components/ui/button'
+import { openSignIn } from '@/lib/account-prompts'
 
 export function SignInButton() {
   return <Button label="Sign in" onPress={openSignIn} />
-}
-
-export function openSignIn(): void {
-  router.navigate('/sign-in')
 }

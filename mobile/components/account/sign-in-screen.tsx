@@ -3,10 +3,12 @@ import Globe from 'lucide-react-native/icons/globe'
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone'
 import { useState } from 'react'
 import { View } from 'react-native'
+import { Banner } from '@/components/ui/banner'
 import { ListRow } from '@/components/ui/list-row'
 import { goBack, Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import { useAccount } from '@/stores/cloud/account'
+import { useSessionStore } from '@/stores/cloud/session'
 import { CodeForm } from './code-form'
 import { EmailForm } from './email-form'
 
@@ -22,6 +24,7 @@ const BENEFITS = [
 
 export function SignInScreen() {
   const account = useAccount()
+  const isExpired = useSessionStore((state) => state.isExpired)
   const [email, setEmail] = useState(account?.email ?? '')
   const [isCodeSent, setIsCodeSent] = useState(false)
 
@@ -30,6 +33,13 @@ export function SignInScreen() {
     setIsCodeSent(true)
   }
 
+  if (account && !isExpired && !isCodeSent) {
+    return (
+      <Screen title="Sign in" width="narrow" hasBackButton>
+        <Banner tone="success" title="You are signed in" description={account.email} />
+      </Screen>
+    )
+  }
   return (
     <Screen title="Sign in" width="narrow" hasBackButton>
       {isCodeSent ? (

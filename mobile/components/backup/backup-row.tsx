@@ -14,6 +14,8 @@ import { deleteCloudBackup } from '@/stores/cloud/backups'
 import { confirmAction } from '@/stores/dialog-store'
 import { formatBackupDate, formatFullDate } from './format-backup-date'
 
+const NO_BREAK_SPACE = '\u00a0'
+
 export function BackupRow({ backup, onRestore }: { backup: CloudBackup; onRestore: () => void }) {
   const isBusy = useIsBusy()
 
@@ -53,5 +55,7 @@ function summarizeContents({ itemCounts, sizeBytes }: CloudBackup): string {
   const counts = BACKUP_ITEMS.filter((item) => itemCounts[item] > 0).map((item) =>
     formatCount(itemCounts[item], BACKUP_ITEM_NAMES[item].noun)
   )
-  return [...counts, formatBytes(sizeBytes)].join(' · ')
+  return [...counts, formatBytes(sizeBytes)]
+    .map((part) => part.replace(' ', NO_BREAK_SPACE))
+    .join(' · ')
 }
