@@ -28,7 +28,7 @@ export function PermissionStep({ onNext }: { onNext: () => void }) {
         <ListRow
           icon={Mic}
           title="Tonekiln needs to hear you"
-          subtitle="Your system calls every input a microphone, an audio interface too."
+          subtitle="An audio interface counts as a microphone."
         />
         <ListRow
           icon={ShieldCheck}
