@@ -79,7 +79,7 @@ export async function createApp(page: Page) {
         for (const key of keys) localStorage[key] ??= crypto.randomUUID()
       }, flags)
       await page.goto(path)
-      await expect(page.getByRole('heading').first()).toBeVisible()
+      await page.getByRole('heading').first().waitFor()
       if (isSoundOn) await turnSoundOn()
     },
 
