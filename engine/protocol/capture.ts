@@ -68,7 +68,7 @@ export const OUTPUT_TAP_INDEX = 1
 export const FIRST_OPERATION_TAP_INDEX = 2
 
 export const MAX_CONVOLUTION_OUTPUTS = 6
-/** A convolution with at most this many outputs lists the weights of each input twice. */
+/** A convolution with at most this many outputs repeats the weights of each input in reverse. */
 export const MAX_NARROW_OUTPUTS = 3
 /** The width of A2 Lite. So narrow a layer would spend a third of its time between operations. */
 export const FUSED_LAYER_CHANNELS = 3

@@ -6,6 +6,11 @@ import { locateRow } from './operation'
 /** A slot is eight frames of one output, in an early and a late vector. */
 export const SLOT_BYTES = 2 * VECTOR_BYTES
 
+/** The second slots are in reverse order, so that the two middle ones share a weight. */
+export function getSlotOutput(slot: i32, width: i32): i32 {
+  return slot < width ? slot : 2 * width - 1 - slot
+}
+
 export function storeSlot(
   kind: i32,
   width: i32,
@@ -16,7 +21,7 @@ export function storeSlot(
   early: v128,
   late: v128
 ): void {
-  const output = slot % width
+  const output = getSlotOutput(slot, width)
   const time = tileTime + (slot / width) * SLOT_BYTES
   if (kind === OperationKind.ConvolveTanh) {
     early = inline.always(computeTanh(early))

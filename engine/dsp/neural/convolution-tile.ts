@@ -1,6 +1,6 @@
 import { MAX_NARROW_OUTPUTS, OperationKind } from '../../protocol/capture'
 import { loadSplat, multiplyAdd, VECTOR_BYTES, WORD_BYTES } from '../primitives/lanes'
-import { SLOT_BYTES, storeLayer, storeSlot } from './convolution-output'
+import { getSlotOutput, SLOT_BYTES, storeLayer, storeSlot } from './convolution-output'
 import { locateRow, Operation } from './operation'
 
 /**
@@ -50,16 +50,18 @@ export function convolveTiles(
       if (width === 1) {
         earlyInput = v128.load(input, 32)
         lateInput = v128.load(input, 48)
+      } else {
+        weight = v128.load32_splat(weights, 4)
       }
-      weight = v128.load32_splat(weights, 4)
       early1 = multiplyAdd(weight, earlyInput, early1)
       late1 = multiplyAdd(weight, lateInput, late1)
       if (slotCount > 2) {
         if (width === 2) {
           earlyInput = v128.load(input, 32)
           lateInput = v128.load(input, 48)
+        } else {
+          weight = v128.load32_splat(weights, 8)
         }
-        weight = v128.load32_splat(weights, 8)
         early2 = multiplyAdd(weight, earlyInput, early2)
         late2 = multiplyAdd(weight, lateInput, late2)
       }
@@ -67,8 +69,9 @@ export function convolveTiles(
         if (width === 3) {
           earlyInput = v128.load(input, 32)
           lateInput = v128.load(input, 48)
+        } else {
+          weight = v128.load32_splat(weights, 12)
         }
-        weight = v128.load32_splat(weights, 12)
         early3 = multiplyAdd(weight, earlyInput, early3)
         late3 = multiplyAdd(weight, lateInput, late3)
       }
@@ -96,12 +99,12 @@ export function convolveTiles(
           biases,
           weights,
           nextTime,
-          early3,
-          late3,
+          early5,
+          late5,
           early4,
           late4,
-          early5,
-          late5
+          early3,
+          late3
         )
       )
       continue
@@ -128,7 +131,7 @@ function loadInitialSum(
   tileTime: usize
 ): v128 {
   if (slot >= width * (width <= MAX_NARROW_OUTPUTS ? 2 : 1)) return f32x4.splat(0)
-  const output = slot % width
+  const output = getSlotOutput(slot, width)
   if (kind !== OperationKind.ConvolveResidual) return loadSplat(biases, output)
   return v128.load(locateRow(outputTaps, width + output, tileTime + (slot / width) * SLOT_BYTES))
 }

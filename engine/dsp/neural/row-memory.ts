@@ -41,7 +41,8 @@ export class RowMemory {
     for (let index = 0; index < this.buffers.length; index++) {
       const buffer = new SlidingBuffer(readBufferFrames(program, index))
       // Staggered starts put the rewinds in different passes.
-      buffer.byteOffset = ((index * PASS_FRAMES) % SLACK_FRAMES) * WORD_BYTES
+      const passIndex = (index * (SLACK_FRAMES / PASS_FRAMES)) / this.buffers.length
+      buffer.byteOffset = passIndex * PASS_FRAMES * WORD_BYTES
       this.buffers[index] = buffer
     }
     for (let index = 0; index < this.tapTable.length; index++) {

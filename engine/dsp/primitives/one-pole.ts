@@ -33,6 +33,20 @@ export class OnePole {
     return input - this.processLowPass(input)
   }
 
+  /** Filters `samples` minus `offset` in place. A local state shortens the recursion's latency. */
+  processHighPassChunk(samples: StaticArray<f32>, frameCount: i32, offset: f32): void {
+    const pole = this.pole
+    const inputGain = f32(1) - pole
+    let state = this.state
+    for (let frame = 0; frame < frameCount; frame++) {
+      const input = samples[frame] - offset
+      const previous = state
+      state = previous * pole + input * inputGain
+      samples[frame] = input - (previous + state) * 0.5
+    }
+    this.state = flushDenormal(state)
+  }
+
   flushDenormals(): void {
     this.state = flushDenormal(this.state)
   }

@@ -48,10 +48,6 @@ export class CaptureAmp extends MonoAmp {
     this.player.process(samples, frameCount)
     if (this.player.getIsRaw()) return
     // Without the idle offset the filter starts settled, so a new block does not thump.
-    const idleOutput = this.player.getIdleOutput()
-    for (let frame = 0; frame < frameCount; frame++) {
-      samples[frame] = this.dcFilter.processHighPass(samples[frame] - idleOutput)
-    }
-    this.dcFilter.flushDenormals()
+    this.dcFilter.processHighPassChunk(samples, frameCount, this.player.getIdleOutput())
   }
 }

@@ -93,7 +93,7 @@ export class ProgramBuilder {
       const tile = signal.slice(start, end)
       const taps = listTaps(tile)
       const inputs = taps.length > 0 ? taps : [INPUT_ROW]
-      const slots = tile.length <= MAX_NARROW_OUTPUTS ? [...tile, ...tile] : tile
+      const slots = tile.length <= MAX_NARROW_OUTPUTS ? [...tile, ...[...tile].reverse()] : tile
       this.operations.push({
         kind,
         inputs,
