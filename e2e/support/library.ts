@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test'
+import { chooseMenuItem } from './chain-editor'
 
 export type FileContents = Record<string, Uint8Array>
 
@@ -24,9 +25,8 @@ export function getRowMenu(page: Page, name: string): Locator {
   return page.getByRole('button', { name: `Options for ${name}`, exact: true })
 }
 
-export async function chooseRowAction(page: Page, name: string, action: string): Promise<void> {
-  await getRowMenu(page, name).click()
-  await page.getByRole('menuitem', { name: action }).click()
+export function chooseRowAction(page: Page, name: string, action: string): Promise<void> {
+  return chooseMenuItem(page, `Options for ${name}`, action)
 }
 
 export async function confirmDialog(page: Page, buttonName: string): Promise<void> {

@@ -13,7 +13,11 @@ export function createTextSearch<Item extends object>(getText: (item: Item) => s
 
   return function searchItems(items: readonly Item[], query: string): Item[] {
     const words = normalizeText(query).split(/\s+/).filter(Boolean)
-    return items.filter((item) => words.every((word) => getNormalizedText(item).includes(word)))
+    return items.filter((item) => {
+      // An empty query also fills the cache, so the first key typed does not pay for it.
+      const text = getNormalizedText(item)
+      return words.every((word) => text.includes(word))
+    })
   }
 }
 

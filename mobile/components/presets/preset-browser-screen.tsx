@@ -30,6 +30,7 @@ export function PresetBrowserScreen() {
 
   const allPresets = useMemo(() => groups.flatMap(({ presets }) => presets), [groups])
   const favorites = useMemo(() => allPresets.filter(({ favorite }) => favorite), [allPresets])
+  const matches = useMemo(() => searchPresets(allPresets, query), [allPresets, query])
   const { bank, presets } = groups.find((group) => group.bank.id === bankId) ?? groups[0]
 
   const selectBank = useStableCallback((selectedId: string | undefined) => {
@@ -40,7 +41,6 @@ export function PresetBrowserScreen() {
 
   const renderList = () => {
     if (query.trim() !== '') {
-      const matches = searchPresets(allPresets, query)
       return matches.length > 0 ? <PresetList key={query} presets={matches} /> : <NoMatches />
     }
     if (showsFavorites) {
