@@ -42,6 +42,12 @@ export async function storeMedia(chunks: Chunks, expectedHash?: string): Promise
   }
 }
 
+/** For content whose hash the caller has just computed. */
+export async function storeHashedMedia(contentHash: string, bytes: Uint8Array): Promise<void> {
+  if (await hasMedia(contentHash)) return
+  await getServices().files.write(getMediaPath(contentHash), [bytes])
+}
+
 /** A file that this finds stays until the next start or `releaseMedia`, so a row may name it. */
 export function hasMedia(contentHash: string): Promise<boolean> {
   return enqueueTask(async () => {
@@ -70,8 +76,12 @@ export async function listMediaHashes(): Promise<string[]> {
 
 /** Deletes the file unless a row still names it. */
 export function releaseMedia(contentHash: string): Promise<void> {
-  pinnedHashes.delete(contentHash)
-  return removeIfUnreferenced([contentHash])
+  return releaseMediaFiles([contentHash])
+}
+
+export function releaseMediaFiles(contentHashes: string[]): Promise<void> {
+  for (const contentHash of contentHashes) pinnedHashes.delete(contentHash)
+  return removeIfUnreferenced(contentHashes)
 }
 
 export async function removeUnreferencedMedia(): Promise<void> {

@@ -16,7 +16,8 @@ import { getNextPosition } from '@tonekiln/rig/presets/preset-order'
 import { create } from 'zustand'
 import { commitDrafts, getDrafts, loadDrafts, setDraft } from './drafts'
 import { findWorkingPreset, getBankContents, listOrderedPresets } from './preset-queries'
-import { getRecord, subscribeToRecords, updateRecords, type RecordMap } from './records'
+import type { RecordMap } from './record-map'
+import { getRecord, subscribeToRecords, updateRecords } from './records'
 import { getSetting, saveSetting } from './settings'
 
 export type PresetEdit = (preset: Preset) => Preset

@@ -10,7 +10,7 @@ import { create } from 'zustand'
 import { createTaskQueue } from '@/lib/task-queue'
 import { getServices } from '@/services/services'
 import type { PickedFile } from '@/services/storage/storage-services'
-import { importLibraryFile } from './library'
+import { commitStagedFiles, stageLibraryFile, type ImportedFile } from './library'
 
 export interface ImportResult {
   fileName: string
@@ -33,6 +33,14 @@ interface ImportState {
   results: ImportResult[]
   isCancelled: boolean
 }
+
+interface StagedCandidate {
+  fileName: string
+  file: ModelFile
+}
+
+/** Every commit redraws the library, so a pack is committed in groups. */
+const FILES_PER_COMMIT = 25
 
 const enqueueImport = createTaskQueue()
 
@@ -67,13 +75,7 @@ async function runImport(pickedFiles: PickedFile[]): Promise<ImportResult[]> {
   const candidates: ImportCandidate[] = []
   for (const file of pickedFiles) candidates.push(...(await listCandidates(file)))
 
-  const results: ImportResult[] = []
-  for (const candidate of candidates) {
-    if (useImportStore.getState().isCancelled) break
-    const counts = { completedCount: results.length, totalCount: candidates.length }
-    useImportStore.setState({ progress: { fileName: candidate.fileName, ...counts } })
-    results.push(await importCandidate(candidate))
-  }
+  const results = await importCandidates(candidates)
   useImportStore.setState((state) => ({
     progress: undefined,
     results: [...state.results, ...results],
@@ -88,16 +90,43 @@ function listCandidates(file: PickedFile): Promise<ImportCandidate[]> {
   ])
 }
 
-async function importCandidate({ fileName, readBytes }: ImportCandidate): Promise<ImportResult> {
-  try {
-    const name = deriveLibraryName(fileName)
-    const { file, isDuplicate } = await importLibraryFile({ name, bytes: await readBytes() })
-    if (!isDuplicate) return { fileName, outcome: 'added', file, message: getTrimNotice(file) }
-    const message = file.name === name ? undefined : `Already in your library as "${file.name}".`
-    return { fileName, outcome: 'duplicate', file, message }
-  } catch (error) {
-    const message =
-      error instanceof UserError ? error.message : `This file couldn't be read (${error}).`
-    return { fileName, outcome: 'refused', message }
+async function importCandidates(candidates: ImportCandidate[]): Promise<ImportResult[]> {
+  const results: ImportResult[] = []
+  const staged: StagedCandidate[] = []
+  for (const [completedCount, { fileName, readBytes }] of candidates.entries()) {
+    if (useImportStore.getState().isCancelled) break
+    useImportStore.setState({
+      progress: { fileName, completedCount, totalCount: candidates.length },
+    })
+    try {
+      const request = { name: deriveLibraryName(fileName), bytes: await readBytes() }
+      staged.push({ fileName, file: await stageLibraryFile(request) })
+    } catch (error) {
+      results.push(describeRefusal(fileName, error))
+    }
+    if (staged.length === FILES_PER_COMMIT) results.push(...(await commitGroup(staged.splice(0))))
   }
+  return [...results, ...(await commitGroup(staged))]
+}
+
+async function commitGroup(group: StagedCandidate[]): Promise<ImportResult[]> {
+  try {
+    const importedFiles = await commitStagedFiles(group.map(({ file }) => file))
+    return group.map(({ fileName }, index) => describeImport(fileName, importedFiles[index]))
+  } catch (error) {
+    return group.map(({ fileName }) => describeRefusal(fileName, error))
+  }
+}
+
+function describeImport(fileName: string, { file, isDuplicate }: ImportedFile): ImportResult {
+  if (!isDuplicate) return { fileName, outcome: 'added', file, message: getTrimNotice(file) }
+  const hasSameName = file.name === deriveLibraryName(fileName)
+  const message = hasSameName ? undefined : `Already in your library as "${file.name}".`
+  return { fileName, outcome: 'duplicate', file, message }
+}
+
+function describeRefusal(fileName: string, error: unknown): ImportResult {
+  const message =
+    error instanceof UserError ? error.message : `This file couldn't be read (${error}).`
+  return { fileName, outcome: 'refused', message }
 }

@@ -9,7 +9,8 @@ import { listContentHashes } from '@tonekiln/rig/model/preset-queries'
 import { useMemo } from 'react'
 import { getDrafts } from './drafts'
 import { listOrderedPresets } from './preset-queries'
-import { getRecords, useRecords, useRecordsStore, type RecordMap } from './records'
+import type { RecordMap } from './record-map'
+import { getRecords, useRecords, useRecordsStore } from './records'
 
 const hashIndexCache = new WeakMap<RecordMap<'modelFile'>, Map<string, ModelFile>>()
 

@@ -3,7 +3,7 @@ import { createId, parseName } from '@tonekiln/rig/model/fields'
 import type { ModelFile } from '@tonekiln/rig/model/library'
 import type { Preset } from '@tonekiln/rig/model/preset'
 import { UserError } from '@tonekiln/rig/user-error'
-import { hasMedia, releaseMedia, storeMedia } from '@/db/media'
+import { releaseMedia, releaseMediaFiles, storeHashedMedia } from '@/db/media'
 import { getServices } from '@/services/services'
 import { findLibraryFile, listPresetsUsingFile } from './library-queries'
 import { listRecords, updateRecords, type RecordBatch } from './records'
@@ -30,11 +30,16 @@ export class FileInUseError extends UserError {
 }
 
 export async function importLibraryFile(request: LibraryImport): Promise<ImportedFile> {
-  const file = await stageLibraryFile(request)
+  const [importedFile] = await commitStagedFiles([await stageLibraryFile(request)])
+  return importedFile
+}
+
+/** Adds the files in one transaction. If that fails, their media is removed again. */
+export async function commitStagedFiles(files: ModelFile[]): Promise<ImportedFile[]> {
   try {
-    return await updateRecords((batch) => addStagedFile(batch, file))
+    return await updateRecords((batch) => addStagedFiles(batch, files))
   } catch (error) {
-    await releaseMedia(file.contentHash)
+    await discardStagedFiles(files)
     throw error
   }
 }
@@ -44,15 +49,23 @@ export async function stageLibraryFile(request: LibraryImport): Promise<ModelFil
   const contentHash = await computeContentHash([request.bytes], getServices().computeSha256)
   const file = findLibraryFile(contentHash) ?? (await createFileRecord(request, contentHash))
   // A synced record can arrive before its media, so a duplicate may still supply it.
-  if (!(await hasMedia(contentHash))) await storeMedia([request.bytes], contentHash)
+  await storeHashedMedia(contentHash, request.bytes)
   return file
 }
 
-export function addStagedFile(batch: RecordBatch, file: ModelFile): ImportedFile {
-  const existingFile = findLibraryFile(file.contentHash)
-  if (existingFile) return { file: existingFile, isDuplicate: true }
-  batch.put('modelFile', file)
-  return { file, isDuplicate: false }
+export function addStagedFiles(batch: RecordBatch, files: ModelFile[]): ImportedFile[] {
+  const addedFiles = new Map<string, ModelFile>()
+  return files.map((file) => {
+    const existingFile = findLibraryFile(file.contentHash) ?? addedFiles.get(file.contentHash)
+    if (existingFile) return { file: existingFile, isDuplicate: true }
+    addedFiles.set(file.contentHash, file)
+    batch.put('modelFile', file)
+    return { file, isDuplicate: false }
+  })
+}
+
+export function discardStagedFiles(files: ModelFile[]): Promise<void> {
+  return releaseMediaFiles(files.map(({ contentHash }) => contentHash))
 }
 
 export function renameLibraryFile(contentHash: string, name: string): Promise<void> {

@@ -9,9 +9,9 @@ import {
   writePresetFile,
 } from '@tonekiln/rig/presets/preset-file'
 import { UserError } from '@tonekiln/rig/user-error'
-import { openMedia, releaseMedia } from '@/db/media'
+import { openMedia } from '@/db/media'
 import { getServices } from '@/services/services'
-import { addStagedFile, stageLibraryFile } from './library'
+import { addStagedFiles, discardStagedFiles, stageLibraryFile } from './library'
 import { findLibraryFile } from './library-queries'
 import { appendPreset, getWorkingPreset } from './presets'
 import { updateRecords } from './records'
@@ -49,11 +49,11 @@ export async function importPreset(source: ByteSource, bankId: string): Promise<
       }
     }
     return await updateRecords((batch) => {
-      const libraryFiles = stagedFiles.map((file) => addStagedFile(batch, file).file)
+      const libraryFiles = addStagedFiles(batch, stagedFiles).map(({ file }) => file)
       return appendPreset(batch, linkFiles(preset, libraryFiles), bankId)
     })
   } catch (error) {
-    for (const { contentHash } of stagedFiles) await releaseMedia(contentHash)
+    await discardStagedFiles(stagedFiles)
     throw error
   }
 }

@@ -4,7 +4,8 @@ import { groupPresetsByBank, type BankContents } from '@tonekiln/rig/presets/pre
 import { useMemo } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 import { getDrafts, useDraftsStore, type DraftMap } from './drafts'
-import { getRecord, getRecords, useRecords, type RecordMap } from './records'
+import type { RecordMap } from './record-map'
+import { getRecord, getRecords, useRecords } from './records'
 
 /** The preset as the editor would open it, with its unsaved edits. */
 export function findWorkingPreset(presetId: string): Preset | undefined {

@@ -5,50 +5,37 @@ import {
   type RecordKind,
   type RecordOf,
 } from '@tonekiln/rig/model/records'
-import isEqual from 'fast-deep-equal'
 import { create } from 'zustand'
 import { commitAtomically, runDatabaseTask } from '@/db/client'
-import {
-  parseRecordRow,
-  selectRecordRows,
-  writeRecords,
-  type RecordRow,
-  type RecordWrite,
-} from '@/db/records'
+import { selectRecordRows, writeRecords, type RecordRow, type RecordWrite } from '@/db/records'
+import { RecordMap } from './record-map'
 
-export type RecordMap<Kind extends RecordKind> = ReadonlyMap<string, RecordOf<Kind>>
 type RecordMaps = { [Kind in RecordKind]: RecordMap<Kind> }
 type AnyRecord = RecordOf<RecordKind>
-
-interface RecordsState extends RecordMaps {
-  /** The kind of each row that is damaged or from a newer version. Such rows stay stored. */
-  unreadableKinds: string[]
-}
 
 export interface RecordBatch {
   put<Kind extends RecordKind>(kind: Kind, record: RecordOf<Kind>): void
   remove(kind: RecordKind, id: string): void
 }
 
+/** Short enough to fit between the steps of start-up and between frames. */
+const VALIDATION_SLICE_MS = 4
+
 const localChangeListeners = new Set<() => void>()
 
 /** A copy of the committed records. A kind's map is replaced only when one of its records changes. */
-export const useRecordsStore = create<RecordsState>(() => ({
-  ...(Object.fromEntries<unknown>(RECORD_KINDS.map((kind) => [kind, new Map()])) as RecordMaps),
-  unreadableKinds: [],
-}))
+export const useRecordsStore = create<RecordMaps>(() => createRecordMaps(() => new RecordMap()))
 
 export function useRecords<Kind extends RecordKind>(kind: Kind): RecordMap<Kind> {
-  return useRecordsStore((state: RecordMaps) => state[kind])
+  return useRecordsStore((state) => state[kind])
 }
 
 export function useRecord<Kind extends RecordKind>(kind: Kind, id: string) {
-  return useRecordsStore((state: RecordMaps) => state[kind].get(id))
+  return useRecordsStore((state) => state[kind].get(id))
 }
 
 export function getRecords<Kind extends RecordKind>(kind: Kind): RecordMap<Kind> {
-  const state: RecordMaps = useRecordsStore.getState()
-  return state[kind]
+  return useRecordsStore.getState()[kind]
 }
 
 export function getRecord<Kind extends RecordKind>(kind: Kind, id: string) {
@@ -63,7 +50,7 @@ export function subscribeToRecords<Kind extends RecordKind>(
   kind: Kind,
   listener: (records: RecordMap<Kind>, previousRecords: RecordMap<Kind>) => void
 ): () => void {
-  return useRecordsStore.subscribe((state: RecordMaps, previousState: RecordMaps) => {
+  return useRecordsStore.subscribe((state, previousState) => {
     if (state[kind] !== previousState[kind]) listener(state[kind], previousState[kind])
   })
 }
@@ -110,39 +97,42 @@ export function deleteRecord(kind: RecordKind, id: string): Promise<void> {
 /** Reads every row: at start, and after sync or restore has changed the table. */
 export function reloadRecords(): Promise<void> {
   return runDatabaseTask(async (database) => {
-    const changes = (await selectRecordRows(database)).map(parseChange)
-    const storedKeys = new Set(changes.map(({ kind, id }) => `${kind}/${id}`))
-    const removals = RECORD_KINDS.flatMap((kind) =>
-      listRecords(kind)
-        .filter(({ id }) => !storedKeys.has(`${kind}/${id}`))
-        .map(({ id }) => ({ kind, id, record: null }))
+    const rows = await selectRecordRows(database)
+    useRecordsStore.setState(
+      createRecordMaps((kind) => getRecords(kind).replaceRows(filterRows(rows, kind)))
     )
-    publishChanges([...changes, ...removals])
-    const unreadableKinds = changes.filter(({ record }) => !record).map(({ kind }) => kind)
-    useRecordsStore.setState({ unreadableKinds })
   })
 }
 
 /** Brings committed rows into memory. Call it in the database task that wrote them. */
 export function publishRows(rows: RecordRow[]): void {
-  publishChanges(rows.map(parseChange))
+  useRecordsStore.setState(
+    createRecordMaps((kind) => getRecords(kind).applyRows(filterRows(rows, kind)))
+  )
+}
+
+/** Reads every record in short slices, so that the first full listing does not block the UI. */
+export async function validateRecordsInBackground(): Promise<void> {
+  let sliceEnd = 0
+  for (const records of Object.values(useRecordsStore.getState())) {
+    for (const id of records.listRowIds()) {
+      if (performance.now() > sliceEnd) {
+        await new Promise((resolve) => setTimeout(resolve, 0))
+        sliceEnd = performance.now() + VALIDATION_SLICE_MS
+      }
+      records.get(id)
+    }
+  }
 }
 
 function validateRecord(kind: RecordKind, record: AnyRecord): AnyRecord {
   return parseExternalData<AnyRecord>(RECORD_SCHEMAS[kind], record, 'This change')
 }
 
-function parseChange(row: RecordRow): RecordWrite {
-  return { kind: row.kind, id: row.id, record: parseRecordRow(row) ?? null }
+function createRecordMaps(createMap: (kind: RecordKind) => RecordMap<RecordKind>): RecordMaps {
+  return Object.fromEntries(RECORD_KINDS.map((kind) => [kind, createMap(kind)])) as RecordMaps
 }
 
-function publishChanges(changes: RecordWrite[]): void {
-  const changedMaps: Partial<Record<RecordKind, Map<string, AnyRecord>>> = {}
-  for (const { kind, id, record } of changes) {
-    if (!RECORD_KINDS.includes(kind) || isEqual(getRecord(kind, id) ?? null, record)) continue
-    const records = (changedMaps[kind] ??= new Map(getRecords(kind)))
-    if (record) records.set(id, record)
-    else records.delete(id)
-  }
-  useRecordsStore.setState(changedMaps as Partial<RecordMaps>)
+function filterRows(rows: RecordRow[], kind: RecordKind): RecordRow[] {
+  return rows.filter((row) => row.kind === kind)
 }

@@ -1,9 +1,8 @@
 import type { FileKind } from '@tonekiln/rig/library/library-search'
-import type { ModelFile } from '@tonekiln/rig/model/library'
 import FolderOpen from 'lucide-react-native/icons/folder-open'
 import SearchX from 'lucide-react-native/icons/search-x'
-import { useEffect, useRef, useState } from 'react'
-import { FlatList, View } from 'react-native'
+import { useState } from 'react'
+import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { SearchField } from '@/components/ui/search-field'
@@ -16,6 +15,7 @@ import { useRecords } from '@/stores/records'
 import { FileDialog, type FileDialogRequest } from './file-dialog'
 import { FileRow } from './file-row'
 import { ImportStatus } from './import-status'
+import { ResultList } from './result-list'
 import { UnreadableNotice } from './unreadable-notice'
 
 const KIND_OPTIONS: { value: FileKind | undefined; label: string }[] = [
@@ -31,7 +31,7 @@ export function FileBrowser() {
   const files = useLibraryFiles({ query, fileKind })
   const hasFiles = useRecords('modelFile').size > 0
   const isWide = useIsWide()
-  const listRef = useScrollToTopOnImport()
+  const isImporting = useImportStore(({ progress }) => progress !== undefined)
 
   return (
     <View className="flex-1 gap-3">
@@ -52,33 +52,16 @@ export function FileBrowser() {
           />
         </View>
       )}
-      <FlatList
-        // A new filter starts a new list, at its top and with only the first rows mounted.
-        key={`${fileKind}/${query}`}
-        ref={listRef}
+      <ResultList
+        scrollResetKey={`${isImporting}/${fileKind}/${query}`}
         data={files}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => <FileRow file={item} onOpenDialog={setDialog} />}
         ListHeaderComponent={<ImportStatus className="pb-3" />}
         ListEmptyComponent={hasFiles ? NoMatches : ImportPrompt}
-        contentContainerClassName="grow pb-4"
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={12}
-        windowSize={5}
       />
       {dialog && <FileDialog {...dialog} onClose={() => setDialog(undefined)} />}
     </View>
   )
-}
-
-/** The import's progress and report are in the list's header. */
-function useScrollToTopOnImport() {
-  const listRef = useRef<FlatList<ModelFile>>(null)
-  const isImporting = useImportStore(({ progress }) => progress !== undefined)
-  useEffect(() => {
-    if (isImporting) listRef.current?.scrollToOffset({ offset: 0 })
-  }, [isImporting])
-  return listRef
 }
 
 function ImportPrompt() {

@@ -2,14 +2,12 @@ import type { RecordKind } from '@tonekiln/rig/model/records'
 import { useState } from 'react'
 import { Banner } from '@/components/ui/banner'
 import { formatCount } from '@/lib/format-count'
-import { useRecordsStore } from '@/stores/records'
+import { useRecords } from '@/stores/records'
 
 /** Accounts for the stored records of one kind that a list cannot show. */
 export function UnreadableNotice({ kind, noun }: { kind: RecordKind; noun: string }) {
   const [isDismissed, setIsDismissed] = useState(false)
-  const recordCount = useRecordsStore(
-    ({ unreadableKinds }) => unreadableKinds.filter((entry) => entry === kind).length
-  )
+  const recordCount = useRecords(kind).unreadableCount
   if (recordCount === 0 || isDismissed) return null
   return (
     <Banner

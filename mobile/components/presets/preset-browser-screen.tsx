@@ -41,7 +41,7 @@ export function PresetBrowserScreen() {
 
   const renderList = () => {
     if (query.trim() !== '') {
-      return matches.length > 0 ? <PresetList key={query} presets={matches} /> : <NoMatches />
+      return matches.length > 0 ? <PresetList query={query} presets={matches} /> : <NoMatches />
     }
     if (showsFavorites) {
       return favorites.length > 0 ? <PresetList presets={favorites} /> : <NoFavorites />

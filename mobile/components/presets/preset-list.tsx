@@ -1,22 +1,18 @@
 import type { Preset } from '@tonekiln/rig/model/preset'
 import type { BankContents } from '@tonekiln/rig/presets/preset-order'
 import { startTransition, useOptimistic } from 'react'
-import { FlatList } from 'react-native'
+import { ResultList } from '@/components/library/result-list'
 import { ReorderableList } from '@/components/ui/reorderable-list'
 import { runAction } from '@/lib/run-action'
 import { movePreset } from '@/stores/presets'
 import { PresetRow } from './preset-row'
 
-export function PresetList({ presets }: { presets: Preset[] }) {
+export function PresetList({ presets, query = '' }: { presets: Preset[]; query?: string }) {
   return (
-    <FlatList
+    <ResultList
+      scrollResetKey={query}
       data={presets}
-      keyExtractor={({ id }) => id}
       renderItem={({ item }) => <PresetRow preset={item} />}
-      contentContainerClassName="pb-4"
-      keyboardShouldPersistTaps="handled"
-      initialNumToRender={12}
-      windowSize={5}
     />
   )
 }

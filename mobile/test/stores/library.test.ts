@@ -90,6 +90,11 @@ describe('import', () => {
     expect(listFileNames()).toEqual(['Plexi'])
   })
 
+  test('adds one file for two copies in one selection', async () => {
+    await importNamedFiles({ 'first.wav': IMPULSE_RESPONSE, 'second.wav': IMPULSE_RESPONSE })
+    expect(listFileNames()).toEqual(['first'])
+  })
+
   test('of a duplicate restores its missing media', async () => {
     const [{ contentHash }] = await importNamedFiles({ 'amp.nam': CAPTURE })
     await storage.services.files.remove(getMediaPath(contentHash))

@@ -5,12 +5,12 @@ import { renamePreset, setPresetFavorite } from '@/stores/presets'
 import {
   deleteRecord,
   getRecord,
+  getRecords,
   listRecords,
   reloadRecords,
   saveRecord,
   subscribeToRecords,
   updateRecords,
-  useRecordsStore,
 } from '@/stores/records'
 import { startTestStorage } from '../support/test-storage'
 
@@ -98,7 +98,7 @@ test.each([
     .run(body, DEFAULT_PRESET_ID)
   await storage.restart()
   expect(useEditorStore.getState().preset.name).toBe('Intact')
-  expect(useRecordsStore.getState().unreadableKinds).toEqual(['preset'])
+  expect(getRecords('preset').unreadableCount).toBe(1)
   expect(readRow(DEFAULT_PRESET_ID).body).toBe(body)
 })
 
