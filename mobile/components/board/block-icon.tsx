@@ -28,7 +28,11 @@ export const BlockIcon = memo(function BlockIcon({
 })
 
 /** The icon on a tile of the block's category colour. */
-export function BlockSwatch({ definition }: { definition: BlockDefinition }) {
+export const BlockSwatch = memo(function BlockSwatch({
+  definition,
+}: {
+  definition: BlockDefinition
+}) {
   return (
     <View
       style={{ backgroundColor: useColors()[definition.category] }}
@@ -36,4 +40,4 @@ export function BlockSwatch({ definition }: { definition: BlockDefinition }) {
       <BlockIcon definition={definition} color="primary-foreground" />
     </View>
   )
-}
+})

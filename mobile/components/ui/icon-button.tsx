@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
+import { memo } from 'react'
 import { Pressable } from 'react-native'
 import { mergeClasses } from '@/lib/merge-classes'
 import { getTooltipProps } from '@/lib/pointer'
@@ -14,7 +15,7 @@ export interface IconButtonProps extends Omit<ButtonProps, 'size' | 'isLoading'>
   isFilled?: boolean
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   variant = 'ghost',
@@ -43,4 +44,4 @@ export function IconButton({
       <Icon as={icon} color={color ?? defaultColor} isFilled={isFilled} />
     </Pressable>
   )
-}
+})

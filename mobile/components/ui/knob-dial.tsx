@@ -1,4 +1,5 @@
-import Svg, { Circle, Path } from 'react-native-svg'
+import { memo } from 'react'
+import Svg, { Circle, G, Path } from 'react-native-svg'
 import { useColors, useScheme } from '@/theme/theme-scope'
 import type { ColorName } from '@/theme/tokens'
 
@@ -17,23 +18,32 @@ const TRACK_PATH = createArcPath(0, 1)
 
 export function KnobDial({ position, originPosition, color, size }: KnobDialProps) {
   const colors = useColors()
-  const isDark = useScheme() === 'dark'
-  const capColor = isDark ? colors.border : colors.foreground
+  const pointerColor = useScheme() === 'dark' ? colors.foreground : colors.card
   return (
     <Svg width={size} height={size} viewBox="-32 -32 64 64" fill="none" strokeLinecap="round">
-      <Path d={TRACK_PATH} stroke={colors.border} strokeWidth={3.5} />
+      <DialBackground />
       <Path d={createArcPath(originPosition, position)} stroke={colors[color]} strokeWidth={3.5} />
-      <Circle cy={2} r={22.5} fill={colors.scrim} opacity={isDark ? 0.5 : 0.16} />
-      <Circle r={22} fill={capColor} />
-      <Circle r={17} stroke={colors.input} strokeOpacity={0.45} />
       <Path
         d={`M${formatPoint(position, 8)}L${formatPoint(position, 19.5)}`}
-        stroke={isDark ? colors.foreground : colors.card}
+        stroke={pointerColor}
         strokeWidth={2.75}
       />
     </Svg>
   )
 }
+
+const DialBackground = memo(function DialBackground() {
+  const colors = useColors()
+  const isDark = useScheme() === 'dark'
+  return (
+    <G>
+      <Path d={TRACK_PATH} stroke={colors.border} strokeWidth={3.5} />
+      <Circle cy={2} r={22.5} fill={colors.scrim} opacity={isDark ? 0.5 : 0.16} />
+      <Circle r={22} fill={isDark ? colors.border : colors.foreground} />
+      <Circle r={17} stroke={colors.input} strokeOpacity={0.45} />
+    </G>
+  )
+})
 
 function createArcPath(firstPosition: number, secondPosition: number): string {
   const start = Math.min(firstPosition, secondPosition)

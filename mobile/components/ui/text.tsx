@@ -1,4 +1,5 @@
 import { cva, type VariantProps } from 'class-variance-authority'
+import { memo } from 'react'
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
 import { mergeClasses } from '@/lib/merge-classes'
 
@@ -20,7 +21,7 @@ const textVariants = cva('font-sans text-foreground', {
   defaultVariants: { variant: 'body' },
 })
 
-export function Text({ variant, className, ...textProps }: TextProps) {
+export const Text = memo(function Text({ variant, className, ...textProps }: TextProps) {
   const isHeading = variant === 'title' || variant === 'heading'
   return (
     <NativeText
@@ -30,4 +31,4 @@ export function Text({ variant, className, ...textProps }: TextProps) {
       {...textProps}
     />
   )
-}
+})
