@@ -1,5 +1,4 @@
 import { encodeWav } from '@tonekiln/engine/audio-file/encode-wav'
-import { convertGainToDecibels } from '@tonekiln/rig/numbers'
 import {
   addBlock,
   chooseMenuItem,
@@ -11,7 +10,7 @@ import {
   typeParameter,
 } from './support/chain-editor'
 import { expect, test } from './support/fixtures'
-import { MICROPHONE_AMPLITUDE, MICROPHONE_HERTZ } from './support/microphone'
+import { MICROPHONE_DECIBELS, MICROPHONE_HERTZ } from './support/microphone'
 
 const IR_FILE = {
   name: 'Room.wav',
@@ -136,9 +135,7 @@ test('dragging an EQ band down cuts the tone by its reading', async ({ app, page
   await dragBy(handle, 0, 125)
   await expectReading(getSlider(page, 'Band 4 Gain'), '−18.0 dB')
 
-  await expect
-    .poll(() => app.measureOutputTone())
-    .toBeCloseTo(convertGainToDecibels(MICROPHONE_AMPLITUDE) - 18, 0)
+  await expect.poll(() => app.measureOutputTone()).toBeCloseTo(MICROPHONE_DECIBELS - 18, 0)
 })
 
 test("the analyzer peaks at the input's frequency", async ({ app, page }) => {

@@ -17,6 +17,7 @@ import {
 } from 'react-native-gesture-handler'
 import { Text } from '@/components/ui/text'
 import { mergeClasses } from '@/lib/merge-classes'
+import { useFrameThrottle } from '@/lib/use-frame-throttle'
 import type { Size } from '@/lib/use-layout'
 import { useStableCallback } from '@/lib/use-stable-callback'
 import {
@@ -43,6 +44,7 @@ export const BandHandle = memo(function BandHandle(props: BandHandleProps) {
   const x = convertFrequencyToX(props.frequency, size)
   const y = convertGainToY(hasGain(shape) ? props.gain : 0, size)
   const dragOriginRef = useRef({ x, y })
+  const changeThrottle = useFrameThrottle(onChange)
 
   const startDrag = useStableCallback(() => {
     dragOriginRef.current = { x, y }
@@ -51,7 +53,7 @@ export const BandHandle = memo(function BandHandle(props: BandHandleProps) {
   const continueDrag = useStableCallback((event: PanGestureHandlerEventPayload) => {
     const frequency = convertXToFrequency(dragOriginRef.current.x + event.translationX, size)
     const gainDb = convertYToGain(dragOriginRef.current.y + event.translationY, size)
-    onChange({
+    changeThrottle.push({
       [getEqParameterId(bandNumber, 'Enabled')]: 1,
       [getEqParameterId(bandNumber, 'Frequency')]: clamp(
         frequency,
@@ -63,6 +65,10 @@ export const BandHandle = memo(function BandHandle(props: BandHandleProps) {
       }),
     })
   })
+  const endDrag = useStableCallback(() => {
+    changeThrottle.flush()
+    onChangeEnd()
+  })
   const gesture = useMemo(
     () =>
       Gesture.Pan()
@@ -70,8 +76,8 @@ export const BandHandle = memo(function BandHandle(props: BandHandleProps) {
         .minDistance(3)
         .onStart(startDrag)
         .onUpdate(continueDrag)
-        .onEnd(onChangeEnd),
-    [startDrag, continueDrag, onChangeEnd]
+        .onEnd(endDrag),
+    [startDrag, continueDrag, endDrag]
   )
 
   return (

@@ -2,6 +2,7 @@ import { clamp } from '@tonekiln/rig/numbers'
 import { useRef } from 'react'
 import { Gesture } from 'react-native-gesture-handler'
 import { isShiftKeyDown } from '@/lib/pointer'
+import { useFrameThrottle } from '@/lib/use-frame-throttle'
 import { useStableCallback } from '@/lib/use-stable-callback'
 
 interface KnobGestureOptions {
@@ -27,6 +28,7 @@ export function useKnobGesture(options: KnobGestureOptions) {
   const { position, isEnabled, onMove, onRelease, onDoubleTap } = options
   // Not derived from the value, whose rounding to a step would discard slow movement.
   const dragPositionRef = useRef(position)
+  const moveThrottle = useFrameThrottle(onMove)
 
   const startDrag = useStableCallback(() => {
     dragPositionRef.current = position
@@ -36,9 +38,12 @@ export function useKnobGesture(options: KnobGestureOptions) {
     const isFine = isShiftKeyDown() || Math.abs(translationX) > FINE_DRAG_OFFSET
     const offset = (-changeY / FULL_SWEEP_DISTANCE) * (isFine ? FINE_DRAG_FACTOR : 1)
     dragPositionRef.current = clamp(dragPositionRef.current + offset, 0, 1)
-    onMove(dragPositionRef.current)
+    moveThrottle.push(dragPositionRef.current)
   })
-  const endDrag = useStableCallback(() => onRelease(dragPositionRef.current))
+  const endDrag = useStableCallback(() => {
+    moveThrottle.flush()
+    onRelease(dragPositionRef.current)
+  })
 
   const drag = Gesture.Pan()
     .runOnJS(true)
