@@ -93,7 +93,7 @@ function PresetButton({ isCompact }: { isCompact: boolean }) {
 }
 
 function PresetSteppers() {
-  const isOnlyPreset = useRecords('preset').size < 2
+  const isOnlyPreset = useRecords('preset').rowCount < 2
   return (
     <>
       <IconButton
