@@ -36,7 +36,7 @@ export function markRowsSynced(database: SqlDatabase, rows: ReplicaRow[]): Promi
 
 export function markAllRowsPending(database: SqlDatabase): Promise<void> {
   return database.run(
-    'UPDATE records SET pending_version = pending_version + 1 WHERE updated_at > 0'
+    'UPDATE records SET pending_version = 1 WHERE pending_version = 0 AND updated_at > 0'
   )
 }
 

@@ -114,6 +114,7 @@ describe('rate limits', () => {
 describe('a session', () => {
   test('refuses its access token after an hour', async () => {
     const user = await (await startTestServer()).signIn()
+    await user.get('/me')
     advanceClock(3601_000)
     expect((await user.get('/me')).status).toBe(401)
   })

@@ -14,18 +14,26 @@ export function fetchChanges(query: PullQuery) {
   return getApiClient().fetchJson(pullResponseSchema, { url: '/sync', params: query })
 }
 
-/** Stores each page's media before its records, and moves the cursor last. */
-export async function pullChanges({
-  replicaId,
-  cursor,
-}: Pick<DataOwner, 'replicaId' | 'cursor'>): Promise<void> {
-  const page = await fetchChanges({ replicaId, cursor })
-  for (const contentHash of listContentHashes(page.changes.map(({ data }) => data))) {
+/** Downloads each page while the one before it is being stored. */
+export async function pullChanges({ replicaId, cursor }: DataOwner): Promise<void> {
+  let page = await fetchChanges({ replicaId, cursor })
+  while (page.hasMore) {
+    const nextPage = fetchChanges({ replicaId, cursor: page.cursor })
+    // A failure surfaces at the await below, and must not count as unhandled until then.
+    nextPage.catch(() => undefined)
+    await storePage(page.changes, page.cursor)
+    page = await nextPage
+  }
+  if (page.cursor !== cursor) await storePage(page.changes, page.cursor)
+}
+
+/** Stores media before its records, and moves the cursor last. */
+async function storePage(changes: SyncChange[], cursor: number): Promise<void> {
+  for (const contentHash of listContentHashes(changes.map(({ data }) => data))) {
     if (!(await hasMedia(contentHash))) await downloadMedia(contentHash)
   }
-  if (page.changes.length > 0) await applyChanges(page.changes)
-  if (page.cursor !== cursor) await updateDataOwner({ cursor: page.cursor })
-  if (page.hasMore) await pullChanges({ replicaId, cursor: page.cursor })
+  if (changes.length > 0) await applyChanges(changes)
+  await updateDataOwner({ cursor })
 }
 
 async function downloadMedia(contentHash: string): Promise<void> {

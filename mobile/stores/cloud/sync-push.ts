@@ -22,13 +22,29 @@ type PendingChange = ReplicaRow & Pick<SyncChange, 'data'>
 export async function pushChanges(owner: DataOwner): Promise<void> {
   const rows = await runDatabaseTask(selectPendingRows)
   const changes = rows.map((row) => ({ ...row, data: JSON.parse(row.body ?? 'null') }))
-  for (const page of splitIntoPages(changes.filter(({ data }) => !findContentHash(data)))) {
-    await sendPage(owner, page)
-  }
+  await pushPlainChanges(
+    owner,
+    changes.filter(({ data }) => !findContentHash(data))
+  )
   for (const page of splitIntoPages(changes.filter(({ data }) => findContentHash(data)))) {
     await uploadMissingMedia(listContentHashes(page.map(({ data }) => data)))
     await sendPage(owner, page)
+    await markPageSynced(page)
   }
+}
+
+/** Sends each page while the one before it is being marked. */
+async function pushPlainChanges(owner: DataOwner, changes: PendingChange[]): Promise<void> {
+  let previousMarking = Promise.resolve()
+  for (const page of splitIntoPages(changes)) {
+    await Promise.all([previousMarking, sendPage(owner, page)])
+    previousMarking = markPageSynced(page)
+  }
+  await previousMarking
+}
+
+function markPageSynced(page: PendingChange[]): Promise<void> {
+  return runTransaction((database) => markRowsSynced(database, page))
 }
 
 function* splitIntoPages(changes: PendingChange[]): Generator<PendingChange[]> {
@@ -50,7 +66,6 @@ async function sendPage({ replicaId, cursor }: DataOwner, page: PendingChange[])
   const changes = page.map(({ body, pendingVersion, ...change }) => change)
   const data: PushRequest = { replicaId, cursor, sentAt: Date.now(), changes }
   await getApiClient().fetchJson(pushResponseSchema, { method: 'put', url: '/sync', data })
-  await runTransaction((database) => markRowsSynced(database, page))
 }
 
 async function uploadMissingMedia(contentHashes: string[]): Promise<void> {
