@@ -9,7 +9,7 @@ import { updateCloud, useCloudUpdateStore } from '@/stores/cloud/scheduler'
 import { useSessionStore } from '@/stores/cloud/session'
 import { useSyncStore } from '@/stores/cloud/sync'
 import { loadProUnlock } from '@/stores/pro'
-import { getRecords, listRecords, saveRecord } from '@/stores/records'
+import { listRecords, saveRecord } from '@/stores/records'
 import { createFileRecord } from '../../../rig/test/support/backup-fixtures'
 import { startTestStorage } from './test-storage'
 
@@ -82,7 +82,7 @@ export function listNames(kind) {
 }
 
 export function readAllRecords() {
-  return RECORD_KINDS.map(getRecords)
+  return RECORD_KINDS.map((kind) => new Set(listRecords(kind)))
 }
 
 function resetMemoryStores() {
