@@ -6,3 +6,4 @@
 
 /** Every page but the last has this length. */
 export const PAGE_FRAMES = 4096
+export const MAX_STREAM_FRAMES = 1 << 30

@@ -28,6 +28,10 @@ export class PayloadReader {
     return this.view.getFloat32(this.skipBytes(4), true)
   }
 
+  readF64(): number {
+    return this.view.getFloat64(this.skipBytes(8), true)
+  }
+
   readF32List(length: number): number[] {
     return Array.from({ length }, () => this.readF32())
   }

@@ -14,6 +14,8 @@ const MAX_TRAILING_RIGS = 3
 export const rigs = new Registry<Rig>(MAX_RIGS)
 export const nodes = new Registry<Node>(MAX_NODES)
 export let activeRig: Rig | null = null
+/** The tempo of a MIDI clock or a host, or 0. */
+export let externalTempo: f32 = 0
 
 let globalTempo: f32 = 0
 let fadeInCount: i32 = 0
@@ -42,7 +44,20 @@ export function setGlobalTempo(beatsPerMinute: f32): void {
   globalTempo = beatsPerMinute
 }
 
+/** Overrides every other tempo, until it is set to 0. */
+export function setExternalTempo(beatsPerMinute: f32): void {
+  externalTempo = beatsPerMinute
+}
+
+/** Changes the global tempo if there is one, and that of the active rig otherwise. */
+export function setActiveTempo(beatsPerMinute: f32): void {
+  const rig = activeRig
+  if (globalTempo > 0) globalTempo = beatsPerMinute
+  else if (rig) rig.beatsPerMinute = beatsPerMinute
+}
+
 export function getRigTempo(rig: Rig): f32 {
+  if (externalTempo > 0) return externalTempo
   return globalTempo > 0 ? globalTempo : rig.beatsPerMinute
 }
 

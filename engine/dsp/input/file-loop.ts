@@ -3,14 +3,16 @@ import { MAX_CHUNK_FRAMES } from '../../protocol/limits'
 import { PAGE_FRAMES } from '../../protocol/paged-audio'
 import { convertMillisecondsToFrames, getMinimum } from '../primitives/math'
 import { PayloadReader } from '../runtime/payload-reader'
-import { PagedAudio, PREFETCH_FRAMES } from '../streaming/paged-audio'
+import { PagedAudio } from '../streaming/paged-audio'
 
 /** Both ends fade, because a file seldom ends on the value that it starts with. */
 const EDGE_FADE_MILLISECONDS: f32 = 5
+/** 2.7 s at 48 kHz. */
+const PREFETCH_PAGES = 32
 
 /** Plays the mono mix of a paged file over and over. */
 export class FileLoop {
-  audio: PagedAudio = new PagedAudio(InputEvent.FilePageRequested)
+  audio: PagedAudio = new PagedAudio(InputEvent.FilePageRequested, PREFETCH_PAGES)
   private position: i32 = 0
   private framesSincePrefetch: i32 = 0
   private fadeStep: f32 = f32(1) / convertMillisecondsToFrames(EDGE_FADE_MILLISECONDS)
@@ -46,9 +48,7 @@ export class FileLoop {
   }
 
   private prefetchPages(): void {
-    const remainingFrames = this.audio.frameCount - this.position
-    this.audio.prefetchFrames(this.position, PREFETCH_FRAMES)
-    this.audio.prefetchFrames(0, PREFETCH_FRAMES - remainingFrames)
+    this.audio.prefetchLoop(this.position, 0, this.audio.frameCount)
     this.framesSincePrefetch = 0
   }
 }

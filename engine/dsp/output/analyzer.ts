@@ -11,13 +11,9 @@ import { sampleRate } from '../context'
 import { StereoBuffer } from '../graph/stereo-buffer'
 import { DelayLine } from '../primitives/delay-line'
 import { RealFft } from '../primitives/fft'
-import {
-  approximateSine,
-  convertGainToDecibels,
-  getMaximum,
-  interpolateLinear,
-} from '../primitives/math'
+import { convertGainToDecibels, getMaximum, interpolateLinear } from '../primitives/math'
 import { addSamples, averageSamples, clearSamples, multiplySamples } from '../primitives/samples'
+import { createHannWindow } from '../primitives/window'
 import { beginEvent, writeF32 } from '../runtime/events'
 
 const FFT_SIZE = 4096
@@ -29,7 +25,8 @@ class Analyzer {
   source: i32 = NO_SPECTRUM_SOURCE
   private fft: RealFft = new RealFft(FFT_SIZE)
   private history: DelayLine = new DelayLine(FFT_SIZE, FFT_SIZE)
-  private window: StaticArray<f32> = createWindow()
+  /** Scaled so that a full-scale sine reads 0 dB. */
+  private window: StaticArray<f32> = createHannWindow(FFT_SIZE, f32(4) / f32(FFT_SIZE))
   private chunk: StaticArray<f32> = new StaticArray<f32>(MAX_CHUNK_FRAMES)
   private samples: StaticArray<f32> = new StaticArray<f32>(FFT_SIZE)
   private powers: StaticArray<f32> = new StaticArray<f32>(BIN_COUNT)
@@ -85,13 +82,3 @@ class Analyzer {
 }
 
 export const analyzer = new Analyzer()
-
-/** A Hann window, scaled so that a full-scale sine reads 0 dB. */
-function createWindow(): StaticArray<f32> {
-  const window = new StaticArray<f32>(FFT_SIZE)
-  for (let index = 0; index < FFT_SIZE; index++) {
-    const sine = approximateSine(f32(index) / f32(FFT_SIZE * 2))
-    window[index] = (sine * sine * 4) / f32(FFT_SIZE)
-  }
-  return window
-}

@@ -10,7 +10,8 @@ const OFFLINE_CHUNK_FRAMES = 4096
 
 /** A streaming windowed-sinc converter between two sample rates, with linear phase. */
 export class Resampler {
-  private readonly inputRate: i32
+  /** May change between reads. The cutoff stays at that of the constructor's rates. */
+  inputRate: i32
   private readonly outputRate: i32
   private readonly delayFrames: f64
   private readonly tapCount: i32

@@ -50,7 +50,7 @@ export function hasChannel(channel: i32, deviceChannelCount: i32): bool {
   return channel < FIRST_AUXILIARY_CHANNEL + auxiliaryChannelCount
 }
 
-function copyFrames(
+export function copyFrames(
   target: StaticArray<f32>,
   targetOffset: i32,
   source: StaticArray<f32>,

@@ -26,6 +26,12 @@ export function writeF32(value: f32): void {
   writeI32(reinterpret<i32>(value))
 }
 
+export function writeF64(value: f64): void {
+  const bits = reinterpret<i64>(value)
+  writeI32(i32(bits))
+  writeI32(i32(bits >> 32))
+}
+
 export function writeBytes(pointer: usize, byteLength: i32): void {
   if (isDiscarding) return
   memory.copy(changetype<usize>(eventPacket) + usize(packetByteLength), pointer, usize(byteLength))

@@ -38,18 +38,7 @@ export function servePages(
   onError: (error: unknown) => void
 ): () => void {
   const streamId = connection.allocateId()
-
-  async function sendPage(pageIndex: number): Promise<void> {
-    const channels = await source.readFrames(pageIndex * PAGE_FRAMES, PAGE_FRAMES)
-    const channelBytes = channels.map(
-      ({ buffer, byteOffset, byteLength }) => new Uint8Array(buffer, byteOffset, byteLength)
-    )
-    connection.send([encodeCommand(codes.writeCommand, streamId, pageIndex, ...channelBytes)])
-  }
-
-  const unsubscribe = connection.subscribe(codes.requestEvent, (reader) => {
-    if (reader.readI32() === streamId) sendPage(reader.readI32()).catch(onError)
-  })
+  const unsubscribe = answerPageRequests(connection, codes, streamId, source, onError)
   const { channelCount, frameCount } = source
   connection.send([encodeCommand(codes.openCommand, streamId, channelCount, frameCount)])
 
@@ -57,4 +46,28 @@ export function servePages(
     unsubscribe()
     connection.send([encodeCommand(codes.openCommand, streamId, channelCount, 0)])
   }
+}
+
+/** Serves a stream that the caller opens itself, until the returned function is called. */
+export function answerPageRequests(
+  connection: EngineConnection,
+  codes: Omit<PagedAudioCodes, 'openCommand'>,
+  streamId: number,
+  source: Pick<FrameSource, 'readFrames'>,
+  onError: (error: unknown) => void
+): () => void {
+  async function sendPage(pageIndex: number): Promise<void> {
+    const channels = await source.readFrames(pageIndex * PAGE_FRAMES, PAGE_FRAMES)
+    connection.send([
+      encodeCommand(codes.writeCommand, streamId, pageIndex, ...channels.map(getBytes)),
+    ])
+  }
+
+  return connection.subscribe(codes.requestEvent, (reader) => {
+    if (reader.readI32() === streamId) sendPage(reader.readI32()).catch(onError)
+  })
+}
+
+export function getBytes({ buffer, byteOffset, byteLength }: Float32Array): Uint8Array {
+  return new Uint8Array(buffer, byteOffset, byteLength)
 }
