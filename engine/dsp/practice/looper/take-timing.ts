@@ -1,4 +1,3 @@
-import { sampleRate } from '../../context'
 import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../generated/blocks'
 import { activeRig } from '../../graph/graph'
 import { convertMillisecondsToWholeFrames } from '../../primitives/math'
