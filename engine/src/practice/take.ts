@@ -38,7 +38,7 @@ export function createTakeSource({
 
 /** Keeps the blocks of `take` while `read` runs, even if the take leaves the history meanwhile. */
 export async function readRetainedTake<Result>(
-  take: Take,
+  take: Pick<Take, 'blocks'>,
   read: () => Promise<Result>
 ): Promise<Result> {
   retainBlocks(take.blocks)

@@ -1,0 +1,1 @@
+export { BackingTracksScreen as default } from '@/components/backing-tracks/backing-tracks-screen'

@@ -1,0 +1,1 @@
+export { MultitrackScreen as default } from '@/components/looper/multitrack-screen'

@@ -1,0 +1,41 @@
+import { LoopState } from '@tonekiln/engine/protocol/practice'
+import type { LucideIcon } from 'lucide-react-native'
+import CircleDot from 'lucide-react-native/icons/circle-dot'
+import CirclePlus from 'lucide-react-native/icons/circle-plus'
+import Hourglass from 'lucide-react-native/icons/hourglass'
+import Play from 'lucide-react-native/icons/play'
+import { usePracticeStatus } from '@/stores/practice/engine-status'
+import type { ColorName } from '@/theme/tokens'
+
+interface StateAppearance {
+  name: string
+  color?: ColorName
+  /** What a press of the switch does next. */
+  verb: string
+  icon: LucideIcon
+}
+
+/** Red, green and amber are what looper pedals show for record, play and overdub. */
+export const LOOP_STATES: Record<LoopState, StateAppearance> = {
+  [LoopState.Empty]: { name: 'Empty', verb: 'Record', icon: CircleDot },
+  [LoopState.Armed]: { name: 'Get ready', color: 'warning', verb: 'Cancel', icon: Hourglass },
+  [LoopState.Recording]: { name: 'Recording', color: 'destructive', verb: 'Play', icon: Play },
+  [LoopState.Closing]: {
+    name: 'Finishing',
+    color: 'destructive',
+    verb: 'Finishing',
+    icon: Hourglass,
+  },
+  [LoopState.Playing]: { name: 'Playing', color: 'success', verb: 'Overdub', icon: CirclePlus },
+  [LoopState.Overdubbing]: { name: 'Overdubbing', color: 'warning', verb: 'Play', icon: Play },
+  [LoopState.Queued]: { name: 'Up next', color: 'success', verb: 'Overdub', icon: Hourglass },
+  [LoopState.Stopped]: { name: 'Stopped', verb: 'Play', icon: Play },
+}
+
+export function useLoopState(trackIndex: number): LoopState {
+  return usePracticeStatus(({ loops }) => loops[trackIndex].state)
+}
+
+export function isLoopActive(state: LoopState): boolean {
+  return state !== LoopState.Empty && state !== LoopState.Stopped
+}

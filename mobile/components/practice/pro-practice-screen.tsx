@@ -1,0 +1,35 @@
+import { PRO_FEATURES, type ProFeature } from '@tonekiln/rig/pro'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { MuteButton } from '@/components/audio/mute-button'
+import { ProGate } from '@/components/pro/pro-gate'
+import { Screen } from '@/components/ui/screen'
+import { useIsPro } from '@/stores/pro'
+
+interface ProPracticeScreenProps {
+  feature: ProFeature
+  main: ReactNode
+  /** Beside `main` where there is room, and under it otherwise. */
+  side?: ReactNode
+}
+
+export function ProPracticeScreen({ feature, main, side }: ProPracticeScreenProps) {
+  return (
+    <Screen
+      title={PRO_FEATURES[feature]}
+      hasBackButton
+      width="full"
+      actions={useIsPro() && <MuteButton />}>
+      <ProGate feature={feature}>
+        {side ? (
+          <View className="flex-row flex-wrap items-start gap-4">
+            <View className="shrink grow-[20] basis-[640px] gap-4">{main}</View>
+            <View className="shrink grow basis-[360px] gap-4">{side}</View>
+          </View>
+        ) : (
+          main
+        )}
+      </ProGate>
+    </Screen>
+  )
+}

@@ -1,0 +1,96 @@
+import { JobCancelledError } from '@tonekiln/engine/jobs/job-context'
+import { measureWaveformPeaks } from '@tonekiln/engine/practice/waveform-peaks'
+import { UserError } from '@tonekiln/rig/user-error'
+import isEqual from 'fast-deep-equal'
+import { create } from 'zustand'
+import { readMedia } from '@/db/media'
+import { describeError } from '@/lib/run-action'
+import { createTaskQueue } from '@/lib/task-queue'
+import type { DecodedAudio } from '@/services/audio/audio-decoder'
+import { decodeAudioFile } from '../audio-files'
+
+export interface AudioRequest {
+  trackId: string
+  contentHash: string
+  sampleRate: number
+}
+
+interface BackingAudioState {
+  request?: AudioRequest
+  audio?: DecodedAudio
+  /** Follows `audio`, which can already play. */
+  peaks?: Float32Array
+  errorMessage?: string
+}
+
+const PEAKS_PER_SECOND = 100
+const MAX_BLOCKING_MS = 12
+
+/** The decoded audio of one track at a time. */
+export const useBackingAudio = create<BackingAudioState>(() => ({}))
+
+/** Two long tracks at once might not fit in memory. */
+const enqueueDecoding = createTaskQueue()
+
+let offer: { request: AudioRequest; audio: DecodedAudio } | undefined
+
+/** Spares the track that `selectTrack` selects a second decoding. Takes ownership of `audio`. */
+export function offerDecodedAudio(
+  request: AudioRequest,
+  audio: DecodedAudio,
+  selectTrack: () => void
+) {
+  offer = { request, audio }
+  try {
+    selectTrack()
+  } finally {
+    offer?.audio.dispose()
+    offer = undefined
+  }
+}
+
+export function requestBackingAudio(request: AudioRequest | undefined): void {
+  const previous = useBackingAudio.getState()
+  if (isEqual(request, previous.request)) return
+  useBackingAudio.setState({ request }, true)
+  previous.audio?.dispose()
+  if (!request) return
+  loadAudio(request).catch((error: unknown) => {
+    if (isCurrent(request)) useBackingAudio.setState({ errorMessage: describeError(error) })
+  })
+}
+
+async function loadAudio(request: AudioRequest): Promise<void> {
+  const audio = await (takeOffer(request) ?? enqueueDecoding(() => decodeMedia(request)))
+  if (!isCurrent(request)) return audio.dispose()
+  useBackingAudio.setState({ audio })
+  let lastPauseTime = performance.now()
+  const binCount = Math.ceil((audio.frameCount / request.sampleRate) * PEAKS_PER_SECOND)
+  const peaks = await measureWaveformPeaks(audio, binCount, async () => {
+    if (performance.now() - lastPauseTime > MAX_BLOCKING_MS) {
+      await new Promise((resolve) => setTimeout(resolve))
+      lastPauseTime = performance.now()
+    }
+    if (!isCurrent(request)) throw new JobCancelledError()
+  })
+  if (isCurrent(request)) useBackingAudio.setState({ peaks })
+}
+
+function takeOffer(request: AudioRequest): DecodedAudio | undefined {
+  if (!offer || !isEqual(offer.request, request)) return undefined
+  const { audio } = offer
+  offer = undefined
+  return audio
+}
+
+async function decodeMedia(request: AudioRequest): Promise<DecodedAudio> {
+  const bytes = await readMedia(request.contentHash)
+  if (!bytes) throw new UserError("This track's audio is missing. Import the file again.")
+  // Stepping through a setlist must not decode every song on the way.
+  if (!isCurrent(request)) throw new JobCancelledError()
+  return decodeAudioFile(bytes, request.sampleRate)
+}
+
+function isCurrent(request: AudioRequest): boolean {
+  return useBackingAudio.getState().request === request
+}

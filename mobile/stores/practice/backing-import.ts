@@ -1,0 +1,93 @@
+import { createByteSource, readChunks } from '@tonekiln/rig/archive/byte-source'
+import { createBackingTrack, MIN_REGION_SECONDS } from '@tonekiln/rig/practice/backing-track-edits'
+import { requirePro } from '@tonekiln/rig/pro'
+import { UserError } from '@tonekiln/rig/user-error'
+import { create } from 'zustand'
+import { storeMedia } from '@/db/media'
+import { describeError } from '@/lib/run-action'
+import { createTaskQueue } from '@/lib/task-queue'
+import { getServices } from '@/services/services'
+import type { PickedFile } from '@/services/storage/storage-services'
+import { decodeAudioFile, getStreamSampleRate, readAudioFile } from '../audio-files'
+import { getEntitlement } from '../pro'
+import { saveRecord } from '../records'
+import { offerDecodedAudio } from './backing-audio'
+import { useTrackSelection } from './backing-tracks'
+import { usePracticeStatus } from './engine-status'
+
+interface ImportState {
+  progress?: { fileName: string; fraction: number }
+  refusals: { fileName: string; reason: string }[]
+}
+
+/** Platform decoders report no progress, so decoding counts as one step between these two. */
+const READ_FRACTION = 0.1
+const DECODED_FRACTION = 0.7
+
+const enqueueImport = createTaskQueue()
+
+export const useTrackImport = create<ImportState>(() => ({ refusals: [] }))
+
+export async function pickAndImportTracks(): Promise<void> {
+  requirePro('backingTracks', getEntitlement())
+  await importTracks(await getServices().fileExchange.pickFiles({ multiple: true }))
+}
+
+/** A refused file is listed with its reason, and the others are still imported. */
+export async function importTracks(files: PickedFile[]): Promise<void> {
+  requirePro('backingTracks', getEntitlement())
+  dismissRefusals()
+  await enqueueImport(async () => {
+    for (const file of files) {
+      await importTrack(file).catch((error: unknown) => {
+        const refusal = { fileName: file.name, reason: describeError(error) }
+        useTrackImport.setState(({ refusals }) => ({ refusals: [...refusals, refusal] }))
+      })
+    }
+    useTrackImport.setState({ progress: undefined })
+  })
+}
+
+export function dismissRefusals(): void {
+  useTrackImport.setState({ refusals: [] })
+}
+
+async function importTrack(file: PickedFile): Promise<void> {
+  const sampleRate = getStreamSampleRate()
+  reportProgress(file, 0)
+  const bytes = await readAudioFile(file)
+  reportProgress(file, READ_FRACTION)
+  const audio = await decodeAudioFile(bytes, sampleRate)
+  const { id, contentHash } = await storeTrack(file, bytes, audio.frameCount / sampleRate).catch(
+    (error: unknown) => {
+      audio.dispose()
+      throw error
+    }
+  )
+  offerDecodedAudio({ trackId: id, contentHash, sampleRate }, audio, () => {
+    if (usePracticeStatus.getState().isBackingPlaying) return
+    useTrackSelection.setState({ selectedId: id, draft: undefined })
+  })
+}
+
+async function storeTrack(file: PickedFile, bytes: Uint8Array, durationSec: number) {
+  if (durationSec < MIN_REGION_SECONDS)
+    throw new UserError('This file is too short to play along to.')
+  const { contentHash } = await storeMedia(readWithProgress(file, bytes))
+  const track = createBackingTrack(file.name, contentHash, durationSec)
+  await saveRecord('backingTrack', track)
+  return track
+}
+
+async function* readWithProgress(file: PickedFile, bytes: Uint8Array): AsyncGenerator<Uint8Array> {
+  let readBytes = 0
+  for await (const chunk of readChunks(createByteSource(bytes))) {
+    reportProgress(file, DECODED_FRACTION + ((1 - DECODED_FRACTION) * readBytes) / bytes.length)
+    readBytes += chunk.length
+    yield chunk
+  }
+}
+
+function reportProgress({ name }: PickedFile, fraction: number): void {
+  useTrackImport.setState({ progress: { fileName: name, fraction } })
+}
