@@ -1,8 +1,10 @@
 import Disc3 from 'lucide-react-native/icons/disc-3'
 import { useMemo } from 'react'
+import { DropTarget } from '@/components/library/drop-target'
 import { ProPracticeScreen } from '@/components/practice/pro-practice-screen'
 import { Card } from '@/components/ui/card'
 import { EmptyState } from '@/components/ui/empty-state'
+import { importTracks } from '@/stores/practice/backing-import'
 import { useSelectedTrack } from '@/stores/practice/backing-tracks'
 import { useRecords } from '@/stores/records'
 import { CuesCard } from './cues-card'
@@ -14,11 +16,14 @@ import { TrackSliders } from './track-sliders'
 export function BackingTracksScreen() {
   const hasTracks = useRecords('backingTrack').size > 0
   return (
-    <ProPracticeScreen
-      feature="backingTracks"
-      main={hasTracks ? <SelectedTrack /> : <FirstImport />}
-      side={hasTracks && <TrackCollection />}
-    />
+    <>
+      <ProPracticeScreen
+        feature="backingTracks"
+        main={hasTracks ? <SelectedTrack /> : <FirstImport />}
+        side={hasTracks && <TrackCollection />}
+      />
+      <DropTarget description="WAV, MP3, M4A, FLAC or Ogg" onDrop={importTracks} />
+    </>
   )
 }
 
