@@ -27,7 +27,8 @@ div {
   scrollbar-width: thin;
 }
 
-/* Tailwind's reset outranks the placeholderTextColor prop. */
+/* Tailwind's reset, once prefixed, sets a low-contrast grey through both selectors. */
+input:placeholder-shown,
 input::placeholder {
   color: rgb(var(--muted-foreground));
 }
