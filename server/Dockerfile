@@ -28,4 +28,4 @@ EXPOSE 8787
 HEALTHCHECK --interval=30s --timeout=5s --start-period=15s \
   CMD node -e "fetch('http://127.0.0.1:$PORT/health').then(({ ok }) => process.exit(ok ? 0 : 1))"
 
-CMD ["node", "--import", "tsx", "server/src/index.ts"]
+CMD ["node", "--max-semi-space-size=2", "--import", "tsx", "server/src/index.ts"]

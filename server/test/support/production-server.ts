@@ -4,9 +4,13 @@ import { text } from 'node:stream/consumers'
 import { fileURLToPath } from 'node:url'
 import { SMTPServer } from 'smtp-server'
 import { findSignInCode } from '../../dev/mailbox'
+import serverPackage from '../../package.json' with { type: 'json' }
 import { createHttpClient } from './http-client'
 
 export const PRODUCTION_ENTRY = fileURLToPath(new URL('../../src/index.ts', import.meta.url))
+
+/** What `npm start` has between `node` and the entry. */
+const NODE_FLAGS = serverPackage.scripts.start.split(' ').slice(1, -1)
 
 /** Runs the production entry in its own process, with a local SMTP server that keeps its mail. */
 export async function startProductionServer(
@@ -17,8 +21,7 @@ export async function startProductionServer(
   const [command, ...commandArguments] = [
     ...commandPrefix,
     process.execPath,
-    '--import',
-    'tsx',
+    ...NODE_FLAGS,
     PRODUCTION_ENTRY,
   ]
   const child = spawn(command, commandArguments, {
