@@ -2,6 +2,10 @@ import { clamp } from '../numbers'
 import type { ParameterValues } from './catalog'
 import type { BlockDefinition, ParameterDefinition } from './definition'
 
+export function getParameterName({ group, label }: Pick<ParameterDefinition, 'group' | 'label'>) {
+  return group ? `${group} ${label}` : label
+}
+
 export function getParameterRange(parameter: ParameterDefinition): { min: number; max: number } {
   if (parameter.kind === 'range') return parameter
   return { min: 0, max: parameter.kind === 'choice' ? parameter.options.length - 1 : 1 }

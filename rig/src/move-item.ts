@@ -1,0 +1,6 @@
+/** `toIndex` is the item's index after the move. */
+export function moveItem<Item>(items: readonly Item[], fromIndex: number, toIndex: number): Item[] {
+  const moved = [...items]
+  moved.splice(toIndex, 0, ...moved.splice(fromIndex, 1))
+  return moved
+}
