@@ -77,9 +77,11 @@ export enum MidiCommand {
   SetMappings,
   /**
    * presetCount, previousSongRigId, nextSongRigId (0 for none), then for each loaded preset: rigId,
-   * bankIndex, program, its index among all presets
+   * bankIndex, program, its index among all presets. Also answers each of the last three events.
    */
   SetPrograms,
+  /** sourceIndex. Forgets a disconnected device's running status and pedal positions. */
+  ResetSource,
 }
 
 export enum MidiEvent {
@@ -91,6 +93,6 @@ export enum MidiEvent {
   ProgramRequested,
   /** direction. Sent for a preset that is not loaded. */
   PresetStepRequested,
-  /** direction. Always sent, because the client keeps the setlist's position. */
+  /** direction, isApplied. Always sent, because the client keeps the setlist's position. */
   SongStepped,
 }

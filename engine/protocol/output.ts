@@ -28,4 +28,5 @@ export enum OutputEvent {
 /** The output is silent while any reason holds, so that one feature cannot undo another's mute. */
 export enum MuteReason {
   Client = 1,
+  Tuner = 2,
 }

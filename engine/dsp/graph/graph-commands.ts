@@ -26,8 +26,8 @@ import { Rig } from './rig'
 import { configurePort } from './send-return-port'
 import { configureWetDuck } from './wet-duck'
 
-/** An upper bound, set by the alignment delays of the two paths. */
-const RIG_BYTES = 160 * 1024
+/** An upper bound, set by the alignment delays of the two paths and the mapping table. */
+const RIG_BYTES = 176 * 1024
 
 /** Returns whether `code` is a `GraphCommand`. */
 export function handleGraphCommand(code: i32, payload: PayloadReader): bool {

@@ -1,4 +1,5 @@
 import { MAX_CHUNK_FRAMES } from '../../protocol/limits'
+import { MappingTable } from '../midi/mapping-table'
 import { convertMillisecondsToWholeFrames } from '../primitives/math'
 import { Ramp } from '../primitives/ramp'
 import { Lane, RigPass } from './lane'
@@ -17,6 +18,7 @@ export class Rig {
   region: usize = 0
   readonly paths: StaticArray<Path> = [new Path(), new Path()]
   readonly pass: RigPass = new RigPass()
+  readonly mappings: MappingTable = new MappingTable()
   sceneIndex: i32 = 0
   beatsPerMinute: f32 = 120
   latencyFrames: i32 = 0

@@ -1,7 +1,9 @@
 import { getBlockDefinition } from '@tonekiln/rig/catalog/catalog'
+import type { ControlChange } from '@tonekiln/rig/midi/control-change'
 import { parsePreset, type Preset } from '@tonekiln/rig/model/preset'
 import { UserError } from '@tonekiln/rig/user-error'
 import { GraphCommand, GraphEvent } from '../../protocol/graph'
+import { MidiEvent } from '../../protocol/midi'
 import {
   GLOBAL_EQ_SPECTRUM_SOURCE,
   NO_SPECTRUM_SOURCE,
@@ -11,6 +13,7 @@ import {
 import { RuntimeCommand } from '../../protocol/runtime'
 import type { ResourceRequest } from '../compiler/compile-preset'
 import { findNode, type LoadedRig } from '../compiler/rig-update'
+import { readValueReport } from '../midi/reported-values'
 import { encodeCommand, listChangedCommands, type PayloadReader } from '../packets'
 import type { EngineTransport } from '../transport'
 import { getConnection, type EngineConnection } from './connection'
@@ -43,6 +46,8 @@ export interface EngineEvents {
   fault: EngineFault
   /** The engine changed the preset or scene by itself. `activeScene` counts from 1. */
   selection: { presetId: string; activeScene: number }
+  /** A pedal or switch set a value. Later calls of `setPreset` must include it, or they undo it. */
+  control: ControlChange
 }
 
 /** Drives one engine instance. Creating it changes nothing in an engine that is already playing. */
@@ -72,6 +77,7 @@ export class EngineClient {
         events.publish('spectrum', readSpectrum(reader))
       ),
       connection.subscribe(GraphEvent.SelectionChanged, (reader) => this.handleSelection(reader)),
+      connection.subscribe(MidiEvent.ValueChanged, (reader) => this.handleValue(reader)),
       connection.subscribe(GraphEvent.NodeFault, (reader) => this.reportReset(reader.readI32())),
       connection.subscribeToRefusals((error) => this.reportRefusal(error)),
     ]
@@ -157,6 +163,11 @@ export class EngineClient {
     const sceneIndex = reader.readI32()
     const presetId = this.rigs.recordSelection(rigId, sceneIndex)
     if (presetId) this.events.publish('selection', { presetId, activeScene: sceneIndex + 1 })
+  }
+
+  private handleValue(reader: PayloadReader): void {
+    const change = this.rigs.recordValue(readValueReport(reader))
+    if (change) this.events.publish('control', change)
   }
 
   private reportReset(nodeId: number): void {

@@ -3,6 +3,7 @@ import { UserError } from '@tonekiln/rig/user-error'
 import { GraphCommand } from '../../protocol/graph'
 import { Refusal, RuntimeCommand } from '../../protocol/runtime'
 import type { LoadedNode } from '../compiler/rig-update'
+import type { ValueReport } from '../midi/reported-values'
 import { encodeCommand } from '../packets'
 import { RefusalError, type EngineConnection } from './connection'
 import type { EngineSettings } from './engine-settings'
@@ -57,12 +58,16 @@ export class RigManager {
 
   /** Records a selection that the engine made. Returns the preset's id if this client loaded it. */
   recordSelection(rigId: number, sceneIndex: number): string | undefined {
-    const slot = [...this.slots.values()].find(({ loaded }) => loaded?.id === rigId)
+    const slot = this.findSlot(rigId)
     if (!slot) return undefined
     if (slot !== this.activeSlot) this.requestedSlot = slot
     this.activeSlot = slot
     slot.recordScene(sceneIndex)
     return slot.preset.id
+  }
+
+  recordValue(report: ValueReport) {
+    return this.findSlot(report.rigId)?.recordValue(report)
   }
 
   getLoadedRig(presetId: string) {
@@ -71,6 +76,10 @@ export class RigManager {
 
   listActiveNodes(): LoadedNode[] {
     return this.activeSlot?.loaded?.paths.flat() ?? []
+  }
+
+  private findSlot(rigId: number): RigSlot | undefined {
+    return [...this.slots.values()].find(({ loaded }) => loaded?.id === rigId)
   }
 
   private getSlot(preset: Preset): RigSlot {

@@ -1,3 +1,4 @@
+import { applyControlChange, type ControlChange } from '@tonekiln/rig/midi/control-change'
 import type { Preset } from '@tonekiln/rig/model/preset'
 import { clamp } from '@tonekiln/rig/numbers'
 import { GraphCommand, MAX_CALIBRATION_DB } from '../../protocol/graph'
@@ -8,7 +9,9 @@ import {
   type Variant,
 } from '../compiler/compile-preset'
 import { RigUpdate, type InstanceSource, type LoadedRig } from '../compiler/rig-update'
-import { encodeCommand } from '../packets'
+import { encodePresetMappings } from '../midi/compile-mappings'
+import { ReportedValues, type ValueReport } from '../midi/reported-values'
+import { encodeCommand, listChangedCommands } from '../packets'
 import type { EngineConnection } from './connection'
 import type { EngineSettings } from './engine-settings'
 import type { ResourceCache, UploadedResource } from './resource-cache'
@@ -20,6 +23,8 @@ export class RigSlot {
   loaded?: LoadedRig
   /** What the loaded rig and the update in progress use. */
   resourceKeys: string[] = []
+  private readonly reportedValues = new ReportedValues()
+  private sentMappings?: Uint8Array[]
   private sceneIndex = 0
   private pendingTaskCount = 0
   private lastTask: Promise<unknown> = Promise.resolve()
@@ -53,6 +58,13 @@ export class RigSlot {
     this.preset = { ...this.preset, activeScene: sceneIndex + 1 }
   }
 
+  /** Records a value that the engine set from MIDI. */
+  recordValue(report: ValueReport): ControlChange | undefined {
+    const change = this.reportedValues.addReport(report, this.preset, this.loaded)
+    if (change) this.preset = applyControlChange(this.preset, change)
+    return change
+  }
+
   /** Asks `isNeeded` after the queued updates, since the preset may be requested during them. */
   unloadUnless(isNeeded: () => boolean): Promise<void> {
     return this.enqueueTask(async () => {
@@ -75,7 +87,8 @@ export class RigSlot {
   }
 
   private async applyPreset(preset: Preset, settings: EngineSettings): Promise<void> {
-    // Decided before any wait, so that a scene chosen by foot in the meantime is not undone.
+    // Both come before any wait, so that a change made by foot in the meantime is not undone.
+    this.reportedValues.flushInto(this.loaded)
     const isSceneChange = preset.activeScene - 1 !== this.sceneIndex
     const plan = compilePreset(preset, settings)
     const requests = listResourceRequests(plan)
@@ -88,7 +101,9 @@ export class RigSlot {
       resolveVariant: (variant) => resolveVariant(variant, resources, settings),
     })
     await this.prepareUpdate(update)
-    const commands = [...update.commitCommands]
+    const mappings = [encodePresetMappings(preset, update.result)]
+    const commands = [...update.commitCommands, ...listChangedCommands(this.sentMappings, mappings)]
+    this.sentMappings = mappings
     if (isSceneChange) {
       this.sceneIndex = preset.activeScene - 1
       commands.push(encodeCommand(GraphCommand.SelectScene, update.result.id, this.sceneIndex))

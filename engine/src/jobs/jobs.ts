@@ -1,4 +1,5 @@
 import { inspectLibraryFile } from '../library-file'
+import { measureLoad } from '../measure-load'
 import { prepareResource, type PreparationRequest, type SourceFile } from '../prepare-resource'
 import type { JobContext } from './job-context'
 
@@ -13,6 +14,7 @@ export const JOBS = {
     input: { request: PreparationRequest; file: SourceFile },
     context: JobContext
   ) => prepareResource(input.request, input.file, context.createOfflineTransport),
+  measureLoad,
 } satisfies Record<string, (input: never, context: JobContext) => unknown>
 
 export type JobName = keyof typeof JOBS

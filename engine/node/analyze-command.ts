@@ -1,0 +1,12 @@
+import { UserError } from '@tonekiln/rig/user-error'
+import { analyzePitch, PITCH_USAGE } from './analyze-pitch'
+import { runCommand } from './command-line'
+
+/** Each analysis takes the arguments after its name, and resolves to what is printed as JSON. */
+const ANALYSES = [{ name: 'pitch', usage: PITCH_USAGE, analyze: analyzePitch }]
+
+await runCommand(async ([name, ...argumentList]) => {
+  const analysis = ANALYSES.find((candidate) => candidate.name === name)
+  if (!analysis) throw new UserError(ANALYSES.map(({ usage }) => usage).join('\n'))
+  console.log(JSON.stringify(await analysis.analyze(argumentList)))
+})
