@@ -1,3 +1,4 @@
+import { MAX_SYNC_PAGE_CHANGES } from '@tonekiln/rig/api/sync'
 import { createDefaultPreset, createPreset } from '@tonekiln/rig/model/defaults'
 import fastCheck from 'fast-check'
 import { randomUUID } from 'node:crypto'
@@ -5,7 +6,7 @@ import { expect, onTestFinished, test, vi } from 'vitest'
 import { readMedia } from '@/db/media'
 import { keepLocalData } from '@/stores/cloud/ownership'
 import { restoreBackup } from '@/stores/cloud/restore'
-import { deleteRecord, getRecord, listRecords, saveRecord } from '@/stores/records'
+import { deleteRecord, getRecord, listRecords, saveRecord, updateRecords } from '@/stores/records'
 import { startTestServer } from '../../../server/test/support/test-server'
 import {
   createBackup,
@@ -39,6 +40,16 @@ test('media follows its record', async () => {
   const { contentHash } = await saveFileNamed('Cabinet')
   await syncInTurn(second, first)
   expect(Buffer.from(await readMedia(contentHash)).toString()).toBe('Cabinet')
+})
+
+test('changes that fill several pages all arrive', async () => {
+  const [first, second] = await startTwoDevices(await startTestServer())
+  const ids = Array.from({ length: 2 * MAX_SYNC_PAGE_CHANGES + 1 }, () => randomUUID())
+  await updateRecords((batch) => {
+    for (const id of ids) batch.put('setlist', { id, name: 'Gig', items: [], updatedAt: 0 })
+  })
+  await syncInTurn(second, first)
+  expect(listRecords('setlist')).toHaveLength(ids.length)
 })
 
 test('an edit made during a push is sent by the next sync', async () => {
