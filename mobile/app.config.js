@@ -2,31 +2,65 @@ require('tsx/cjs')
 const { version } = require('../package.json')
 const { COLORS } = require('./theme/tokens')
 
-const APP_ID = 'app.tonekiln'
+/** Variants install side by side, each with data of its own. */
+const VARIANTS = {
+  development: { name: 'Tonekiln Dev', appId: 'app.tonekiln.dev', scheme: 'tonekiln-dev' },
+  staging: { name: 'Tonekiln Beta', appId: 'app.tonekiln.staging', scheme: 'tonekiln-staging' },
+  production: { name: 'Tonekiln', appId: 'app.tonekiln', scheme: 'tonekiln' },
+}
 
-// Assets have absolute paths because the dev entry loads this file from another project root.
+const APP_VARIANT = process.env.APP_VARIANT ?? 'production'
+const APP_BUILD_NUMBER = process.env.APP_BUILD_NUMBER ?? '1'
+if (!Object.hasOwn(VARIANTS, APP_VARIANT)) {
+  throw new Error(`APP_VARIANT is "${APP_VARIANT}"; expected ${Object.keys(VARIANTS).join(', ')}`)
+}
+const { name, appId, scheme } = VARIANTS[APP_VARIANT]
+
+// Paths are absolute because the dev entry loads this file from another project root.
 module.exports = {
-  name: 'Tonekiln',
+  name,
   slug: 'tonekiln',
   version,
-  scheme: 'tonekiln',
+  scheme,
+  orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: require.resolve('./assets/icon.png'),
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: appId,
+    buildNumber: APP_BUILD_NUMBER,
+    supportsTablet: true,
+    // Without it, iOS lists only Apple's own Audio Units to a host.
+    entitlements: { 'inter-app-audio': true },
+    infoPlist: {
+      UIBackgroundModes: ['audio'],
+      NSBluetoothAlwaysUsageDescription: 'Tonekiln connects to your Bluetooth MIDI controller.',
+    },
+  },
   android: {
-    package: APP_ID,
+    package: appId,
+    versionCode: Number(APP_BUILD_NUMBER),
     adaptiveIcon: {
       foregroundImage: require.resolve('./assets/adaptive-icon.png'),
       backgroundColor: COLORS.dark.background,
     },
+    permissions: [
+      'android.permission.BLUETOOTH_CONNECT',
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+      'android.permission.FOREGROUND_SERVICE_MICROPHONE',
+    ],
   },
   web: { bundler: 'metro', output: 'single', favicon: require.resolve('./assets/favicon.png') },
   plugins: [
     'expo-router',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-audio',
-      { microphonePermission: 'Tonekiln listens to your instrument through the audio input.' },
+      {
+        microphonePermission: 'Tonekiln listens to your instrument through the audio input.',
+        // It only asks for the permission. Our own module plays, with its own service.
+        enableBackgroundPlayback: false,
+      },
     ],
     [
       'expo-splash-screen',
@@ -37,5 +71,8 @@ module.exports = {
         dark: { backgroundColor: COLORS.dark.background },
       },
     ],
+    require.resolve('./plugins/with-android-targets'),
+    require.resolve('./plugins/with-file-types'),
+    require.resolve('./plugins/with-native-engine'),
   ],
 }

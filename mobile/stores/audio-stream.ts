@@ -106,7 +106,11 @@ async function applyChoice(choice: DeviceChoice): Promise<void> {
     onStatistics: handleStatistics,
   })
   openStream = { stream, request }
-  useAudioStore.setState({ inputDevice, outputDevice, format: stream.format })
+  useAudioStore.setState({
+    inputDevice,
+    outputDevice: outputDevice ?? stream.systemOutput ?? null,
+    format: stream.format,
+  })
   setEngineClient(createClient(stream))
   restorePairingMute()
   handleStreamState(stream.getState())

@@ -29,7 +29,8 @@ class InsertRack {
   uint32_t count_auxiliary_channels() const;
 
   const uint32_t latency_frames_;
-  /** A ring of `latency_frames_` for each channel. A send replaces the return that was just read. */
+  /** A ring of `latency_frames_` for each channel. A send replaces the return that was just read.
+   */
   std::vector<float> rings_;
   uint32_t ring_offset_ = 0;
   std::array<std::atomic<const TonekilnInsert*>, TONEKILN_INSERT_COUNT> inserts_{};

@@ -30,6 +30,15 @@ typedef struct {
   float* const* sends;
 } TonekilnBlock;
 
+/** MIDI 1.0 bytes from one source. They may start or end inside a message. */
+typedef struct {
+  uint32_t source_index;
+  /** The low 32 bits of a monotonic clock. */
+  uint32_t time_microseconds;
+  const uint8_t* bytes;
+  size_t byte_length;
+} TonekilnMidi;
+
 /**
  * A real-time instance touches its whole arena now, starts muted and refuses tasks. Returns NULL if
  * an argument is out of range, the memory is not available or the CPU is not supported.
@@ -43,9 +52,12 @@ void tonekiln_destroy_engine(TonekilnEngine* engine);
 /** [control] Queues a packet for the next block. Returns false if the queue has no room for it. */
 bool tonekiln_send_commands(TonekilnEngine* engine, const uint8_t* packet, size_t byte_length);
 
+/** [control] Queues MIDI ahead of all commands. Returns false if the queue has no room for it. */
+bool tonekiln_send_midi(TonekilnEngine* engine, TonekilnMidi midi);
+
 /**
- * [control] Moves pending events into `packet`, which holds `TONEKILN_MAX_PACKET_BYTES`, and returns
- * their byte length, or 0. While the event queue is full, queued commands wait, so that no
+ * [control] Moves pending events into `packet`, which holds `TONEKILN_MAX_PACKET_BYTES`, and
+ * returns their byte length, or 0. While the event queue is full, queued commands wait, so that no
  * acknowledgement is lost. Audio and MIDI go on.
  */
 size_t tonekiln_receive_events(TonekilnEngine* engine, uint8_t* packet);
@@ -59,6 +71,9 @@ void tonekiln_flush_commands(TonekilnEngine* engine);
 
 /** [audio] Applies a packet at once, such as a host's automation for the next block. */
 void tonekiln_apply_commands(TonekilnEngine* engine, const uint8_t* packet, size_t byte_length);
+
+/** [audio] Applies MIDI at once, for a host that delivers it with the audio. */
+void tonekiln_apply_midi(TonekilnEngine* engine, TonekilnMidi midi);
 
 /**
  * [audio] Applies queued MIDI and commands, then renders any number of frames. Returns false, with

@@ -18,8 +18,8 @@ typedef struct {
 } TonekilnPcmFormat;
 
 /**
- * Appends the first two channels, as f32, to the files `0` and `1` in `directory`. Returns the frame
- * count of those files, or -1 if the format is invalid or a write failed.
+ * Appends the first two channels, as f32, to the files `0` and `1` in `directory`. Returns the
+ * frame count of those files, or -1 if the format is invalid or a write failed.
  */
 int64_t tonekiln_append_pcm(const char* directory, const void* samples, size_t byte_length,
                             TonekilnPcmFormat format);

@@ -23,7 +23,8 @@ void tonekiln_close_all_sessions(void);
 /** Takes a packet for the DSP core, or a command of engine/protocol/session.ts. */
 void tonekiln_send_packet(int32_t session_id, const void* packet, size_t byte_length);
 
-/** Blocks until there is a packet to read. Returns its byte length, or 0 once the session closes. */
+/** Blocks until there is a packet to read. Returns its byte length, or 0 once the session closes.
+ */
 int32_t tonekiln_wait_for_packet(int32_t session_id);
 
 /**

@@ -2,6 +2,7 @@
 
 #pragma once
 
+#include <stddef.h>
 #include <stdint.h>
 
 #include "tonekiln-insert.h"
@@ -42,6 +43,14 @@ void tonekiln_process_stream(TonekilnStream* stream, const float* input, uint32_
 /** [control] NULL empties the slot. Returns once the previous insert is no longer in use. */
 void tonekiln_set_stream_insert(TonekilnStream* stream, uint32_t index,
                                 const TonekilnInsert* insert);
+
+/** [control] Sends MIDI 1.0 bytes to the newest stream, or drops them if none is open. */
+void tonekiln_forward_midi_bytes(int32_t source_index, int64_t time_microseconds,
+                                 const uint8_t* bytes, size_t byte_length);
+
+/** [control] The same for whole Universal MIDI Packets of the MIDI 1.0 protocol. */
+void tonekiln_forward_midi_words(int32_t source_index, int64_t time_microseconds,
+                                 const uint32_t* words, size_t word_count);
 
 #ifdef __cplusplus
 }

@@ -29,7 +29,8 @@ void InsertRack::process(TonekilnEngine* engine, const TonekilnBlock& block) {
   TonekilnBlock segment = block;
   segment.auxiliary_count = count_auxiliary_channels();
   for (uint32_t offset = 0; offset < block.frame_count; offset += segment.frame_count) {
-    const uint32_t max_frames = segment.auxiliary_count ? latency_frames_ - ring_offset_ : UINT32_MAX;
+    const uint32_t max_frames =
+        segment.auxiliary_count ? latency_frames_ - ring_offset_ : UINT32_MAX;
     segment.frame_count = std::min(block.frame_count - offset, max_frames);
     process_segment(engine, segment, offset);
     ring_offset_ = (ring_offset_ + segment.frame_count) % latency_frames_;

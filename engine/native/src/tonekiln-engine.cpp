@@ -7,15 +7,18 @@
 #include <mutex>
 
 #include "dsp-module.h"
+#include "midi-command.h"
 #include "packet-queue.h"
 #include "wasm-runtime.h"
 
 struct TonekilnEngine {
   tonekiln::DspModule module;
   tonekiln::PacketQueue<8 * TONEKILN_MAX_PACKET_BYTES> commands;
+  tonekiln::PacketQueue<TONEKILN_MAX_PACKET_BYTES / 4> midi;
   tonekiln::PacketQueue<4 * TONEKILN_MAX_PACKET_BYTES> events;
   /** Each mutex makes the control threads one end of a queue. The audio thread takes none. */
   std::mutex command_mutex;
+  std::mutex midi_mutex;
   std::mutex event_mutex;
   std::atomic<bool> is_module_in_use{false};
   std::atomic<wasm_rt_trap_t> trap{WASM_RT_TRAP_NONE};
@@ -23,7 +26,8 @@ struct TonekilnEngine {
 
 namespace {
 
-/** Spreads a backlog over several blocks. */
+/** These spread a backlog over several blocks. */
+constexpr int MAX_MIDI_PACKETS_PER_BLOCK = 256;
 constexpr size_t MAX_COMMAND_BYTES_PER_BLOCK = TONEKILN_MAX_PIECE_BYTES;
 
 bool is_cpu_supported() {
@@ -53,13 +57,22 @@ bool queue_events(TonekilnEngine& engine) {
   return false;
 }
 
+/** Returns the byte length of the packet that it applied, or 0. */
+template <typename Queue>
+size_t apply_next_packet(Queue& queue, tonekiln::DspModule& module) {
+  const size_t byte_length = queue.pop(module.get_command_buffer(), TONEKILN_MAX_PACKET_BYTES);
+  if (byte_length > 0) module.apply_commands(byte_length);
+  return byte_length;
+}
+
 void apply_queued_commands(TonekilnEngine& engine, size_t max_bytes) {
+  for (int count = 0; count < MAX_MIDI_PACKETS_PER_BLOCK; count++) {
+    if (apply_next_packet(engine.midi, engine.module) == 0) break;
+  }
   size_t applied_bytes = 0;
   while (queue_events(engine) && applied_bytes < max_bytes) {
-    const size_t byte_length =
-        engine.commands.pop(engine.module.get_command_buffer(), TONEKILN_MAX_PACKET_BYTES);
+    const size_t byte_length = apply_next_packet(engine.commands, engine.module);
     if (byte_length == 0) return;
-    engine.module.apply_commands(byte_length);
     applied_bytes += byte_length;
   }
 }
@@ -94,6 +107,15 @@ bool tonekiln_send_commands(TonekilnEngine* engine, const uint8_t* packet, size_
   return engine->commands.push(packet, byte_length);
 }
 
+bool tonekiln_send_midi(TonekilnEngine* engine, TonekilnMidi midi) {
+  const std::lock_guard lock(engine->midi_mutex);
+  bool is_queued = true;
+  tonekiln::encode_midi(midi, [&](const uint8_t* packet, size_t byte_length) {
+    is_queued = is_queued && engine->midi.push(packet, byte_length);
+  });
+  return is_queued;
+}
+
 size_t tonekiln_receive_events(TonekilnEngine* engine, uint8_t* packet) {
   const std::lock_guard lock(engine->event_mutex);
   size_t offset = 0;
@@ -112,6 +134,12 @@ void tonekiln_apply_commands(TonekilnEngine* engine, const uint8_t* packet, size
   try_use_module(*engine, [&] {
     std::copy_n(packet, byte_length, engine->module.get_command_buffer());
     engine->module.apply_commands(byte_length);
+  });
+}
+
+void tonekiln_apply_midi(TonekilnEngine* engine, TonekilnMidi midi) {
+  tonekiln::encode_midi(midi, [&](const uint8_t* packet, size_t byte_length) {
+    tonekiln_apply_commands(engine, packet, byte_length);
   });
 }
 

@@ -52,7 +52,8 @@ int64_t tonekiln_append_pcm(const char* directory, const void* samples, size_t b
   const size_t frame_bytes = static_cast<size_t>(format.channel_count) * format.bytes_per_sample;
   std::vector<float> channel_samples(byte_length / frame_bytes);
   int64_t frame_count = 0;
-  for (int32_t channel = 0; channel < std::min(format.channel_count, MAX_STORED_CHANNELS); channel++) {
+  for (int32_t channel = 0; channel < std::min(format.channel_count, MAX_STORED_CHANNELS);
+       channel++) {
     for (size_t frame = 0; frame < channel_samples.size(); frame++) {
       const size_t offset = frame * frame_bytes + channel * format.bytes_per_sample;
       channel_samples[frame] = read_sample(bytes + offset, format);

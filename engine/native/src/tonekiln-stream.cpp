@@ -6,6 +6,7 @@
 #include "planar-buffer.h"
 #include "session.h"
 #include "tonekiln-session.h"
+#include "universal-midi.h"
 
 using tonekiln::PlanarBuffer;
 
@@ -21,6 +22,8 @@ struct TonekilnStream {
 namespace {
 
 constexpr uint32_t MAX_BLOCK_FRAMES = TONEKILN_MAX_BLOCK_FRAMES;
+
+std::atomic<int32_t> newest_session_id{0};
 
 /** The built-in input sources need one channel even where the device has none. */
 PlanarBuffer create_buffer(uint32_t channel_count) {
@@ -39,7 +42,8 @@ void process_block(TonekilnStream& stream, const float* input, uint32_t input_fr
   block.outputs = stream.outputs.get_channels(0);
   for (uint32_t channel = 0; channel < std::min(format.input_count, block.input_count); channel++) {
     for (uint32_t frame = 0; frame < frame_count; frame++) {
-      inputs[channel][frame] = frame < input_frames ? input[frame * format.input_count + channel] : 0;
+      inputs[channel][frame] =
+          frame < input_frames ? input[frame * format.input_count + channel] : 0;
     }
   }
   stream.rack.process(stream.session->get_engine(), block);
@@ -57,6 +61,7 @@ TonekilnStream* tonekiln_create_stream(TonekilnStreamFormat format) {
   const int32_t session_id = tonekiln::open_session(format.sample_rate, true);
   const auto session = tonekiln::find_session(session_id);
   if (!session) return nullptr;
+  newest_session_id = session_id;
   return new TonekilnStream{format,
                             session_id,
                             session,
@@ -92,4 +97,19 @@ void tonekiln_process_stream(TonekilnStream* stream, const float* input, uint32_
 void tonekiln_set_stream_insert(TonekilnStream* stream, uint32_t index,
                                 const TonekilnInsert* insert) {
   stream->rack.set_insert(index, insert);
+}
+
+void tonekiln_forward_midi_bytes(int32_t source_index, int64_t time_microseconds,
+                                 const uint8_t* bytes, size_t byte_length) {
+  const auto session = tonekiln::find_session(newest_session_id);
+  if (!session) return;
+  const TonekilnMidi midi{static_cast<uint32_t>(source_index),
+                          static_cast<uint32_t>(time_microseconds), bytes, byte_length};
+  tonekiln_send_midi(session->get_engine(), midi);
+}
+
+void tonekiln_forward_midi_words(int32_t source_index, int64_t time_microseconds,
+                                 const uint32_t* words, size_t word_count) {
+  const std::vector<uint8_t> bytes = tonekiln::convert_universal_midi(words, word_count);
+  tonekiln_forward_midi_bytes(source_index, time_microseconds, bytes.data(), bytes.size());
 }

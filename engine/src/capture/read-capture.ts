@@ -85,7 +85,8 @@ function parseJson(bytes: Uint8Array): unknown {
   if (!text.startsWith('{'))
     throw createRefusal('It is not a .nam model, which is JSON text in UTF-8.')
   try {
-    return JSON5.parse(text)
+    // Only JSON5 reads Python's non-finite numbers, but without a JIT it is 150 times slower.
+    return /NaN|Infinity/.test(text) ? JSON5.parse(text) : JSON.parse(text)
   } catch {
     throw createRefusal('The file is incomplete or damaged. Download it again.')
   }

@@ -1,4 +1,5 @@
 import type { FrameSource } from '@tonekiln/engine/streaming/paged-audio'
+import { UserError } from '@tonekiln/rig/user-error'
 
 export interface DecodeOptions {
   sampleRate: number
@@ -13,4 +14,9 @@ export interface DecodedAudio extends FrameSource {
 export interface AudioDecoder {
   /** Uses the platform's codecs. An unreadable or over-long file rejects with a `UserError`. */
   decodeAudio(fileBytes: Uint8Array, options: DecodeOptions): Promise<DecodedAudio>
+}
+
+export function checkDuration(durationSeconds: number, maxDurationSeconds: number): void {
+  if (durationSeconds <= maxDurationSeconds) return
+  throw new UserError(`This file is too long. Limit: ${maxDurationSeconds / 60} minutes`)
 }

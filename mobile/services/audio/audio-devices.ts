@@ -54,6 +54,8 @@ export interface StreamListener {
 export interface AudioStream {
   readonly transport: EngineTransport
   readonly format: StreamFormat
+  /** The output that the system chose, if it says. Another choice ends the stream. */
+  readonly systemOutput?: AudioDevice
   getState(): StreamState
   resume(): Promise<void>
   close(): Promise<void>

@@ -1,12 +1,33 @@
 import { UserError } from '@tonekiln/rig/user-error'
+import { PermissionsAndroid, Platform } from 'react-native'
+import { midiModule } from '@/modules/tonekiln-audio'
+import { explainFailure } from '../explain-failure'
 import type { MidiService } from './midi-service'
 
+/** Neither system has a permission for MIDI itself. */
 export function createMidiService(): MidiService {
   return {
-    getAccess: async () => 'unsupported',
-    requestAccess: async () => 'unsupported',
-    listDevices: async () => [],
-    subscribeToDeviceChanges: () => () => undefined,
-    openInput: () => Promise.reject(new UserError('MIDI is not available in this build.')),
+    getAccess: async () => 'granted',
+    requestAccess: async () => 'granted',
+    listDevices: () => midiModule.listDevices(),
+    subscribeToDeviceChanges(listener) {
+      const subscription = midiModule.addListener('onDevicesChange', listener)
+      return () => subscription.remove()
+    },
+    async openInput({ deviceId, sourceIndex }) {
+      await explainFailure(midiModule.openInput(deviceId, sourceIndex), 'Connect it again.')
+      return () => void midiModule.closeInput(deviceId)
+    },
+    pairBluetoothDevice,
   }
+}
+
+async function pairBluetoothDevice(): Promise<void> {
+  // The picker of iOS asks for its permission itself.
+  if (Platform.OS === 'android') {
+    const result = await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT')
+    if (result !== 'granted')
+      throw new UserError('Allow "Nearby devices" for Tonekiln in the system settings.')
+  }
+  await explainFailure(midiModule.pairBluetoothDevice(), "Bluetooth isn't available right now.")
 }

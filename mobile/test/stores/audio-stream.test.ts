@@ -40,6 +40,16 @@ describe('the mute', () => {
     expect(await measureOutputPeak(hardware)).toBe(0)
   })
 
+  test('the speakers are silent when the system falls back to them', async () => {
+    const { hardware } = await startTestAudio(
+      createFakeHardware({ outputs: [], systemOutput: INTERFACE })
+    )
+    await setMuted(false)
+    hardware.systemOutput = SPEAKERS
+    await hardware.reportState('disconnected')
+    expect(await measureOutputPeak(hardware)).toBe(0)
+  })
+
   test('turning a riff on does not turn the microphone on', async () => {
     const { hardware } = await startTestAudio(createFakeHardware(UNPLUGGED))
     await saveSetting(INPUT_SOURCE, 'guitar-riff')

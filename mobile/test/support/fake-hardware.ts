@@ -15,6 +15,7 @@ export function createFakeHardware(overrides = {}) {
     inputs: [INTERFACE, MICROPHONE],
     outputs: [INTERFACE, SPEAKERS],
     outputChannelCount: 2,
+    systemOutput: undefined,
     openError: undefined,
     ...overrides,
     /** Every stream request so far. */
@@ -70,6 +71,7 @@ export function createFakeHardware(overrides = {}) {
         inputChannelCount: 2,
         outputChannelCount,
       },
+      systemOutput: hardware.systemOutput,
       getState: () => 'running',
       resume: async () => listener.onStateChange('running'),
       close: async () => (hardware.stream = undefined),

@@ -5,7 +5,7 @@ import { audioModule, engineModule } from '@/modules/tonekiln-audio'
 import { createFileSource, writeChunks } from '../../storage/native-files'
 import type { AudioDecoder } from '../audio-decoder'
 import { openDecodedAudio, type ChannelFiles } from './decoded-audio'
-import { explainFailure } from './explain-failure'
+import { explainFailure } from '../../explain-failure'
 
 const FAILURE_MESSAGE =
   "This file can't be played. Use WAV, MP3, M4A or FLAC, and check that this device has free space."

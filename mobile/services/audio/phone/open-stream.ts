@@ -13,7 +13,7 @@ import type {
   StreamRequest,
   StreamState,
 } from '../audio-devices'
-import { explainFailure } from './explain-failure'
+import { explainFailure } from '../../explain-failure'
 import { createSessionTransport } from './session-transport'
 
 export interface PhoneAudio {

@@ -2,7 +2,7 @@ import { PRO_PRODUCT_ID } from '@tonekiln/rig/api/purchases'
 import { UserError } from '@tonekiln/rig/user-error'
 import type { TonekilnStoreModule } from '@/modules/tonekiln-store'
 import type { PurchaseService } from '../purchases'
-import { explainFailure } from './explain-failure'
+import { explainFailure } from '../../explain-failure'
 
 export function createStorePurchases(storeModule: TonekilnStoreModule): PurchaseService {
   return {

@@ -1,6 +1,6 @@
 import { createFrameSource } from '@tonekiln/engine/streaming/paged-audio'
 import { UserError } from '@tonekiln/rig/user-error'
-import type { DecodedAudio, DecodeOptions } from '../audio-decoder'
+import { checkDuration, type DecodedAudio, type DecodeOptions } from '../audio-decoder'
 
 export async function decodeAudio(
   fileBytes: Uint8Array,
@@ -33,9 +33,4 @@ async function readHeaderDuration(file: Blob): Promise<number> {
   })
   URL.revokeObjectURL(element.src)
   return Number.isFinite(element.duration) ? element.duration : 0
-}
-
-function checkDuration(durationSeconds: number, maxDurationSeconds: number): void {
-  if (durationSeconds <= maxDurationSeconds) return
-  throw new UserError(`This file is too long. Limit: ${maxDurationSeconds / 60} minutes`)
 }

@@ -1,0 +1,3 @@
+import { translateModule } from './translate-module'
+
+await translateModule()

@@ -1,0 +1,124 @@
+import plist from '@expo/plist'
+import { execFile } from 'node:child_process'
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { promisify } from 'node:util'
+import { beforeAll, describe, expect, test } from 'vitest'
+import { listModuleFiles, MODULES_DIRECTORY } from '../support/module-surfaces'
+
+const APP_DIRECTORY = join(MODULES_DIRECTORY, '..')
+const OUTPUT_DIRECTORY = join(APP_DIRECTORY, '../build/phones')
+const TIMEOUT_MS = 900_000
+
+const readOutput = (path) => readFileSync(join(OUTPUT_DIRECTORY, path), 'utf8')
+
+async function runTool(cwd, toolArguments, env = {}) {
+  const options = {
+    cwd,
+    timeout: TIMEOUT_MS,
+    env: { ...process.env, NODE_ENV: 'production', ...env },
+  }
+  const { stdout } = await promisify(execFile)('npx', ['--no', '--', ...toolArguments], options)
+  return stdout
+}
+
+beforeAll(() => {
+  rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true })
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true })
+})
+
+test.each([
+  ['apple', '.swift'],
+  ['android', '.kt'],
+])('autolinking finds every %s module', async (platform, extension) => {
+  const output = await runTool(APP_DIRECTORY, [
+    'expo-modules-autolinking',
+    'resolve',
+    '--platform',
+    platform,
+    '--json',
+  ])
+  const expectedNames = listModuleFiles(`Module${extension}`).map(({ name }) => `${name}Module`)
+  expect(new Set(output.match(/Tonekiln\w+Module/g))).toEqual(new Set(expectedNames))
+})
+
+describe('prebuild of the staging variant', () => {
+  // A project root of its own leaves a developer's ios/ and android/ alone.
+  beforeAll(async () => {
+    const { dependencies } = JSON.parse(readFileSync(join(APP_DIRECTORY, 'package.json'), 'utf8'))
+    writeFileSync(join(OUTPUT_DIRECTORY, 'package.json'), JSON.stringify({ dependencies }))
+    writeFileSync(
+      join(OUTPUT_DIRECTORY, 'app.config.js'),
+      "module.exports = require('../../mobile/app.config')"
+    )
+    await runTool(OUTPUT_DIRECTORY, ['expo', 'prebuild', '--no-install'], {
+      APP_VARIANT: 'staging',
+    })
+  }, TIMEOUT_MS)
+
+  test('gives iOS its purpose strings, background mode, file types and landscape', () => {
+    expect(plist.default.parse(readOutput('ios/TonekilnBeta/Info.plist'))).toMatchObject({
+      NSMicrophoneUsageDescription: expect.stringContaining('instrument'),
+      NSBluetoothAlwaysUsageDescription: expect.stringContaining('MIDI'),
+      UIBackgroundModes: ['audio'],
+      UTExportedTypeDeclarations: [{ UTTypeIdentifier: 'app.tonekiln.preset' }],
+      UISupportedInterfaceOrientations: expect.arrayContaining([
+        'UIInterfaceOrientationLandscapeLeft',
+      ]),
+    })
+  })
+
+  test('targets iPhone and iPad', () => {
+    expect(readOutput('ios/TonekilnBeta.xcodeproj/project.pbxproj')).toContain(
+      'TARGETED_DEVICE_FAMILY = "1,2"'
+    )
+  })
+
+  test('copies the engine into the pod', () => {
+    expect(
+      existsSync(join(MODULES_DIRECTORY, 'tonekiln-audio/ios/generated/generated/dsp_0.c'))
+    ).toBe(true)
+  })
+
+  test.each([
+    'android.permission.RECORD_AUDIO',
+    'android.permission.BLUETOOTH_CONNECT',
+    'android.permission.FOREGROUND_SERVICE_MICROPHONE',
+    'android:mimeType="audio/wav"',
+  ])('puts %s in the Android manifest', (entry) => {
+    expect(readOutput('android/app/src/main/AndroidManifest.xml')).toContain(entry)
+  })
+
+  test("uses the variant's application id", () => {
+    expect(readOutput('android/app/build.gradle')).toContain("applicationId 'app.tonekiln.staging'")
+  })
+})
+
+describe.each(['ios', 'android'])('the %s bundle', (platform) => {
+  let sources
+
+  beforeAll(async () => {
+    const directory = `bundles/${platform}`
+    const options = [
+      '--source-maps',
+      '--no-minify',
+      '--output-dir',
+      join(OUTPUT_DIRECTORY, directory),
+    ]
+    // Hermes has no compiler for Linux on Arm.
+    if (process.platform === 'linux' && process.arch === 'arm64') options.push('--no-bytecode')
+    await runTool(APP_DIRECTORY, ['expo', 'export', '--platform', platform, ...options])
+    const { bundle } = JSON.parse(readOutput(`${directory}/metadata.json`)).fileMetadata[platform]
+    sources = JSON.parse(readOutput(`${directory}/${bundle}.map`)).sources.filter(
+      (path) => !path.includes('node_modules')
+    )
+  }, TIMEOUT_MS)
+
+  test('binds the native module', () => {
+    expect(sources).toContainEqual(expect.stringContaining('TonekilnAudioModule.ts'))
+  })
+
+  test('has no browser code and no stand-in', () => {
+    expect(sources.filter((path) => /\.web\.|\/(web|wasm|desktop|dev)\//.test(path))).toEqual([])
+  })
+})
