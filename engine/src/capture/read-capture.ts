@@ -5,7 +5,6 @@ import {
   MAX_CAPTURE_WEIGHTS,
   MEGABYTE,
 } from '@tonekiln/rig/limits'
-import JSON5 from 'json5'
 import { z } from 'zod'
 import { MAX_CAPTURE_SAMPLE_RATE, MIN_CAPTURE_SAMPLE_RATE } from '../../protocol/capture'
 import { readContainer } from './architectures/container'
@@ -30,6 +29,7 @@ interface FileTotals {
   sampleRates: Set<number>
 }
 
+const STRING_OR_NON_FINITE = /("[^"\\]*(?:\\.[^"\\]*)*"?)|NaN|-?Infinity/g
 const DEFAULT_SAMPLE_RATE = 48_000
 const OLDEST_MINOR_VERSION = 5
 const NEWEST_MINOR_VERSION = 7
@@ -85,8 +85,8 @@ function parseJson(bytes: Uint8Array): unknown {
   if (!text.startsWith('{'))
     throw createRefusal('It is not a .nam model, which is JSON text in UTF-8.')
   try {
-    // Only JSON5 reads Python's non-finite numbers, but without a JIT it is 150 times slower.
-    return /NaN|Infinity/.test(text) ? JSON5.parse(text) : JSON.parse(text)
+    // Python writes non-finite numbers as bare tokens, which JSON does not have.
+    return JSON.parse(text.replace(STRING_OR_NON_FINITE, (_, string?: string) => string ?? 'null'))
   } catch {
     throw createRefusal('The file is incomplete or damaged. Download it again.')
   }
