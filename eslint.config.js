@@ -19,7 +19,13 @@ const ICON_INDEX_IMPORT = {
 }
 const BROWSER_GLOBALS = [
   'AudioContext',
+  'BroadcastChannel',
+  'CompressionStream',
+  'DecompressionStream',
+  'MessageChannel',
   'OfflineAudioContext',
+  'ResizeObserver',
+  'SharedArrayBuffer',
   'WebAssembly',
   'Worker',
   'crypto',
@@ -27,9 +33,20 @@ const BROWSER_GLOBALS = [
   'indexedDB',
   'localStorage',
   'location',
+  'matchMedia',
   'navigator',
+  'sessionStorage',
   'window',
 ].map((name) => ({ name, message: 'Phones lack this API. Use it in a .web file or a web folder.' }))
+const UNSUPPORTED_PROPERTIES = [
+  ...['ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+  ...['fromAsync', 'groupBy', 'throwIfAborted', 'toSorted', 'withResolvers'].map((property) => ({
+    property,
+  })),
+].map((entry) => ({ ...entry, message: 'Not every JavaScript engine that runs this code has it.' }))
 
 export default defineConfig(
   globalIgnores([
@@ -100,7 +117,10 @@ export default defineConfig(
   {
     files: ['rig/src/**', 'engine/src/**', 'mobile/**/*.{ts,tsx}'],
     ignores: ['**/*.web.{ts,tsx}', '**/{web,desktop,test,scripts}/**'],
-    rules: { 'no-restricted-globals': ['error', ...BROWSER_GLOBALS] },
+    rules: {
+      'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
+      'no-restricted-properties': ['error', ...UNSUPPORTED_PROPERTIES],
+    },
   }
 )
 

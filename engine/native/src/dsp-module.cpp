@@ -19,6 +19,10 @@ static_assert(sizeof(w2c_dsp) <= INSTANCE_BYTES, "The instance overlaps its line
 
 }  // namespace
 
+DspModule::~DspModule() {
+  if (instance_) wasm2c_dsp_free(instance_);
+}
+
 bool DspModule::allocate(uint32_t arena_bytes) {
   if (arena_bytes > TONEKILN_MAX_ARENA_BYTES) return false;
   const size_t memory_bytes = STATIC_BYTES + arena_bytes;

@@ -12,6 +12,8 @@ namespace tonekiln {
 /** One instance of the module of engine/dsp/exports.ts. Every method but `allocate` can trap. */
 class DspModule {
  public:
+  ~DspModule();
+
   /** The operating system commits a page when it is first written. */
   bool allocate(uint32_t arena_bytes);
   bool initialize(uint32_t sample_rate, uint32_t arena_bytes, bool is_real_time);

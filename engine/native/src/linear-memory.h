@@ -6,4 +6,4 @@
  * Linear memory starts this many bytes after its `wasm_rt_memory_t`. The generated code then needs
  * no `data` pointer, which it would otherwise reload after every store.
  */
-#define TONEKILN_LINEAR_MEMORY_OFFSET 64
+#define TONEKILN_LINEAR_MEMORY_OFFSET 128

@@ -77,3 +77,13 @@ uint64_t wasm_rt_grow_memory(wasm_rt_memory_t* memory, uint64_t added_pages) {
 }
 
 void wasm_rt_free_memory(wasm_rt_memory_t*) {}
+
+void wasm_rt_allocate_funcref_table(wasm_rt_funcref_table_t* table, uint32_t size,
+                                    uint32_t max_size) {
+  table->data = static_cast<wasm_rt_funcref_t*>(calloc(size, sizeof(wasm_rt_funcref_t)));
+  // Without the memory, filling the empty table traps.
+  table->size = table->data ? size : 0;
+  table->max_size = max_size;
+}
+
+void wasm_rt_free_funcref_table(wasm_rt_funcref_table_t* table) { free(table->data); }

@@ -38,7 +38,7 @@ export function Modal(props: ModalProps) {
 
 /** Renders open modals above `children`, which TalkBack then skips. */
 export function ModalHost({ children }: { children: ReactNode }) {
-  const hasModal = useModalCount((count) => count > 0)
+  const hasModal = useHasModal()
   return (
     <>
       <View
@@ -49,6 +49,10 @@ export function ModalHost({ children }: { children: ReactNode }) {
       <PortalHost />
     </>
   )
+}
+
+export function useHasModal(): boolean {
+  return useModalCount((count) => count > 0)
 }
 
 function ModalLayer({

@@ -6,10 +6,13 @@ import { basename, join } from 'node:path'
 export const MODULES_DIRECTORY = join(import.meta.dirname, '../../modules')
 
 const JAVASCRIPT_TYPES = {
+  '[String]': 'string[]',
+  'List<String>': 'string[]',
   Double: 'number',
   Int: 'number',
   Int32: 'number',
   String: 'string',
+  UInt32: 'number',
   Uri: 'string',
   URL: 'string',
 }
@@ -46,9 +49,9 @@ export function readTypeScriptSurfaces() {
 /** Expo's definition syntax differs between Swift and Kotlin only around a closure's parameters. */
 export function readShellSurface(source: string) {
   const functionPattern =
-    /(Async)?Function(?:<.*>)?\("(\w+)"\)(?: Coroutine)? \{\s*\(?((?:\w+: [\w?]+,?\s*)*)/g
+    /(Async)?Function(?:<.*>)?\("(\w+)"\)(?: Coroutine)? \{\s*\(?((?:\w+: [\w?<>[\]]+,?\s*)*)/g
   const functions = [...source.matchAll(functionPattern)].map(([, isAsync, name, parameters]) => {
-    const types = [...parameters.matchAll(/: (\w+)(\??)/g)]
+    const types = [...parameters.matchAll(/: ([\w<>[\]]+)(\??)/g)]
       .filter(([, type]) => type !== 'Promise')
       .map(([, type, isOptional]) => (JAVASCRIPT_TYPES[type] ?? type) + (isOptional && ' | null'))
     return describeFunction(name, types, Boolean(isAsync))
