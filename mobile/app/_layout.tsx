@@ -3,6 +3,7 @@ import { Stack } from 'expo-router'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { AppBanners } from '@/components/banners/app-banners'
 import { StartupGate } from '@/components/startup/startup-gate'
+import { useTunerRoute } from '@/components/tuner/use-tuner-route'
 import { DialogHost } from '@/components/ui/dialog-host'
 import { ModalHost } from '@/components/ui/modal'
 import { ToastHost } from '@/components/ui/toast-host'
@@ -15,6 +16,7 @@ export default function RootLayout() {
   const [hasLoadedFonts, fontError] = useFonts(FONT_SOURCES)
   // Only the screens wait for the fonts. Storage and audio start meanwhile.
   const areFontsSettled = hasLoadedFonts || fontError !== null
+  useTunerRoute()
 
   return (
     <GestureHandlerRootView>

@@ -2,7 +2,7 @@
  * Handlers by key combination: optional `mod+` (Ctrl or Command), `alt+` and `shift+`, in that
  * order, then the key's lower-case name, as in `mod+shift+z`, `arrowleft` or `space`.
  */
-export type KeyBindings = Record<string, (() => unknown) | undefined>
+export type KeyBindings = Record<string, ((press: { isRepeat: boolean }) => unknown) | undefined>
 
 export interface KeyEvent {
   key: string
@@ -10,6 +10,7 @@ export interface KeyEvent {
   metaKey: boolean
   altKey: boolean
   shiftKey: boolean
+  repeat?: boolean
   preventDefault: () => void
 }
 
@@ -17,7 +18,7 @@ export function dispatchKeyEvent(event: KeyEvent, bindings: KeyBindings): void {
   const handler = bindings[getKeyCombination(event)]
   if (!handler) return
   event.preventDefault()
-  handler()
+  handler({ isRepeat: event.repeat === true })
 }
 
 /** Props that apply `bindings` while a view has keyboard focus. */

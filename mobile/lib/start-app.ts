@@ -1,9 +1,11 @@
 import { startAudio } from '@/stores/audio-stream'
 import { registerEngineBindings } from '@/stores/engine-bindings/register-bindings'
 import { loadStorage } from '@/stores/load-storage'
+import { startMidi } from '@/stores/midi/devices'
 import { loadOnboardingFlag, useHasOnboarded } from '@/stores/onboarding'
 import { prunePreparedResources } from '@/stores/prepared-resources'
 import { loadProUnlock, refreshPurchase } from '@/stores/pro'
+import { followSongTracks } from '@/stores/setlists/playback'
 import { startCloud } from './start-cloud'
 
 /** Keeps the scan of the cache out of the time to the first sound. */
@@ -29,6 +31,8 @@ function startFeatures(): void {
   registerEngineBindings()
   // Onboarding explains the permission prompt before it starts audio.
   if (useHasOnboarded.getState()) void startAudio()
+  startMidi()
+  followSongTracks()
   startCloud()
   refreshPurchase().catch(logBackgroundError)
   setTimeout(() => prunePreparedResources().catch(logBackgroundError), CACHE_PRUNE_DELAY_MS)

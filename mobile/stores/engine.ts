@@ -29,6 +29,10 @@ export function setEngineClient(client: EngineClient | undefined): void {
   }
 }
 
+export function findEngineClient(): EngineClient | undefined {
+  return liveClient
+}
+
 export function requireEngineClient(): EngineClient {
   if (!liveClient) throw new UserError("Audio isn't running. Check your devices in Settings.")
   return liveClient

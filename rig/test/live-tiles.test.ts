@@ -17,6 +17,17 @@ describe('Live tiles', () => {
     ])
   })
 
+  test('pedals come before the amp and the cab', () => {
+    const preset = createPreset()
+    preset.paths[0].blocks = ['drive', 'amp', 'cab', 'delay'].map((type) => createBlock(type))
+    expect(listTiles(preset, 'stomp').map(({ block }) => block.type)).toEqual([
+      'drive',
+      'delay',
+      'amp',
+      'cab',
+    ])
+  })
+
   test('a moved tile lands where it was dropped, after any earlier moves in any layout', () => {
     const move = fc.tuple(fc.constantFrom(...LIVE_LAYOUTS), fc.nat(5), fc.nat(5))
     const property = fc.property(fc.array(move), (moves) => {

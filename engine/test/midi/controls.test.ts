@@ -73,6 +73,19 @@ describe('a pedal', () => {
     expect(await engine.measureGain()).toBe(0)
   })
 
+  test('keeps the tail of a preset closed after that preset is left and restored', async () => {
+    const preset = addDefaultMappings(
+      createChainPreset([createTestBlock('reverb'), createTestBlock('volume')])
+    )
+    const { client, sendBytes, measureGain } = await createMidiEngine(preset)
+    sendBytes(CONTROL_CHANGE, 11, 0)
+    await client.preloadPresets([preset])
+    await client.setPreset(createVolumePreset())
+    await measureGain()
+    await client.preloadPresets([preset])
+    expect(Math.abs(await measureGain())).toBe(0)
+  })
+
   test('still reaches a block that was moved', async () => {
     const blocks = [createTestBlock('volume'), createTestBlock('delay', {}, { bypassed: true })]
     const preset = addDefaultMappings(createChainPreset(blocks))

@@ -1,6 +1,6 @@
+import { getParameterName } from '@tonekiln/rig/catalog/parameter-values'
 import { isParameterPerScene } from '@tonekiln/rig/model/preset-queries'
 import { memo } from 'react'
-import { getParameterName } from '@/components/ui/parameter-prompt'
 import { adjustParameters } from '@/stores/chain-actions'
 import { finishContinuousEdit, useEditorStore } from '@/stores/editor'
 import { ParameterControl, type ParameterControlProps } from './parameter-control'

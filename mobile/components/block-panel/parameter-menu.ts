@@ -1,18 +1,33 @@
 import type { ParameterDefinition } from '@tonekiln/rig/catalog/definition'
+import { getParameterName } from '@tonekiln/rig/catalog/parameter-values'
 import { setParameterPerScene } from '@tonekiln/rig/edits/block-edits'
+import { findBlockControl } from '@tonekiln/rig/midi/targets'
+import { formatBlockTarget } from '@tonekiln/rig/model/midi-mapping'
 import { isParameterPerScene } from '@tonekiln/rig/model/preset-queries'
+import Footprints from 'lucide-react-native/icons/footprints'
 import Layers from 'lucide-react-native/icons/layers'
-import { getParameterName } from '@/components/ui/parameter-prompt'
+import Radio from 'lucide-react-native/icons/radio'
 import { getOpenPreset } from '@/stores/chain-actions'
 import type { MenuItem } from '@/stores/dialog-store'
 import { applyEdit } from '@/stores/editor'
+import { startExpressionAssignment, startMidiLearn } from '@/stores/midi/mapping-dialog'
 
 /** What a block's parameter offers besides typing and reset. */
 export function listParameterMenuItems(
   blockId: string,
   parameter: ParameterDefinition
 ): MenuItem[] {
-  return [createPerSceneItem(blockId, parameter)]
+  const target = formatBlockTarget(blockId, parameter.id)
+  const midiItems = [
+    { label: 'MIDI Learn', icon: Radio, onSelect: () => startMidiLearn(target, 'preset') },
+    {
+      label: 'Assign to expression',
+      icon: Footprints,
+      onSelect: () => startExpressionAssignment(target),
+    },
+  ]
+  const isMappable = findBlockControl(getOpenPreset(), target) !== undefined
+  return [createPerSceneItem(blockId, parameter), ...(isMappable ? midiItems : [])]
 }
 
 export function createPerSceneItem(blockId: string, parameter: ParameterDefinition): MenuItem {

@@ -1,16 +1,20 @@
 import { listBlocks } from '@tonekiln/rig/model/preset-queries'
 import { useFocusEffect } from 'expo-router'
+import Gauge from 'lucide-react-native/icons/gauge'
 import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native'
 import { BlockPanel } from '@/components/block-panel/block-panel'
 import type { PanelPlacement } from '@/components/block-panel/panel-frame'
 import { PathPanel } from '@/components/block-panel/path-panel'
 import { Pedalboard } from '@/components/board/pedalboard'
+import { MappingDialog } from '@/components/midi/mapping-dialog'
 import { Banner } from '@/components/ui/banner'
+import { IconButton } from '@/components/ui/icon-button'
 import { SafeArea } from '@/components/ui/safe-area'
 import { useIsShort, useIsWide } from '@/lib/use-layout'
 import { closeBlockPicker, isPathLabel, useSelection } from '@/stores/chain-selection'
 import { closeAllDialogs } from '@/stores/dialog-store'
 import { useEditorStore } from '@/stores/editor'
+import { setTunerOpen } from '@/stores/tuner'
 import { BlockPicker } from './block-picker'
 import { EditorHeader } from './editor-header'
 import { EmptyChain } from './empty-chain'
@@ -45,6 +49,7 @@ export function ChainEditor() {
             <View className="flex-row items-center gap-1">
               <SceneBar isCompact={isCompact} />
               <TempoButton />
+              <IconButton icon={Gauge} label="Tuner" onPress={() => setTunerOpen(true)} />
             </View>
             {draftError !== undefined && (
               <Banner
@@ -62,6 +67,7 @@ export function ChainEditor() {
         {placement === 'side' && <SelectionPanel placement={placement} />}
       </KeyboardAvoidingView>
       <BlockPicker />
+      <MappingDialog />
     </SafeArea>
   )
 }

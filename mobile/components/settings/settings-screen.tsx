@@ -11,6 +11,7 @@ import { DevicesCard } from './devices-card'
 import { FxLoopCard } from './fx-loop-card'
 import { GlobalEqCard } from './global-eq-card'
 import { LatencyCard } from './latency-card'
+import { MidiCard } from './midi-card'
 import { ProCard } from './pro-card'
 import { TempoCard } from './tempo-card'
 import { VersionFooter } from './version-footer'
@@ -20,7 +21,7 @@ const SECTIONS = [
   {
     value: 'general',
     label: 'General',
-    cards: [TempoCard, GlobalEqCard, WetDuckCard, FxLoopCard, AppearanceCard],
+    cards: [TempoCard, MidiCard, GlobalEqCard, WetDuckCard, FxLoopCard, AppearanceCard],
   },
   { value: 'audio', label: 'Audio', cards: [DevicesCard, LatencyCard, CalibrationCard] },
   { value: 'account', label: 'Account and Pro', cards: [ProCard, AccountCard, BackupCard] },

@@ -1,5 +1,9 @@
 import type { RangeParameter } from '@tonekiln/rig/catalog/definition'
-import { denormalizeValue, normalizeValue } from '@tonekiln/rig/catalog/parameter-values'
+import {
+  denormalizeValue,
+  getParameterName,
+  normalizeValue,
+} from '@tonekiln/rig/catalog/parameter-values'
 import { Pressable, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { formatValue } from '@/lib/format-value'
@@ -8,7 +12,7 @@ import { stepParameterValue } from '@/lib/parameter-input'
 import type { ColorName } from '@/theme/tokens'
 import { getAdjustableProps } from './adjustable'
 import { KnobDial } from './knob-dial'
-import { getParameterName, promptForParameterValue } from './parameter-prompt'
+import { promptForParameterValue } from './parameter-prompt'
 import { Text } from './text'
 import { useKnobGesture } from './use-knob-gesture'
 

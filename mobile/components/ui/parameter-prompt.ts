@@ -1,4 +1,5 @@
 import type { RangeParameter } from '@tonekiln/rig/catalog/definition'
+import { getParameterName } from '@tonekiln/rig/catalog/parameter-values'
 import { Platform } from 'react-native'
 import { formatValue } from '@/lib/format-value'
 import { describeParameterRange, parseParameterValue } from '@/lib/parameter-input'
@@ -15,9 +16,4 @@ export function promptForParameterValue(parameter: RangeParameter, value: number
     keyboardType: Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' }),
     parse: (text) => parseParameterValue(parameter, text),
   })
-}
-
-/** The label, qualified by its group so that it is unique within a block. */
-export function getParameterName({ group, label }: Pick<RangeParameter, 'group' | 'label'>) {
-  return group ? `${group} ${label}` : label
 }

@@ -1,5 +1,8 @@
 import { UserError } from '@tonekiln/rig/user-error'
-import type { MidiAccess, MidiInputRequest, MidiService } from './midi-service'
+import type { MidiAccess, MidiDevice, MidiInputRequest, MidiService } from './midi-service'
+
+/** The software ports of Linux and macOS. Web MIDI does not say how a port is connected. */
+const VIRTUAL_PORT_PATTERN = /midi through|iac driver|network session/i
 
 export function createMidiService(): MidiService {
   const listeners = new Set<() => void>()
@@ -14,8 +17,7 @@ export function createMidiService(): MidiService {
   return {
     getAccess,
     requestAccess: () => getInputs().then(() => 'granted', classifyRefusal),
-    listDevices: async () =>
-      (await getInputs()).map(({ id, name }) => ({ id, name: name || 'MIDI device' })),
+    listDevices: async () => (await getInputs()).map(describeInput),
     subscribeToDeviceChanges(listener) {
       listeners.add(listener)
       return () => listeners.delete(listener)
@@ -28,6 +30,11 @@ async function getAccess(): Promise<MidiAccess> {
   if (!('requestMIDIAccess' in navigator)) return 'unsupported'
   const { state } = await navigator.permissions.query({ name: 'midi' })
   return state === 'prompt' ? 'undetermined' : state
+}
+
+function describeInput(input: MIDIInput): MidiDevice {
+  const name = input.name || 'MIDI device'
+  return { id: input.id, name, connection: VIRTUAL_PORT_PATTERN.test(name) ? 'virtual' : undefined }
 }
 
 function classifyRefusal({ name }: Error): MidiAccess {

@@ -1,44 +1,86 @@
 import type { EngineClient, EngineEvents } from '@tonekiln/engine/client/engine-client'
+import { sendProgramTable, subscribeToProgramRequests } from '@tonekiln/engine/midi/program-table'
 import { selectScene } from '@tonekiln/rig/edits/scene-edits'
+import { findProgram } from '@tonekiln/rig/midi/programs'
 import { combineCleanups } from '@/lib/combine-cleanups'
-import { describeError } from '@/lib/run-action'
+import { describeError, runAction } from '@/lib/run-action'
 import { useAudioStore } from '../audio'
-import { applyLiveChange, findAdjacentPreset, openPreset, useEditorStore } from '../editor'
+import { getOpenPreset } from '../chain-actions'
+import { applyLiveChange, openAdjacentPreset, openPreset, useEditorStore } from '../editor'
+import { useMidiStore } from '../midi/devices'
+import { listBankContents } from '../preset-queries'
+import { useProStore } from '../pro'
 import { subscribeToRecords } from '../records'
+import { getPlayingSetlist, SETLIST_POSITION, stepSong } from '../setlists/playback'
+import { subscribeToSetting } from '../settings'
 import { showToast } from '../toast-store'
+import { createProgramTable, listTablePresets } from './preload-plan'
 
 /** Lets a run of preset changes or library imports finish first. */
 const PRELOAD_DELAY_MS = 200
 
-/** Plays the editor's preset, and keeps its neighbours loaded. */
+/** Plays the editor's preset, and keeps those loaded that a foot may call for next. */
 export function bindPreset(client: EngineClient): () => void {
   let preloadTimer: ReturnType<typeof setTimeout> | undefined
+  let pendingLoadCount = 0
   let isBound = true
 
   async function playOpenPreset() {
-    const { preset } = useEditorStore.getState()
+    const preset = getOpenPreset()
     const presetError = await client.setPreset(preset).then(() => undefined, describeError)
-    if (isBound && preset === useEditorStore.getState().preset) setPresetError(presetError)
+    if (isBound && preset === getOpenPreset()) setPresetError(presetError)
+  }
+
+  /** The engine takes a table as the sign that the preset it asked for is playing. */
+  async function updateProgramTable() {
+    if (isBound && pendingLoadCount === 0) await sendProgramTable(client, createProgramTable())
+  }
+
+  async function preloadPresets() {
+    // The engine must stop selecting a preset before that preset is unloaded.
+    await updateProgramTable()
+    if (isBound) await client.preloadPresets(listTablePresets(createProgramTable()))
+    await updateProgramTable()
   }
 
   function schedulePreload() {
     clearTimeout(preloadTimer)
-    if (isBound) preloadTimer = setTimeout(() => preloadNeighbors(client), PRELOAD_DELAY_MS)
+    if (isBound)
+      preloadTimer = setTimeout(() => preloadPresets().catch(logPreloadError), PRELOAD_DELAY_MS)
   }
 
-  function loadPresets() {
-    void playOpenPreset().then(schedulePreload)
+  async function loadPresets() {
+    pendingLoadCount++
+    await playOpenPreset()
+    pendingLoadCount--
+    schedulePreload()
+    await updateProgramTable()
   }
 
-  loadPresets()
+  function answerRequest(action: () => unknown) {
+    void runAction(action)
+    void loadPresets()
+  }
+
+  void loadPresets()
   return combineCleanups(
     useEditorStore.subscribe(({ preset }, previous) => {
-      if (preset.id !== previous.preset.id) loadPresets()
+      if (preset.id !== previous.preset.id) void loadPresets()
       else if (preset !== previous.preset) void playOpenPreset()
     }),
     subscribeToRecords('modelFile', loadPresets),
+    subscribeToSetting(SETLIST_POSITION, loadPresets),
     subscribeToRecords('preset', schedulePreload),
     subscribeToRecords('bank', schedulePreload),
+    subscribeToRecords('setlist', loadPresets),
+    useMidiStore.subscribe(schedulePreload),
+    useProStore.subscribe(loadPresets),
+    subscribeToProgramRequests(client, {
+      onProgram: (request) => answerRequest(() => openProgram(request)),
+      onPresetStep: (direction) => answerRequest(() => openAdjacentPreset(direction)),
+      onSongStep: (direction, isApplied) =>
+        answerRequest(() => followSongStep(direction, isApplied)),
+    }),
     client.on('selection', followSelection),
     client.on('fault', ({ message }) => showToast(message, { tone: 'error' })),
     () => {
@@ -49,19 +91,24 @@ export function bindPreset(client: EngineClient): () => void {
   )
 }
 
-function preloadNeighbors(client: EngineClient): void {
-  const neighbors = [findAdjacentPreset(1), findAdjacentPreset(-1)].flatMap(
-    (preset) => preset ?? []
-  )
-  // The player sees the reason on opening such a preset.
-  client
-    .preloadPresets(neighbors)
-    .catch((error: unknown) => console.warn('Preloading a preset failed', error))
+/** The player sees the reason on opening such a preset. */
+function logPreloadError(error: unknown): void {
+  console.warn('Preloading a preset failed', error)
+}
+
+function openProgram(request: Parameters<typeof findProgram>[2]): void {
+  const preset = findProgram(listBankContents(), getOpenPreset().id, request)
+  if (preset) openPreset(preset.id)
+}
+
+/** Without a setlist, the selection that the engine reported is the whole step. */
+async function followSongStep(direction: 1 | -1, isApplied: boolean): Promise<void> {
+  if (!isApplied || getPlayingSetlist()) await stepSong(direction)
 }
 
 function followSelection({ presetId, activeScene }: EngineEvents['selection']): void {
   openPreset(presetId)
-  const { preset } = useEditorStore.getState()
+  const preset = getOpenPreset()
   // The preset or the scene may have been deleted while the event was on its way.
   if (preset.id !== presetId || activeScene > preset.scenes.length) return
   applyLiveChange((openedPreset) => selectScene(openedPreset, activeScene))

@@ -3,16 +3,20 @@ import { bindToEngine } from '../engine'
 import { bindOverloadMonitor } from '../overload'
 import { bindBackingTrack } from './backing-track-binding'
 import { bindInputSource } from './input-binding'
+import { bindMidi } from './midi-binding'
 import { bindLoops } from './loop-binding'
 import { bindPractice } from './practice-binding'
 import { bindPreset } from './preset-binding'
 import { bindMute, bindSettings } from './settings-binding'
+import { bindTuner } from './tuner-binding'
 
-/** The settings come before the preset, which is compiled against them. */
+/** The tuner's mute precedes any unmuting, and the settings the preset compiled against them. */
 const BINDINGS = [
+  bindTuner,
   bindMute,
   bindSettings,
   bindInputSource,
+  bindMidi,
   bindPreset,
   bindOverloadMonitor,
   bindPractice,

@@ -14,6 +14,8 @@ export type Tile = { id: string; number: number } & (
 
 const HYBRID_TILE_COUNT = 8
 const HYBRID_SCENE_COUNT = 4
+/** These usually stay on all night, so they come after the pedals until they are moved. */
+const ALWAYS_ON_TYPES: Block['type'][] = ['amp', 'cab', 'gate', 'de-esser']
 
 /** HYBRID shows the first four scenes and as many of the first stomps as make eight tiles. */
 export function listTiles(preset: Preset, layout: LiveLayout): Tile[] {
@@ -40,7 +42,9 @@ export function moveTile(preset: Preset, layout: LiveLayout, fromIndex: number, 
 
 function listAllTiles(preset: Preset): Tile[] {
   const blocks = listBlocks(preset).filter((block) => !isRoutingBlock(block))
-  const ids = [...preset.tileOrder, ...[...preset.scenes, ...blocks].map(({ id }) => id)]
+  const pedals = blocks.filter(({ type }) => !ALWAYS_ON_TYPES.includes(type))
+  const defaultIds = [...preset.scenes, ...pedals, ...blocks].map(({ id }) => id)
+  const ids = [...preset.tileOrder, ...defaultIds]
   const compareOrder = (left: { id: string }, right: { id: string }) =>
     ids.indexOf(left.id) - ids.indexOf(right.id)
   return [

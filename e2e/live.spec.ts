@@ -1,0 +1,93 @@
+import {
+  addBlock,
+  chooseMenuItem,
+  dragOnto,
+  submitPrompt,
+  typeParameter,
+} from './support/chain-editor'
+import { expect, test } from './support/fixtures'
+import { confirmDialog } from './support/library'
+import { MICROPHONE_DECIBELS } from './support/microphone'
+import { addStarterPreset, connectPedal, openTab } from './support/midi'
+
+const getTiles = (page) => page.getByRole('group', { name: 'Tiles' }).getByRole('button')
+const getHeading = (page, name) => page.getByRole('heading', { name })
+
+test('a stomp tile bypasses its block', async ({ app, page }) => {
+  await app.open({ isSoundOn: true })
+  await addBlock(page, 'Volume')
+  await typeParameter(page, 'Level', '-12')
+  await openTab(page, 'Live')
+  await page.getByRole('button', { name: 'Stomp 1: Volume', pressed: true }).click()
+  await expect.poll(() => app.measureOutputTone()).toBeCloseTo(MICROPHONE_DECIBELS, 0)
+})
+
+test('a dragged tile takes its new place and its number key', async ({ app, page }) => {
+  await app.open()
+  await addBlock(page, 'Drive')
+  await addBlock(page, 'Delay')
+  await openTab(page, 'Live')
+  await page.getByRole('radio', { name: 'STOMP' }).click()
+  await chooseMenuItem(page, 'Live options', 'Arrange tiles')
+  await dragOnto(page.getByLabel('Move Stomp 2: Delay'), page.getByLabel('Move Stomp 1: Drive'))
+  await page.getByRole('button', { name: 'Done' }).click()
+  await page.keyboard.press('1')
+  await expect(getTiles(page)).toHaveText([/OffDelay/, /OnDrive/])
+})
+
+test('a held page-turner steps one preset, also after a tap on a layout', async ({ app, page }) => {
+  await app.open()
+  await addStarterPreset(page, 'Glass Clean')
+  await openTab(page, 'Live')
+  await page.getByRole('radio', { name: 'SCENE', exact: true }).click()
+  await page.keyboard.down('ArrowRight')
+  await page.keyboard.down('ArrowRight')
+  await expect(getHeading(page, 'Default')).toBeVisible()
+})
+
+test('the screen stays awake only while Live shows', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    globalThis.wakeLockCount = 0
+    navigator.wakeLock.request = async () => {
+      globalThis.wakeLockCount++
+      return { release: () => globalThis.wakeLockCount-- }
+    }
+  })
+  await app.open({ path: '/live' })
+  await expect.poll(() => page.evaluate('wakeLockCount')).toBe(1)
+  await openTab(page, 'Settings')
+  await expect.poll(() => page.evaluate('wakeLockCount')).toBe(0)
+})
+
+test('a free player sees the upsell in place of setlists', async ({ app, page }) => {
+  await app.open({ path: '/setlists' })
+  await expect(getHeading(page, 'Unlock Setlists with Pro')).toBeVisible()
+})
+
+test('a setlist is built, reordered, checked and played by foot', async ({ app, page }) => {
+  await app.open({ isPro: true, isSoundOn: true })
+  await addStarterPreset(page, 'Glass Clean')
+  await openTab(page, 'Live')
+  await page.getByRole('button', { name: 'Setlists' }).click()
+  await page.getByRole('button', { name: 'New setlist' }).click()
+  await submitPrompt(page, 'Friday')
+  await page.getByRole('button', { name: 'Add songs' }).click()
+  for (const name of ['Default', 'Glass Clean', 'Done'])
+    await page.getByRole('dialog').getByRole('button', { name }).click()
+  await dragOnto(page.getByLabel('Reorder Glass Clean'), page.getByLabel('Reorder Default'))
+
+  await page.getByRole('button', { name: 'Gig check' }).click()
+  await expect(page.getByText(/Heaviest preset: .* at \d+% load/)).toBeVisible()
+  await page.getByRole('button', { name: 'Open MIDI' }).click()
+  const pedal = await connectPedal(page)
+  await page.getByRole('button', { name: 'Add the standard switches' }).click()
+  await page.getByRole('button', { name: 'Back' }).click()
+  await expect(page.getByText('Foot controller connected: Virtual pedal')).toBeVisible()
+  await confirmDialog(page, 'Close')
+
+  await page.getByRole('button', { name: 'Start setlist' }).click()
+  await expect(getHeading(page, 'Glass Clean')).toBeVisible()
+  await pedal.sendControlChange(111)
+  await expect(page.getByText('2/2 · Friday')).toBeVisible()
+  await expect(getHeading(page, 'Default')).toBeVisible()
+})

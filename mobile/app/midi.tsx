@@ -1,0 +1,1 @@
+export { MidiScreen as default } from '@/components/midi/midi-screen'

@@ -1,0 +1,1 @@
+export { SetlistsScreen as default } from '@/components/setlists/setlists-screen'

@@ -1,0 +1,1 @@
+export { TunerScreen as default } from '@/components/tuner/tuner-screen'

@@ -1,0 +1,50 @@
+import Move from 'lucide-react-native/icons/move'
+import { useState } from 'react'
+import { View } from 'react-native'
+import { MuteButton } from '@/components/audio/mute-button'
+import { Banner } from '@/components/ui/banner'
+import { SafeArea } from '@/components/ui/safe-area'
+import { mergeClasses } from '@/lib/merge-classes'
+import { useIsShort } from '@/lib/use-layout'
+import { useWakeLock } from '@/lib/use-wake-lock'
+import { useAudioStore } from '@/stores/audio'
+import { LIVE_LAYOUT } from '@/stores/live'
+import { useSetting } from '@/stores/settings'
+import { LiveControls } from './live-controls'
+import { LiveToolbar } from './live-toolbar'
+import { SongStepper } from './song-stepper'
+import { TileGrid } from './tile-grid'
+import { useStageShortcuts } from './use-stage-shortcuts'
+
+export function LiveScreen() {
+  const isShort = useIsShort()
+  const layout = useSetting(LIVE_LAYOUT)
+  const isMuted = useAudioStore((state) => state.isMuted)
+  const [isArranging, setIsArranging] = useState(false)
+  useWakeLock()
+  useStageShortcuts()
+
+  return (
+    <SafeArea>
+      <View
+        className={mergeClasses('flex-1 gap-2.5 px-4 py-2.5', !isShort && 'wide:gap-4 wide:p-5')}>
+        <LiveToolbar onArrange={() => setIsArranging(true)}>
+          {isShort && <SongStepper isCompact />}
+        </LiveToolbar>
+        {!isShort && <SongStepper />}
+        {isMuted && <MuteButton />}
+        {isArranging && (
+          <Banner
+            icon={Move}
+            title="Drag the tiles into place"
+            action={{ label: 'Done', onPress: () => setIsArranging(false) }}
+          />
+        )}
+        <View className={mergeClasses('flex-1 gap-2.5', isShort && 'flex-row')}>
+          <TileGrid layout={layout} isArranging={isArranging} />
+          <LiveControls className={isShort ? 'w-28' : 'h-16 flex-row wide:h-20'} />
+        </View>
+      </View>
+    </SafeArea>
+  )
+}

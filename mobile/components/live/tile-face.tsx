@@ -1,0 +1,93 @@
+import { getBlockDefinition } from '@tonekiln/rig/catalog/catalog'
+import { clamp } from '@tonekiln/rig/numbers'
+import { View } from 'react-native'
+import { BlockIcon } from '@/components/board/block-icon'
+import { Text } from '@/components/ui/text'
+import { useColors } from '@/theme/theme-scope'
+import type { GridLayout } from './grid-layout'
+import type { TileContent } from './tile-content'
+
+const MIN_TITLE_SIZE = 18
+const MAX_TITLE_SIZE = 64
+const CHARACTER_WIDTH_PER_SIZE = 0.62
+const MIN_LINE_CHARACTERS = 7
+const ROOMY_TILE_HEIGHT = 104
+
+/** Filled while on, and hollow while off. */
+export function TileFace({ tile, grid }: { tile: TileContent; grid: GridLayout }) {
+  const { isOn, blockType } = tile
+  const colors = useColors()
+  const padding = clamp(Math.min(grid.tileHeight, grid.tileWidth) * 0.08, 8, 20)
+  const isRoomy = grid.tileHeight >= ROOMY_TILE_HEIGHT
+  const canWrap = isRoomy && !tile.subtitle
+  const titleParts = canWrap ? tile.title.split(' ') : [tile.title]
+  const fontSize = getTitleSize(titleParts, grid.tileWidth - padding * 2, grid.tileHeight)
+  const smallSize = clamp(Math.min(grid.tileHeight, grid.tileWidth) * 0.07, 12, 18)
+  const smallStyle = {
+    fontSize: smallSize,
+    lineHeight: smallSize * 1.35,
+    color: colors[isOn ? 'primary-foreground' : 'muted-foreground'],
+  }
+
+  return (
+    <View
+      style={{
+        padding,
+        backgroundColor: colors[isOn ? tile.color : 'card'],
+        borderColor: colors[isOn || blockType ? tile.color : 'input'],
+      }}
+      className="flex-1 select-none justify-between overflow-hidden rounded-2xl border-2">
+      <View className="min-h-[22px] flex-row items-center gap-1.5">
+        {blockType && (
+          <BlockIcon
+            definition={getBlockDefinition(blockType)}
+            color={isOn ? 'primary-foreground' : tile.color}
+          />
+        )}
+        <Text
+          variant="label"
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={smallStyle}
+          className="flex-1">
+          {tile.caption}
+        </Text>
+        <Text variant="label" allowFontScaling={false} style={smallStyle}>
+          {isOn ? 'On' : blockType && 'Off'}
+        </Text>
+      </View>
+      <View>
+        <Text
+          allowFontScaling={false}
+          numberOfLines={canWrap ? 2 : 1}
+          style={{
+            fontSize,
+            lineHeight: fontSize * 1.15,
+            color: colors[isOn ? 'primary-foreground' : 'foreground'],
+          }}
+          className="font-semibold">
+          {tile.title}
+        </Text>
+        {isRoomy && tile.subtitle !== undefined && (
+          <Text
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={[smallStyle, { fontSize: smallSize * 1.1 }]}
+            className="font-medium">
+            {tile.subtitle}
+          </Text>
+        )}
+      </View>
+    </View>
+  )
+}
+
+/** As large as lets the longest of `parts` fit on one line. */
+function getTitleSize(parts: string[], width: number, tileHeight: number): number {
+  const characterCount = Math.max(MIN_LINE_CHARACTERS, ...parts.map(({ length }) => length))
+  return clamp(
+    Math.min(width / (characterCount * CHARACTER_WIDTH_PER_SIZE), tileHeight * 0.24),
+    MIN_TITLE_SIZE,
+    MAX_TITLE_SIZE
+  )
+}

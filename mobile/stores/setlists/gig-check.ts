@@ -1,0 +1,116 @@
+import { compilePreset, listResourceRequests } from '@tonekiln/engine/compiler/compile-preset'
+import type { LoadRequest } from '@tonekiln/engine/measure-load'
+import type { Preset } from '@tonekiln/rig/model/preset'
+import type { Setlist, SetlistItem } from '@tonekiln/rig/model/setlist'
+import { requirePro } from '@tonekiln/rig/pro'
+import {
+  checkAudio,
+  checkController,
+  checkFiles,
+  checkLoads,
+  type GigFinding,
+  type PresetLoad,
+  type SongFacts,
+} from '@tonekiln/rig/setlists/gig-check'
+import { UserError } from '@tonekiln/rig/user-error'
+import { hasMedia } from '@/db/media'
+import type { JobOptions } from '@/services/audio/job-runner'
+import { getServices } from '@/services/services'
+import { useAudioStore } from '../audio'
+import { BUFFER_FRAMES } from '../audio-settings'
+import { readEngineSettings } from '../engine-bindings/settings-binding'
+import { findLibraryFile } from '../library-queries'
+import { useMidiStore } from '../midi/devices'
+import { loadPreparedResource } from '../prepared-resources'
+import { findWorkingPreset } from '../preset-queries'
+import { getEntitlement } from '../pro'
+import { getRecord } from '../records'
+import { getSetting } from '../settings'
+import { getSongTitle } from './playback'
+
+/** Assumed while no device is open. */
+const DEFAULT_SAMPLE_RATE = 48_000
+
+export async function runGigCheck(
+  { items }: Setlist,
+  { onProgress, signal }: JobOptions = {}
+): Promise<GigFinding[]> {
+  requirePro('setlists', getEntitlement())
+  const songs = await Promise.all(items.map(collectSongFacts))
+  const presetIds = new Set(items.map(({ presetId }) => presetId))
+  const presets = [...presetIds].flatMap((id) => findWorkingPreset(id) ?? [])
+  const loads: PresetLoad[] = []
+  for (const preset of presets) {
+    loads.push(await measurePresetLoad(preset, signal))
+    onProgress?.(loads.length / presets.length)
+  }
+  return [...checkFiles(songs), ...checkLoads(loads), ...checkHardware()]
+}
+
+function checkHardware(): GigFinding[] {
+  const { status, inputDevice, missingDeviceName, isMuted } = useAudioStore.getState()
+  const controllers = useMidiStore
+    .getState()
+    .devices.filter(({ isOpen, connection }) => isOpen && connection !== 'virtual')
+  return [
+    checkAudio({
+      isRunning: status === 'running',
+      inputName: inputDevice?.name,
+      missingDeviceName,
+      isMuted,
+    }),
+    checkController(controllers.map(({ name }) => name)),
+  ]
+}
+
+async function collectSongFacts(item: SetlistItem): Promise<SongFacts> {
+  const preset = findWorkingPreset(item.presetId)
+  return {
+    title: getSongTitle(item),
+    isPresetMissing: !preset,
+    isTrackMissing: item.backingTrackId !== undefined && !(await hasTrack(item.backingTrackId)),
+    missingFileNames: preset ? await listMissingFileNames(preset) : [],
+  }
+}
+
+async function hasTrack(trackId: string): Promise<boolean> {
+  const track = getRecord('backingTrack', trackId)
+  return track !== undefined && hasMedia(track.contentHash)
+}
+
+async function listMissingFileNames(preset: Preset): Promise<string[]> {
+  const names = new Set<string>()
+  for (const { file } of listPlayedFiles(preset).values()) {
+    if (!findLibraryFile(file.contentHash) || !(await hasMedia(file.contentHash)))
+      names.add(file.name)
+  }
+  return [...names]
+}
+
+async function measurePresetLoad(preset: Preset, signal?: AbortSignal): Promise<PresetLoad> {
+  try {
+    const request = await createLoadRequest(preset)
+    return {
+      presetName: preset.name,
+      load: await getServices().jobs.runJob('measureLoad', request, { signal }),
+    }
+  } catch (error) {
+    if (!(error instanceof UserError)) throw error
+    return { presetName: preset.name, load: 0, errorMessage: error.message }
+  }
+}
+
+async function createLoadRequest(preset: Preset): Promise<LoadRequest> {
+  const { format } = useAudioStore.getState()
+  const sampleRate = format?.sampleRate ?? DEFAULT_SAMPLE_RATE
+  const blockSize = format?.bufferFrames ?? getSetting(BUFFER_FRAMES)
+  const resources: LoadRequest['resources'] = {}
+  for (const [key, request] of listPlayedFiles(preset)) {
+    resources[key] = await loadPreparedResource(request, sampleRate)
+  }
+  return { preset, settings: readEngineSettings(), resources, sampleRate, blockSize }
+}
+
+function listPlayedFiles(preset: Preset) {
+  return listResourceRequests(compilePreset(preset, readEngineSettings()))
+}
