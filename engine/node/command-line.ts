@@ -29,6 +29,6 @@ export function writeOutputFile(path: string, bytes: Uint8Array): Promise<void> 
 }
 
 /** npm runs scripts in the repository's root, and passes the caller's directory as `INIT_CWD`. */
-function resolvePath(path: string): string {
+export function resolvePath(path: string): string {
   return resolve(process.env.INIT_CWD ?? '.', path)
 }

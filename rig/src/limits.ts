@@ -7,6 +7,7 @@ export const MAX_NAME_LENGTH = 200
 export const MAX_UNDO_STEPS = 100
 export const MAX_DEVICE_CHANNELS = 16
 export const MAX_PRESET_MAPPINGS = 128
+export const MAX_TRIM_DB = 24
 
 export const MIN_TEMPO_BPM = 30
 export const MAX_TEMPO_BPM = 300

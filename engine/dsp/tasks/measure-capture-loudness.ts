@@ -1,8 +1,8 @@
 import { PASS_FRAMES } from '../../protocol/capture'
+import { KWeighting } from '../analysis/k-weighting'
 import { Network } from '../neural/network'
 import { ReferenceSignal } from '../neural/reference-signal'
 import { readProgram } from '../neural/task-input'
-import { BUTTERWORTH_Q, Filter, FilterShape } from '../primitives/filter'
 import { PayloadReader } from '../runtime/payload-reader'
 import { TaskOutput } from '../runtime/task-output'
 
@@ -21,17 +21,14 @@ export function runTask(input: PayloadReader): TaskOutput | null {
 function measureMeanSquare(network: Network): f64 {
   const reference = new ReferenceSignal()
   const samples = new StaticArray<f32>(PASS_FRAMES)
-  const highPass = new Filter()
-  const shelf = new Filter()
-  highPass.configure(FilterShape.HighPass, 38, 0.5)
-  shelf.configure(FilterShape.HighShelf, 1500, BUTTERWORTH_Q, 4)
+  const weighting = new KWeighting()
   let energy: f64 = 0
   for (let start = 0; start < reference.frameCount; start += samples.length) {
     const frameCount = min(samples.length, reference.frameCount - start)
     for (let frame = 0; frame < frameCount; frame++) samples[frame] = reference.getNextSample()
     network.process(samples, frameCount)
     for (let frame = 0; frame < frameCount; frame++) {
-      const weighted = f64(shelf.process(highPass.process(samples[frame] - network.idleOutput)))
+      const weighted = f64(weighting.process(samples[frame] - network.idleOutput))
       energy += weighted * weighted
     }
   }

@@ -1,6 +1,13 @@
+import { prepareBuiltInRiff, prepareClip } from '../analysis/clips'
+import { compareLevels } from '../analysis/match-level'
+import { measureScenes } from '../analysis/measure-scenes'
 import { inspectLibraryFile } from '../library-file'
 import { measureLoad } from '../measure-load'
 import { prepareResource, type PreparationRequest, type SourceFile } from '../prepare-resource'
+import { editTone } from '../tone-edit/edit-tone'
+import { analyzeTarget } from '../tone-match/analyze-target'
+import { fitCandidate } from '../tone-match/fit-candidate'
+import { profileCapture } from '../tone-match/profile-capture'
 import type { JobContext } from './job-context'
 
 /**
@@ -15,6 +22,14 @@ export const JOBS = {
     context: JobContext
   ) => prepareResource(input.request, input.file, context.createOfflineTransport),
   measureLoad,
+  prepareClip,
+  prepareBuiltInRiff,
+  compareLevels,
+  measureScenes,
+  analyzeTarget,
+  profileCapture,
+  fitCandidate,
+  editTone,
 } satisfies Record<string, (input: never, context: JobContext) => unknown>
 
 export type JobName = keyof typeof JOBS

@@ -1,22 +1,36 @@
 import { defineGain } from '@tonekiln/rig/catalog/definition'
 import { editPreset } from '@tonekiln/rig/edits/edit-preset'
+import { MAX_TRIM_DB } from '@tonekiln/rig/limits'
+import { PRO_FEATURES } from '@tonekiln/rig/pro'
+import { router } from 'expo-router'
 import CopyPlus from 'lucide-react-native/icons/copy-plus'
 import Gauge from 'lucide-react-native/icons/gauge'
 import ListRestart from 'lucide-react-native/icons/list-restart'
 import Pencil from 'lucide-react-native/icons/pencil'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import { promptPresetRename } from '@/components/presets/preset-actions'
+import { PRO_FEATURE_DETAILS } from '@/components/pro/pro-features'
 import { promptForParameterValue } from '@/components/ui/parameter-prompt'
 import { formatValue } from '@/lib/format-value'
 import { getOpenPreset } from '@/stores/chain-actions'
 import { promptForName, showActionMenu, type MenuItem } from '@/stores/dialog-store'
 import { applyEdit, revertPreset, savePresetAs, undoEdit, useEditorStore } from '@/stores/editor'
 
-const PRESET_LEVEL = defineGain('trimDb', 'Preset level', -24, 24)
+const PRESET_LEVEL = defineGain('trimDb', 'Preset level', -MAX_TRIM_DB, MAX_TRIM_DB)
+const TONE_TOOLS = [
+  { feature: 'toneEdit', route: '/tone-edit' },
+  { feature: 'toneMatch', route: '/tone-match' },
+] as const
 
 export function listPresetMenuItems(): MenuItem[] {
   const { preset, isDirty, undoStack } = useEditorStore.getState()
   return [
+    ...TONE_TOOLS.map(({ feature, route }) => ({
+      label: PRO_FEATURES[feature],
+      description: PRO_FEATURE_DETAILS[feature].summary,
+      icon: PRO_FEATURE_DETAILS[feature].icon,
+      onSelect: () => router.navigate(route),
+    })),
     { label: 'Save as…', icon: CopyPlus, onSelect: promptSaveAs },
     { label: 'Rename…', icon: Pencil, onSelect: () => promptPresetRename(preset) },
     {

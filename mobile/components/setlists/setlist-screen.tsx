@@ -1,5 +1,6 @@
 import type { Setlist } from '@tonekiln/rig/model/setlist'
 import { router } from 'expo-router'
+import Gauge from 'lucide-react-native/icons/gauge'
 import Music from 'lucide-react-native/icons/music'
 import Play from 'lucide-react-native/icons/play'
 import Plus from 'lucide-react-native/icons/plus'
@@ -52,6 +53,14 @@ export function SetlistScreen({ setlist }: { setlist: Setlist }) {
               onPress={() => setPicker({})}
             />
             <GigCheckButton setlist={setlist} />
+            <Button
+              icon={Gauge}
+              label="Level presets"
+              variant="secondary"
+              onPress={() =>
+                router.navigate({ pathname: '/levelling', params: { setlistId: setlist.id } })
+              }
+            />
           </View>
           <Card className="p-1">
             <ReorderableList

@@ -2,6 +2,7 @@ import type { EngineClient, EngineEvents } from '@tonekiln/engine/client/engine-
 import { sendProgramTable, subscribeToProgramRequests } from '@tonekiln/engine/midi/program-table'
 import { selectScene } from '@tonekiln/rig/edits/scene-edits'
 import { findProgram } from '@tonekiln/rig/midi/programs'
+import type { Preset } from '@tonekiln/rig/model/preset'
 import { combineCleanups } from '@/lib/combine-cleanups'
 import { describeError, runAction } from '@/lib/run-action'
 import { useAudioStore } from '../audio'
@@ -14,21 +15,24 @@ import { subscribeToRecords } from '../records'
 import { getPlayingSetlist, SETLIST_POSITION, stepSong } from '../setlists/playback'
 import { subscribeToSetting } from '../settings'
 import { showToast } from '../toast-store'
+import { getPlayingPreset, useAuditionStore } from '../tone/audition'
 import { createProgramTable, listTablePresets } from './preload-plan'
 
 /** Lets a run of preset changes or library imports finish first. */
 const PRELOAD_DELAY_MS = 200
 
-/** Plays the editor's preset, and keeps those loaded that a foot may call for next. */
+/** Plays the editor's preset or its B side, and keeps those loaded that a foot may call for next. */
 export function bindPreset(client: EngineClient): () => void {
   let preloadTimer: ReturnType<typeof setTimeout> | undefined
+  let latestPreset: Preset | undefined
   let pendingLoadCount = 0
   let isBound = true
 
   async function playOpenPreset() {
-    const preset = getOpenPreset()
+    const preset = getPlayingPreset()
+    latestPreset = preset
     const presetError = await client.setPreset(preset).then(() => undefined, describeError)
-    if (isBound && preset === getOpenPreset()) setPresetError(presetError)
+    if (isBound && preset === latestPreset) setPresetError(presetError)
   }
 
   /** The engine takes a table as the sign that the preset it asked for is playing. */
@@ -68,6 +72,7 @@ export function bindPreset(client: EngineClient): () => void {
       if (preset.id !== previous.preset.id) void loadPresets()
       else if (preset !== previous.preset) void playOpenPreset()
     }),
+    useAuditionStore.subscribe(playOpenPreset),
     subscribeToRecords('modelFile', loadPresets),
     subscribeToSetting(SETLIST_POSITION, loadPresets),
     subscribeToRecords('preset', schedulePreload),

@@ -1,4 +1,3 @@
-import { compilePreset, listResourceRequests } from '@tonekiln/engine/compiler/compile-preset'
 import type { LoadRequest } from '@tonekiln/engine/measure-load'
 import type { Preset } from '@tonekiln/rig/model/preset'
 import type { Setlist, SetlistItem } from '@tonekiln/rig/model/setlist'
@@ -18,13 +17,12 @@ import type { JobOptions } from '@/services/audio/job-runner'
 import { getServices } from '@/services/services'
 import { useAudioStore } from '../audio'
 import { BUFFER_FRAMES } from '../audio-settings'
-import { readEngineSettings } from '../engine-bindings/settings-binding'
 import { findLibraryFile } from '../library-queries'
 import { useMidiStore } from '../midi/devices'
-import { loadPreparedResource } from '../prepared-resources'
 import { findWorkingPreset } from '../preset-queries'
 import { getEntitlement } from '../pro'
 import { getRecord } from '../records'
+import { listPlayedFiles, loadRenderEnvironment } from '../render-environment'
 import { getSetting } from '../settings'
 import { getSongTitle } from './playback'
 
@@ -104,13 +102,5 @@ async function createLoadRequest(preset: Preset): Promise<LoadRequest> {
   const { format } = useAudioStore.getState()
   const sampleRate = format?.sampleRate ?? DEFAULT_SAMPLE_RATE
   const blockSize = format?.bufferFrames ?? getSetting(BUFFER_FRAMES)
-  const resources: LoadRequest['resources'] = {}
-  for (const [key, request] of listPlayedFiles(preset)) {
-    resources[key] = await loadPreparedResource(request, sampleRate)
-  }
-  return { preset, settings: readEngineSettings(), resources, sampleRate, blockSize }
-}
-
-function listPlayedFiles(preset: Preset) {
-  return listResourceRequests(compilePreset(preset, readEngineSettings()))
+  return { ...(await loadRenderEnvironment([preset], sampleRate)), preset, sampleRate, blockSize }
 }

@@ -38,6 +38,20 @@ export function readEqBands(values: Record<string, number>): EqBand[] {
   })
 }
 
+export function writeEqBand(bandNumber: number, band: EqBand): Record<string, number> {
+  return {
+    [getEqParameterId(bandNumber, 'Enabled')]: Number(band.isEnabled),
+    [getEqParameterId(bandNumber, 'Shape')]: EQ_SHAPES.indexOf(band.shape),
+    [getEqParameterId(bandNumber, 'Frequency')]: band.frequency,
+    [getEqParameterId(bandNumber, 'Gain')]: band.gain,
+    [getEqParameterId(bandNumber, 'Q')]: band.q,
+  }
+}
+
+export function writeEqBands(bands: readonly EqBand[]): Record<string, number> {
+  return Object.assign({}, ...bands.map((band, index) => writeEqBand(EQ_BAND_NUMBERS[index], band)))
+}
+
 export function hasGain(shape: EqShape): boolean {
   return shape !== 'lowCut' && shape !== 'highCut'
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { BLOCK_TYPES } from '../catalog/catalog'
-import { MAX_DEVICE_CHANNELS, MAX_PRESET_MAPPINGS, MAX_SCENES } from '../limits'
+import { MAX_DEVICE_CHANNELS, MAX_PRESET_MAPPINGS, MAX_SCENES, MAX_TRIM_DB } from '../limits'
 import {
   contentHashSchema,
   idSchema,
@@ -78,7 +78,7 @@ const presetShapeSchema = recordSchema.extend({
   position: z.number(),
   favorite: z.boolean(),
   tempoBpm: tempoSchema,
-  trimDb: z.number().min(-24).max(24),
+  trimDb: z.number().min(-MAX_TRIM_DB).max(MAX_TRIM_DB),
   /** Counts from 1 into `scenes`. */
   activeScene: sceneIndexSchema,
   paths: z.tuple([pathSchema, pathSchema]),

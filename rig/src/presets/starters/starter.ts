@@ -1,15 +1,13 @@
-import { findParameter, type BlockType, type ParameterValues } from '../../catalog/catalog'
+import type { BlockType } from '../../catalog/catalog'
+import { resolveNamedValues, type NamedValues } from '../../catalog/named-values'
 import { addDefaultMappings } from '../../midi/default-mappings'
 import { createBlock, createPreset } from '../../model/defaults'
 import { createId } from '../../model/fields'
 import type { Block, Preset, Scene } from '../../model/preset'
 
-/** A string is the id of one of a choice parameter's options. */
-type StarterValues = Record<string, number | string>
-
 interface StarterBlock {
   type: BlockType
-  values?: StarterValues
+  values?: NamedValues
   lane?: Block['lane']
   /** The names of the scenes in which the block is on. Without it, the block is always on. */
   activeScenes?: string[]
@@ -28,7 +26,7 @@ export interface Starter {
 export function createStarterPreset(starter: Starter): Preset {
   const { name, trimDb, sceneNames } = starter
   const blocks = starter.blocks.map((block) => ({
-    ...createBlock(block.type, resolveValues(block)),
+    ...createBlock(block.type, resolveNamedValues(block.type, block.values)),
     lane: block.lane ?? 0,
     bypassed: isBypassed(block, sceneNames[0]),
   }))
@@ -49,21 +47,4 @@ function createScene(starter: Starter, blocks: Block[], name: string): Scene {
 
 function isBypassed({ activeScenes }: StarterBlock, sceneName: string): boolean {
   return activeScenes !== undefined && !activeScenes.includes(sceneName)
-}
-
-function resolveValues({ type, values = {} }: StarterBlock): ParameterValues {
-  return Object.fromEntries(
-    Object.entries(values).map(([parameterId, value]) => [
-      parameterId,
-      typeof value === 'number' ? value : getOptionIndex(type, parameterId, value),
-    ])
-  )
-}
-
-function getOptionIndex(type: BlockType, parameterId: string, optionId: string): number {
-  const parameter = findParameter(type, parameterId)
-  const options = parameter?.kind === 'choice' ? parameter.options : []
-  const index = options.findIndex(({ id }) => id === optionId)
-  if (index < 0) throw new Error(`Parameter ${type}.${parameterId} has no optionId ${optionId}`)
-  return index
 }

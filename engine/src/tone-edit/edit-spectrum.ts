@@ -1,0 +1,134 @@
+import { hasGain } from '@tonekiln/rig/eq/bands'
+import type { Preset } from '@tonekiln/rig/model/preset'
+import { computeMean, computeMedian, subtractValues } from '@tonekiln/rig/statistics'
+import { selectBands, type FrequencyRange } from '../analysis/bands'
+import type { EditStep } from './edit-traits'
+import { DECIBELS_PER_AMOUNT, type FilterIntent, type Intent, type Outcome } from './intents'
+import type { EditContext } from './measure-trait'
+import { isZone, ZONES, type ZoneDefinition } from './qualities'
+import { addEq, changeExistingEq, setCabinetCut, turnAmpControl } from './spectrum-edits'
+
+/** `missingDb` is how far the range still is from its goal. */
+type Control = (preset: Preset, missingDb: number) => Preset
+
+/** A level change for a range of the spectrum, and the controls to try, in order. */
+interface Goal {
+  label: string
+  range: FrequencyRange
+  changeDb: number
+  controls: Control[]
+  isImplied?: boolean
+  /** The player gave the values, so exactly one control is used. */
+  isExact?: boolean
+}
+
+const KEEP_TOLERANCE_DB = 0.7
+const MIN_PROGRESS_DB = 0.25
+/** A goal counts as reached at this fraction of its change. */
+const SUFFICIENT_FRACTION = 0.65
+/** About what a second-order cut takes from the octave beyond its corner. */
+const CUT_CHANGE_DB = -6
+
+/**
+ * Moves the spectrum of `preset` relative to that of `reference`, the sound before the request.
+ * So it also makes up for what a change of gain has done to the spectrum.
+ */
+export async function editSpectrum(
+  preset: Preset,
+  reference: Preset,
+  intents: Intent[],
+  context: EditContext
+): Promise<EditStep> {
+  const goals = listGoals(intents)
+  if (goals.length === 0) return { preset, outcomes: [] }
+  const { analyzer, riff } = context
+  const referenceDb = await analyzer.measurePresetSpectrum(reference, riff)
+  let current = {
+    preset,
+    spectrumDb:
+      preset === reference ? referenceDb : await analyzer.measurePresetSpectrum(preset, riff),
+  }
+  const levelChangeDb = computeMedian(selectBands(subtractValues(current.spectrumDb, referenceDb)))
+  const measureChange = (spectrumDb: number[], { range }: Goal) =>
+    computeMean(selectBands(subtractValues(spectrumDb, referenceDb), range)) - levelChangeDb
+
+  for (const goal of goals) {
+    for (const control of goal.controls) {
+      const changeDb = measureChange(current.spectrumDb, goal)
+      if (!goal.isExact && isReached(goal, changeDb)) break
+      const missingDb = Math.round((goal.changeDb - changeDb) * 10) / 10
+      const edited = control(current.preset, missingDb)
+      if (edited === current.preset) continue
+      const spectrumDb = await analyzer.measurePresetSpectrum(edited, riff)
+      const direction = Math.sign(goal.isExact ? goal.changeDb : missingDb)
+      if ((measureChange(spectrumDb, goal) - changeDb) * direction < MIN_PROGRESS_DB) continue
+      current = { preset: edited, spectrumDb }
+      if (goal.isExact) break
+    }
+  }
+  const outcomes = goals.flatMap((goal) =>
+    describeGoal(goal, measureChange(current.spectrumDb, goal))
+  )
+  return { preset: current.preset, outcomes }
+}
+
+/** Side effects come first and limits last, so that later goals correct what earlier ones disturb. */
+function listGoals(intents: Intent[]): Goal[] {
+  const getRank = ({ isImplied, changeDb }: Goal) => Number(!isImplied) + Number(changeDb === 0)
+  return intents
+    .flatMap((intent) => {
+      if (intent.kind === 'filter') return createFilterGoal(intent)
+      if (!isZone(intent.quality)) return []
+      const zone = ZONES[intent.quality]
+      return intent.kind === 'adjust'
+        ? createZoneGoal(zone, intent.amount * DECIBELS_PER_AMOUNT, intent.isImplied)
+        : createZoneGoal(zone, 0)
+    })
+    .sort((first, second) => getRank(first) - getRank(second))
+}
+
+function createZoneGoal(zone: ZoneDefinition, changeDb: number, isImplied = false): Goal {
+  const { label, range, ampParameterId, shape, frequency } = zone
+  const turnAmp: Control = (preset, gain) =>
+    ampParameterId ? turnAmpControl(preset, ampParameterId, gain) : preset
+  // A tone stack delivers less than its knob says, so it gets a second turn.
+  const controls: Control[] = [
+    turnAmp,
+    turnAmp,
+    (preset, gain) => changeExistingEq(preset, { shape, frequency, gain }),
+  ]
+  if (!isImplied) controls.push((preset, gain) => addEq(preset, { shape, frequency, gain }))
+  return { label, range, changeDb, controls, isImplied }
+}
+
+function createFilterGoal(filter: FilterIntent): Goal {
+  const { shape, frequency, gain } = filter
+  const goal = {
+    changeDb: hasGain(shape) ? gain : CUT_CHANGE_DB,
+    controls: [setCabinetCut, changeExistingEq, addEq].map(
+      (edit) => (preset: Preset) => edit(preset, filter)
+    ),
+    isExact: true,
+  }
+  if (shape === 'bell')
+    return { ...goal, label: `Around ${frequency} Hz`, range: [frequency, frequency] }
+  return shape.startsWith('low')
+    ? { ...goal, label: `Below ${frequency} Hz`, range: [frequency / 2, frequency] }
+    : { ...goal, label: `Above ${frequency} Hz`, range: [frequency, frequency * 2] }
+}
+
+function isReached(goal: Goal, changeDb: number): boolean {
+  if (goal.changeDb === 0) return Math.abs(changeDb) <= KEEP_TOLERANCE_DB
+  return changeDb / goal.changeDb >= SUFFICIENT_FRACTION
+}
+
+function describeGoal(goal: Goal, changeDb: number): Outcome[] {
+  const { label } = goal
+  if (goal.changeDb === 0 && isReached(goal, changeDb)) return [{ label, status: 'kept', changeDb }]
+  if (changeDb * Math.sign(goal.changeDb) >= MIN_PROGRESS_DB) {
+    return [{ label, status: changeDb > 0 ? 'raised' : 'lowered', changeDb }]
+  }
+  return goal.isImplied
+    ? []
+    : [{ label, status: 'failed', changeDb, reason: 'It did not respond as you asked.' }]
+}

@@ -1,0 +1,106 @@
+import type { Preset } from '@tonekiln/rig/model/preset'
+import { bypassBlocks, listActiveBlocks } from '@tonekiln/rig/tone/instrument-chain'
+import type { AdjustIntent, EnableIntent, Outcome } from './intents'
+import { measureTrait, type EditContext } from './measure-trait'
+import { TRAITS, type TraitDefinition } from './qualities'
+import { enableSource, turnKnob } from './trait-edits'
+
+export interface EditStep {
+  preset: Preset
+  outcomes: Outcome[]
+}
+
+/** The measured change per unit of a request at which no further knob is turned. */
+const GOAL_DB_PER_AMOUNT = 1.2
+/** An edit that changes the measure by less is taken back. */
+const MIN_CHANGE_DB = 0.1
+/** A block is added only if the knobs reach less than this fraction of the goal. */
+const SUFFICIENT_FRACTION = 0.4
+
+/** Tries the trait's knobs in turn, and keeps those that a render shows to move it the right way. */
+export async function adjustTrait(
+  original: Preset,
+  trait: TraitDefinition,
+  { amount, isImplied }: Pick<AdjustIntent, 'amount' | 'isImplied'>,
+  context: EditContext
+): Promise<EditStep> {
+  const startDb = await measureTrait(original, trait, context)
+  const goalDb = Math.abs(amount) * GOAL_DB_PER_AMOUNT
+  let preset = original
+  let progressDb = 0
+
+  async function tryEdit(edited: Preset) {
+    if (edited === preset) return
+    const editedProgressDb =
+      ((await measureTrait(edited, trait, context)) - startDb) * Math.sign(amount)
+    if (!(editedProgressDb >= progressDb + MIN_CHANGE_DB)) return
+    preset = edited
+    progressDb = editedProgressDb
+  }
+
+  for (const knob of trait.knobs) {
+    if (progressDb < goalDb) await tryEdit(turnKnob(preset, trait, knob, amount))
+  }
+  if (amount > 0 && !isImplied && progressDb < goalDb * SUFFICIENT_FRACTION) {
+    await tryEdit(enableAtAmount(preset, trait, { values: {}, amount }))
+  }
+  if (preset !== original) return createStep(preset, trait, amount > 0 ? 'raised' : 'lowered')
+  return isImplied ? { preset, outcomes: [] } : createFailure(preset, trait)
+}
+
+export async function enableTrait(
+  original: Preset,
+  intent: EnableIntent,
+  context: EditContext
+): Promise<EditStep> {
+  const trait = TRAITS[intent.quality]
+  const preset = enableAtAmount(original, trait, intent)
+  if (preset === original) {
+    // Naming the kind of effect that already plays asks for more of it.
+    const asksForMore = intent.amount > 0 && Object.keys(intent.values).length > 0
+    return asksForMore
+      ? adjustTrait(preset, trait, intent, context)
+      : createStep(preset, trait, 'kept')
+  }
+  const withEffectDb = await measureTrait(preset, trait, context)
+  const withoutEffectDb = await measureTrait(bypassBlocks(preset, trait.types), trait, context)
+  if (withEffectDb - withoutEffectDb >= MIN_CHANGE_DB) return createStep(preset, trait, 'set')
+  return createStep(original, trait, 'failed', 'It could not be heard in this chain.')
+}
+
+export function removeTrait(original: Preset, trait: TraitDefinition): EditStep {
+  const preset = bypassBlocks(original, trait.types)
+  return preset === original ? createFailure(preset, trait) : createStep(preset, trait, 'removed')
+}
+
+/** An effect that was off starts weaker for "a touch of" and stronger for "lots of". */
+function enableAtAmount(
+  preset: Preset,
+  trait: TraitDefinition,
+  { values, amount }: Pick<EnableIntent, 'values' | 'amount'>
+) {
+  const enabled = enableSource(preset, trait, values)
+  const sourceTypes = trait.source ? [trait.source.type] : []
+  const knob = trait.knobs.find(({ type }) => !type || sourceTypes.includes(type))
+  const wasOff = listActiveBlocks(preset, sourceTypes).length === 0
+  return knob && wasOff && enabled !== preset && amount > 0
+    ? turnKnob(enabled, trait, knob, amount - 1)
+    : enabled
+}
+
+function createFailure(preset: Preset, trait: TraitDefinition): EditStep {
+  const isPresent = listActiveBlocks(preset, trait.types).length > 0
+  const reason = isPresent
+    ? 'These blocks can’t take it any further.'
+    : 'No block in this scene controls it.'
+  return createStep(preset, trait, 'failed', reason)
+}
+
+function createStep(
+  preset: Preset,
+  { label }: TraitDefinition,
+  status: Outcome['status'],
+  reason?: string
+): EditStep {
+  return { preset, outcomes: [{ label, status, reason }] }
+}

@@ -1,0 +1,45 @@
+import type { NamedValues } from '@tonekiln/rig/catalog/named-values'
+import type { Quality, Trait } from './qualities'
+
+/** An `amount` of 1 is a clearly audible step up, and -1 the same step down. */
+export interface AdjustIntent {
+  kind: 'adjust'
+  quality: Quality
+  amount: number
+  /** A side effect of a word. It adds no block, and gives way to anything that was asked for. */
+  isImplied?: boolean
+}
+
+export interface EnableIntent {
+  kind: 'enable'
+  quality: Trait
+  values: NamedValues
+  amount: number
+}
+
+export interface FilterIntent {
+  kind: 'filter'
+  shape: 'bell' | 'lowShelf' | 'highShelf' | 'lowCut' | 'highCut'
+  frequency: number
+  /** Ignored by a cut. */
+  gain: number
+}
+
+export type Intent =
+  | AdjustIntent
+  | EnableIntent
+  | FilterIntent
+  | { kind: 'remove'; quality: Trait }
+  | { kind: 'keep'; quality: Quality }
+
+/** What rendering showed for one intent. */
+export interface Outcome {
+  label: string
+  status: 'raised' | 'lowered' | 'set' | 'removed' | 'kept' | 'failed'
+  changeDb?: number
+  /** For the player: why it failed. */
+  reason?: string
+}
+
+/** The size of a step in a zone of the spectrum or in volume. */
+export const DECIBELS_PER_AMOUNT = 3

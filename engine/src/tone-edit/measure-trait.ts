@@ -1,0 +1,149 @@
+import type { BlockType } from '@tonekiln/rig/catalog/catalog'
+import type { Preset } from '@tonekiln/rig/model/preset'
+import { convertDecibelsToGain, convertGainToDecibels } from '@tonekiln/rig/numbers'
+import { computeMean, computeSum } from '@tonekiln/rig/statistics'
+import { bypassBlocks } from '@tonekiln/rig/tone/instrument-chain'
+import {
+  ANALYSIS_SAMPLE_RATE,
+  LEVEL_STEP_FRAMES,
+  SPECTROGRAM_BIN_COUNT,
+  WINDOW_FRAMES,
+} from '../../protocol/analysis'
+import { selectBands } from '../analysis/bands'
+import { computeRmsDb, convertPowerToDecibels } from '../analysis/levels'
+import { computeSpectrogramDistanceDb } from '../analysis/spectrogram'
+import type { ToneAnalyzer } from '../analysis/tone-analyzer'
+import { MODULATION_TYPES, ZONES, type MeasureName, type TraitDefinition } from './qualities'
+
+/** An analyzer, and the playing that it renders presets with. */
+export interface EditContext {
+  analyzer: ToneAnalyzer
+  riff: Float32Array
+}
+
+type Measure = (preset: Preset, context: EditContext, types: BlockType[]) => Promise<number>
+
+const AMBIENCE_TYPES: BlockType[] = ['delay', 'reverb']
+/** Anything lower counts as absent. */
+const FLOOR_DB = -60
+const PROBE_FRAMES = 2 * ANALYSIS_SAMPLE_RATE
+const PROBE_AMPLITUDE = 0.07
+const TAIL_FRAMES = 4 * ANALYSIS_SAMPLE_RATE
+/** The burst, and one more step for the cabinet to ring out. */
+const HEAD_STEPS = 2
+const SETTLING_WINDOWS = 10
+const MIN_MOVEMENT_DB = 0.02
+
+const MEASURES: Record<MeasureName, Measure> = {
+  saturation: (preset, context) =>
+    measureGainLossDb(bypassBlocks(preset, ['compressor', 'de-esser']), -60, context),
+  compression: (preset, context) =>
+    measureGainLossDb(bypassBlocks(preset, ['amp', 'drive']), -30, context),
+
+  async noiseReduction(preset, { analyzer }) {
+    const risingNoise = createProbe().map(
+      (sample, frame) => sample * convertDecibelsToGain(FLOOR_DB * (1 - frame / PROBE_FRAMES))
+    )
+    const { powers } = await analyzer.measurePresetLevels(preset, risingNoise)
+    return -computeMean(powers.map(convertPowerToDecibels))
+  },
+
+  async width(preset, { analyzer, riff }) {
+    const { powers, sidePowers } = await analyzer.measurePresetLevels(preset, riff)
+    return Math.max(FLOOR_DB, computeRmsDb(sidePowers) - computeRmsDb(powers))
+  },
+
+  /** The probe repeats with every window, so only modulation makes two windows differ. */
+  async movement(preset, { analyzer }, types) {
+    const isolated = bypassOthers(preset, [...MODULATION_TYPES, ...AMBIENCE_TYPES, 'pitch'], types)
+    const [samples] = await analyzer.renderPreset(isolated, createProbe())
+    const levels = await analyzer.computeSpectrogram(
+      samples.subarray(SETTLING_WINDOWS * WINDOW_FRAMES)
+    )
+    const changeDb = computeSpectrogramDistanceDb(levels, levels.subarray(SPECTROGRAM_BIN_COUNT))
+    return convertGainToDecibels(changeDb + MIN_MOVEMENT_DB)
+  },
+
+  async tailLevel(preset, context, types) {
+    const { powers } = await context.analyzer.measureLevels(
+      await renderBurst(preset, context, types)
+    )
+    const ratio = computeSum(powers.slice(HEAD_STEPS)) / computeSum(powers.slice(0, HEAD_STEPS))
+    return Math.max(FLOOR_DB, convertPowerToDecibels(ratio))
+  },
+
+  /** The centre of gravity of the tail's envelope, on a decibel scale. */
+  async tailLength(preset, context, types) {
+    const { powers } = await context.analyzer.measureLevels(
+      await renderBurst(preset, context, types)
+    )
+    const amplitudes = powers.slice(1).map(Math.sqrt)
+    const moments = amplitudes.map((amplitude, step) => amplitude * (step + 1))
+    return convertGainToDecibels(computeSum(moments) / computeSum(amplitudes) || 1)
+  },
+
+  async tailBrightness(preset, context, types) {
+    const channels = await renderBurst(preset, context, types)
+    const tails = channels.map((samples) => samples.subarray(HEAD_STEPS * LEVEL_STEP_FRAMES))
+    const spectrumDb = await context.analyzer.measureSpectrum(tails)
+    return (
+      computeMean(selectBands(spectrumDb, ZONES.highs.range)) -
+      computeMean(selectBands(spectrumDb, ZONES.mids.range))
+    )
+  },
+
+  async effectDepth(preset, { analyzer, riff }, types) {
+    const [wet] = await analyzer.renderPreset(preset, riff)
+    const [dry] = await analyzer.renderPreset(bypassBlocks(preset, types), riff)
+    const distanceDb = computeSpectrogramDistanceDb(
+      await analyzer.computeSpectrogram(wet),
+      await analyzer.computeSpectrogram(dry)
+    )
+    return convertGainToDecibels(distanceDb + MIN_MOVEMENT_DB)
+  },
+}
+
+/** How much of `trait` the preset has, in decibels from an arbitrary zero. */
+export function measureTrait(
+  preset: Preset,
+  { measure, types }: TraitDefinition,
+  context: EditContext
+): Promise<number> {
+  return MEASURES[measure](preset, context, types)
+}
+
+/** How much less gain the riff gets than a quiet copy of it. A linear chain scores 0. */
+async function measureGainLossDb(preset: Preset, quietDb: number, { analyzer, riff }: EditContext) {
+  const isolated = bypassBlocks(preset, ['gate', 'wah', ...AMBIENCE_TYPES])
+  const quietGain = convertDecibelsToGain(quietDb)
+  const loud = await analyzer.measurePresetLevels(isolated, riff)
+  const quiet = await analyzer.measurePresetLevels(
+    isolated,
+    riff.map((sample) => sample * quietGain)
+  )
+  return computeRmsDb(quiet.powers) - quietDb - computeRmsDb(loud.powers)
+}
+
+function renderBurst(preset: Preset, { analyzer }: EditContext, types: BlockType[]) {
+  const isolated = bypassOthers(preset, [...AMBIENCE_TYPES, 'pitch'], types)
+  return analyzer.renderPreset(isolated, createSweep(), TAIL_FRAMES)
+}
+
+function bypassOthers(preset: Preset, group: BlockType[], keptTypes: BlockType[]): Preset {
+  return bypassBlocks(
+    preset,
+    group.filter((type) => !keptTypes.includes(type))
+  )
+}
+
+function createProbe(): Float32Array {
+  const sweep = createSweep()
+  return new Float32Array(PROBE_FRAMES).map((_, frame) => sweep[frame % WINDOW_FRAMES])
+}
+
+/** One window that sweeps from 0 Hz to an eighth of the sample rate, and ends in phase. */
+function createSweep(): Float32Array {
+  return new Float32Array(WINDOW_FRAMES).map(
+    (_, frame) => PROBE_AMPLITUDE * Math.sin((Math.PI * frame ** 2) / (8 * WINDOW_FRAMES))
+  )
+}

@@ -1,0 +1,67 @@
+import { getBlockDefinition } from '@tonekiln/rig/catalog/catalog'
+import { resolveNamedValues, type NamedValues } from '@tonekiln/rig/catalog/named-values'
+import { listVisibleParameters } from '@tonekiln/rig/catalog/parameter-values'
+import { setBypassed, setParameters } from '@tonekiln/rig/edits/block-edits'
+import type { Block, Preset } from '@tonekiln/rig/model/preset'
+import {
+  insertInSignalOrder,
+  listActiveBlocks,
+  listInstrumentBlocks,
+} from '@tonekiln/rig/tone/instrument-chain'
+import type { Knob, TraitDefinition } from './qualities'
+
+/** Lets a factor raise a mix or a depth from zero. */
+const MIN_SCALED_PERCENT = 8
+
+/** Turns `knob` on every active block of the trait that shows it. */
+export function turnKnob(
+  preset: Preset,
+  trait: TraitDefinition,
+  knob: Knob,
+  amount: number
+): Preset {
+  return listActiveBlocks(preset, knob.type ? [knob.type] : trait.types).reduce((edited, block) => {
+    const value = computeKnobValue(block, knob, amount)
+    return value === undefined
+      ? edited
+      : setParameters(edited, block.id, { [knob.parameterId]: value })
+  }, preset)
+}
+
+/** Gives `values` to the trait's active block, or else to one that was off, or else to a new one. */
+export function enableSource(
+  preset: Preset,
+  { source }: TraitDefinition,
+  namedValues: NamedValues = {}
+): Preset {
+  if (!source) return preset
+  const values = resolveNamedValues(source.type, namedValues)
+  const blocks = listInstrumentBlocks(preset).filter(({ type }) => type === source.type)
+  const block = blocks.find(({ bypassed }) => !bypassed) ?? blocks.at(0)
+  if (block) return setBypassed(setParameters(preset, block.id, values), block.id, false)
+  return insertInSignalOrder(preset, source.type, {
+    ...resolveNamedValues(source.type, source.values),
+    ...values,
+  })
+}
+
+function computeKnobValue({ type, params }: Block, knob: Knob, amount: number): number | undefined {
+  const { parameterId, step = 0, factor, max = Infinity } = knob
+  const parameter = listVisibleParameters(getBlockDefinition(type), params).find(
+    ({ id }) => id === parameterId
+  )
+  if (!parameter) return undefined
+  const current = params[parameterId]
+  if (parameter.kind !== 'range') return stepChoice(parameterId, current, step * amount)
+  const isRaisedFromZero = amount > 0 && ['mix', 'depth'].includes(parameterId)
+  const base = isRaisedFromZero ? Math.max(current, MIN_SCALED_PERCENT) : current
+  const value = factor ? base * factor ** amount : current + step * amount
+  return Math.min(Number(value.toPrecision(3)), Math.max(max, current))
+}
+
+/** Tempo sync is never turned on or off: its first option is Off. */
+function stepChoice(parameterId: string, current: number, steps: number): number {
+  const next = current + Math.sign(steps) * Math.ceil(Math.abs(steps))
+  if (parameterId !== 'sync') return next
+  return current === 0 ? 0 : Math.max(1, next)
+}

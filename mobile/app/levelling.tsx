@@ -1,0 +1,1 @@
+export { LevellingScreen as default } from '@/components/levelling/levelling-screen'

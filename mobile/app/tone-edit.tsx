@@ -1,0 +1,1 @@
+export { ToneEditScreen as default } from '@/components/tone-edit/tone-edit-screen'

@@ -1,0 +1,1 @@
+export { ToneMatchScreen as default } from '@/components/tone-match/tone-match-screen'

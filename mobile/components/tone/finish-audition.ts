@@ -1,0 +1,10 @@
+import { PRO_FEATURES } from '@tonekiln/rig/pro'
+import { goBack } from '@/components/ui/screen'
+import { showToast } from '@/stores/toast-store'
+import { acceptAudition } from '@/stores/tone/audition'
+
+export function finishAudition(feature: 'toneEdit' | 'toneMatch'): void {
+  acceptAudition(feature)
+  goBack()
+  showToast(`${PRO_FEATURES[feature]} applied. Undo takes it back.`, { tone: 'success' })
+}
