@@ -1,11 +1,15 @@
+import { getServices } from '@/services/services'
 import { startAudio } from '@/stores/audio-stream'
+import { linkToInstance } from '@/stores/daw/instance-link'
 import { registerEngineBindings } from '@/stores/engine-bindings/register-bindings'
 import { loadStorage } from '@/stores/load-storage'
 import { startMidi } from '@/stores/midi/devices'
 import { loadOnboardingFlag, useHasOnboarded } from '@/stores/onboarding'
+import { followOtherWriters } from '@/stores/other-writers'
 import { prunePreparedResources } from '@/stores/prepared-resources'
 import { loadProUnlock, refreshPurchase } from '@/stores/pro'
 import { followSongTracks } from '@/stores/setlists/playback'
+import { isDawEditor } from './is-daw-editor'
 import { startCloud } from './start-cloud'
 
 /** Keeps the scan of the cache out of the time to the first sound. */
@@ -25,9 +29,14 @@ export function startApp(): Promise<void> {
 async function loadData(): Promise<void> {
   await Promise.all([loadStorage(), loadOnboardingFlag()])
   loadProUnlock()
+  const { callPluginInstance } = getServices()
+  if (callPluginInstance) await linkToInstance(callPluginInstance)
 }
 
 function startFeatures(): void {
+  if (getServices().hasOtherWriters) followOtherWriters()
+  // The DAW has the devices, and the desktop app does the syncing.
+  if (isDawEditor()) return
   registerEngineBindings()
   // Onboarding explains the permission prompt before it starts audio.
   if (useHasOnboarded.getState()) void startAudio()

@@ -1,5 +1,6 @@
 import { createAudioServices } from './audio/create-audio-services'
 import { createCloudServices } from './cloud/create-cloud-services'
+import { createDesktopServices } from './desktop/create-desktop-services'
 import { createMidiService } from './midi/create-midi-service'
 import type { Services } from './services'
 import { createStorageServices } from './storage/create-storage-services'
@@ -10,5 +11,6 @@ export function createServices(): Services {
     ...createAudioServices(),
     ...createCloudServices(),
     midi: createMidiService(),
+    ...createDesktopServices(),
   }
 }

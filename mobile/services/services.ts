@@ -1,10 +1,11 @@
 import type { AudioServices } from './audio/audio-services'
 import type { CloudServices } from './cloud/cloud-services'
+import type { DawServices } from './desktop/plugin-instance'
 import type { MidiServices } from './midi/midi-service'
 import type { StorageServices } from './storage/storage-services'
 
 /** Everything that differs between browser, phone, desktop and tests. An entry point supplies it. */
-export type Services = AudioServices & CloudServices & MidiServices & StorageServices
+export type Services = AudioServices & CloudServices & DawServices & MidiServices & StorageServices
 
 let providedServices: Services | undefined
 

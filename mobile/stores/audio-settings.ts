@@ -7,8 +7,6 @@ export type InputSourceName = SettingValue<typeof INPUT_SOURCE>
 
 export const BUFFER_SIZES = [32, 64, 128, 256, 512, 1024] as const
 export const SAMPLE_RATES = [44_100, 48_000, 88_200, 96_000] as const
-export const MIN_LEVEL_DBU = -20
-export const MAX_LEVEL_DBU = 30
 
 /** `null` until a stream has opened once. */
 const deviceSchema = z.object({ id: z.string(), name: z.string() }).nullable()
@@ -24,14 +22,6 @@ export const SAMPLE_RATE = defineSetting(
   'install',
   z.literal(SAMPLE_RATES).nullable(),
   null
-)
-
-/** `levelDbu` is the analog level at which the interface's input reaches full scale. */
-export const INPUT_CALIBRATION = defineSetting(
-  'inputCalibration',
-  'install',
-  z.object({ isEnabled: z.boolean(), levelDbu: z.number().min(MIN_LEVEL_DBU).max(MAX_LEVEL_DBU) }),
-  { isEnabled: false, levelDbu: 12 }
 )
 
 export const INPUT_SOURCE = defineSetting(

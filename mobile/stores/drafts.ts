@@ -2,6 +2,7 @@ import type { Preset } from '@tonekiln/rig/model/preset'
 import { create } from 'zustand'
 import { runTransaction } from '@/db/client'
 import { deleteDraft, readDrafts, writeDraft } from '@/db/drafts'
+import { isDawEditor } from '@/lib/is-daw-editor'
 import { createTaskQueue } from '@/lib/task-queue'
 
 export type DraftMap = ReadonlyMap<string, Preset>
@@ -13,7 +14,8 @@ let committedDrafts: DraftMap = new Map()
 export const useDraftsStore = create<{ drafts: DraftMap }>(() => ({ drafts: committedDrafts }))
 
 export async function loadDrafts(): Promise<void> {
-  committedDrafts = new Map((await readDrafts()).map((draft) => [draft.id, draft]))
+  const storedDrafts = isDawEditor() ? [] : await readDrafts()
+  committedDrafts = new Map(storedDrafts.map((draft) => [draft.id, draft]))
   useDraftsStore.setState({ drafts: committedDrafts })
 }
 

@@ -1,8 +1,8 @@
 import { addDefaultMappings } from '@tonekiln/rig/midi/default-mappings'
-import { createDefaultPreset, createPreset, DEFAULT_PRESET_ID } from '@tonekiln/rig/model/defaults'
-import { createId, idSchema, parseName } from '@tonekiln/rig/model/fields'
+import { createDefaultPreset, createPreset } from '@tonekiln/rig/model/defaults'
+import { createId, parseName } from '@tonekiln/rig/model/fields'
+import { OPEN_PRESET_ID } from '@tonekiln/rig/model/install-settings'
 import type { Preset } from '@tonekiln/rig/model/preset'
-import { defineSetting } from '@tonekiln/rig/model/settings'
 import {
   amendLastStep,
   createHistory,
@@ -14,6 +14,7 @@ import {
 import { copyMetadata, hasEqualContent } from '@tonekiln/rig/presets/preset-metadata'
 import { getNextPosition } from '@tonekiln/rig/presets/preset-order'
 import { create } from 'zustand'
+import { isDawEditor } from '@/lib/is-daw-editor'
 import { commitDrafts, getDrafts, loadDrafts, setDraft } from './drafts'
 import { findWorkingPreset, getBankContents, listOrderedPresets } from './preset-queries'
 import type { RecordMap } from './record-map'
@@ -32,7 +33,6 @@ interface EditorState extends EditHistory {
   draftError?: string
 }
 
-const OPEN_PRESET_ID = defineSetting('openPresetId', 'install', idSchema, DEFAULT_PRESET_ID)
 /** Drags and pedals write their draft at most this often. */
 const DRAFT_INTERVAL_MS = 500
 
@@ -135,6 +135,16 @@ export function openPreset(presetId: string): void {
   if (preset && !isOpen(presetId)) startHistory(preset)
 }
 
+/** Opens the copy that a DAW project holds. It counts as unsaved where it differs from the library. */
+export function openWorkingCopy(preset: Preset): void {
+  const stored = getRecord('preset', preset.id)
+  setDraft(
+    preset.id,
+    stored && hasEqualContent(addDefaultMappings(stored), preset) ? undefined : preset
+  )
+  startHistory(preset)
+}
+
 /** The next or previous preset across banks, wrapping at the ends. */
 export function findAdjacentPreset(direction: 1 | -1): Preset | undefined {
   const presets = listOrderedPresets()
@@ -174,13 +184,14 @@ function startHistory(preset: Preset): void {
   finishChange({ ...history, savedRevision: getDrafts().has(preset.id) ? null : history.revision })
 }
 
-/** Unsaved edits take precedence over a version that sync or restore brings in. */
+/** Unsaved edits and a DAW project's copy take precedence over a version that sync or restore brings in. */
 function followStoredPreset(presets: RecordMap<'preset'>, previousPresets: RecordMap<'preset'>) {
   const { preset, isDirty, revision } = useEditorStore.getState()
+  const keepsOwnVersion = isDirty || isDawEditor()
   const stored = presets.get(preset.id)
   const previous = previousPresets.get(preset.id)
   if (!stored) {
-    if (isDirty) updateState({ savedRevision: null })
+    if (keepsOwnVersion) updateState({ savedRevision: null })
     else startHistory(getFallbackPreset())
     return
   }
@@ -188,7 +199,7 @@ function followStoredPreset(presets: RecordMap<'preset'>, previousPresets: Recor
   const renamed = copyMetadata(preset, stored)
   if (hasEqualContent(stored, preset)) finishChange({ preset: renamed, savedRevision: revision })
   else if (previous && hasEqualContent(stored, previous)) updateState({ preset: renamed })
-  else if (isDirty) updateState({ preset: renamed, savedRevision: null })
+  else if (keepsOwnVersion) updateState({ preset: renamed, savedRevision: null })
   else startHistory(stored)
 }
 
@@ -216,6 +227,8 @@ function cancelDraftTimer(): void {
 /** Stores what a restart needs: the drafts and which preset is open. */
 async function writeDrafts(): Promise<void> {
   cancelDraftTimer()
+  // The project stores an instance's edits, which must not appear in the app or another instance.
+  if (isDawEditor()) return
   try {
     await commitDrafts()
     const { preset, draftError } = useEditorStore.getState()

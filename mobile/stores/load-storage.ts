@@ -20,14 +20,23 @@ export const useStorageStatus = create(() => ({ isPersistent: true }))
 export async function loadStorage(): Promise<void> {
   unloadEditor()
   await connectDatabase()
-  await Promise.all([removeTemporaryFiles().catch(logError), runTransaction(insertDefaultRecords)])
+  await Promise.all([runCleanup(removeTemporaryFiles), runTransaction(insertDefaultRecords)])
   await Promise.all([reloadRecords(), loadSettings()])
   await loadEditor()
   void validateRecordsInBackground()
   // Not awaited: Firefox resolves only after the user has answered its prompt.
   requestPersistence().catch(logError)
   clearTimeout(cleanupTimer)
-  cleanupTimer = setTimeout(() => removeUnreferencedMedia().catch(logError), MEDIA_CLEANUP_DELAY_MS)
+  cleanupTimer = setTimeout(() => runCleanup(removeUnreferencedMedia), MEDIA_CLEANUP_DELAY_MS)
+}
+
+/** Another process may be between writing a file and writing its row. */
+async function runCleanup(removeFiles: () => Promise<void>): Promise<void> {
+  try {
+    if (!(await getServices().hasOtherWriters?.())) await removeFiles()
+  } catch (error) {
+    logError(error)
+  }
 }
 
 async function removeTemporaryFiles(): Promise<void> {

@@ -1,38 +1,21 @@
-import { purchaseProofSchema, type PurchaseProof } from '@tonekiln/rig/api/purchases'
-import { defineSetting, type SettingDefinition } from '@tonekiln/rig/model/settings'
+import type { PurchaseProof } from '@tonekiln/rig/api/purchases'
+import { hasPro, PRO_UNLOCK, type ProState } from '@tonekiln/rig/model/install-settings'
+import type { SettingDefinition } from '@tonekiln/rig/model/settings'
 import { requirePro, type Entitlement, type ProFeature } from '@tonekiln/rig/pro'
 import { UserError } from '@tonekiln/rig/user-error'
-import { z } from 'zod'
 import { create } from 'zustand'
 import type { PurchaseService } from '@/services/audio/purchases'
 import { getServices } from '@/services/services'
 import { getSetting, saveSetting } from './settings'
 
-const proStateSchema = z.object({
-  /** This device's app store says so. */
-  isPurchased: z.boolean(),
-  /** The server said so for the signed-in account. */
-  isUnlockedByAccount: z.boolean(),
-  /** The server ties it to an account, which unlocks the player's other devices. */
-  proof: purchaseProofSchema.nullable(),
-})
-
-type ProState = z.infer<typeof proStateSchema>
-
-const PRO_UNLOCK = defineSetting('proUnlock', 'install', proStateSchema, {
-  isPurchased: false,
-  isUnlockedByAccount: false,
-  proof: null,
-})
-
 export const useProStore = create<ProState>(() => PRO_UNLOCK.defaultValue)
 
 export function useIsPro(): boolean {
-  return useProStore(selectIsPro)
+  return useProStore(hasPro)
 }
 
 export function getEntitlement(): Entitlement {
-  return { isPro: selectIsPro(useProStore.getState()) }
+  return { isPro: hasPro(useProStore.getState()) }
 }
 
 /** Call after the settings have loaded. */
@@ -69,10 +52,6 @@ export async function saveProSetting<Value>(
 ): Promise<void> {
   requirePro(feature, getEntitlement())
   await saveSetting(definition, value)
-}
-
-function selectIsPro({ isPurchased, isUnlockedByAccount }: ProState): boolean {
-  return isPurchased || isUnlockedByAccount
 }
 
 function requirePurchaseService(): PurchaseService {

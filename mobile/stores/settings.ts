@@ -26,6 +26,13 @@ export async function loadSettings(): Promise<void> {
   settingsStore.setState({ installValues: await readInstallSettings(), pendingValues: new Map() })
 }
 
+/** Takes up what another process has written. Values that are being saved stay. */
+export function reloadInstallSettings(): Promise<void> {
+  return enqueueWrite(async () =>
+    settingsStore.setState({ installValues: await readInstallSettings() })
+  )
+}
+
 /** Returns the default while the stored value is absent or invalid. */
 export function getSetting<Value>(definition: SettingDefinition<Value>): Value {
   const storedValue = getStoredValue(definition)

@@ -2,6 +2,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2'
 import VolumeX from 'lucide-react-native/icons/volume-x'
 import { Button } from '@/components/ui/button'
 import { IconButton } from '@/components/ui/icon-button'
+import { isDawEditor } from '@/lib/is-daw-editor'
 import { runAction } from '@/lib/run-action'
 import { setMuted, useAudioStore } from '@/stores/audio'
 
@@ -10,6 +11,8 @@ export function MuteButton() {
   const hasStream = useAudioStore((state) => state.format !== null)
   const toggleMute = () => runAction(() => setMuted(!isMuted))
 
+  // The DAW's track has its own mute.
+  if (isDawEditor()) return null
   if (isMuted) {
     return (
       <Button icon={VolumeX} label="Turn sound on" disabled={!hasStream} onPress={toggleMute} />

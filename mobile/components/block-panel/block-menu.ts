@@ -1,5 +1,6 @@
 import { findParameter } from '@tonekiln/rig/catalog/catalog'
 import { VOICING_PARAMETER_ID } from '@tonekiln/rig/catalog/definition'
+import { BYPASS_TARGET, formatBlockTarget } from '@tonekiln/rig/model/midi-mapping'
 import { getPathLayout, isRoutingBlock } from '@tonekiln/rig/model/path-layout'
 import type { Block } from '@tonekiln/rig/model/preset'
 import { getBlockLocation, getPath } from '@tonekiln/rig/model/preset-queries'
@@ -12,6 +13,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import Split from 'lucide-react-native/icons/split'
 import Trash from 'lucide-react-native/icons/trash'
 import { findAdjacentLocation, listOtherSections } from '@/components/board/block-destinations'
+import { listAutomationItems } from '@/components/daw/automation-menu'
 import {
   copyBlock,
   deleteBlock,
@@ -44,6 +46,7 @@ export function listBlockMenuItems(block: Block): MenuItem[] {
     { label: 'Insert a block before', icon: Plus, onSelect: () => openBlockPicker(location) },
     { label: 'Duplicate', icon: Copy, onSelect: () => copyBlock(block) },
     ...(voicing ? [createPerSceneItem(block.id, voicing)] : []),
+    ...listAutomationItems(formatBlockTarget(block.id, BYPASS_TARGET), 'On/Off'),
     { label: 'Remove', icon: Trash, isDestructive: true, onSelect: () => deleteBlock(block) },
   ]
 }

@@ -7,6 +7,7 @@ import { isParameterPerScene } from '@tonekiln/rig/model/preset-queries'
 import Footprints from 'lucide-react-native/icons/footprints'
 import Layers from 'lucide-react-native/icons/layers'
 import Radio from 'lucide-react-native/icons/radio'
+import { listAutomationItems } from '@/components/daw/automation-menu'
 import { getOpenPreset } from '@/stores/chain-actions'
 import type { MenuItem } from '@/stores/dialog-store'
 import { applyEdit } from '@/stores/editor'
@@ -18,16 +19,17 @@ export function listParameterMenuItems(
   parameter: ParameterDefinition
 ): MenuItem[] {
   const target = formatBlockTarget(blockId, parameter.id)
-  const midiItems = [
+  const mappingItems = [
     { label: 'MIDI Learn', icon: Radio, onSelect: () => startMidiLearn(target, 'preset') },
     {
       label: 'Assign to expression',
       icon: Footprints,
       onSelect: () => startExpressionAssignment(target),
     },
+    ...listAutomationItems(target, getParameterName(parameter)),
   ]
   const isMappable = findBlockControl(getOpenPreset(), target) !== undefined
-  return [createPerSceneItem(blockId, parameter), ...(isMappable ? midiItems : [])]
+  return [createPerSceneItem(blockId, parameter), ...(isMappable ? mappingItems : [])]
 }
 
 export function createPerSceneItem(blockId: string, parameter: ParameterDefinition): MenuItem {

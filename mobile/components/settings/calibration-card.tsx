@@ -1,10 +1,14 @@
+import {
+  INPUT_CALIBRATION,
+  MAX_LEVEL_DBU,
+  MIN_LEVEL_DBU,
+} from '@tonekiln/rig/model/install-settings'
 import { Card } from '@/components/ui/card'
 import { SettingRow } from '@/components/ui/setting-row'
 import { Stepper } from '@/components/ui/stepper'
 import { Switch } from '@/components/ui/switch'
 import { formatValue } from '@/lib/format-value'
 import { useSettingFields } from '@/lib/use-setting-control'
-import { INPUT_CALIBRATION, MAX_LEVEL_DBU, MIN_LEVEL_DBU } from '@/stores/audio-settings'
 
 export function CalibrationCard() {
   const [{ isEnabled, levelDbu }, saveFields] = useSettingFields(INPUT_CALIBRATION)

@@ -50,6 +50,8 @@ export interface FileExchange {
 export interface StorageServices {
   /** Rejects with `StorageLockedError` while another instance of the app holds the database. */
   openDatabase(): Promise<SqlDatabase>
+  /** Present where several processes share the storage, as the desktop app and plug-in editors do. */
+  hasOtherWriters?(): Promise<boolean>
   files: FileStore
   fileExchange: FileExchange
   computeSha256: ComputeSha256

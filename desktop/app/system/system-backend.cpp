@@ -1,0 +1,124 @@
+#include <RtMidi.h>
+
+#include <algorithm>
+
+#include "app/system/system-stream.h"
+
+namespace tonekiln {
+namespace {
+
+const std::string ID_PREFIX = "system:";
+constexpr RtMidi::Api SYSTEM_MIDI_API = RtMidi::LINUX_ALSA;
+constexpr unsigned int MAX_CHANNEL_COUNT = TONEKILN_FIRST_AUXILIARY_CHANNEL;
+
+struct AudioDevice {
+  unsigned int index;
+  RtAudio::DeviceInfo info;
+};
+
+/** RtMidi appends ALSA's client and port numbers, which change when a device reconnects. */
+std::string remove_port_numbers(const std::string& name) { return name.substr(0, name.rfind(' ')); }
+
+class SystemMidiInput : public MidiInput {
+ public:
+  SystemMidiInput(const std::string& id, int32_t source_index) : source_index_(source_index) {
+    const auto handle_message = [](double, std::vector<unsigned char>* bytes, void* context) {
+      const auto& input = *static_cast<SystemMidiInput*>(context);
+      forward_bytes(input.source_index_, bytes->data(), bytes->size());
+    };
+    midi_.setCallback(handle_message, this);
+    midi_.ignoreTypes(/*midiSysex=*/true, /*midiTime=*/false, /*midiSense=*/true);
+    for (unsigned int index = 0; index < midi_.getPortCount(); index++) {
+      if (ID_PREFIX + midi_.getPortName(index) == id) midi_.openPort(index, "in");
+    }
+    if (!midi_.isPortOpen()) throw std::runtime_error("There is no device with id " + id);
+  }
+
+ private:
+  const int32_t source_index_;
+  RtMidiIn midi_{SYSTEM_MIDI_API, "Tonekiln"};
+};
+
+class SystemBackend : public DeviceBackend {
+ public:
+  SystemBackend() {
+    audio_.showWarnings(false);
+    try {
+      midi_.emplace(SYSTEM_MIDI_API, "Tonekiln monitor");
+    } catch (const RtMidiError&) {
+      // Without the kernel's sequencer there are no MIDI devices, and audio still works.
+    }
+  }
+
+  std::string_view get_id_prefix() const override { return ID_PREFIX; }
+
+  void append_devices(DeviceList& devices, bool is_idle) override {
+    const bool had_busy_devices = audio_devices_.size() < probed_count_;
+    if ((is_idle && had_busy_devices) || audio_.getDeviceCount() != probed_count_) probe_devices();
+    for (const auto& [index, info] : audio_devices_) {
+      if (info.inputChannels > 0) devices.inputs.push_back({ID_PREFIX + info.name, info.name});
+      if (info.outputChannels > 0) devices.outputs.push_back({ID_PREFIX + info.name, info.name});
+    }
+    for (unsigned int index = 0; midi_ && index < midi_->getPortCount(); index++) {
+      const std::string name = midi_->getPortName(index);
+      devices.midi_inputs.push_back({ID_PREFIX + name, remove_port_numbers(name)});
+    }
+  }
+
+  std::unique_ptr<DeviceStream> open_stream(const StreamRequest& request) override {
+    probe_devices();
+    RtAudio::StreamParameters input;
+    if (request.input_id) {
+      const AudioDevice& device = get_device(*request.input_id);
+      input.deviceId = device.index;
+      input.nChannels = std::min(device.info.inputChannels, MAX_CHANNEL_COUNT);
+    }
+    const AudioDevice& device = get_device(request.output_id);
+    RtAudio::StreamParameters output;
+    output.deviceId = device.index;
+    output.nChannels = std::min(device.info.outputChannels, MAX_CHANNEL_COUNT);
+    const uint32_t sample_rate = request.sample_rate.value_or(device.info.preferredSampleRate);
+    last_request_ = request;
+    return std::make_unique<SystemStream>(input, output, sample_rate, request.buffer_frames);
+  }
+
+  std::unique_ptr<MidiInput> open_midi_input(const std::string& id, int32_t source_index) override {
+    return std::make_unique<SystemMidiInput>(id, source_index);
+  }
+
+ private:
+  void probe_devices() {
+    // A device that is in use fails its probe, so those of our own stream keep their entries.
+    std::erase_if(audio_devices_, [this](const AudioDevice& device) { return !is_in_use(device); });
+    probed_count_ = audio_.getDeviceCount();
+    for (unsigned int index = 0; index < probed_count_; index++) {
+      const AudioDevice device{index, audio_.getDeviceInfo(index)};
+      if (device.info.probed && !is_in_use(device)) audio_devices_.push_back(device);
+    }
+  }
+
+  bool is_in_use(const AudioDevice& device) const {
+    const std::string id = ID_PREFIX + device.info.name;
+    const bool is_requested = id == last_request_.input_id || id == last_request_.output_id;
+    return is_requested && SystemStream::is_open();
+  }
+
+  const AudioDevice& get_device(const std::string& id) const {
+    for (const AudioDevice& device : audio_devices_) {
+      if (ID_PREFIX + device.info.name == id) return device;
+    }
+    throw std::runtime_error("The device with id " + id + " is absent or busy");
+  }
+
+  RtAudio audio_{SYSTEM_AUDIO_API};
+  std::optional<RtMidiIn> midi_;
+  std::vector<AudioDevice> audio_devices_;
+  unsigned int probed_count_ = 0;
+  StreamRequest last_request_{};
+};
+
+}  // namespace
+
+std::unique_ptr<DeviceBackend> create_system_backend() { return std::make_unique<SystemBackend>(); }
+
+}  // namespace tonekiln

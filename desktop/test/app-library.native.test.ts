@@ -1,0 +1,93 @@
+import { existsSync, readFileSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { createByteSource } from '@tonekiln/rig/archive/byte-source'
+import { openPresetFile } from '@tonekiln/rig/presets/preset-file'
+import { afterAll, beforeAll, expect, test, vi } from 'vitest'
+import { generateCapture } from '../../engine/test/support/captures'
+import { startTestServer } from '../../server/test/support/test-server'
+import { startDesktopApp, type DesktopApp } from './support/desktop-app'
+import { WAIT_OPTIONS } from './support/jack'
+import { queryLibrary, writeLibrary } from './support/library'
+import { createGainPreset } from './support/presets'
+import { createSandbox } from './support/sandbox'
+
+const sandbox = createSandbox()
+const preset = createGainPreset(0)
+let app: DesktopApp
+
+beforeAll(async () => {
+  await writeLibrary(sandbox, { presets: [preset] })
+  app = await startDesktopApp(sandbox)
+})
+afterAll(sandbox.dispose)
+
+function focusWindow(title) {
+  return sandbox.runProgram(
+    'xdotool',
+    'search',
+    '--sync',
+    '--onlyvisible',
+    '--name',
+    title,
+    'windowactivate',
+    '--sync'
+  )
+}
+
+test("imports a capture through the system's file dialog", async () => {
+  const path = join(sandbox.home, 'Tweed.nam')
+  writeFileSync(path, generateCapture('a2-lite'))
+  await app.view.click('Library')
+  await app.view.click('Import')
+  await focusWindow('^Select Files$')
+  await app.view.submitText(path)
+  await app.view.waitForText('Imported 1 file.')
+  expect(
+    queryLibrary(sandbox, "SELECT body ->> 'name' FROM records WHERE kind = 'modelFile'")
+  ).toEqual(['Tweed'])
+})
+
+test("exports a preset through the system's file dialog", async () => {
+  const path = join(sandbox.home, 'exported.tonekiln')
+  await app.view.click('Chain')
+  await app.view.click('Preset options')
+  await app.view.click(/^Export/)
+  await focusWindow('^Export$')
+  await app.view.submitText(path)
+  const exported = await vi.waitFor(
+    () => openPresetFile(createByteSource(readFileSync(path))),
+    WAIT_OPTIONS
+  )
+  expect(exported.preset.id).toBe(preset.id)
+})
+
+test('shows what another process writes to the library', async () => {
+  await app.view.click('Chain')
+  await writeLibrary(sandbox, { presets: [{ ...preset, name: 'Renamed elsewhere' }] })
+  await app.view.waitForElement(/Open now: Renamed elsewhere/)
+})
+
+test.each(['../escaped', 'media/../../../../../escaped', '/escaped', 'escaped'])(
+  'refuses the file store path %s',
+  async (path) => {
+    expect(await app.view.queryPage('callBridge', 'files.append', { path })).toHaveProperty('error')
+    expect(existsSync(join(sandbox.home, 'escaped'))).toBe(false)
+  }
+)
+
+test('neither opens nor calls a server that is not its own', async () => {
+  const server = await startTestServer()
+  const handleRequest = vi.fn()
+  server.httpServer.on('request', handleRequest)
+  await app.view.queryPage('navigate', `${server.url}/health`)
+  expect(await app.view.queryPage('fetchUrl', `${server.url}/health`)).toBe('refused')
+  await app.view.waitForElement('Library')
+  expect(handleRequest).not.toHaveBeenCalled()
+})
+
+test('exits cleanly when its window is closed', async () => {
+  await focusWindow('^Tonekiln$')
+  await sandbox.runProgram('xdotool', 'key', 'alt+F4')
+  expect(await app.program.exitCode).toBe(0)
+  expect(app.program.getOutput()).not.toContain('CONSOLE JS ERROR')
+})

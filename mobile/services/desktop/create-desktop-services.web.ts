@@ -1,0 +1,23 @@
+import type { Services } from '../services'
+import { audioDevices } from './audio-devices'
+import { findDesktopShell } from './bridge'
+import { hasOtherWriters, openDatabase } from './database'
+import { fileStore } from './file-store'
+import { createKeyringTokenStore } from './keyring-token-store'
+import { midiService } from './midi'
+import { callPluginInstance } from './plugin-instance'
+
+/** What the desktop shell replaces. Jobs, decoding and file dialogs stay the web view's own. */
+export function createDesktopServices(): Partial<Services> {
+  const shell = findDesktopShell()
+  if (!shell) return {}
+  return {
+    openDatabase,
+    hasOtherWriters,
+    files: fileStore,
+    serverUrl: shell.serverUrl || undefined,
+    tokenStore: createKeyringTokenStore(),
+    installOfflineCache: undefined,
+    ...(shell.role === 'app' ? { audioDevices, midi: midiService } : { callPluginInstance }),
+  }
+}

@@ -1,0 +1,88 @@
+import { applyInstanceChange, type InstanceChange } from '@tonekiln/engine/daw/editor-protocol'
+import type { ModelFile } from '@tonekiln/rig/model/library'
+import { formatCount } from '@/lib/format-count'
+import { describeError, reportError } from '@/lib/run-action'
+import type { DawServices } from '@/services/desktop/plugin-instance'
+import { useAudioStore } from '../audio'
+import { getOpenPreset } from '../chain-actions'
+import { applyLiveChange, openWorkingCopy } from '../editor'
+import { bindToEngine, setEngineClient } from '../engine'
+import { bindTuner } from '../engine-bindings/tuner-binding'
+import { importLibraryFile } from '../library'
+import { findLibraryFile } from '../library-queries'
+import { showToast } from '../toast-store'
+import { useMacroStore } from './macros'
+import { MonitorClient, RelayTransport } from './monitor-client'
+
+type CallInstance = NonNullable<DawServices['callPluginInstance']>
+
+const EXCHANGE_INTERVAL_MS = 15
+
+/** Resolves once the editor shows the instance's preset, and keeps the two equal from then on. */
+export async function linkToInstance(callInstance: CallInstance): Promise<void> {
+  const transport = new RelayTransport()
+  const client = new MonitorClient(transport)
+  let agreed = readEditorState()
+
+  async function exchangeUpdates() {
+    const { preset, macroTargets } = readEditorState()
+    const update = {
+      preset: preset === agreed.preset ? undefined : preset,
+      macroTargets: macroTargets === agreed.macroTargets ? undefined : macroTargets,
+      spectrumSource: client.requestedSpectrumSource,
+    }
+    agreed = { preset, macroTargets }
+    const reply = await callInstance('exchangeUpdates', update, transport.takeCommands())
+    for (const change of reply.changes) followChange(change)
+    for (const message of reply.faultMessages) showToast(message, { tone: 'error' })
+    setPresetError(reply.presetError)
+    transport.publishEvents(reply.bytes)
+  }
+
+  function followChange(change: InstanceChange) {
+    if (change.kind === 'preset') {
+      openWorkingCopy(change.preset)
+      useMacroStore.setState({ macroTargets: change.macroTargets })
+      agreed = readEditorState()
+      importProjectFiles(callInstance, change.files).catch(reportError)
+      return
+    }
+    const hasUnsentEdit = getOpenPreset() !== agreed.preset
+    applyLiveChange((preset) => applyInstanceChange(preset, change))
+    if (!hasUnsentEdit) agreed.preset = getOpenPreset()
+  }
+
+  function scheduleExchange() {
+    const reportFailure = (error: unknown) => setPresetError(describeError(error))
+    setTimeout(
+      () => exchangeUpdates().catch(reportFailure).then(scheduleExchange),
+      EXCHANGE_INTERVAL_MS
+    )
+  }
+
+  await callInstance('attach', {})
+  await exchangeUpdates()
+  setEngineClient(client)
+  bindToEngine(bindTuner)
+  useAudioStore.setState({ status: 'running', isMuted: false })
+  scheduleExchange()
+}
+
+function readEditorState() {
+  return { preset: getOpenPreset(), macroTargets: useMacroStore.getState().macroTargets }
+}
+
+/** A project from another computer brings files that the pickers and Save need in the library. */
+async function importProjectFiles(callInstance: CallInstance, files: ModelFile[]): Promise<void> {
+  const newFiles = files.filter(({ contentHash }) => !findLibraryFile(contentHash))
+  for (const { contentHash, name, maker, gear } of newFiles) {
+    const { bytes } = await callInstance('readFile', { contentHash })
+    await importLibraryFile({ name, maker, gear, bytes })
+  }
+  if (newFiles.length === 0) return
+  showToast(`Added ${formatCount(newFiles.length, 'file')} from this project to your library.`)
+}
+
+function setPresetError(presetError: string | undefined): void {
+  if (presetError !== useAudioStore.getState().presetError) useAudioStore.setState({ presetError })
+}
