@@ -81,7 +81,7 @@ export function decodePacket(packet: Uint8Array): { code: number; payload: Uint8
 /** The commands of `next` that differ from the one at the same index of `previous`. */
 export function listChangedCommands(previous: Uint8Array[] | undefined, next: Uint8Array[]) {
   return next.filter((command, index) =>
-    command.some((byte, offset) => byte !== previous?.[index][offset])
+    command.some((byte, offset) => byte !== previous?.[index]?.[offset])
   )
 }
 

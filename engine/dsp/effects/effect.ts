@@ -1,6 +1,6 @@
 /** What is fixed for the life of one effect instance. */
 export class EffectOptions {
-  /** Index into the options of the block's `voicing` parameter; 0 if it has none. */
+  /** Index into the options of the `voicing` parameter, or a send-and-return block's port index. */
   voicing: i32 = 0
   /** Read-only prepared capture or impulse response, shared between instances; 0 if absent. */
   resource: usize = 0

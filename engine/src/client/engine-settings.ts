@@ -11,6 +11,7 @@ import { clamp } from '@tonekiln/rig/numbers'
 import { FX_LOOP_PORT, GraphCommand } from '../../protocol/graph'
 import { MAX_LATENCY_FRAMES } from '../../protocol/limits'
 import { OutputCommand } from '../../protocol/output'
+import { encodePluginSlots, type PluginSlots } from '../hosting/plugin-slots'
 import { encodeCommand } from '../packets'
 
 /** Everything besides the preset that decides the sound. */
@@ -27,6 +28,8 @@ export interface EngineSettings {
   fxLoop: SettingValue<typeof FX_LOOP>
   /** The device's round trip, which lanes beside the FX Loop must match. */
   fxLoopLatencyFrames: number
+  /** A Hosted Plug-in block without a slot passes audio through. */
+  pluginSlots?: PluginSlots
 }
 
 export const DEFAULT_ENGINE_SETTINGS: EngineSettings = {
@@ -59,6 +62,7 @@ export function encodeSettings(settings: EngineSettings): Uint8Array[] {
       latencyFrames
     ),
     encodeGlobalEq(settings),
+    ...encodePluginSlots(settings.pluginSlots ?? []),
   ]
 }
 

@@ -10,6 +10,7 @@ import type { Block, FileReference, Path, PathInput, Preset } from '@tonekiln/ri
 import { resolveBlockState, usesFile } from '@tonekiln/rig/model/preset-queries'
 import { NO_ROUTE, PATH_A_ROUTE } from '../../protocol/graph'
 import type { EngineSettings } from '../client/engine-settings'
+import { findPluginPort } from '../hosting/plugin-slots'
 
 const SIZE_PARAMETER_ID = 'size'
 
@@ -27,7 +28,7 @@ export interface Variant {
 }
 
 export interface SceneRow {
-  /** Absent for a Split, a Mixer and a locked Pro block. */
+  /** Absent for a Split, a Mixer, a locked Pro block and a plug-in that is not running. */
   variant?: Variant
   bypassed: boolean
   values: number[]
@@ -107,14 +108,23 @@ function getInputChannel(input: PathInput, { instrumentChannel }: EngineSettings
   }
 }
 
-function compileScenes(preset: Preset, block: Block, { isPro }: EngineSettings): SceneRow[] {
+function compileScenes(preset: Preset, block: Block, settings: EngineSettings): SceneRow[] {
   const { parameters, proFeature } = getBlockDefinition(block.type)
-  const hasEffect = !isRoutingBlock(block) && (isPro || !proFeature)
+  const hasEffect = !isRoutingBlock(block) && (settings.isPro || !proFeature)
+  const findVariant = (params: ParameterValues) =>
+    block.type === 'hosted-plugin'
+      ? findPluginVariant(preset, block, settings)
+      : getVariant(block, params)
   return preset.scenes.map((scene) => {
     const { bypassed, params } = resolveBlockState(block, scene)
-    const variant = hasEffect ? getVariant(block, params) : undefined
+    const variant = hasEffect ? findVariant(params) : undefined
     return { variant, bypassed, values: parameters.map(({ id }) => params[id]) }
   })
+}
+
+function findPluginVariant(preset: Preset, block: Block, { pluginSlots = [] }: EngineSettings) {
+  const portIndex = findPluginPort(pluginSlots, preset.id, block.id)
+  return portIndex === undefined ? undefined : { voicing: portIndex }
 }
 
 function getVariant(block: Block, params: ParameterValues): Variant {

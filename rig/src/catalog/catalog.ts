@@ -3,6 +3,7 @@ import { AMP_BLOCKS } from './blocks/amps'
 import { DRIVE_BLOCKS } from './blocks/drives'
 import { DYNAMICS_BLOCKS } from './blocks/dynamics'
 import { FILTER_BLOCKS } from './blocks/filters'
+import { HOSTED_PLUGIN_BLOCK } from './blocks/hosted-plugin'
 import { MODULATION_BLOCKS } from './blocks/modulation'
 import { PITCH_BLOCKS } from './blocks/pitch'
 import { ROUTING_BLOCKS } from './blocks/routing'
@@ -17,6 +18,7 @@ const DEFINITIONS = [
   ...PITCH_BLOCKS,
   ...AMBIENCE_BLOCKS,
   ...ROUTING_BLOCKS,
+  HOSTED_PLUGIN_BLOCK,
 ]
 
 export type BlockType = (typeof DEFINITIONS)[number]['type']
@@ -31,6 +33,11 @@ export function getBlockDefinition(type: BlockType): BlockDefinition<BlockType> 
 
 export function findParameter(type: BlockType, id: string): ParameterDefinition | undefined {
   return getBlockDefinition(type).parameters.find((parameter) => parameter.id === id)
+}
+
+/** The engine's index of the parameter, or -1. */
+export function getParameterIndex(type: BlockType, id: string): number {
+  return getBlockDefinition(type).parameters.findIndex((parameter) => parameter.id === id)
 }
 
 export function getDefaultParameters(type: BlockType): ParameterValues {

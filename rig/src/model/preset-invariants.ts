@@ -1,6 +1,12 @@
 import { findParameter, getBlockDefinition, type ParameterValues } from '../catalog/catalog'
 import { getParameterRange, isValidValue } from '../catalog/parameter-values'
-import { MAX_AMP_BLOCKS, MAX_BLOCKS, MAX_PRESET_MAPPINGS, MAX_SCENES } from '../limits'
+import {
+  MAX_AMP_BLOCKS,
+  MAX_BLOCKS,
+  MAX_HOSTED_PLUGINS,
+  MAX_PRESET_MAPPINGS,
+  MAX_SCENES,
+} from '../limits'
 import { BYPASS_TARGET, parseBlockTarget } from './midi-mapping'
 import { flattenLayout, getPathLayout, isRoutingBlock } from './path-layout'
 import type { Block, Path, Preset } from './preset'
@@ -25,6 +31,9 @@ function* checkLimits(preset: Preset) {
   const countType = (type: Block['type']) => blocks.filter((block) => block.type === type).length
   if (countType('amp') > MAX_AMP_BLOCKS) yield `Limit: ${MAX_AMP_BLOCKS} amp models`
   if (countType('fx-loop') > 1) yield 'Limit: 1 FX Loop'
+  if (countType('hosted-plugin') > MAX_HOSTED_PLUGINS) {
+    yield `Limit: ${MAX_HOSTED_PLUGINS} hosted plug-ins`
+  }
   if (blocks.length > MAX_BLOCKS) yield `Limit: ${MAX_BLOCKS} blocks`
   if (preset.scenes.length > MAX_SCENES) yield `Limit: ${MAX_SCENES} scenes`
   if (preset.mappings.length > MAX_PRESET_MAPPINGS) {
@@ -38,6 +47,9 @@ function* checkPaths(preset: Preset) {
   if (pathA.input.source === 'path-a') yield 'Path A cannot feed itself'
   const blockIds = listBlocks(preset).map(({ id }) => id)
   if (new Set(blockIds).size < blockIds.length) yield 'Two blocks have the same id'
+  if (listBlocks(preset).some(({ type, plugin }) => plugin && type !== 'hosted-plugin')) {
+    yield 'Only a Hosted Plug-in block can hold a plug-in'
+  }
   for (const path of preset.paths) {
     if (!hasValidLayout(path)) yield `The lanes of path ${path.label} do not join up`
   }

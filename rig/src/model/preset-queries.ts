@@ -61,8 +61,9 @@ export function usesFile(block: Block, params: ParameterValues): boolean {
   return getBlockDefinition(block.type).fileKind !== undefined && !params[VOICING_PARAMETER_ID]
 }
 
-/** The name of the file or voicing that the block plays, if it has either. */
+/** The name of the plug-in, file or voicing that the block plays, if it has one. */
 export function getBlockSubtitle(block: Block, params: ParameterValues): string | undefined {
+  if (block.plugin) return block.plugin.name
   if (usesFile(block, params)) return block.file?.name
   return findSelectedOption(getBlockDefinition(block.type), params, VOICING_PARAMETER_ID)?.label
 }

@@ -1,0 +1,5 @@
+import type { PluginHost } from './plugin-host'
+
+export function createPluginHost(): PluginHost | null {
+  return null
+}
