@@ -81,6 +81,13 @@ void tonekiln_apply_midi(TonekilnEngine* engine, TonekilnMidi midi);
  */
 bool tonekiln_process(TonekilnEngine* engine, const TonekilnBlock* block);
 
+/**
+ * [audio] Returns false if the hosted plug-in's control has not changed since the last call. The
+ * indices are below `TONEKILN_PLUGIN_SLOT_COUNT` and `TONEKILN_PLUGIN_CONTROL_COUNT`.
+ */
+bool tonekiln_take_control(TonekilnEngine* engine, uint32_t slot_index, uint32_t control_index,
+                           float* value);
+
 /** [any thread] The reason for which the instance trapped, or NULL. A trap is final. */
 const char* tonekiln_get_trap(const TonekilnEngine* engine);
 

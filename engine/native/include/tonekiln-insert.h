@@ -11,4 +11,6 @@
 typedef struct {
   void (*process)(void* context, float* left, float* right, uint32_t frame_count);
   void* context;
+  /** Optional. Called before `process`, on its thread, for each control that has changed. */
+  void (*set_control)(void* context, uint32_t control_index, float value);
 } TonekilnInsert;

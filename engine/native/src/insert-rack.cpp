@@ -11,6 +11,14 @@ constexpr uint32_t MAX_DEVICE_CHANNELS = TONEKILN_FIRST_AUXILIARY_CHANNEL;
 constexpr uint32_t MAX_AUXILIARY_CHANNELS = 2 * TONEKILN_INSERT_COUNT;
 constexpr auto EPOCH_POLL_INTERVAL = std::chrono::microseconds(200);
 
+void apply_controls(TonekilnEngine* engine, uint32_t slot_index, const TonekilnInsert& insert) {
+  float value = 0;
+  for (uint32_t index = 0; index < TONEKILN_PLUGIN_CONTROL_COUNT; index++) {
+    if (!tonekiln_take_control(engine, slot_index, index, &value)) continue;
+    if (insert.set_control) insert.set_control(insert.context, index, value);
+  }
+}
+
 }  // namespace
 
 InsertRack::InsertRack(uint32_t latency_frames)
@@ -62,6 +70,7 @@ void InsertRack::process_segment(TonekilnEngine* engine, TonekilnBlock segment,
   for (uint32_t left = 0; left < segment.auxiliary_count; left += 2) {
     const TonekilnInsert* insert = inserts_[left / 2];
     if (!insert) continue;
+    apply_controls(engine, left / 2, *insert);
     insert->process(insert->context, auxiliaries[left], auxiliaries[left + 1], segment.frame_count);
   }
 }

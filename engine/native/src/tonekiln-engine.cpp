@@ -9,6 +9,7 @@
 #include "dsp-module.h"
 #include "midi-command.h"
 #include "packet-queue.h"
+#include "plugin-controls.h"
 #include "wasm-runtime.h"
 
 struct TonekilnEngine {
@@ -16,6 +17,7 @@ struct TonekilnEngine {
   tonekiln::PacketQueue<8 * TONEKILN_MAX_PACKET_BYTES> commands;
   tonekiln::PacketQueue<TONEKILN_MAX_PACKET_BYTES / 4> midi;
   tonekiln::PacketQueue<4 * TONEKILN_MAX_PACKET_BYTES> events;
+  tonekiln::PluginControls plugin_controls;
   /** Each mutex makes the control threads one end of a queue. The audio thread takes none. */
   std::mutex command_mutex;
   std::mutex midi_mutex;
@@ -52,6 +54,7 @@ bool queue_events(TonekilnEngine& engine) {
   while (engine.events.has_room(TONEKILN_MAX_PACKET_BYTES)) {
     const size_t byte_length = engine.module.take_events();
     if (byte_length == 0) return true;
+    engine.plugin_controls.read_events(engine.module.get_event_buffer(), byte_length);
     engine.events.push(engine.module.get_event_buffer(), byte_length);
   }
   return false;
@@ -158,6 +161,11 @@ bool tonekiln_process(TonekilnEngine* engine, const TonekilnBlock* block) {
   clear_channels(block->outputs, block->output_count, block->frame_count);
   clear_channels(block->sends, block->auxiliary_count, block->frame_count);
   return false;
+}
+
+bool tonekiln_take_control(TonekilnEngine* engine, uint32_t slot_index, uint32_t control_index,
+                           float* value) {
+  return engine->plugin_controls.take_value(slot_index, control_index, *value);
 }
 
 const char* tonekiln_get_trap(const TonekilnEngine* engine) {

@@ -14,13 +14,19 @@ constexpr uint8_t VOLUME_CONTROLLER = 11;
 thread_local volatile bool is_in_callback = false;
 std::atomic<int32_t> allocation_count{0};
 std::atomic<bool> should_trap{false};
+std::atomic<float> inverter_offset{0};
 
 void invert_samples(void*, float* left, float* right, uint32_t frame_count) {
-  std::transform(left, left + frame_count, left, std::negate());
-  std::transform(right, right + frame_count, right, std::negate());
+  const auto invert = [](float sample) { return inverter_offset - sample; };
+  std::transform(left, left + frame_count, left, invert);
+  std::transform(right, right + frame_count, right, invert);
 }
 
-constexpr TonekilnInsert INVERTER{invert_samples, nullptr};
+void set_inverter_control(void*, uint32_t control_index, float value) {
+  if (control_index == 0) inverter_offset = value;
+}
+
+constexpr TonekilnInsert INVERTER{invert_samples, nullptr, set_inverter_control};
 
 void allocate_and_free() {
   void* volatile allocation = std::malloc(1);

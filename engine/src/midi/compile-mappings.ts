@@ -1,4 +1,4 @@
-import { getBlockDefinition } from '@tonekiln/rig/catalog/catalog'
+import { getParameterIndex } from '@tonekiln/rig/catalog/catalog'
 import { denormalizeValue } from '@tonekiln/rig/catalog/parameter-values'
 import { listTiles } from '@tonekiln/rig/live/tiles'
 import { findAction, type ActionKind, type MidiAction } from '@tonekiln/rig/midi/actions'
@@ -122,7 +122,7 @@ function routeControl(
   nodeId: number
 ): Route {
   const isBypass = parameter.id === BYPASS_TARGET
-  const parameterIndex = getBlockDefinition(block.type).parameters.indexOf(parameter)
+  const parameterIndex = getParameterIndex(block.type, parameter.id)
   const getValue = (position: number) =>
     denormalizeValue(parameter, isBypass ? 1 - position : position)
   return {

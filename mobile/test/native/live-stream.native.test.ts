@@ -53,6 +53,17 @@ describe('the callback', () => {
     const output = runCallback(Float32Array.of(LEVEL), 300)
     expect([findPeakIndex(output), output[2 * 128]]).toEqual([2 * 128, expect.closeTo(-LEVEL)])
   })
+
+  test("hands a hosted block's controls to its insert within the callback", async () => {
+    const phone = startTestPhone()
+    const block = createTestBlock('hosted-plugin', { control1: LEVEL })
+    const preset = createChainPreset([block])
+    const pluginSlots = [{ presetId: preset.id, blockId: block.id, latencyFrames: 128 }]
+    const { client, runCallback, runSuspended } = await startPlayingStream(phone, { preset })
+    phone.driver.call('attachInverter', [0])
+    await runSuspended(() => client.setSettings({ isPro: true, pluginSlots }))
+    expect(runCallback(new Float32Array(FRAME_COUNT)).at(-1)).toBeCloseTo(LEVEL)
+  })
 })
 
 describe('the state', () => {

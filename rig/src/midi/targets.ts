@@ -5,6 +5,7 @@ import { BYPASS_TARGET, formatBlockTarget, parseBlockTarget } from '../model/mid
 import { isRoutingBlock } from '../model/path-layout'
 import type { Block, Preset } from '../model/preset'
 import { findBlock, listBlocks } from '../model/preset-queries'
+import { resolveBlockDefinition } from '../plugins/block-definition'
 import { findAction } from './actions'
 
 export interface BlockControl {
@@ -17,7 +18,7 @@ const ON_OFF_PARAMETER = defineToggle(BYPASS_TARGET, 'On/Off', true)
 
 /** Leaves out the choices that load another effect or file, which is what scenes are for. */
 export function listBlockControls(block: Block): BlockControl[] {
-  const { parameters, fileKind } = getBlockDefinition(block.type)
+  const { parameters, fileKind } = resolveBlockDefinition(block)
   const fixedIds = fileKind ? [VOICING_PARAMETER_ID, 'size'] : [VOICING_PARAMETER_ID]
   return [...(isRoutingBlock(block) ? [] : [ON_OFF_PARAMETER]), ...parameters]
     .filter(({ id }) => !fixedIds.includes(id))
