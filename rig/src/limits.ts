@@ -24,5 +24,10 @@ export const MAX_BACKING_TRACK_SECONDS = 20 * 60
 export const MAX_LOOP_SECONDS = 5 * 60
 export const MAX_LOOP_TRACKS = 4
 
+export const MAX_HOSTED_PLUGINS = 4
+export const MAX_PLUGIN_CONTROLS = 8
+export const MAX_PLUGIN_STATE_LENGTH = MEGABYTE
+export const MAX_PLUGIN_ARCHIVE_BYTES = 200 * MEGABYTE
+
 export const MAX_BACKUP_BYTES = 1024 * MEGABYTE
 export const MAX_CLOUD_BACKUPS = 3

@@ -12,6 +12,7 @@ import {
   sceneIndexSchema,
   tempoSchema,
 } from './fields'
+import { hostedPluginSchema } from './hosted-plugin'
 import { midiMappingSchema } from './midi-mapping'
 import { findPresetViolation } from './preset-invariants'
 
@@ -39,6 +40,7 @@ const blockSchema = z.object({
   /** A parameter that is absent has its default value. */
   params: parameterValuesSchema,
   file: fileReferenceSchema.optional(),
+  plugin: hostedPluginSchema.optional(),
 })
 
 const pathInputSchema = z.discriminatedUnion('source', [

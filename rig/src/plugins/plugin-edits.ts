@@ -8,7 +8,8 @@ import {
 } from '../model/hosted-plugin'
 import { formatBlockTarget } from '../model/midi-mapping'
 import type { Preset } from '../model/preset'
-import { getBlock } from '../model/preset-queries'
+import { getActiveScene, getBlock, resolveBlockState } from '../model/preset-queries'
+import { clamp } from '../numbers'
 import { UserError } from '../user-error'
 
 /** The earlier plug-in's state, scene values and MIDI mappings mean nothing to the new one. */
@@ -20,7 +21,7 @@ export function setBlockPlugin(
   if (getBlock(preset, blockId).plugin?.id === id) return preset
   return editPreset(preset, (draft) => {
     getBlock(draft, blockId).plugin = { id, name, controls: [] }
-    for (const controlId of CONTROL_IDS) resetControl(draft, blockId, controlId, 0)
+    for (const controlId of CONTROL_IDS) removeControlReferences(draft, blockId, controlId)
   })
 }
 
@@ -34,7 +35,7 @@ export function assignPluginControl(
   preset: Preset,
   blockId: string,
   parameter: PluginParameter,
-  value: number
+  value = parameter.defaultValue
 ): Preset {
   const plugin = getPlugin(preset, blockId)
   if (findControlId(plugin, parameter.id)) return preset
@@ -42,7 +43,7 @@ export function assignPluginControl(
   if (index < 0) throw new UserError(`Limit: ${MAX_PLUGIN_CONTROLS} pinned parameters`)
   return editPreset(preset, (draft) => {
     getPlugin(draft, blockId).controls[index] = parameter
-    resetControl(draft, blockId, CONTROL_IDS[index], value)
+    getBlock(draft, blockId).params[CONTROL_IDS[index]] = clamp(value, parameter.min, parameter.max)
   })
 }
 
@@ -52,7 +53,7 @@ export function releasePluginControl(preset: Preset, blockId: string, parameterI
   if (!controlId) return preset
   return editPreset(preset, (draft) => {
     getPlugin(draft, blockId).controls[CONTROL_IDS.indexOf(controlId)] = null
-    resetControl(draft, blockId, controlId, 0)
+    removeControlReferences(draft, blockId, controlId)
   })
 }
 
@@ -66,8 +67,10 @@ export function getPlugin(preset: Preset, blockId: string): HostedPlugin {
   return plugin
 }
 
-function resetControl(draft: Preset, blockId: string, controlId: string, value: number): void {
-  getBlock(draft, blockId).params[controlId] = value
+/** Keeps the value that is heard, since the host lets go of the control only after the edit. */
+function removeControlReferences(draft: Preset, blockId: string, controlId: string): void {
+  const block = getBlock(draft, blockId)
+  block.params[controlId] = resolveBlockState(block, getActiveScene(draft)).params[controlId]
   for (const { overrides } of draft.scenes) {
     if (blockId in overrides) Reflect.deleteProperty(overrides[blockId].params, controlId)
   }
