@@ -68,6 +68,8 @@ export enum PracticeCommand {
   WriteLoopPage,
   OpenBackingTrack,
   WriteBackingPage,
+  /** isLoading. While it is set, a start is kept for the track that is opened next. */
+  SetBackingLoading,
   /** f32 gain, semitones, tempoPercent */
   SetBackingPlayback,
   /** startFrame, endFrame (0 for no loop) */

@@ -97,6 +97,10 @@ export function encodeBackingTrack(
   ]
 }
 
+export function encodeLoading(isLoading: boolean): Uint8Array {
+  return encodeCommand(PracticeCommand.SetBackingLoading, isLoading)
+}
+
 export function encodeSeek(frame: number): Uint8Array {
   return encodeCommand(PracticeCommand.SeekBackingTrack, Math.max(0, Math.round(frame)))
 }

@@ -10,12 +10,8 @@ import {
   measureClickDecibels,
   measureErrorToSignalDecibels,
 } from '../support/measurements'
-import {
-  createImpulses,
-  createPracticeEngine,
-  findOnsets,
-  STRETCH_WARM_UP_FRAMES,
-} from '../support/practice-engine'
+import { createImpulses, findOnsets } from '../support/onsets'
+import { createPracticeEngine, STRETCH_WARM_UP_FRAMES } from '../support/practice-engine'
 import { concatenateSignals, createNoise, createSilence, createSine } from '../support/signals'
 
 const CUES = [

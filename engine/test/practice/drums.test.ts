@@ -9,7 +9,8 @@ import {
   measurePeak,
   measureRmsDecibels,
 } from '../support/measurements'
-import { createPracticeEngine, findOnsets } from '../support/practice-engine'
+import { findOnsets } from '../support/onsets'
+import { createPracticeEngine } from '../support/practice-engine'
 import { sliceSeconds } from '../support/signals'
 
 async function startDrums(lines, drums = {}, options = {}) {

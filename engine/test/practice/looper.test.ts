@@ -13,7 +13,8 @@ import {
   measureErrorToSignalDecibels,
   measurePeak,
 } from '../support/measurements'
-import { createImpulses, createPracticeEngine, findOnsets } from '../support/practice-engine'
+import { createImpulses, findOnsets } from '../support/onsets'
+import { createPracticeEngine } from '../support/practice-engine'
 import {
   concatenateSignals,
   createNoise,

@@ -4,7 +4,8 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { PracticeAction, PracticeEvent } from '../../protocol/practice'
 import { measurePeak } from '../support/measurements'
-import { createPracticeEngine, findOnsets } from '../support/practice-engine'
+import { findOnsets } from '../support/onsets'
+import { createPracticeEngine } from '../support/practice-engine'
 
 async function startMetronome(options = {}) {
   const engine = await createPracticeEngine(options)

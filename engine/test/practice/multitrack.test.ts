@@ -4,7 +4,8 @@ import { LoopState, PracticeAction, PracticeCommand } from '../../protocol/pract
 import { encodeCommand } from '../../src/packets'
 import { encodeDrumPattern } from '../../src/practice/practice-commands'
 import { measurePeak } from '../support/measurements'
-import { createImpulses, createPracticeEngine, findOnsets } from '../support/practice-engine'
+import { createImpulses, findOnsets } from '../support/onsets'
+import { createPracticeEngine } from '../support/practice-engine'
 import { createNoise } from '../support/signals'
 
 const SNAPPED = {
@@ -194,7 +195,7 @@ test('after any actions, each track plays exactly the take that the client holds
       }
     }
   )
-  await fc.assert(property, { numRuns: Number(process.env.RUNS ?? 30) })
+  await fc.assert(property, { numRuns: 30 })
 })
 
 test('arbitrary practice commands never trap the engine or make it output a non-finite sample', async () => {

@@ -10,7 +10,8 @@ import {
   measurePeak,
   measureRmsDecibels,
 } from '../support/measurements'
-import { createImpulses, renderTrack } from '../support/practice-engine'
+import { createImpulses } from '../support/onsets'
+import { renderTrack } from '../support/practice-engine'
 import { createNoise, createSine, mixSignals, scaleSignal, sliceSeconds } from '../support/signals'
 
 const SETTINGS = [

@@ -113,7 +113,6 @@ function TrackWaveform({ track }: TrackProps) {
 
 function TransportButtons({ track: { isLooping, loopStart } }: TrackProps) {
   const isPlaying = usePracticeStatus(({ isBackingPlaying }) => isBackingPlaying)
-  const isLoaded = useBackingAudio(({ audio }) => audio !== undefined)
   const togglePlayback = () => runPracticeAction(PracticeAction.ToggleBackingTrack)
   const skipBack = () => seekTo(getPlayheadSeconds() - SKIP_SECONDS)
   const skipForward = () => seekTo(getPlayheadSeconds() + SKIP_SECONDS)
@@ -130,8 +129,7 @@ function TransportButtons({ track: { isLooping, loopStart } }: TrackProps) {
         label={isPlaying ? 'Pause' : 'Play'}
         icon={isPlaying ? Pause : Play}
         color="primary"
-        disabled={!isLoaded}
-        onDown={togglePlayback}
+        onPress={togglePlayback}
       />
       <IconButton
         icon={FastForward}

@@ -49,6 +49,7 @@ export function LoopButtons({ trackIndex, name, ...buttonProps }: LoopButtonsPro
     <>
       <IconButton
         icon={Square}
+        isFilled
         label={`Stop ${name}`}
         disabled={!isLoopActive(state)}
         onPress={createHandler(PracticeAction.StopLoop)}

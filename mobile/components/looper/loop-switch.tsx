@@ -1,6 +1,7 @@
 import { PracticeAction } from '@tonekiln/engine/protocol/practice'
 import { FootSwitch, type FootSwitchProps } from '@/components/practice/foot-switch'
 import { runPracticeAction } from '@/components/practice/run-practice-action'
+import { useInstantPress } from '@/components/practice/use-instant-press'
 import { useSharedStatus } from '@/components/practice/use-status-value'
 import { LOOP_STATES, useLoopState } from './loop-states'
 
@@ -17,6 +18,10 @@ export function LoopSwitch({ trackIndex, name, title, size }: LoopSwitchProps) {
     const { positionSeconds, lengthSeconds } = loops[trackIndex]
     return lengthSeconds > 0 ? positionSeconds / lengthSeconds : 1
   })
+  const pressProps = useInstantPress(
+    () => runPracticeAction(PracticeAction.PressLoopSwitch, trackIndex),
+    () => runPracticeAction(PracticeAction.ReleaseLoopSwitch, trackIndex)
+  )
   return (
     <FootSwitch
       label={`${verb} ${name}`}
@@ -26,8 +31,7 @@ export function LoopSwitch({ trackIndex, name, title, size }: LoopSwitchProps) {
       color={color}
       progress={progress}
       size={size}
-      onDown={() => runPracticeAction(PracticeAction.PressLoopSwitch, trackIndex)}
-      onUp={() => runPracticeAction(PracticeAction.ReleaseLoopSwitch, trackIndex)}
+      {...pressProps}
     />
   )
 }

@@ -1,12 +1,14 @@
 import { LOOP_MIXES } from '@tonekiln/rig/practice/practice-settings'
 import { router } from 'expo-router'
+import Check from 'lucide-react-native/icons/check'
 import { View } from 'react-native'
 import { LevelSlider } from '@/components/practice/level-slider'
+import { Badge } from '@/components/ui/badge'
 import { Banner } from '@/components/ui/banner'
 import { Card } from '@/components/ui/card'
 import { runAction } from '@/lib/run-action'
 import { usePracticeStatus } from '@/stores/practice/engine-status'
-import { setLoopMix } from '@/stores/practice/loops'
+import { setLoopMix, useLoopSummary } from '@/stores/practice/loops'
 import { useIsPro } from '@/stores/pro'
 import { useSetting } from '@/stores/settings'
 import { LoopButtons, LoopSaveBanner } from './loop-buttons'
@@ -17,6 +19,7 @@ import { isLoopActive } from './loop-states'
 /** The free looper, which is track 1 of the Multitrack Looper. */
 export function LooperCard() {
   const [{ levelDb, isMuted }] = useSetting(LOOP_MIXES)
+  const { take, isSaved } = useLoopSummary(0)
   const isSilenced = useIsPro() && isMuted
   const areOthersActive = usePracticeStatus(({ loops }) =>
     loops.slice(1).some(({ state }) => isLoopActive(state))
@@ -24,9 +27,10 @@ export function LooperCard() {
   return (
     <Card
       title="Looper"
-      description="Press its switch twice to stop. Hold to undo."
+      description="Press twice to stop. Hold to undo."
+      action={take && isSaved && <Badge label="Saved" tone="success" icon={Check} />}
       className="grow">
-      <LoopDisplay trackIndex={0} />
+      <LoopDisplay trackIndex={0} className="grow" />
       <View className="flex-row gap-2">
         <LoopButtons trackIndex={0} name="loop" variant="secondary" className="grow" />
       </View>

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet, View, type PressableProps } from 'react-native'
 import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated'
 import Svg, { Circle, Path } from 'react-native-svg'
 import { Icon } from '@/components/ui/icon'
@@ -7,9 +7,8 @@ import { Text } from '@/components/ui/text'
 import { mergeClasses } from '@/lib/merge-classes'
 import { useColors } from '@/theme/theme-scope'
 import type { ColorName } from '@/theme/tokens'
-import { useInstantPress } from './use-instant-press'
 
-export interface FootSwitchProps {
+export interface FootSwitchProps extends PressableProps {
   label: string
   icon: LucideIcon
   /** Lights the switch. */
@@ -20,9 +19,6 @@ export interface FootSwitchProps {
   /** With these two, the switch sits on a pedal of its own. */
   title?: string
   caption?: string
-  disabled?: boolean
-  onDown: () => void
-  onUp?: () => void
 }
 
 const RING_WIDTH = 4
@@ -31,7 +27,7 @@ const CAP_INSET = 8
 const AnimatedPath = Animated.createAnimatedComponent(Path)
 
 export function FootSwitch(props: FootSwitchProps) {
-  const { label, icon, color, progress, size = 76, title, caption, disabled, onDown, onUp } = props
+  const { label, icon, color, progress, size = 76, title, caption, ...pressableProps } = props
   const colors = useColors()
   const capSize = size - CAP_INSET * 2
   const radius = (size - RING_WIDTH) / 2
@@ -39,14 +35,13 @@ export function FootSwitch(props: FootSwitchProps) {
     <Pressable
       role="button"
       aria-label={label}
-      disabled={disabled}
       className={mergeClasses(
         'select-none items-center justify-center rounded-full active:opacity-70',
         title !== undefined &&
           'flex-1 rounded-xl border border-border bg-card px-1 py-3 hover:border-input',
-        disabled && 'opacity-40'
+        props.disabled && 'opacity-40'
       )}
-      {...useInstantPress(onDown, onUp)}>
+      {...pressableProps}>
       {title !== undefined && (
         <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3} className="mb-2">
           {title}

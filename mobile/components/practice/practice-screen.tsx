@@ -8,6 +8,7 @@ import { PRO_FEATURE_DETAILS } from '@/components/pro/pro-features'
 import { Button } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
 import { useKeyboardShortcuts } from '@/lib/use-keyboard-shortcuts'
+import { useIsWide } from '@/lib/use-layout'
 import { DrumsCard } from './drums-card'
 import { MetronomeCard } from './metronome-card'
 import { RhythmSwitch } from './rhythm-switches'
@@ -23,6 +24,7 @@ const PRO_LINKS = [
 ] as const
 
 export function PracticeScreen() {
+  const isWide = useIsWide()
   const hasColumns = useWindowDimensions().width >= COLUMN_LAYOUT_WIDTH
   useKeyboardShortcuts({
     l: () => runPracticeAction(PracticeAction.PressLoopSwitch, 0),
@@ -42,11 +44,21 @@ export function PracticeScreen() {
       onPress={() => router.navigate(path)}
     />
   ))
+  const switchSize = isWide ? 88 : 60
+  const switches = (
+    <View className="flex-row gap-2 wide:gap-4">
+      <LoopSwitch trackIndex={0} name="loop" title="Looper" size={switchSize} />
+      <RhythmSwitch source="drums" size={switchSize} />
+      <RhythmSwitch source="metronome" size={switchSize} />
+    </View>
+  )
 
   return (
     <Screen
       title="Practice"
       width="full"
+      // The switches act on touch, so on a phone they stay out of the area that a thumb scrolls.
+      footer={!isWide && switches}
       actions={
         <>
           {hasColumns && links}
@@ -55,11 +67,7 @@ export function PracticeScreen() {
       }>
       {!hasColumns && <View className="flex-row gap-2">{links}</View>}
       <TempoPanel />
-      <View className={hasColumns ? 'flex-row gap-4' : 'flex-row gap-2'}>
-        <LoopSwitch trackIndex={0} name="loop" title="Looper" />
-        <RhythmSwitch source="drums" />
-        <RhythmSwitch source="metronome" />
-      </View>
+      {isWide && switches}
       <View className={hasColumns ? 'flex-row gap-4' : 'gap-4'}>
         {Object.entries(CARDS).map(([name, PracticeCard]) => (
           <View key={name} className={hasColumns ? 'flex-1' : undefined}>

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/ui/icon-button'
 import { usePracticeStatus } from '@/stores/practice/engine-status'
 import { FootSwitch } from './foot-switch'
 import { runPracticeAction } from './run-practice-action'
+import { useInstantPress } from './use-instant-press'
 
 interface RhythmSwitchProps {
   source: keyof typeof SOURCES
@@ -20,7 +21,7 @@ const SOURCES = {
   drums: { title: 'Drums', icon: Drum, action: PracticeAction.ToggleDrums, field: 'areDrumsOn' },
 } as const
 
-export function RhythmSwitch({ source }: RhythmSwitchProps) {
+export function RhythmSwitch({ source, size }: RhythmSwitchProps & { size: number }) {
   const { title, icon, action, field } = SOURCES[source]
   const isOn = usePracticeStatus((status) => status[field])
   const caption = isOn ? 'Stop' : 'Start'
@@ -31,7 +32,8 @@ export function RhythmSwitch({ source }: RhythmSwitchProps) {
       caption={caption}
       icon={icon}
       color={isOn ? 'primary' : undefined}
-      onDown={() => runPracticeAction(action)}
+      size={size}
+      {...useInstantPress(() => runPracticeAction(action))}
     />
   )
 }

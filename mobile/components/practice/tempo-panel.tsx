@@ -5,12 +5,14 @@ import { METER } from '@tonekiln/rig/practice/practice-settings'
 import Minus from 'lucide-react-native/icons/minus'
 import Plus from 'lucide-react-native/icons/plus'
 import Pointer from 'lucide-react-native/icons/pointer'
+import { useState } from 'react'
 import { Pressable, View } from 'react-native'
 import { formatTempo, promptTempo } from '@/components/chain/tempo-prompt'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { IconButton } from '@/components/ui/icon-button'
 import { Select } from '@/components/ui/select'
+import { Slider } from '@/components/ui/slider'
 import { Text } from '@/components/ui/text'
 import { runAction } from '@/lib/run-action'
 import { tapTempo, usePlayingTempo } from '@/stores/practice/engine-status'
@@ -29,43 +31,63 @@ const SOURCE_CAPTIONS: Record<TempoSource, string> = {
 }
 
 export function TempoPanel() {
-  const { tempoBpm, source } = usePlayingTempo()
+  const { tempoBpm: playingBpm, source } = usePlayingTempo()
+  // Stored on release, so that a drag is one step of the preset's undo history.
+  const [draggedBpm, setDraggedBpm] = useState<number>()
+  const tempoBpm = draggedBpm ?? playingBpm
   const isLocked = source === TempoSource.Loop || source === TempoSource.MidiClock
   const tapProps = useInstantPress(() => runAction(tapTempo))
   const changeTempo = (bpm: number) => runAction(() => setTempoBpm(bpm))
 
   return (
     <Card className="flex-row flex-wrap items-center gap-x-8">
-      <View className="shrink grow basis-72 flex-row items-center gap-1">
-        <IconButton
-          icon={Minus}
-          label="Slower"
-          variant="secondary"
-          className="h-14 w-14 rounded-full"
-          disabled={isLocked || tempoBpm <= MIN_TEMPO_BPM}
-          onPress={() => changeTempo(Math.ceil(tempoBpm) - 1)}
-        />
-        <Pressable
-          role="button"
-          aria-label={`Tempo: ${formatTempo(tempoBpm)} ${SOURCE_CAPTIONS[source]}`}
+      <View className="-mb-2 shrink grow basis-72">
+        <View className="flex-row items-center gap-1">
+          <IconButton
+            icon={Minus}
+            label="Slower"
+            variant="secondary"
+            className="h-14 w-14 rounded-full"
+            disabled={isLocked || tempoBpm <= MIN_TEMPO_BPM}
+            onPress={() => changeTempo(Math.ceil(tempoBpm) - 1)}
+          />
+          <Pressable
+            role="button"
+            aria-label={`Tempo: ${formatTempo(tempoBpm)} ${SOURCE_CAPTIONS[source]}`}
+            disabled={isLocked}
+            onPress={() => runAction(() => promptTempo(tempoBpm))}
+            className="flex-1 select-none items-center rounded-lg pb-1 hover:bg-foreground/5 active:bg-foreground/10">
+            <Text
+              variant="reading"
+              allowFontScaling={false}
+              className="text-[52px] leading-[60px] tracking-tighter">
+              {formatTempo(tempoBpm)}
+            </Text>
+            <Text variant="label">{SOURCE_CAPTIONS[source]}</Text>
+          </Pressable>
+          <IconButton
+            icon={Plus}
+            label="Faster"
+            variant="secondary"
+            className="h-14 w-14 rounded-full"
+            disabled={isLocked || tempoBpm >= MAX_TEMPO_BPM}
+            onPress={() => changeTempo(Math.floor(tempoBpm) + 1)}
+          />
+        </View>
+        <Slider
+          label="Tempo"
+          hasHeader={false}
+          value={tempoBpm}
+          min={MIN_TEMPO_BPM}
+          max={MAX_TEMPO_BPM}
+          step={1}
           disabled={isLocked}
-          onPress={() => runAction(() => promptTempo(tempoBpm))}
-          className="flex-1 select-none items-center rounded-lg pb-1 hover:bg-foreground/5 active:bg-foreground/10">
-          <Text
-            variant="reading"
-            allowFontScaling={false}
-            className="text-[52px] leading-[60px] tracking-tighter">
-            {formatTempo(tempoBpm)}
-          </Text>
-          <Text variant="label">{SOURCE_CAPTIONS[source]}</Text>
-        </Pressable>
-        <IconButton
-          icon={Plus}
-          label="Faster"
-          variant="secondary"
-          className="h-14 w-14 rounded-full"
-          disabled={isLocked || tempoBpm >= MAX_TEMPO_BPM}
-          onPress={() => changeTempo(Math.floor(tempoBpm) + 1)}
+          formatValue={formatTempo}
+          onChange={setDraggedBpm}
+          onChangeEnd={(bpm) => {
+            setDraggedBpm(undefined)
+            void changeTempo(bpm)
+          }}
         />
       </View>
       <View className="shrink grow basis-80">

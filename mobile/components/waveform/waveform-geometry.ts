@@ -32,7 +32,7 @@ export function createBarsPath(
   for (let bar = 0; bar < barCount && getIndex(bar) < peaks.length; bar++) {
     const peak = findPeak(peaks, getIndex(bar), Math.max(getIndex(bar + 1), getIndex(bar) + 1))
     const length = Math.max(1, Math.round((peak / fullScale) * height * 0.86))
-    path += `M${(((bar + 0.5) * width) / barCount).toFixed(1)} ${(height - length) / 2}v${length}`
+    path += `M${bar * BAR_PITCH + BAR_WIDTH / 2} ${(height - length) / 2}v${length}`
   }
   return path
 }

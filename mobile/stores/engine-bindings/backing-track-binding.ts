@@ -3,6 +3,7 @@ import { listChangedCommands } from '@tonekiln/engine/packets'
 import {
   BACKING_TRACK_CODES,
   encodeBackingTrack,
+  encodeLoading,
 } from '@tonekiln/engine/practice/practice-commands'
 import { servePages } from '@tonekiln/engine/streaming/paged-audio'
 import { combineCleanups } from '@/lib/combine-cleanups'
@@ -26,8 +27,10 @@ export function bindBackingTrack({ connection }: EngineClient): () => void {
   }
 
   function serveAudio() {
-    const { audio } = useBackingAudio.getState()
+    const { request, audio, errorMessage } = useBackingAudio.getState()
     stream?.close()
+    if (!audio)
+      connection.send([encodeLoading(request !== undefined && errorMessage === undefined)])
     stream = audio && { close: servePages(connection, BACKING_TRACK_CODES, audio, reportError) }
     sendChanges()
   }
@@ -51,7 +54,7 @@ export function bindBackingTrack({ connection }: EngineClient): () => void {
     subscribeToRecords('backingTrack', followTrack),
     useProStore.subscribe(followTrack),
     useBackingAudio.subscribe(({ audio }, previous) => {
-      if (audio !== previous.audio) serveAudio()
+      if (!audio || audio !== previous.audio) serveAudio()
     }),
     useEditorStore.subscribe(({ preset }, previous) => {
       if (preset.scenes.length !== previous.preset.scenes.length) sendChanges()

@@ -13,7 +13,7 @@ import { StoredLoop, type LoopSummary } from './stored-loop'
 
 export const LOOP_TRACK_INDICES = Array.from({ length: MAX_LOOP_TRACKS }, (_, index) => index)
 
-const EMPTY_SUMMARY: LoopSummary = { canUndo: false, canRedo: false }
+const EMPTY_SUMMARY: LoopSummary = { canUndo: false, canRedo: false, isSaved: true }
 
 const useSummaries = create<Partial<Record<number, LoopSummary>>>(() => ({}))
 

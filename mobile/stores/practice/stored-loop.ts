@@ -16,6 +16,7 @@ export interface LoopSummary {
   take?: Take
   canUndo: boolean
   canRedo: boolean
+  isSaved: boolean
   /** Why the take is not saved. */
   saveError?: string
 }
@@ -93,6 +94,7 @@ export class StoredLoop {
 
   private publishSummary(): void {
     const { current, canUndo, canRedo } = this.client.history
-    this.onChange({ take: current, canUndo, canRedo, saveError: this.saveError })
+    const isSaved = current === this.saved.take
+    this.onChange({ take: current, canUndo, canRedo, isSaved, saveError: this.saveError })
   }
 }

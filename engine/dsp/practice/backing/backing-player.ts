@@ -22,6 +22,7 @@ export class BackingPlayer {
   private signal: StereoBuffer = new StereoBuffer()
   private level: Ramp = new Ramp(1)
   private fade: Ramp = new Ramp(0)
+  private isLoading: bool = false
   private seekFrame: i32 = NO_SEEK
   private renderedFrames: i32 = 0
   private framesSincePrefetch: i32 = 0
@@ -37,6 +38,7 @@ export class BackingPlayer {
   handleCommand(code: i32, payload: PayloadReader): bool {
     if (code === PracticeCommand.WriteBackingPage) this.timeline.audio.writePage(payload)
     else if (code === PracticeCommand.OpenBackingTrack) this.openTrack(payload)
+    else if (code === PracticeCommand.SetBackingLoading) this.setLoading(payload)
     else if (code === PracticeCommand.SetBackingPlayback) this.setPlayback(payload)
     else if (code === PracticeCommand.SetBackingLoop) this.setLoop(payload)
     else if (code === PracticeCommand.SetBackingCues) this.cues.setCues(payload)
@@ -46,7 +48,7 @@ export class BackingPlayer {
   }
 
   togglePlayback(): void {
-    this.isPlaying = !this.isPlaying && this.timeline.audio.frameCount > 0
+    this.isPlaying = !this.isPlaying && (this.isLoading || this.timeline.audio.frameCount > 0)
     this.cues.invalidateActiveCue()
   }
 
@@ -93,7 +95,10 @@ export class BackingPlayer {
 
   private isLoaded(): bool {
     const frame = this.getFrame()
-    return this.timeline.isLoaded(frame, frame + this.voice.stretcher.getReachFrames())
+    return (
+      !this.isLoading &&
+      this.timeline.isLoaded(frame, frame + this.voice.stretcher.getReachFrames())
+    )
   }
 
   private prefetchPages(): void {
@@ -121,8 +126,17 @@ export class BackingPlayer {
     this.timeline.loopEnd = 0
     this.timeline.alignFrame(this.getFrame(), 0)
     this.cues.clear()
-    this.stop()
+    this.seekFrame = 0
+    this.isPlaying = this.isPlaying && this.isLoading
+    this.isLoading = false
     this.prefetchPages()
+  }
+
+  private setLoading(payload: PayloadReader): void {
+    const isLoading = payload.readBool()
+    if (!payload.isValid) return
+    this.isLoading = isLoading
+    this.stop()
   }
 
   private setPlayback(payload: PayloadReader): void {

@@ -55,6 +55,7 @@ export class LoopScheduler {
   }
 
   stopAll(): void {
+    this.song.stop()
     for (let index = 0; index < LOOP_TRACK_COUNT; index++) this.stop(this.group.tracks[index])
   }
 

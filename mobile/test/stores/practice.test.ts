@@ -1,0 +1,172 @@
+import { decodeWav } from '@tonekiln/engine/audio-file/decode-wav'
+import { encodeWav } from '@tonekiln/engine/audio-file/encode-wav'
+import { LoopState, PracticeAction } from '@tonekiln/engine/protocol/practice'
+import { createFrameSource } from '@tonekiln/engine/streaming/paged-audio'
+import { getLoopId } from '@tonekiln/rig/model/practice'
+import { ProRequiredError } from '@tonekiln/rig/pro'
+import { expect, test, vi } from 'vitest'
+import { listMediaHashes } from '@/db/media'
+import { setMuted, useAudioStore } from '@/stores/audio'
+import { SAMPLE_RATE } from '@/stores/audio-settings'
+import { useEditorStore } from '@/stores/editor'
+import { useBackingAudio } from '@/stores/practice/backing-audio'
+import { importTracks, useTrackImport } from '@/stores/practice/backing-import'
+import { deleteBackingTrack, selectBackingTrack } from '@/stores/practice/backing-tracks'
+import { performAction, tapTempo, usePracticeStatus } from '@/stores/practice/engine-status'
+import { exportStems, getLoopSummary, setLoopMix, storedLoops } from '@/stores/practice/loops'
+import { setAccountUnlock } from '@/stores/pro'
+import { deleteRecord, getRecord, listRecords, saveRecord } from '@/stores/records'
+import { saveSetting } from '@/stores/settings'
+import { measurePeak } from '../../../engine/test/support/measurements'
+import { createSine } from '../../../engine/test/support/signals'
+import { startTestAudio } from '../support/test-audio'
+import { createPickedFile } from '../support/test-storage'
+
+vi.mock('expo-router', () => ({ router: { navigate: vi.fn() } }))
+
+const TONE = createSine(440, { seconds: 1, amplitude: 0.2 })
+const SONG_FILE = createPickedFile('Song.wav', encodeWav({ sampleRate: 48_000, channels: [TONE] }))
+const WAIT_OPTIONS = { timeout: 20_000, interval: 5 }
+
+async function startPractice({ isPro = false, ...services } = {}) {
+  const app = await startTestAudio(undefined, services)
+  await setMuted(false)
+  await setAccountUnlock(isPro)
+  await Promise.all(storedLoops.map((loop) => loop.load(48_000)))
+  const listen = async () => measurePeak((await app.hardware.render(new Float32Array(2400)))[0])
+  const waitUntil = (isDone) => vi.waitUntil(async () => isDone(await listen()), WAIT_OPTIONS)
+  return {
+    ...app,
+    waitUntil,
+    waitForState: (trackIndex, state) =>
+      waitUntil(() => usePracticeStatus.getState().loops[trackIndex].state === state),
+    async record(trackIndex, samples = TONE) {
+      performAction(PracticeAction.RecordLoop, trackIndex)
+      await app.hardware.render(samples)
+      performAction(PracticeAction.RecordLoop, trackIndex)
+      await app.hardware.render(new Float32Array(TONE.length))
+      await storedLoops[trackIndex].save()
+    },
+  }
+}
+
+test('a loop whose record arrives from sync or a restore plays from its media', async () => {
+  const app = await startPractice()
+  await app.record(0)
+  const record = getRecord('loop', getLoopId(1))
+  await deleteRecord('loop', record.id)
+  await app.waitForState(0, LoopState.Empty)
+
+  await saveRecord('loop', record)
+  await app.waitForState(0, LoopState.Stopped)
+  performAction(PracticeAction.PlayLoop)
+  expect(await app.waitUntil((peak) => peak > 0.19 && peak)).toBeCloseTo(0.2)
+})
+
+test('an overdub replaces the saved file, and undo saves the earlier one again', async () => {
+  const app = await startPractice()
+  await app.record(0, createSine(123, { amplitude: 0.2 }))
+  const [firstHash] = await listMediaHashes()
+  await app.record(0)
+  expect(await listMediaHashes()).toEqual([expect.not.stringMatching(firstHash)])
+
+  performAction(PracticeAction.UndoLoop)
+  await app.waitUntil(() => listRecords('loop')[0].contentHash === firstHash)
+  await storedLoops[0].save()
+})
+
+test('a loop that cannot be saved plays on, says so, and is saved on a retry', async () => {
+  const app = await startPractice()
+  vi.spyOn(console, 'warn').mockImplementation(() => {})
+  const write = vi.spyOn(app.services.files, 'write').mockRejectedValue(new Error('disk full'))
+  await app.record(0)
+  expect(getLoopSummary(0).saveError).toContain('disk full')
+  await app.waitUntil((peak) => peak > 0.19)
+
+  write.mockRestore()
+  await storedLoops[0].save()
+  expect(listRecords('loop')).toMatchObject([{ frameCount: TONE.length }])
+})
+
+test('a loop keeps its duration at another sample rate, and its file stays as recorded', async () => {
+  async function decodeAudio(bytes) {
+    const repeatFrames = (samples) =>
+      Float32Array.from({ length: samples.length * 2 }, (_, frame) => samples[frame >> 1])
+    return { ...createFrameSource(decodeWav(bytes).channels.map(repeatFrames)), dispose() {} }
+  }
+  const app = await startPractice({ audioDecoder: { decodeAudio } })
+  await app.record(0)
+  await saveSetting(SAMPLE_RATE, 96_000)
+  await vi.waitUntil(() => useAudioStore.getState().format?.sampleRate === 96_000, WAIT_OPTIONS)
+  await app.waitForState(0, LoopState.Stopped)
+  expect(usePracticeStatus.getState().loops[0].lengthSeconds).toBe(1)
+  expect(listRecords('loop')).toMatchObject([{ sampleRate: 48_000 }])
+})
+
+test('without Pro, a stored second track is silent and stays stored', async () => {
+  const app = await startPractice({ isPro: true })
+  await app.record(1)
+  await setAccountUnlock(false)
+  performAction(PracticeAction.ToggleAllLoops)
+  await app.waitUntil((peak) => peak === 0)
+  expect(listRecords('loop')).toMatchObject([{ trackIndex: 2 }])
+})
+
+test('losing Pro stops a backing track, which stays stored', async () => {
+  const app = await startPractice({ isPro: true })
+  await importTracks([SONG_FILE])
+  await app.waitUntil(() => useBackingAudio.getState().peaks)
+  performAction(PracticeAction.ToggleBackingTrack)
+  await app.waitUntil((peak) => peak > 0.09)
+  await setAccountUnlock(false)
+  const [output] = await app.hardware.render(new Float32Array(4800))
+  expect(measurePeak(output.subarray(600))).toBe(0)
+  expect(listRecords('backingTrack')).toMatchObject([{ name: 'Song' }])
+})
+
+test('a track that is started while it still loads plays once it has', async () => {
+  const app = await startPractice({ isPro: true })
+  await importTracks([SONG_FILE])
+  await selectBackingTrack(undefined)
+  void selectBackingTrack(listRecords('backingTrack')[0].id)
+  performAction(PracticeAction.ToggleBackingTrack)
+  expect(await app.waitUntil((peak) => peak > 0.09 && peak)).toBeCloseTo(0.1)
+})
+
+test.each([
+  ['recording a second track', async () => performAction(PracticeAction.RecordLoop, 1)],
+  ['mixing a second track', () => setLoopMix(1, { pan: 50 })],
+  ['exporting stems', exportStems],
+  ['importing a backing track', () => importTracks([SONG_FILE])],
+  ['selecting a backing track', () => selectBackingTrack(getLoopId(1))],
+  ['playing a backing track', async () => performAction(PracticeAction.ToggleBackingTrack)],
+])('%s needs Pro', async (_, action) => {
+  await startPractice()
+  await expect(action()).rejects.toThrow(ProRequiredError)
+})
+
+test('a refused file leaves nothing behind, and the next one is still imported', async () => {
+  await startPractice({ isPro: true })
+  await importTracks([createPickedFile('Lyrics.wav', Uint8Array.of(1, 2, 3)), SONG_FILE])
+  expect(useTrackImport.getState().refusals).toMatchObject([{ fileName: 'Lyrics.wav' }])
+  expect(await listMediaHashes()).toEqual(
+    listRecords('backingTrack').map(({ contentHash }) => contentHash)
+  )
+})
+
+test('deleting a track frees its file and its decoded audio', async () => {
+  const app = await startPractice({ isPro: true })
+  await importTracks([SONG_FILE])
+  const audio = await app.waitUntil(() => useBackingAudio.getState().audio)
+  await deleteBackingTrack(listRecords('backingTrack')[0])
+  expect(await listMediaHashes()).toEqual([])
+  expect(audio.dispose).toHaveBeenCalledOnce()
+})
+
+test("a tapped tempo becomes the preset's tempo", async () => {
+  const app = await startPractice()
+  tapTempo()
+  await app.hardware.render(new Float32Array(32_000))
+  tapTempo()
+  expect(useEditorStore.getState().preset.tempoBpm).toBe(90)
+})
