@@ -52,7 +52,7 @@ test('a drum pattern plays, and brings its time signature', async ({ app, page }
 })
 
 test('a loop comes back after a restart, and exports as WAV', async ({ app, page }) => {
-  await app.open({ path: '/practice' })
+  await app.open({ path: '/practice', isSoundOn: true })
   await recordLoop(page, 'loop')
   await expect(page.getByText('Saved', { exact: true })).toBeVisible()
 
@@ -69,7 +69,7 @@ test('a loop comes back after a restart, and exports as WAV', async ({ app, page
 })
 
 test('two tracks play in song order, and export as stems', async ({ app, page }) => {
-  await app.open({ path: '/multitrack', isPro: true })
+  await app.open({ path: '/multitrack', isPro: true, isSoundOn: true })
   await page.getByRole('radio', { name: 'Song order' }).click()
   await recordLoop(page, 'track 1')
   await recordLoop(page, 'track 3')

@@ -3,6 +3,9 @@ import { addSamples, clearSamples, isUsableSignal } from '../primitives/samples'
 
 export const NO_PAGE = -1
 
+const incomingLeft = new StaticArray<f32>(PAGE_FRAMES)
+const incomingRight = new StaticArray<f32>(PAGE_FRAMES)
+
 /** One cached page. It holds the sum of what the client sent and what was recorded onto it. */
 export class PageSlot {
   pageIndex: i32 = NO_PAGE
@@ -20,12 +23,15 @@ export class PageSlot {
   }
 
   /** A page with a non-finite sample counts as silence. */
-  loadSamples(left: StaticArray<f32>, right: StaticArray<f32>, frameCount: i32): void {
+  loadSamples(leftAddress: usize, rightAddress: usize, frameCount: i32): void {
+    memory.copy(changetype<usize>(incomingLeft), leftAddress, usize(frameCount) * 4)
+    memory.copy(changetype<usize>(incomingRight), rightAddress, usize(frameCount) * 4)
     this.isLoaded = true
-    if (!isUsableSignal(left, frameCount) || !isUsableSignal(right, frameCount)) return
+    if (!isUsableSignal(incomingLeft, frameCount) || !isUsableSignal(incomingRight, frameCount))
+      return
     this.prepareWrite()
-    addSamples(this.left, left, frameCount)
-    addSamples(this.right, right, frameCount)
+    addSamples(this.left, incomingLeft, frameCount)
+    addSamples(this.right, incomingRight, frameCount)
   }
 
   prepareWrite(): void {

@@ -77,11 +77,7 @@ export class PagedAudio {
     const left = payload.readBytes(pageFrames * 4)
     const right = this.channelCount === 2 ? payload.readBytes(pageFrames * 4) : left
     if (!payload.isValid) return
-    slot.loadSamples(
-      changetype<StaticArray<f32>>(left),
-      changetype<StaticArray<f32>>(right),
-      pageFrames
-    )
+    slot.loadSamples(left, right, pageFrames)
     this.requestMissingPages()
   }
 

@@ -170,6 +170,19 @@ test('a long loop plays on while the client is busy for 5 s at a time', async ()
   expectIdentical(sliceSeconds(output, 0.01), sliceSeconds(played, 0.01, 15))
 })
 
+test('an overdub loses nothing while the client is busy for longer than the cache lasts', async () => {
+  const [base, overdub] = [createTakeNoise(10), createTakeNoise(10, 2)]
+  const engine = await startLoop(base)
+  engine.perform(PracticeAction.RecordLoop)
+  await engine.play(overdub, 9 * 48_000)
+  engine.perform(PracticeAction.RecordLoop)
+  const [output] = await engine.play(10)
+  expectIdentical(
+    sliceSeconds(output, 0.02, 9.98),
+    sliceSeconds(mixSignals(base, overdub), 0.02, 9.98)
+  )
+})
+
 test('one switch steps through record, play, overdub and play', async () => {
   const engine = await createPracticeEngine()
   const states = []

@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest'
-import { ANY_MIDI_CHANNEL, MidiCommand } from '../../protocol/midi'
 import { PracticeAction, TempoSource } from '../../protocol/practice'
-import { encodeCommand } from '../../src/packets'
+import { sendMidiBytes, setMidiFilter } from '../../src/midi/midi-input'
 import { createImpulses, findOnsets } from '../support/onsets'
 import { createPracticeEngine } from '../support/practice-engine'
 import { createNoise } from '../support/signals'
@@ -20,10 +19,9 @@ async function connectClock(settings = {}) {
   let tickCount = 0
 
   function sendBytes(...bytes) {
-    const microseconds = Math.round((frame / SAMPLE_RATE) * 1e6)
-    connection.send([
-      encodeCommand(MidiCommand.ReceiveBytes, 0, microseconds, Uint8Array.from(bytes)),
-    ])
+    sendMidiBytes(connection, Uint8Array.from(bytes), {
+      timeMilliseconds: (frame / SAMPLE_RATE) * 1000,
+    })
   }
 
   /** Returns the times of the output's onsets. With `hasNote`, an impulse is played after one beat. */
@@ -47,7 +45,7 @@ async function connectClock(settings = {}) {
     return onsetSeconds
   }
 
-  connection.send([encodeCommand(MidiCommand.SetFilter, ANY_MIDI_CHANNEL, true)])
+  setMidiFilter(connection, null, true)
   sendBytes(START)
   return { engine, playBeats }
 }
@@ -67,7 +65,6 @@ test('a loop stays within 3 ms of a jittery clock for 100 bars', async () => {
   const errors = onsetSeconds.map((seconds, bar) =>
     Math.abs(seconds - ((13 + bar * 4) * 60) / tempoBpm)
   )
-  console.log('FIG clock', Math.max(...errors))
   expect(errors).toHaveLength(100)
   expect(Math.max(...errors)).toBeLessThan(0.003)
 })

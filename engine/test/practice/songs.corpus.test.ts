@@ -43,7 +43,6 @@ describe.each(readdirSync(SONG_DIRECTORY))('%s', (fileName) => {
     const [output] = await renderTrack(channels, fields)
     const error =
       measureShiftCents(channels[0], output, fields.keyShift * 100) - fields.keyShift * 100
-    console.log('FIG cents', fileName, error)
     expect(Math.abs(error)).toBeLessThan(3)
   })
 
@@ -55,7 +54,6 @@ describe.each(readdirSync(SONG_DIRECTORY))('%s', (fileName) => {
     )
     const expectedFrame = (channels[0].length + 24_000) / (fields.tempoPct / 100)
     const markFrame = findPeakIndex(output.fill(0, 0, expectedFrame - 9000))
-    console.log('FIG duration', fileName, markFrame / expectedFrame - 1)
     expect(Math.abs(markFrame / expectedFrame - 1)).toBeLessThan(0.001)
   })
 

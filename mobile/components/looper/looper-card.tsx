@@ -6,6 +6,7 @@ import { LevelSlider } from '@/components/practice/level-slider'
 import { Badge } from '@/components/ui/badge'
 import { Banner } from '@/components/ui/banner'
 import { Card } from '@/components/ui/card'
+import { Text } from '@/components/ui/text'
 import { runAction } from '@/lib/run-action'
 import { usePracticeStatus } from '@/stores/practice/engine-status'
 import { setLoopMix, useLoopSummary } from '@/stores/practice/loops'
@@ -27,13 +28,13 @@ export function LooperCard() {
   return (
     <Card
       title="Looper"
-      description="Press twice to stop. Hold to undo."
       action={take && isSaved && <Badge label="Saved" tone="success" icon={Check} />}
       className="grow">
       <LoopDisplay trackIndex={0} className="grow" />
       <View className="flex-row gap-2">
         <LoopButtons trackIndex={0} name="loop" variant="secondary" className="grow" />
       </View>
+      <Text variant="muted">Press the switch twice to stop, or hold it to undo.</Text>
       <LoopSaveBanner trackIndex={0} />
       {(isSilenced || areOthersActive) && (
         <Banner

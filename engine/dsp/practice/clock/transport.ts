@@ -11,7 +11,7 @@ export class Transport {
   /** The start of the current chunk. Between chunks, that of the next one. */
   beat: f64 = 0
   tempoBpm: f64 = 0
-  framesPerBeat: f64 = 1
+  framesPerBeat: f64 = Infinity
   pulsesPerBar: i32 = 4
   barBeats: f64 = 4
   /** The start of bar 0. */
