@@ -20,6 +20,7 @@ const CONTENT_HASH_PATTERN = /\b[0-9a-f]{64}\b/g
 const pinnedHashes = new Set<string>()
 /** Orders pinning against deletion. */
 const enqueueTask = createTaskQueue()
+const runningWrites = new Map<string, Promise<void>>()
 
 /** Stores a file under its content hash. If that is not `expectedHash`, nothing is stored. */
 export async function storeMedia(chunks: Chunks, expectedHash?: string): Promise<StoredMedia> {
@@ -44,16 +45,32 @@ export async function storeMedia(chunks: Chunks, expectedHash?: string): Promise
 
 /** For content whose hash the caller has just computed. */
 export async function storeHashedMedia(contentHash: string, bytes: Uint8Array): Promise<void> {
-  if (await hasMedia(contentHash)) return
-  await getServices().files.write(getMediaPath(contentHash), [bytes])
+  if (!(await hasMedia(contentHash))) await writeMedia(contentHash, [bytes])
+}
+
+/** The caller has verified `contentHash`. Concurrent calls for one hash share a write. */
+export function writeMedia(contentHash: string, chunks: Chunks): Promise<void> {
+  const write =
+    runningWrites.get(contentHash) ??
+    getServices()
+      .files.write(getMediaPath(contentHash), chunks)
+      .finally(() => runningWrites.delete(contentHash))
+  runningWrites.set(contentHash, write)
+  return write
 }
 
 /** A file that this finds stays until the next start or `releaseMedia`, so a row may name it. */
-export function hasMedia(contentHash: string): Promise<boolean> {
-  return enqueueTask(async () => {
-    pinnedHashes.add(contentHash)
-    return (await openMedia(contentHash)) !== undefined
-  })
+export async function hasMedia(contentHash: string): Promise<boolean> {
+  await pinMedia([contentHash])
+  return (await openMedia(contentHash)) !== undefined
+}
+
+/** As `hasMedia` for many files, with one directory listing. */
+export async function listMissingMedia(contentHashes: string[]): Promise<string[]> {
+  if (contentHashes.length === 0) return []
+  await pinMedia(contentHashes)
+  const storedHashes = new Set(await listMediaHashes())
+  return contentHashes.filter((contentHash) => !storedHashes.has(contentHash))
 }
 
 export function openMedia(contentHash: string): Promise<ByteSource | undefined> {
@@ -86,6 +103,12 @@ export function releaseMediaFiles(contentHashes: string[]): Promise<void> {
 
 export async function removeUnreferencedMedia(): Promise<void> {
   await removeIfUnreferenced(await listMediaHashes())
+}
+
+function pinMedia(contentHashes: string[]): Promise<void> {
+  return enqueueTask(async () => {
+    for (const contentHash of contentHashes) pinnedHashes.add(contentHash)
+  })
 }
 
 function removeIfUnreferenced(contentHashes: string[]): Promise<void> {

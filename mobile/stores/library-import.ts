@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@tonekiln/rig/archive/file-batches'
 import {
   deriveLibraryName,
   listImportCandidates,
@@ -39,8 +40,7 @@ interface StagedCandidate {
   file: ModelFile
 }
 
-/** Every commit redraws the library, so a pack is committed in groups. */
-const FILES_PER_COMMIT = 25
+type StagingOutcome = { file: ModelFile } | { error: unknown }
 
 const enqueueImport = createTaskQueue()
 
@@ -58,7 +58,7 @@ export async function importFiles(pickedFiles: PickedFile[]): Promise<ModelFile[
   return results.flatMap(({ file }) => file ?? [])
 }
 
-/** Stops after the current file. The files imported so far stay. */
+/** Stops after the current batch of files. The files imported so far stay. */
 export function cancelImport(): void {
   useImportStore.setState({ isCancelled: true })
 }
@@ -86,27 +86,38 @@ async function runImport(pickedFiles: PickedFile[]): Promise<ImportResult[]> {
 /** A pack that cannot be opened becomes one candidate that is refused with the reason. */
 function listCandidates(file: PickedFile): Promise<ImportCandidate[]> {
   return listImportCandidates(file.name, file).catch((error) => [
-    { fileName: file.name, readBytes: () => Promise.reject(error) },
+    { fileName: file.name, size: 0, readBytes: () => Promise.reject(error) },
   ])
 }
 
+/** Commits once a batch, because every commit redraws the library. */
 async function importCandidates(candidates: ImportCandidate[]): Promise<ImportResult[]> {
   const results: ImportResult[] = []
-  const staged: StagedCandidate[] = []
-  for (const [completedCount, { fileName, readBytes }] of candidates.entries()) {
+  for (const batch of splitIntoBatches(candidates)) {
     if (useImportStore.getState().isCancelled) break
-    useImportStore.setState({
-      progress: { fileName, completedCount, totalCount: candidates.length },
-    })
-    try {
-      const request = { name: deriveLibraryName(fileName), bytes: await readBytes() }
-      staged.push({ fileName, file: await stageLibraryFile(request) })
-    } catch (error) {
-      results.push(describeRefusal(fileName, error))
+    const pendingOutcomes = batch.map(stageCandidate)
+    const staged: StagedCandidate[] = []
+    for (const [index, { fileName }] of batch.entries()) {
+      const completedCount = results.length + staged.length
+      useImportStore.setState({
+        progress: { fileName, completedCount, totalCount: candidates.length },
+      })
+      const outcome = await pendingOutcomes[index]
+      if ('error' in outcome) results.push(describeRefusal(fileName, outcome.error))
+      else staged.push({ fileName, file: outcome.file })
     }
-    if (staged.length === FILES_PER_COMMIT) results.push(...(await commitGroup(staged.splice(0))))
+    results.push(...(await commitGroup(staged)))
   }
-  return [...results, ...(await commitGroup(staged))]
+  return results
+}
+
+async function stageCandidate({ fileName, readBytes }: ImportCandidate): Promise<StagingOutcome> {
+  try {
+    const request = { name: deriveLibraryName(fileName), bytes: await readBytes() }
+    return { file: await stageLibraryFile(request) }
+  } catch (error) {
+    return { error }
+  }
 }
 
 async function commitGroup(group: StagedCandidate[]): Promise<ImportResult[]> {

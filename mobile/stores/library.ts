@@ -4,6 +4,7 @@ import type { ModelFile } from '@tonekiln/rig/model/library'
 import type { Preset } from '@tonekiln/rig/model/preset'
 import { UserError } from '@tonekiln/rig/user-error'
 import { releaseMedia, releaseMediaFiles, storeHashedMedia } from '@/db/media'
+import { createTaskQueue } from '@/lib/task-queue'
 import { getServices } from '@/services/services'
 import { findLibraryFile, listPresetsUsingFile } from './library-queries'
 import { listRecords, updateRecords, type RecordBatch } from './records'
@@ -22,6 +23,9 @@ export interface ImportedFile {
   file: ModelFile
   isDuplicate: boolean
 }
+
+/** Keeps an import to one worker, so that it cannot delay the files of a preset that is opening. */
+const enqueueInspection = createTaskQueue()
 
 export class FileInUseError extends UserError {
   constructor(readonly presets: Preset[]) {
@@ -92,7 +96,9 @@ function listFileRecords(contentHash: string): ModelFile[] {
 
 async function createFileRecord(request: LibraryImport, contentHash: string): Promise<ModelFile> {
   const { name, bytes, remoteId, maker, gear } = request
-  const details = await getServices().jobs.runJob('inspectLibraryFile', { bytes })
+  const details = await enqueueInspection(() =>
+    getServices().jobs.runJob('inspectLibraryFile', { bytes })
+  )
   return {
     ...details,
     id: createId(),

@@ -22,12 +22,13 @@ export async function computeContentHash(
 
 /** Reuses one buffer, so each block is valid only until the next one is requested. */
 async function* splitIntoBlocks(chunks: Chunks): AsyncGenerator<Uint8Array> {
-  const block = new Uint8Array(HASH_BLOCK_BYTES)
+  let block = new Uint8Array(0)
   let blockLength = 0
   for await (const chunk of chunks) {
     let offset = 0
     while (offset < chunk.length) {
       const slice = chunk.subarray(offset, offset + HASH_BLOCK_BYTES - blockLength)
+      block = ensureCapacity(block, blockLength + slice.length)
       block.set(slice, blockLength)
       offset += slice.length
       blockLength += slice.length
@@ -38,4 +39,12 @@ async function* splitIntoBlocks(chunks: Chunks): AsyncGenerator<Uint8Array> {
     }
   }
   if (blockLength > 0) yield block.subarray(0, blockLength)
+}
+
+/** Grows on demand, because a full block for each of many small files forces garbage collections. */
+function ensureCapacity(block: Uint8Array<ArrayBuffer>, byteCount: number) {
+  if (byteCount <= block.length) return block
+  const grownBlock = new Uint8Array(Math.min(2 * byteCount, HASH_BLOCK_BYTES))
+  grownBlock.set(block)
+  return grownBlock
 }

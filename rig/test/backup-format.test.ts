@@ -1,5 +1,5 @@
 import fastCheck from 'fast-check'
-import { strToU8, unzipSync, zipSync } from 'fflate'
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import { describe, expect, test } from 'vitest'
 import { createByteSource } from '../src/archive/byte-source'
 import { BackupReader } from '../src/backup/backup-reader'
@@ -15,6 +15,7 @@ import {
   createArchive,
   createFileRecord,
   createInvalidArchives,
+  editArchive,
 } from './support/backup-fixtures'
 
 const preset = createPreset({ name: 'Léad "Ω" 🎸' })
@@ -77,6 +78,20 @@ describe('a backup archive', () => {
         }
       )
     )
+  })
+
+  test('refuses media that is listed under the hash of other content', async () => {
+    const [original, replacement] = [strToU8('original'), strToU8('replacement')]
+    const { contentHash } = await createFileRecord(original)
+    const { contentHash: checksum } = await createFileRecord(replacement)
+    const archive = editArchive(await createArchive({}, [original]), (entries) => {
+      const manifest = JSON.parse(strFromU8(entries['manifest.json']))
+      manifest.checksums[`media/${contentHash}`] = checksum
+      entries['manifest.json'] = strToU8(JSON.stringify(manifest))
+      entries[`media/${contentHash}`] = replacement
+    })
+    const reader = await openVerified(archive)
+    expect(() => reader.findMedia(contentHash)).toThrow('damaged')
   })
 
   test('refuses a record that breaks a rule', async () => {

@@ -8,6 +8,9 @@ interface MovableFileHandle extends FileSystemFileHandle {
   move(directory: FileSystemDirectoryHandle, name: string): Promise<void>
 }
 
+/** Every look-up is a round trip to the browser's storage process. */
+const directoryCache = new Map<string, FileSystemDirectoryHandle>()
+
 /** Stores files in the origin private file system. */
 export const fileStore: FileStore = {
   write: (path, chunks) =>
@@ -61,8 +64,12 @@ async function getFileHandle(path: string, options?: FileSystemGetFileOptions) {
 }
 
 async function getDirectory(name: string, options?: FileSystemGetDirectoryOptions) {
+  const cachedDirectory = directoryCache.get(name)
+  if (cachedDirectory) return cachedDirectory
   const root = await navigator.storage.getDirectory()
-  return root.getDirectoryHandle(name, options)
+  const directory = await root.getDirectoryHandle(name, options)
+  directoryCache.set(name, directory)
+  return directory
 }
 
 function ignoreNotFound(error: unknown): undefined {

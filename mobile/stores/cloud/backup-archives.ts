@@ -5,14 +5,14 @@ import {
   type CloudBackup,
 } from '@tonekiln/rig/api/backups'
 import type { Chunks } from '@tonekiln/rig/archive/byte-source'
-import type { ZipEntry } from '@tonekiln/rig/archive/zip-reader'
+import { processInBatches, sumFileSizes } from '@tonekiln/rig/archive/file-batches'
 import { BackupReader } from '@tonekiln/rig/backup/backup-reader'
 import { writeBackup } from '@tonekiln/rig/backup/backup-writer'
 import { mapRecordKinds } from '@tonekiln/rig/backup/manifest'
 import { createProgressTracker } from '@tonekiln/rig/backup/progress'
 import type { RecordKind, RecordOf } from '@tonekiln/rig/model/records'
 import { listContentHashes } from '@tonekiln/rig/sync/media-references'
-import { hasMedia, openMedia, storeMedia } from '@/db/media'
+import { listMissingMedia, openMedia, writeMedia } from '@/db/media'
 import { createUploadForm, downloadFile } from '@/services/cloud/transfers'
 import { getServices } from '@/services/services'
 import { createTemporaryPath } from '@/services/storage/file-paths'
@@ -78,16 +78,14 @@ export async function unpackBackup(reader: BackupReader, kinds: RecordKind[]) {
 }
 
 async function unpackMedia(reader: BackupReader, contentHashes: string[]): Promise<void> {
-  const missingEntries = new Map<string, ZipEntry>()
-  for (const contentHash of contentHashes) {
+  const entries = (await listMissingMedia(contentHashes)).flatMap((contentHash) => {
     const entry = reader.findMedia(contentHash)
-    if (!(await hasMedia(contentHash)) && entry) missingEntries.set(contentHash, entry)
-  }
-  const totalBytes = [...missingEntries.values()].reduce((total, { size }) => total + size, 0)
-  const trackProgress = createProgressTracker(totalBytes, startPhase('Restoring'))
-  for (const [contentHash, entry] of missingEntries) {
-    await storeMedia(trackProgress(entry.readChunks()), contentHash)
-  }
+    return entry ? { ...entry, contentHash } : []
+  })
+  const trackProgress = createProgressTracker(sumFileSizes(entries), startPhase('Restoring'))
+  await processInBatches(entries, ({ contentHash, readChunks }) =>
+    writeMedia(contentHash, trackProgress(readChunks()))
+  )
 }
 
 async function processTemporaryFile<Result>(

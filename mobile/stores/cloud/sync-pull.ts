@@ -2,7 +2,7 @@ import { pullResponseSchema, type PullQuery, type SyncChange } from '@tonekiln/r
 import type { RecordKind } from '@tonekiln/rig/model/records'
 import { listContentHashes } from '@tonekiln/rig/sync/media-references'
 import { commitAtomically, runDatabaseTask } from '@/db/client'
-import { hasMedia, storeMedia } from '@/db/media'
+import { listMissingMedia, storeMedia } from '@/db/media'
 import { mergeRows, type ReplicaRow } from '@/db/replica'
 import { isRefusal } from '@/services/cloud/cloud-errors'
 import { downloadFile } from '@/services/cloud/transfers'
@@ -29,9 +29,8 @@ export async function pullChanges({ replicaId, cursor }: DataOwner): Promise<voi
 
 /** Stores media before its records, and moves the cursor last. */
 async function storePage(changes: SyncChange[], cursor: number): Promise<void> {
-  for (const contentHash of listContentHashes(changes.map(({ data }) => data))) {
-    if (!(await hasMedia(contentHash))) await downloadMedia(contentHash)
-  }
+  const contentHashes = listContentHashes(changes.map(({ data }) => data))
+  for (const contentHash of await listMissingMedia(contentHashes)) await downloadMedia(contentHash)
   if (changes.length > 0) await applyChanges(changes)
   await updateDataOwner({ cursor })
 }

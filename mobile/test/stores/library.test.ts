@@ -1,3 +1,4 @@
+import { MAX_BATCH_FILES } from '@tonekiln/rig/archive/file-batches'
 import { loadFileIntoPreset } from '@tonekiln/rig/library/load-file-edit'
 import { MAX_IMPULSE_RESPONSE_BYTES } from '@tonekiln/rig/limits'
 import { createPreset, DEFAULT_BANK_ID } from '@tonekiln/rig/model/defaults'
@@ -117,14 +118,15 @@ describe('import', () => {
     ])
   })
 
-  test('stops after the current file when cancelled', async () => {
+  test('stops after the current batch when cancelled', async () => {
     onTestFinished(
       useImportStore.subscribe(({ progress, isCancelled }) => {
         if (progress?.completedCount === 1 && !isCancelled) cancelImport()
       })
     )
-    await importNamedFiles({ a: CAPTURE, b: IMPULSE_RESPONSE, c: generateImpulseResponse(0.1) })
-    expect(listFileNames()).toEqual(['a', 'b'])
+    const firstBatch = Array(MAX_BATCH_FILES).fill(createPickedFile('cab', IMPULSE_RESPONSE))
+    await importFiles([...firstBatch, createPickedFile('amp', CAPTURE)])
+    expect(listFileNames()).toEqual(['cab'])
   })
 
   test('of a download records its source and remote id', async () => {

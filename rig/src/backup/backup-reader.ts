@@ -1,6 +1,7 @@
 import { strFromU8 } from 'fflate'
 import { z } from 'zod'
 import type { ByteSource } from '../archive/byte-source'
+import { processInBatches, sumFileSizes } from '../archive/file-batches'
 import { DamagedArchiveError, openZip, type ZipEntry } from '../archive/zip-reader'
 import { computeContentHash, type ComputeSha256 } from '../content-hash'
 import { MAX_BACKUP_BYTES, MEGABYTE } from '../limits'
@@ -45,15 +46,12 @@ export class BackupReader {
   }
 
   async verifyChecksums(onProgress?: ReportProgress): Promise<void> {
-    const totalBytes = [...this.entries.values()].reduce((total, { size }) => total + size, 0)
-    const trackProgress = createProgressTracker(totalBytes, onProgress)
-    for (const [name, entry] of this.entries) {
-      const checksum = await computeContentHash(
-        trackProgress(entry.readChunks()),
-        this.computeSha256
-      )
+    const entries = Array.from(this.entries, ([name, entry]) => ({ ...entry, name }))
+    const trackProgress = createProgressTracker(sumFileSizes(entries), onProgress)
+    await processInBatches(entries, async ({ name, readChunks }) => {
+      const checksum = await computeContentHash(trackProgress(readChunks()), this.computeSha256)
       if (checksum !== this.manifest.checksums[name]) rejectAsDamaged()
-    }
+    })
   }
 
   async readRecords(kind: RecordKind): Promise<RecordOf<RecordKind>[]> {
@@ -66,8 +64,12 @@ export class BackupReader {
     )
   }
 
+  /** After `verifyChecksums`, the content of the returned entry is known to have `contentHash`. */
   findMedia(contentHash: string): ZipEntry | undefined {
-    return this.entries.get(getMediaEntryName(contentHash))
+    const name = getMediaEntryName(contentHash)
+    const entry = this.entries.get(name)
+    if (entry && this.manifest.checksums[name] !== contentHash) rejectAsDamaged()
+    return entry
   }
 }
 

@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate'
 import { createByteSource, readChunks, type ByteSource } from '../archive/byte-source'
+import { sumFileSizes } from '../archive/file-batches'
 import { OversizedArchiveError } from '../archive/zip-reader'
 import { writeZip } from '../archive/zip-writer'
 import { computeContentHash, type ComputeSha256 } from '../content-hash'
@@ -44,7 +45,7 @@ export async function writeBackup(contents: BackupContents, onProgress?: ReportP
     checksums: Object.fromEntries(payload.map(({ name, checksum }) => [name, checksum])),
   }
   const entries = [createJsonEntry(MANIFEST_ENTRY, manifest), ...payload]
-  const totalBytes = entries.reduce((total, { source }) => total + source.size, 0)
+  const totalBytes = sumFileSizes(entries.map(({ source }) => source))
   if (totalBytes + entries.length * ENTRY_OVERHEAD_BYTES > MAX_BACKUP_BYTES) {
     throw new OversizedArchiveError({ subject: 'This backup', maxBytes: MAX_BACKUP_BYTES })
   }
@@ -70,13 +71,14 @@ function listRecordEntries({ records, computeSha256 }: BackupContents) {
 
 /** A record whose media this device lacks is backed up without it. */
 async function listMediaEntries({ records, openMedia }: BackupContents) {
-  const entries: (Entry & { checksum: string })[] = []
-  for (const checksum of listContentHashes(Object.values(records).flat())) {
-    const source = await openMedia(checksum)
-    if (source)
-      entries.push({ name: getMediaEntryName(checksum), source, checksum, isCompressed: false })
-  }
-  return entries
+  const checksums = listContentHashes(Object.values(records).flat())
+  const sources = await Promise.all(checksums.map((checksum) => openMedia(checksum)))
+  return checksums.flatMap((checksum, index) => {
+    const source = sources[index]
+    return source
+      ? { name: getMediaEntryName(checksum), source, checksum, isCompressed: false }
+      : []
+  })
 }
 
 function createJsonEntry(name: string, value: unknown): Entry {

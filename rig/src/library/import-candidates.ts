@@ -7,6 +7,7 @@ import { UserError } from '../user-error'
 /** A file that may be a capture or an impulse response. Nothing is read until `readBytes`. */
 export interface ImportCandidate {
   fileName: string
+  size: number
   readBytes(): Promise<Uint8Array>
 }
 
@@ -62,6 +63,7 @@ async function listPackCandidates(source: ByteSource): Promise<ImportCandidate[]
 function createCandidate(fileName: string, size: number, readBytes: () => Promise<Uint8Array>) {
   return {
     fileName,
+    size,
     readBytes: size > MAX_IMPULSE_RESPONSE_BYTES ? refuseOversizedFile : readBytes,
   }
 }
