@@ -134,10 +134,35 @@ describe('a session', () => {
     expect((await createHttpClient(url, data.token).get('/me')).status).toBe(200)
   })
 
-  test('accepts each refresh token once', async () => {
+  test('survives a lost refresh reply', async () => {
+    const { signIn, anonymous } = await startTestServer()
+    const user = await signIn()
+    await anonymous.post('/auth/refresh', user.tokens)
+    await user.get('/me')
+    expect((await anonymous.post('/auth/refresh', user.tokens)).status).toBe(200)
+  })
+
+  test('refuses the refresh token of a lost reply after the retry', async () => {
     const { signIn, anonymous } = await startTestServer()
     const { tokens } = await signIn()
+    const { data: lostTokens } = await anonymous.post('/auth/refresh', tokens)
     await anonymous.post('/auth/refresh', tokens)
+    expect((await anonymous.post('/auth/refresh', lostTokens)).status).toBe(401)
+  })
+
+  test('refuses a refresh token once the next access token has been used', async () => {
+    const { url, signIn, anonymous } = await startTestServer()
+    const { tokens } = await signIn()
+    const { data } = await anonymous.post('/auth/refresh', tokens)
+    await createHttpClient(url, data.token).get('/me')
+    expect((await anonymous.post('/auth/refresh', tokens)).status).toBe(401)
+  })
+
+  test('refuses a refresh token once the next refresh token has been used', async () => {
+    const { signIn, anonymous } = await startTestServer()
+    const { tokens } = await signIn()
+    const { data } = await anonymous.post('/auth/refresh', tokens)
+    await anonymous.post('/auth/refresh', data)
     expect((await anonymous.post('/auth/refresh', tokens)).status).toBe(401)
   })
 

@@ -63,7 +63,7 @@ export class ApiClient {
     }
   }
 
-  /** A refresh token works once, so concurrent callers share one request. */
+  /** A second refresh would revoke the first one's token, so concurrent callers share one request. */
   private refreshTokens(): Promise<SessionTokens> {
     this.runningRefresh ??= this.requestRefresh().finally(() => (this.runningRefresh = undefined))
     return this.runningRefresh

@@ -3,6 +3,7 @@ import type { Session } from '../db/sessions'
 
 interface Claims {
   sid: string
+  rotationCount: number
   exp: number
 }
 
@@ -16,12 +17,15 @@ export class AccessTokens {
   /** Verifying a signature through Web Crypto would be the largest cost of a request. */
   private readonly verifiedClaims = new Map<string, Claims>()
 
-  constructor(secret: string) {
+  constructor(
+    secret: string,
+    private readonly onFirstUse: (sessionId: string, rotationCount: number) => void
+  ) {
     this.key = Buffer.from(secret)
   }
 
   signToken(session: Session): Promise<string> {
-    return new SignJWT({ sid: session.id })
+    return new SignJWT({ sid: session.id, rotationCount: session.rotationCount })
       .setProtectedHeader({ alg: ALGORITHM })
       .setSubject(session.userId)
       .setIssuedAt()
@@ -38,6 +42,7 @@ export class AccessTokens {
   private async verifyToken(token: string): Promise<Claims | undefined> {
     try {
       const { payload } = await jwtVerify<Claims>(token, this.key, { algorithms: [ALGORITHM] })
+      this.onFirstUse(payload.sid, payload.rotationCount)
       if (this.verifiedClaims.size >= MAX_CACHED_TOKENS) this.verifiedClaims.clear()
       this.verifiedClaims.set(token, payload)
       return payload

@@ -1,7 +1,7 @@
 import { SIGN_IN_CODE_LENGTH, type Account, type SessionTokens } from '@tonekiln/rig/api/accounts'
 import { createHmac, randomBytes, randomInt } from 'node:crypto'
 import type { Database } from '../db/database'
-import { deleteSession, insertSession, rotateSession } from '../db/sessions'
+import { confirmRotation, deleteSession, insertSession, rotateSession } from '../db/sessions'
 import { consumeSignInCode, saveSignInCode } from '../db/sign-in-codes'
 import { ensureUser, findAccountBySession } from '../db/users'
 import { AccessTokens } from './access-tokens'
@@ -16,7 +16,10 @@ export class Authenticator {
     private readonly database: Database,
     private readonly tokenSecret: string
   ) {
-    this.accessTokens = new AccessTokens(tokenSecret)
+    // The use of an access token proves that the refresh token issued with it has arrived.
+    this.accessTokens = new AccessTokens(tokenSecret, (sessionId, rotationCount) =>
+      confirmRotation(database, sessionId, rotationCount)
+    )
   }
 
   issueCode(email: string): string {

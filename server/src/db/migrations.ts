@@ -19,6 +19,8 @@ export const MIGRATIONS = [
     id TEXT PRIMARY KEY,
     user_id TEXT NOT NULL REFERENCES users ON DELETE CASCADE,
     refresh_token_hash TEXT NOT NULL UNIQUE,
+    previous_token_hash TEXT UNIQUE,
+    rotation_count INTEGER NOT NULL DEFAULT 0,
     expires_at INTEGER NOT NULL
   ) STRICT;
   CREATE INDEX sessions_by_user ON sessions (user_id);

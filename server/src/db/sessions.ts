@@ -7,6 +7,7 @@ export const SESSION_LIFETIME_MS = 180 * 24 * 60 * 60 * 1000
 export interface Session {
   id: string
   userId: string
+  rotationCount: number
 }
 
 export function insertSession(database: Database, userId: string, tokenHash: string): Session {
@@ -21,22 +22,33 @@ export function insertSession(database: Database, userId: string, tokenHash: str
       Date.now() + SESSION_LIFETIME_MS
     )
   })
-  return { id, userId }
+  return { id, userId, rotationCount: 0 }
 }
 
+/** `presentedHash` stays valid until `confirmRotation`, because the reply may be lost. */
 export function rotateSession(
   database: Database,
-  currentTokenHash: string,
-  nextTokenHash: string
+  presentedHash: string,
+  nextHash: string
 ): Session | undefined {
+  const now = Date.now()
   return database.getRow<Session>(
-    `UPDATE sessions SET refresh_token_hash = ?, expires_at = ?
-     WHERE refresh_token_hash = ? AND expires_at > ?
-     RETURNING id, user_id AS userId`,
-    nextTokenHash,
-    Date.now() + SESSION_LIFETIME_MS,
-    currentTokenHash,
-    Date.now()
+    `UPDATE sessions SET refresh_token_hash = @nextHash, previous_token_hash = @presentedHash,
+       rotation_count = rotation_count + 1, expires_at = @expiresAt
+     WHERE (refresh_token_hash = @presentedHash OR previous_token_hash = @presentedHash)
+       AND expires_at > @now
+     RETURNING id, user_id AS userId, rotation_count AS rotationCount`,
+    { presentedHash, nextHash, now, expiresAt: now + SESSION_LIFETIME_MS }
+  )
+}
+
+/** Revokes the previous refresh token, if `rotationCount` is that of the session's newest pair. */
+export function confirmRotation(database: Database, id: string, rotationCount: number): void {
+  database.runStatement(
+    `UPDATE sessions SET previous_token_hash = NULL
+     WHERE id = ? AND rotation_count = ? AND previous_token_hash IS NOT NULL`,
+    id,
+    rotationCount
   )
 }
 
@@ -45,8 +57,8 @@ export function deleteSession(
   { id, tokenHash }: { id?: string; tokenHash?: string }
 ): void {
   database.runStatement(
-    'DELETE FROM sessions WHERE id = ? OR refresh_token_hash = ?',
-    id,
-    tokenHash
+    `DELETE FROM sessions
+     WHERE id = @id OR refresh_token_hash = @tokenHash OR previous_token_hash = @tokenHash`,
+    { id, tokenHash }
   )
 }
