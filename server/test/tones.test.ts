@@ -1,6 +1,6 @@
 import fastCheck from 'fast-check'
 import { spawnSync } from 'node:child_process'
-import { mkdirSync, writeFileSync } from 'node:fs'
+import { mkdirSync, readdirSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { expect, test } from 'vitest'
@@ -9,7 +9,6 @@ import { TONE_PAGE_SIZE } from '../src/db/tones'
 import { addTone } from '../src/tones/add-tone'
 import { createTestDirectory, startTestServer } from './support/test-server'
 
-const COMMAND_PATH = fileURLToPath(new URL('../src/tones/add-tones-command.ts', import.meta.url))
 const CREDITS = { maker: 'Jörg', licence: 'CC BY 4.0' }
 
 async function startLinked() {
@@ -19,6 +18,15 @@ async function startLinked() {
   const search = async (params = {}) => (await user.get('/tones', { params })).data
   const listNames = async (params = {}) => (await search(params)).tones.map(({ name }) => name)
   return { ...server, user, search, listNames }
+}
+
+function runCommand(name, dataDirectory, commandArguments) {
+  const path = fileURLToPath(new URL(`../src/tones/${name}-command.ts`, import.meta.url))
+  return spawnSync(process.execPath, ['--import', 'tsx', path, ...commandArguments], {
+    env: { DATA_DIR: dataDirectory },
+    encoding: 'utf8',
+    timeout: 60_000,
+  })
 }
 
 test('refuses an account after it unlinks', async () => {
@@ -86,23 +94,27 @@ test("the operator's command adds a folder's valid files and names the others", 
   writeFileSync(join(directory, 'Plexi.nam'), generateAmp(5))
   writeFileSync(join(directory, 'cabs', 'Grün.WAV'), generateCabinet([100]))
   writeFileSync(join(directory, 'Broken.nam'), '{"architecture":')
-  const { status, stderr } = spawnSync(
-    process.execPath,
-    [
-      '--import',
-      'tsx',
-      COMMAND_PATH,
-      directory,
-      '--maker',
-      CREDITS.maker,
-      '--licence',
-      CREDITS.licence,
-    ],
-    { env: { DATA_DIR: dataDirectory }, encoding: 'utf8', timeout: 60_000 }
-  )
+  const options = ['--maker', CREDITS.maker, '--licence', CREDITS.licence]
+  const { status, stderr } = runCommand('add-tones', dataDirectory, [directory, ...options])
   expect([status, stderr]).toEqual([1, expect.stringMatching(/^Refused: .*Broken\.nam: .+\n$/)])
   expect((await search()).tones).toMatchObject([
     { name: 'Grün', kind: 'ir', ...CREDITS },
     { name: 'Plexi', kind: 'amp_a1', ...CREDITS },
   ])
+})
+
+test("the operator's command removes a tone with its file", async () => {
+  const { storage, dataDirectory, listNames } = await startLinked()
+  await addTone(storage, generateAmp(1), { ...CREDITS, name: 'Plexi' })
+  await addTone(storage, generateAmp(2), { ...CREDITS, name: 'Plexi Hot' })
+  runCommand('remove-tone', dataDirectory, ['plexi'])
+  expect(await listNames({ q: 'plexi' })).toEqual(['Plexi Hot'])
+  expect(readdirSync(join(dataDirectory, 'tones'))).toHaveLength(1)
+})
+
+test("the operator's command answers an ambiguous name with ids and removes nothing", async () => {
+  const { storage, dataDirectory, search } = await startLinked()
+  for (const gain of [1, 2]) await addTone(storage, generateAmp(gain), { ...CREDITS, name: 'Amp' })
+  const { stderr } = runCommand('remove-tone', dataDirectory, ['Amp'])
+  expect((await search()).tones.map(({ id }) => stderr.includes(id))).toEqual([true, true])
 })

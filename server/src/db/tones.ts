@@ -30,6 +30,17 @@ export function findTone(database: Database, id: string): Tone | undefined {
   return database.getRow<Tone>(`SELECT ${TONE_COLUMNS} FROM tones WHERE id = ?`, id)
 }
 
+export function listTonesByNameOrId(database: Database, nameOrId: string): Tone[] {
+  return database.listRows<Tone>(
+    `SELECT ${TONE_COLUMNS} FROM tones WHERE name = @nameOrId OR id = @nameOrId`,
+    { nameOrId }
+  )
+}
+
+export function deleteTone(database: Database, id: string): void {
+  database.runStatement('DELETE FROM tones WHERE id = ?', id)
+}
+
 export function hasToneContent(database: Database, contentHash: string): boolean {
   return database.getRow('SELECT 1 FROM tones WHERE content_hash = ?', contentHash) !== undefined
 }
