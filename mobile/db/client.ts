@@ -6,6 +6,14 @@ import { applyMigrations } from './migrations'
 
 type DatabaseTask<Result> = (database: SqlDatabase) => Promise<Result>
 
+// Each page is a call to the file system, and a default page of 4 KiB holds one typical preset.
+// The cache of 32 MiB lets a restore or sync of 10,000 presets write each page once.
+const CONNECTION_PRAGMAS = `
+  PRAGMA page_size = 16384;
+  PRAGMA cache_size = -32768;
+  PRAGMA foreign_keys = ON;
+`
+
 // Overlapping transactions on one connection would commit and roll back each other's rows.
 const enqueueTask = createTaskQueue()
 let connection: SqlDatabase | undefined
@@ -13,7 +21,7 @@ let connection: SqlDatabase | undefined
 export function connectDatabase(): Promise<void> {
   return enqueueTask(async () => {
     const database = await getServices().openDatabase()
-    await database.execute('PRAGMA foreign_keys = ON')
+    await database.execute(CONNECTION_PRAGMAS)
     await commitAtomically(database, applyMigrations)
     connection = database
   })

@@ -13,10 +13,18 @@ const MIGRATIONS = [
     edited_at INTEGER NOT NULL DEFAULT 0,
     -- JSON, or NULL for a tombstone.
     body TEXT,
-    -- The number of local writes that sync has not sent.
-    pending_version INTEGER NOT NULL DEFAULT 0,
     PRIMARY KEY (kind, id)
   ) STRICT;
+
+  -- The records that sync has to send. As a column of records, clearing it would rewrite the bodies.
+  CREATE TABLE outbox (
+    kind TEXT NOT NULL,
+    id TEXT NOT NULL,
+    -- The number of local writes that sync has not sent.
+    pending_version INTEGER NOT NULL DEFAULT 1,
+    PRIMARY KEY (kind, id),
+    FOREIGN KEY (kind, id) REFERENCES records ON DELETE CASCADE
+  ) STRICT, WITHOUT ROWID;
 
   CREATE TABLE install_settings (key TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
 

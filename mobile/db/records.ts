@@ -6,28 +6,25 @@ import {
   type RecordOf,
 } from '@tonekiln/rig/model/records'
 import type { SqlDatabase } from '@/services/storage/storage-services'
+import { addToOutbox, formatRecordKey, type RecordKey } from './outbox'
 import { parseStoredJson } from './stored-json'
 
-export interface RecordWrite {
-  kind: RecordKind
-  id: string
+export interface RecordWrite extends RecordKey {
   /** null deletes the record and leaves a tombstone. */
   record: RecordOf<RecordKind> | null
 }
 
-export interface RecordRow {
-  kind: RecordKind
-  id: string
+export interface RecordRow extends RecordKey {
   updatedAt: number
   body: string | null
 }
 
 /** At five parameters a row, far below SQLite's limit of 32,766. */
 const ROWS_PER_STATEMENT = 500
-const ROW_COLUMNS = 'kind, id, updated_at AS updatedAt, body'
+const STAMP_COLUMNS = 'kind, id, updated_at AS updatedAt'
 
 export function selectRecordRows(database: SqlDatabase): Promise<RecordRow[]> {
-  return database.query(`SELECT ${ROW_COLUMNS} FROM records WHERE body IS NOT NULL`)
+  return database.query(`SELECT ${STAMP_COLUMNS}, body FROM records WHERE body IS NOT NULL`)
 }
 
 /** Returns undefined for a tombstone, a damaged row, and a row that a newer version wrote. */
@@ -43,6 +40,7 @@ export async function writeRecords(database: SqlDatabase, writes: RecordWrite[])
   for (let index = 0; index < writes.length; index += ROWS_PER_STATEMENT) {
     rows.push(...(await upsertRows(database, writes.slice(index, index + ROWS_PER_STATEMENT))))
   }
+  await addToOutbox(database, writes)
   return rows
 }
 
@@ -58,17 +56,27 @@ export async function insertDefaultRecords(database: SqlDatabase): Promise<void>
   )
 }
 
-function upsertRows(database: SqlDatabase, writes: RecordWrite[]): Promise<RecordRow[]> {
+async function upsertRows(database: SqlDatabase, writes: RecordWrite[]): Promise<RecordRow[]> {
   const now = Date.now()
-  return database.query(
-    `INSERT INTO records (kind, id, updated_at, edited_at, body, pending_version)
-     VALUES ${writes.map(() => '(?, ?, ?, ?, ?, 1)').join()}
+  const rows = writes.map(({ kind, id, record }) => ({
+    kind,
+    id,
+    body: record && JSON.stringify(record),
+  }))
+  const stamps = await database.query<Omit<RecordRow, 'body'>>(
+    `INSERT INTO records (kind, id, updated_at, edited_at, body)
+     VALUES ${rows.map(() => '(?, ?, ?, ?, ?)').join()}
      ON CONFLICT (kind, id) DO UPDATE SET
        updated_at = max(excluded.updated_at, updated_at + 1),
        edited_at = excluded.edited_at,
-       body = excluded.body,
-       pending_version = pending_version + 1
-     RETURNING ${ROW_COLUMNS}`,
-    writes.flatMap(({ kind, id, record }) => [kind, id, now, now, record && JSON.stringify(record)])
+       body = excluded.body
+     RETURNING ${STAMP_COLUMNS}`,
+    rows.flatMap(({ kind, id, body }) => [kind, id, now, now, body])
   )
+  // RETURNING has no defined order, and a batch may write one record twice.
+  stamps.sort((left, right) => left.updatedAt - right.updatedAt)
+  const latestStamps = Object.fromEntries(
+    stamps.map((row) => [formatRecordKey(row), row.updatedAt])
+  )
+  return rows.map((row) => ({ ...row, updatedAt: latestStamps[formatRecordKey(row)] }))
 }

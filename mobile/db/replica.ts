@@ -1,5 +1,6 @@
 import type { RecordKind } from '@tonekiln/rig/model/records'
 import type { SqlDatabase } from '@/services/storage/storage-services'
+import { addToOutbox, formatRecordKey, removeFromOutbox, type RecordKey } from './outbox'
 import type { RecordRow } from './records'
 
 /** A row of the records table with its sync state. */
@@ -10,24 +11,25 @@ export interface ReplicaRow extends RecordRow {
 }
 
 const ROWS_PER_STATEMENT = 500
-const SELECT_ROWS = `SELECT kind, id, updated_at AS updatedAt, edited_at AS editedAt, body,
-  pending_version AS pendingVersion FROM records`
+const ROW_COLUMNS = `kind, id, updated_at AS updatedAt, edited_at AS editedAt, body,
+  coalesce(pending_version, 0) AS pendingVersion`
 
 export function selectReplicaRows(database: SqlDatabase): Promise<ReplicaRow[]> {
-  return database.query(SELECT_ROWS)
+  return database.query(`SELECT ${ROW_COLUMNS} FROM records LEFT JOIN outbox USING (kind, id)`)
 }
 
 /** Leaves out damaged rows, so that they cannot replace intact copies on other devices. */
 export function selectPendingRows(database: SqlDatabase): Promise<ReplicaRow[]> {
   return database.query(
-    `${SELECT_ROWS} WHERE pending_version > 0 AND (body IS NULL OR json_valid(body))`
+    `SELECT ${ROW_COLUMNS} FROM outbox JOIN records USING (kind, id)
+     WHERE body IS NULL OR json_valid(body)`
   )
 }
 
 /** A row that was written again after `rows` was read stays pending. */
 export function markRowsSynced(database: SqlDatabase, rows: ReplicaRow[]): Promise<void> {
   return database.run(
-    `UPDATE records SET pending_version = 0
+    `DELETE FROM outbox
      WHERE (kind, id, pending_version) IN
        (SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?))`,
     [JSON.stringify(rows.map(({ kind, id, pendingVersion }) => [kind, id, pendingVersion]))]
@@ -36,7 +38,7 @@ export function markRowsSynced(database: SqlDatabase, rows: ReplicaRow[]): Promi
 
 export function markAllRowsPending(database: SqlDatabase): Promise<void> {
   return database.run(
-    'UPDATE records SET pending_version = 1 WHERE pending_version = 0 AND updated_at > 0'
+    'INSERT OR IGNORE INTO outbox (kind, id) SELECT kind, id FROM records WHERE updated_at > 0'
   )
 }
 
@@ -46,7 +48,7 @@ export function deleteTombstones(database: SqlDatabase): Promise<void> {
 
 export async function hasPendingEdit(database: SqlDatabase, kind: RecordKind, id: string) {
   const rows = await database.query(
-    'SELECT 1 FROM records WHERE kind = ? AND id = ? AND pending_version > 0 AND edited_at > 0',
+    'SELECT 1 FROM records JOIN outbox USING (kind, id) WHERE kind = ? AND id = ? AND edited_at > 0',
     [kind, id]
   )
   return rows.length > 0
@@ -54,25 +56,21 @@ export async function hasPendingEdit(database: SqlDatabase, kind: RecordKind, id
 
 /** Lets the server's version of a record replace the local one. */
 export function discardPendingEdit(database: SqlDatabase, kind: RecordKind, id: string) {
-  return database.run('UPDATE records SET pending_version = 0 WHERE kind = ? AND id = ?', [
-    kind,
-    id,
-  ])
+  return removeFromOutbox(database, [{ kind, id }])
 }
 
-/** Writes `rows` except over unsent local edits, and returns those that were written. */
+/** Writes the server's `rows` except over unsent local edits, and returns those that were written. */
 export async function mergeRows(database: SqlDatabase, rows: ReplicaRow[]): Promise<ReplicaRow[]> {
-  const writtenKeys = new Set<string>()
-  for (let index = 0; index < rows.length; index += ROWS_PER_STATEMENT) {
-    const written = await upsertRows(database, rows.slice(index, index + ROWS_PER_STATEMENT))
-    for (const { key } of written) writtenKeys.add(key)
-  }
-  return rows.filter(({ kind, id }) => writtenKeys.has(`${kind}/${id}`))
+  const writtenRows = await writeRows(database, rows)
+  await removeFromOutbox(database, writtenRows)
+  return writtenRows
 }
 
 export async function replaceAllRows(database: SqlDatabase, rows: ReplicaRow[]): Promise<void> {
+  const pendingRows = rows.filter(({ pendingVersion }) => pendingVersion > 0)
   await database.run('DELETE FROM records')
-  await mergeRows(database, rows)
+  await writeRows(database, rows)
+  await addToOutbox(database, pendingRows)
 }
 
 /** Changes with every write, and is 0 while the install holds only untouched defaults. */
@@ -83,24 +81,26 @@ export async function readDataFingerprint(database: SqlDatabase): Promise<number
   return fingerprint
 }
 
-function upsertRows(database: SqlDatabase, rows: ReplicaRow[]) {
-  return database.query<{ key: string }>(
-    `INSERT INTO records (kind, id, updated_at, edited_at, body, pending_version)
-     VALUES ${rows.map(() => '(?, ?, ?, ?, ?, ?)').join()}
+async function writeRows(database: SqlDatabase, rows: ReplicaRow[]): Promise<ReplicaRow[]> {
+  const writtenKeys = new Set<string>()
+  for (let index = 0; index < rows.length; index += ROWS_PER_STATEMENT) {
+    const written = await upsertRows(database, rows.slice(index, index + ROWS_PER_STATEMENT))
+    for (const key of written) writtenKeys.add(formatRecordKey(key))
+  }
+  return rows.filter((row) => writtenKeys.has(formatRecordKey(row)))
+}
+
+function upsertRows(database: SqlDatabase, rows: ReplicaRow[]): Promise<RecordKey[]> {
+  return database.query(
+    `INSERT INTO records (kind, id, updated_at, edited_at, body)
+     VALUES ${rows.map(() => '(?, ?, ?, ?, ?)').join()}
      ON CONFLICT (kind, id) DO UPDATE SET
        updated_at = excluded.updated_at,
        edited_at = excluded.edited_at,
-       body = excluded.body,
-       pending_version = excluded.pending_version
-     WHERE pending_version = 0 OR edited_at = 0
-     RETURNING kind || '/' || id AS key`,
-    rows.flatMap((row) => [
-      row.kind,
-      row.id,
-      row.updatedAt,
-      row.editedAt,
-      row.body,
-      row.pendingVersion,
-    ])
+       body = excluded.body
+     WHERE edited_at = 0
+       OR NOT EXISTS (SELECT 1 FROM outbox WHERE kind = excluded.kind AND id = excluded.id)
+     RETURNING kind, id`,
+    rows.flatMap(({ kind, id, updatedAt, editedAt, body }) => [kind, id, updatedAt, editedAt, body])
   )
 }

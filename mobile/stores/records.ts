@@ -74,9 +74,7 @@ export function updateRecords<Result>(fillBatch: (batch: RecordBatch) => Result)
       remove: (kind, id) => writes.push({ kind, id, record: null }),
     })
     if (writes.length === 0) return result
-    const rows = await commitAtomically(database, () => writeRecords(database, writes))
-    // RETURNING has no defined order, and a batch may write one record twice.
-    publishRows(rows.sort((left, right) => left.updatedAt - right.updatedAt))
+    publishRows(await commitAtomically(database, () => writeRecords(database, writes)))
     for (const listener of localChangeListeners) listener()
     return result
   })

@@ -20,12 +20,15 @@ beforeEach(async () => {
 })
 
 const getDefaultPreset = () => getRecord('preset', DEFAULT_PRESET_ID)
-const readRow = (id) => storage.connection.prepare('SELECT * FROM records WHERE id = ?').get(id)
+const readRow = (id) =>
+  storage.connection
+    .prepare('SELECT * FROM records LEFT JOIN outbox USING (kind, id) WHERE id = ?')
+    .get(id)
 
 test('a fresh install has one bank and one preset, stamped zero and not pending', () => {
   expect(listRecords('bank')).toMatchObject([{ id: DEFAULT_BANK_ID, updatedAt: 0 }])
   expect(listRecords('preset')).toMatchObject([{ id: DEFAULT_PRESET_ID, updatedAt: 0 }])
-  expect(readRow(DEFAULT_PRESET_ID).pending_version).toBe(0)
+  expect(readRow(DEFAULT_PRESET_ID).pending_version).toBeNull()
 })
 
 test('a stamp exceeds the previous one after the clock is set back', async () => {
@@ -105,7 +108,7 @@ test.each([
 test('a full disk gives a clear error and leaves the old records whole', async () => {
   const pageCount = storage.connection.pragma('page_count', { simple: true })
   // Room for the batch's first statement, so that the failure comes part-way.
-  storage.connection.pragma(`max_page_count = ${pageCount + 200}`)
+  storage.connection.pragma(`max_page_count = ${pageCount + 50}`)
   const update = updateRecords((batch) => {
     batch.remove('preset', DEFAULT_PRESET_ID)
     for (let index = 0; index < 2000; index++) batch.put('preset', createPreset())

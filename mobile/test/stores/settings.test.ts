@@ -27,7 +27,7 @@ test('a burst of values is visible at once and written once', async () => {
   const saves = [91, 92, 93].map((tempo) => saveSetting(GLOBAL_BPM, tempo))
   expect(getSetting(GLOBAL_BPM)).toBe(93)
   await Promise.all(saves)
-  const row = storage.connection.prepare("SELECT * FROM records WHERE kind = 'setting'").get()
+  const row = storage.connection.prepare("SELECT * FROM outbox WHERE kind = 'setting'").get()
   expect(row.pending_version).toBe(1)
 })
 
