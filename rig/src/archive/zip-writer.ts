@@ -1,5 +1,5 @@
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate'
-import type { Chunks } from './byte-source'
+import { collectChunks, type Chunks } from './byte-source'
 
 export interface ZipInput {
   name: string
@@ -7,24 +7,31 @@ export interface ZipInput {
   isCompressed: boolean
 }
 
-/** Reads one input chunk for each that the consumer takes, so memory use stays flat. */
+/** Every chunk costs its consumer a write, so headers and small entries are joined. */
+const MIN_CHUNK_BYTES = 256 * 1024
+
+/** Reads input only as the consumer takes output, so memory use stays flat. */
 export async function* writeZip(
   entries: AsyncIterable<ZipInput> | Iterable<ZipInput>
 ): AsyncGenerator<Uint8Array> {
   const output: Uint8Array[] = []
+  let outputBytes = 0
   const zip = new Zip((error, chunk) => {
     if (error) throw error
     output.push(chunk)
+    outputBytes += chunk.length
   })
   for await (const { name, chunks, isCompressed } of entries) {
     const entry = isCompressed ? new ZipDeflate(name, { level: 3 }) : new ZipPassThrough(name)
     zip.add(entry)
     for await (const chunk of chunks) {
       entry.push(chunk)
-      yield* output.splice(0)
+      if (outputBytes < MIN_CHUNK_BYTES) continue
+      outputBytes = 0
+      yield collectChunks(output.splice(0))
     }
     entry.push(new Uint8Array(0), true)
   }
   zip.end()
-  yield* output
+  yield collectChunks(output)
 }

@@ -1,8 +1,8 @@
 import { strToU8 } from 'fflate'
 import { createByteSource, readChunks, type ByteSource } from '../archive/byte-source'
-import { sumFileSizes } from '../archive/file-batches'
+import { splitIntoBatches, sumFileSizes } from '../archive/file-batches'
 import { OversizedArchiveError } from '../archive/zip-reader'
-import { writeZip } from '../archive/zip-writer'
+import { writeZip, type ZipInput } from '../archive/zip-writer'
 import { computeContentHash, type ComputeSha256 } from '../content-hash'
 import { MAX_BACKUP_BYTES } from '../limits'
 import { RECORD_KINDS } from '../model/records'
@@ -49,12 +49,26 @@ export async function writeBackup(contents: BackupContents, onProgress?: ReportP
   if (totalBytes + entries.length * ENTRY_OVERHEAD_BYTES > MAX_BACKUP_BYTES) {
     throw new OversizedArchiveError({ subject: 'This backup', maxBytes: MAX_BACKUP_BYTES })
   }
+  return { manifest, chunks: writeZip(readEntries(entries, totalBytes, onProgress)) }
+}
+
+/** Reads the small files of a batch concurrently, and streams a file that is alone in its batch. */
+async function* readEntries(
+  entries: Entry[],
+  totalBytes: number,
+  onProgress?: ReportProgress
+): AsyncGenerator<ZipInput> {
   const trackProgress = createProgressTracker(totalBytes, onProgress)
-  const inputs = entries.map((entry) => ({
-    ...entry,
-    chunks: trackProgress(readChunks(entry.source)),
-  }))
-  return { manifest, chunks: writeZip(inputs) }
+  const sizedEntries = entries.map((entry) => ({ ...entry, size: entry.source.size }))
+  for (const batch of splitIntoBatches(sizedEntries)) {
+    for (const entry of batch.length === 1 ? batch : await Promise.all(batch.map(loadEntry))) {
+      yield { ...entry, chunks: trackProgress(readChunks(entry.source)) }
+    }
+  }
+}
+
+async function loadEntry({ source, ...entry }: Entry): Promise<Entry> {
+  return { ...entry, source: createByteSource(await source.read(0, source.size)) }
 }
 
 function listRecordEntries({ records, computeSha256 }: BackupContents) {
