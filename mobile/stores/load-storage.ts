@@ -5,7 +5,7 @@ import { insertDefaultRecords } from '@/db/records'
 import { getServices } from '@/services/services'
 import { TEMPORARY_DIRECTORY } from '@/services/storage/file-paths'
 import { loadEditor, unloadEditor } from './editor'
-import { reloadRecords, validateRecordsInBackground } from './records'
+import { reloadRecords } from './records'
 import { loadSettings } from './settings'
 
 /** Keeps the scan of every row out of the time to the first sound. */
@@ -23,7 +23,6 @@ export async function loadStorage(): Promise<void> {
   await Promise.all([runCleanup(removeTemporaryFiles), runTransaction(insertDefaultRecords)])
   await Promise.all([reloadRecords(), loadSettings()])
   await loadEditor()
-  void validateRecordsInBackground()
   // Not awaited: Firefox resolves only after the user has answered its prompt.
   requestPersistence().catch(logError)
   clearTimeout(cleanupTimer)

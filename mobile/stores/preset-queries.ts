@@ -3,9 +3,13 @@ import { copyMetadata } from '@tonekiln/rig/presets/preset-metadata'
 import { groupPresetsByBank, type BankContents } from '@tonekiln/rig/presets/preset-order'
 import { useMemo } from 'react'
 import { useShallow } from 'zustand/react/shallow'
+import { shallow } from 'zustand/shallow'
 import { getDrafts, useDraftsStore, type DraftMap } from './drafts'
 import type { RecordMap } from './record-map'
 import { getRecord, getRecords, useRecords } from './records'
+
+/** A preset change lists the banks a dozen times, and each listing sorts every preset. */
+let cachedListing: { inputs: unknown[]; contents: BankContents[] } | undefined
 
 /** The preset as the editor would open it, with its unsaved edits. */
 export function findWorkingPreset(presetId: string): Preset | undefined {
@@ -15,9 +19,14 @@ export function findWorkingPreset(presetId: string): Preset | undefined {
 }
 
 export function listBankContents(): BankContents[] {
-  const presets = getRecords('preset')
+  const [banks, presets] = [getRecords('bank'), getRecords('preset')]
   const orphanedDrafts = listOrphanedDrafts(getDrafts(), presets)
-  return groupPresetsByBank(getRecords('bank').values(), [...presets.values(), ...orphanedDrafts])
+  const inputs = [banks, presets, ...orphanedDrafts]
+  if (!cachedListing || !shallow(cachedListing.inputs, inputs)) {
+    const contents = groupPresetsByBank(banks.values(), [...presets.values(), ...orphanedDrafts])
+    cachedListing = { inputs, contents }
+  }
+  return cachedListing.contents
 }
 
 export function useBankContents(): BankContents[] {

@@ -38,15 +38,21 @@ export class RecordMap<Kind extends RecordKind> {
   }
 
   values(): readonly RecordOf<Kind>[] {
-    this.records ??= this.listRowIds()
-      .map((id) => this.get(id))
-      .filter((record) => record !== undefined)
+    this.records ??= Array.from(this.rows.keys(), (id) => this.get(id)).filter(
+      (record) => record !== undefined
+    )
     return this.records
   }
 
-  /** Includes unreadable rows, and validates none. */
-  listRowIds(): string[] {
-    return [...this.rows.keys()]
+  /** Returns whether every row is validated before `performance.now()` passes `deadlineMs`. */
+  validateUntil(deadlineMs: number): boolean {
+    if (this.records) return true
+    for (const row of this.rows.values()) {
+      if (parseCache.has(row)) continue
+      this.get(row.id)
+      if (performance.now() > deadlineMs) return false
+    }
+    return true
   }
 
   /** Applies changed rows and tombstones. Returns this map if they change nothing. */

@@ -18,8 +18,8 @@ export interface RecordBatch {
   remove(kind: RecordKind, id: string): void
 }
 
-/** Short enough to fit between the steps of start-up and between frames. */
-const VALIDATION_SLICE_MS = 4
+/** Half a frame. */
+const VALIDATION_SLICE_MS = 8
 
 const localChangeListeners = new Set<() => void>()
 
@@ -109,18 +109,18 @@ export function publishRows(rows: RecordRow[]): void {
   )
 }
 
-/** Reads every record in short slices, so that the first full listing does not block the UI. */
+/**
+ * Validates every record in short slices, so that a full listing after it does not block the UI.
+ * Uses no timer if one slice suffices.
+ */
 export async function validateRecordsInBackground(): Promise<void> {
-  let sliceEnd = 0
-  for (const records of Object.values(useRecordsStore.getState())) {
-    for (const id of records.listRowIds()) {
-      if (performance.now() > sliceEnd) {
-        await new Promise((resolve) => setTimeout(resolve, 0))
-        sliceEnd = performance.now() + VALIDATION_SLICE_MS
-      }
-      records.get(id)
-    }
-  }
+  while (!validateSlice()) await new Promise((resolve) => setTimeout(resolve, 0))
+}
+
+/** Returns whether every record is now validated. */
+function validateSlice(): boolean {
+  const deadlineMs = performance.now() + VALIDATION_SLICE_MS
+  return RECORD_KINDS.every((kind) => getRecords(kind).validateUntil(deadlineMs))
 }
 
 function validateRecord(kind: RecordKind, record: AnyRecord): AnyRecord {

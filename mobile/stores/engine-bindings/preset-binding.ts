@@ -11,7 +11,7 @@ import { applyLiveChange, openAdjacentPreset, openPreset, useEditorStore } from 
 import { useMidiStore } from '../midi/devices'
 import { listBankContents } from '../preset-queries'
 import { useProStore } from '../pro'
-import { subscribeToRecords } from '../records'
+import { subscribeToRecords, validateRecordsInBackground } from '../records'
 import { getPlayingSetlist, SETLIST_POSITION, stepSong } from '../setlists/playback'
 import { subscribeToSetting } from '../settings'
 import { showToast } from '../toast-store'
@@ -37,6 +37,7 @@ export function bindPreset(client: EngineClient): () => void {
 
   /** The engine takes a table as the sign that the preset it asked for is playing. */
   async function updateProgramTable() {
+    await validateRecordsInBackground()
     if (isBound && pendingLoadCount === 0) await sendProgramTable(client, createProgramTable())
   }
 
