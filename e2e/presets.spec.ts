@@ -1,6 +1,8 @@
+import { createPreset } from '@tonekiln/rig/model/defaults'
 import { readFileSync } from 'node:fs'
 import { generateCapture } from '../engine/test/support/captures'
 import { measureRmsDecibels } from '../engine/test/support/measurements'
+import { createArchive } from '../rig/test/support/backup-fixtures'
 import { createApp } from './support/app'
 import { submitPrompt } from './support/chain-editor'
 import { expect, test } from './support/fixtures'
@@ -113,5 +115,38 @@ test.describe('in the Preset Browser', () => {
     await expect(getRowMenus(page)).toHaveCount(2)
     await page.reload()
     await expect(getRowMenus(page)).toHaveCount(2)
+  })
+})
+
+test.describe('in a long bank', () => {
+  const PRESET_COUNT = 80
+
+  test.beforeEach(async ({ app, page }) => {
+    const presets = Array.from({ length: PRESET_COUNT }, (_, position) =>
+      createPreset({ name: `Song ${position + 1}`, position })
+    )
+    const backup = await createArchive({ preset: presets })
+    await app.open({ path: '/backup' })
+    await chooseFiles(page.getByRole('button', { name: 'Restore from a file' }), { backup })
+    await confirmDialog(page, 'Restore')
+    await expect(page.getByText('Backup restored')).toBeVisible()
+    await page.getByRole('button', { name: 'Back', exact: true }).click()
+    await page.getByRole('button', { name: 'Previous preset' }).click()
+    await getBrowseButton(page).click()
+  })
+
+  test('the Preset Browser opens at the open preset', async ({ page }) => {
+    await expect(getRowMenu(page, `Song ${PRESET_COUNT}`)).toBeInViewport()
+  })
+
+  test('a row held at the edge scrolls the list to its end', async ({ page }) => {
+    const handle = page.getByLabel(`Reorder Song ${PRESET_COUNT}`)
+    await handle.hover()
+    const { x } = await handle.boundingBox()
+    await page.mouse.down()
+    await page.mouse.move(x + 20, 20, { steps: 10 })
+    await expect(getRowMenu(page, 'Song 1')).toBeInViewport({ ratio: 1 })
+    await page.mouse.up()
+    await expect(handle).toHaveAttribute('aria-valuetext', `1 of ${PRESET_COUNT}`)
   })
 })

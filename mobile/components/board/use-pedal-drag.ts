@@ -1,6 +1,6 @@
 import { findBlock, getBlockLocation } from '@tonekiln/rig/model/preset-queries'
-import { useEffect, useRef, useState } from 'react'
-import { lockTouchScrolling } from '@/lib/pointer'
+import { useRef, useState } from 'react'
+import { useDragFrames } from '@/lib/use-drag-frames'
 import { useStableCallback } from '@/lib/use-stable-callback'
 import { getOpenPreset, relocateBlock } from '@/stores/chain-actions'
 import { getDropDestination } from './block-destinations'
@@ -48,7 +48,7 @@ export function usePedalDrag(layout: BoardLayout, scrollX: ScrollAxis, scrollY: 
     if (isDropped && finalDrag) dropBlock(finalDrag)
   })
 
-  const scrollAtEdges = useStableCallback(() => {
+  useDragFrames(drag !== undefined, () => {
     const center = measureDrag()?.center
     // A preset change by MIDI can remove the pedal in the middle of its drag.
     if (!center) return onDragEnd(false)
@@ -64,20 +64,6 @@ export function usePedalDrag(layout: BoardLayout, scrollX: ScrollAxis, scrollY: 
     )
     setDrag(measureDrag())
   })
-
-  const isDragging = drag !== undefined
-  useEffect(() => {
-    if (!isDragging) return
-    const unlockScrolling = lockTouchScrolling()
-    let frameId = requestAnimationFrame(function handleFrame() {
-      scrollAtEdges()
-      frameId = requestAnimationFrame(handleFrame)
-    })
-    return () => {
-      cancelAnimationFrame(frameId)
-      unlockScrolling()
-    }
-  }, [isDragging, scrollAtEdges])
 
   return { drag, onDragMove, onDragEnd }
 }

@@ -4,6 +4,7 @@ import { startTransition, useOptimistic } from 'react'
 import { ResultList } from '@/components/library/result-list'
 import { ReorderableList } from '@/components/ui/reorderable-list'
 import { runAction } from '@/lib/run-action'
+import { useEditorStore } from '@/stores/editor'
 import { movePreset } from '@/stores/presets'
 import { PresetRow } from './preset-row'
 
@@ -18,6 +19,7 @@ export function PresetList({ presets, query = '' }: { presets: Preset[]; query?:
 }
 
 export function BankPresetList({ bank, presets }: BankContents) {
+  const openPresetId = useEditorStore(({ preset }) => preset.id)
   // Shows the new order while it is written, so that a dropped row does not jump back first.
   const [orderedPresets, setOrderedPresets] = useOptimistic(presets)
   const reorderPresets = (fromIndex: number, toIndex: number) => {
@@ -34,6 +36,7 @@ export function BankPresetList({ bank, presets }: BankContents) {
     <ReorderableList
       isVirtualized
       items={orderedPresets}
+      initialIndex={presets.findIndex(({ id }) => id === openPresetId)}
       getKey={({ id }) => id}
       getLabel={({ name }) => name}
       renderItem={(preset) => <PresetRow preset={preset} />}

@@ -1,6 +1,7 @@
-import { createContext, use, useState, type ReactNode } from 'react'
-import { FlatList, View, type CellRendererProps } from 'react-native'
+import { useState, type ReactNode } from 'react'
+import { View } from 'react-native'
 import { ReorderableRow, type RowDrag } from './reorderable-row'
+import { UniformList } from './uniform-list'
 
 interface ReorderableListProps<Item> {
   items: readonly Item[]
@@ -11,15 +12,16 @@ interface ReorderableListProps<Item> {
   onReorder: (fromIndex: number, toIndex: number) => void
   /** Scrolls by itself and mounts only the rows near the viewport. */
   isVirtualized?: boolean
+  /** The row that a virtualized list scrolls to when it appears. */
+  initialIndex?: number
   className?: string
 }
-
-const DraggedIndexContext = createContext<number | undefined>(undefined)
 
 /** Rows of equal height, each with a handle that takes drags, arrow keys and screen readers. */
 export function ReorderableList<Item>(props: ReorderableListProps<Item>) {
   const { items, getKey, getLabel, renderItem, onReorder, isVirtualized, className } = props
   const [drag, setDrag] = useState<RowDrag>()
+  const [rowHeight, setRowHeight] = useState(0)
 
   const renderRow = (item: Item, index: number) => (
     <ReorderableRow
@@ -27,6 +29,8 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>) {
       label={getLabel(item)}
       index={index}
       rowCount={items.length}
+      rowHeight={rowHeight}
+      onHeightChange={index === 0 ? setRowHeight : undefined}
       drag={drag}
       onDragChange={setDrag}
       onReorder={onReorder}>
@@ -36,27 +40,14 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>) {
 
   if (!isVirtualized) return <View className={className}>{items.map(renderRow)}</View>
   return (
-    <DraggedIndexContext value={drag?.fromIndex}>
-      <FlatList
-        className={className}
-        data={items}
-        keyExtractor={getKey}
-        renderItem={({ item, index }) => renderRow(item, index)}
-        CellRendererComponent={ListCell}
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={16}
-        windowSize={5}
-      />
-    </DraggedIndexContext>
-  )
-}
-
-/** Raises the dragged row's cell above its siblings. */
-function ListCell<Item>({ index, style, onLayout, children }: CellRendererProps<Item>) {
-  const zIndex = Number(use(DraggedIndexContext) === index)
-  return (
-    <View style={[style, { zIndex }]} onLayout={onLayout}>
-      {children}
-    </View>
+    <UniformList
+      items={items}
+      getKey={getKey}
+      renderRow={renderRow}
+      rowHeight={rowHeight}
+      drag={drag}
+      initialIndex={props.initialIndex}
+      className={className}
+    />
   )
 }

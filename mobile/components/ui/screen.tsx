@@ -1,11 +1,12 @@
 import { router } from 'expo-router'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
-import type { ReactNode } from 'react'
+import { useRef, type ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { mergeClasses } from '@/lib/merge-classes'
 import { IconButton } from './icon-button'
 import { SafeArea } from './safe-area'
 import { Text } from './text'
+import { EdgeScrollerContext, useEdgeScroller } from './use-edge-scroller'
 
 interface ScreenProps {
   title: string
@@ -49,12 +50,9 @@ export function Screen({
           {actions}
         </View>
         {isScrollable ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName={mergeClasses(columnClasses, 'grow gap-4 pb-6 pt-1')}>
+          <ScrollingBody className={mergeClasses(columnClasses, 'grow gap-4 pb-6 pt-1')}>
             {children}
-          </ScrollView>
+          </ScrollingBody>
         ) : (
           <View className={mergeClasses(columnClasses, 'flex-1 gap-4 pt-1')}>{children}</View>
         )}
@@ -72,4 +70,23 @@ export function Screen({
 export function goBack(): void {
   if (router.canGoBack()) router.back()
   else router.replace('/')
+}
+
+function ScrollingBody({ className, children }: { className: string; children: ReactNode }) {
+  const scrollViewRef = useRef<ScrollView>(null)
+  const { scroller, viewportRef, scrollProps } = useEdgeScroller((y) =>
+    scrollViewRef.current?.scrollTo({ y, animated: false })
+  )
+  return (
+    <View ref={viewportRef} collapsable={false} className="flex-1">
+      <ScrollView
+        ref={scrollViewRef}
+        {...scrollProps}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName={className}>
+        <EdgeScrollerContext value={scroller}>{children}</EdgeScrollerContext>
+      </ScrollView>
+    </View>
+  )
 }
