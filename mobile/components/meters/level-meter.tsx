@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native'
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated'
 import { Text } from '@/components/ui/text'
 import { mergeClasses } from '@/lib/merge-classes'
@@ -13,6 +13,9 @@ interface LevelMeterProps {
   source: MeterSource
   className?: string
 }
+
+/** Lets a browser move the bar without painting. Phones already do. */
+const LAYER_STYLE = Platform.select({ web: { willChange: 'transform' } as ViewStyle })
 
 export function LevelMeter({ label, shortLabel = label, source, className }: LevelMeterProps) {
   const { levelDb, heldPeakDb, readingDb, isOverloaded } = useLevelMeter(source)
@@ -59,5 +62,7 @@ function LevelOffset({ levelDb, children }: { levelDb: SharedValue<number>; chil
   const style = useAnimatedStyle(() => ({
     transform: [{ translateX: `${(1 - levelDb.get() / METER_FLOOR_DB) * 100}%` }],
   }))
-  return <Animated.View style={[StyleSheet.absoluteFill, style]}>{children}</Animated.View>
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, LAYER_STYLE, style]}>{children}</Animated.View>
+  )
 }

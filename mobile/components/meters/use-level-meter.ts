@@ -17,6 +17,8 @@ import {
 export type MeterSource = 'input' | 'output' | { channel: number }
 
 const READING_INTERVAL_MS = 250
+/** Under a point on most bars. A level that stays within one step draws no frame. */
+const BAR_STEP_DB = 0.25
 const CLIPPING_PEAK = 0.99
 
 /** The bar's shared values follow every engine event. The numeric reading is React state, at 4 Hz. */
@@ -31,13 +33,13 @@ export function useLevelMeter(source: MeterSource) {
     let state = SILENT_METER
     const applySample = (sample: MeterSample) => {
       state = advanceMeter(state, sample, performance.now())
-      levelDb.set(state.levelDb)
-      heldPeakDb.set(state.heldPeakDb)
+      levelDb.set(roundToBarStep(state.levelDb))
+      heldPeakDb.set(roundToBarStep(state.heldPeakDb))
     }
     const unsubscribe = subscribeToMeters((meters) => applySample(readSample(meters, sourceId)))
     const timer = setInterval(() => {
       // A stopped engine sends no further events, and the bar must still fall.
-      applySample(SILENT_SAMPLE)
+      if (performance.now() - state.timeMs > READING_INTERVAL_MS / 2) applySample(SILENT_SAMPLE)
       setReadingDb(Math.round(state.heldPeakDb))
       setIsOverloaded(isOverloadHeld(state))
     }, READING_INTERVAL_MS)
@@ -57,4 +59,8 @@ function readSample(meters: MeterReading, sourceId: 'input' | 'output' | number)
   }
   const peak = meters.inputPeaks[sourceId === 'input' ? getInstrumentChannel() : sourceId] ?? 0
   return { peak, isOverloaded: peak >= CLIPPING_PEAK }
+}
+
+function roundToBarStep(levelDb: number): number {
+  return Math.round(levelDb / BAR_STEP_DB) * BAR_STEP_DB
 }
