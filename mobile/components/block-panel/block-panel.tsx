@@ -5,8 +5,10 @@ import {
 } from '@tonekiln/rig/catalog/catalog'
 import { VOICING_PARAMETER_ID } from '@tonekiln/rig/catalog/definition'
 import { isRoutingBlock } from '@tonekiln/rig/model/path-layout'
+import type { Preset } from '@tonekiln/rig/model/preset'
 import { findBlock, getActiveScene, resolveBlockState } from '@tonekiln/rig/model/preset-queries'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { useShallow } from 'zustand/react/shallow'
 import { BlockSwatch } from '@/components/board/block-icon'
 import { EqEditor } from '@/components/eq/eq-editor'
 import { adjustParameters } from '@/stores/chain-actions'
@@ -14,32 +16,34 @@ import { finishContinuousEdit, useEditorStore } from '@/stores/editor'
 import { BlockActions } from './block-actions'
 import { BlockIssueBanner } from './block-issue-banner'
 import { BlockParameter } from './block-parameter'
-import { getSelectedSourceKey } from './block-sources'
+import { getSelectedSourceKey, type SourcePickerProps } from './block-sources'
 import { MidiButtons } from './midi-buttons'
 import { PanelFrame, type PanelPlacement } from './panel-frame'
 import { ParameterGrid } from './parameter-grid'
 import { SourceList } from './source-list'
 import { SourceStepper } from './source-stepper'
 
+interface BlockControlsProps {
+  picker: SourcePickerProps
+  hasStepper: boolean
+  isLarge: boolean
+}
+
 /** From this window width the MIDI buttons fit in the header. */
 const WIDE_HEADER_WIDTH = 1000
 
+/** Subscribes to no parameter value, so that a drag renders only `BlockControls`. */
 export function BlockPanel({ blockId, placement }: { blockId: string; placement: PanelPlacement }) {
-  const block = useEditorStore(({ preset }) => findBlock(preset, blockId))
-  const scene = useEditorStore(({ preset }) => getActiveScene(preset))
+  const summary = useEditorStore(useShallow(({ preset }) => summarizeBlock(preset, blockId)))
   const windowWidth = useWindowDimensions().width
-  if (!block) return null
+  if (!summary) return null
 
-  const definition = getBlockDefinition(block.type)
-  const { bypassed, params } = resolveBlockState(block, scene)
+  const { blockType, selectedKey, ...bypassProps } = summary
+  const definition = getBlockDefinition(blockType)
   const isDocked = placement === 'docked'
   const hasWideHeader = isDocked && windowWidth >= WIDE_HEADER_WIDTH
-  const hasSources = findParameter(block.type, VOICING_PARAMETER_ID) !== undefined
-  const picker = {
-    blockId,
-    blockType: block.type,
-    selectedKey: getSelectedSourceKey(block, params),
-  }
+  const hasSources = findParameter(blockType, VOICING_PARAMETER_ID) !== undefined
+  const picker = { blockId, blockType, selectedKey }
 
   return (
     <PanelFrame
@@ -50,12 +54,7 @@ export function BlockPanel({ blockId, placement }: { blockId: string; placement:
       actions={
         <>
           {hasWideHeader && <MidiButtons blockId={blockId} />}
-          <BlockActions
-            blockId={blockId}
-            label={definition.label}
-            isBypassed={isRoutingBlock(block) ? undefined : bypassed}
-            isBypassPerScene={scene.overrides[blockId]?.bypassed !== undefined}
-          />
+          <BlockActions blockId={blockId} label={definition.label} {...bypassProps} />
         </>
       }>
       <View className={isDocked ? 'flex-1 flex-row' : 'shrink'}>
@@ -67,17 +66,31 @@ export function BlockPanel({ blockId, placement }: { blockId: string; placement:
         <ScrollView
           className={isDocked ? 'flex-1' : ''}
           contentContainerClassName="grow justify-center gap-3 px-4 pb-2 pt-1.5">
-          <BlockIssueBanner block={block} params={params} picker={picker} />
-          {hasSources && !isDocked && <SourceStepper {...picker} />}
-          {block.type === 'eq' ? (
-            <BlockEq blockId={blockId} params={params} />
-          ) : (
-            <ParameterGrid block={block} params={params} isLarge={isDocked} />
-          )}
+          <BlockControls picker={picker} hasStepper={hasSources && !isDocked} isLarge={isDocked} />
           {!hasWideHeader && <MidiButtons blockId={blockId} />}
         </ScrollView>
       </View>
     </PanelFrame>
+  )
+}
+
+function BlockControls({ picker, hasStepper, isLarge }: BlockControlsProps) {
+  const { blockId } = picker
+  const block = useEditorStore(({ preset }) => findBlock(preset, blockId))
+  const scene = useEditorStore(({ preset }) => getActiveScene(preset))
+  if (!block) return null
+
+  const { params } = resolveBlockState(block, scene)
+  return (
+    <>
+      <BlockIssueBanner block={block} params={params} picker={picker} />
+      {hasStepper && <SourceStepper {...picker} />}
+      {block.type === 'eq' ? (
+        <BlockEq blockId={blockId} params={params} />
+      ) : (
+        <ParameterGrid block={block} params={params} isLarge={isLarge} />
+      )}
+    </>
   )
 }
 
@@ -91,4 +104,17 @@ function BlockEq({ blockId, params }: { blockId: string; params: ParameterValues
       renderParameter={(controlProps) => <BlockParameter blockId={blockId} {...controlProps} />}
     />
   )
+}
+
+function summarizeBlock(preset: Preset, blockId: string) {
+  const block = findBlock(preset, blockId)
+  if (!block) return undefined
+  const scene = getActiveScene(preset)
+  const { bypassed, params } = resolveBlockState(block, scene)
+  return {
+    blockType: block.type,
+    selectedKey: getSelectedSourceKey(block, params),
+    isBypassed: isRoutingBlock(block) ? undefined : bypassed,
+    isBypassPerScene: scene.overrides[blockId]?.bypassed !== undefined,
+  }
 }

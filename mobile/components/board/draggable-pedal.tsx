@@ -18,7 +18,7 @@ const TOUCH_ACTIVATION_MS = 250
 
 export const DraggablePedal = memo(function DraggablePedal(props: DraggablePedalProps) {
   const { x, y, dragOffset, onDragMove, onDragEnd, ...pedalProps } = props
-  const blockId = props.block.id
+  const { blockId } = props
 
   const gesture = useMemo(() => {
     const pan = Gesture.Pan()

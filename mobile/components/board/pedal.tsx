@@ -1,11 +1,17 @@
 import { getBlockDefinition } from '@tonekiln/rig/catalog/catalog'
 import { listVisibleParameters, normalizeValue } from '@tonekiln/rig/catalog/parameter-values'
-import type { Block, Scene } from '@tonekiln/rig/model/preset'
-import { getBlockSubtitle, resolveBlockState } from '@tonekiln/rig/model/preset-queries'
+import type { Block, Preset } from '@tonekiln/rig/model/preset'
+import {
+  findBlock,
+  getActiveScene,
+  getBlockSubtitle,
+  resolveBlockState,
+} from '@tonekiln/rig/model/preset-queries'
 import Lock from 'lucide-react-native/icons/lock'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { memo } from 'react'
 import { Pressable, View } from 'react-native'
+import { useShallow } from 'zustand/react/shallow'
 import { listBlockMenuItems } from '@/components/block-panel/block-menu'
 import { SceneMark } from '@/components/block-panel/scene-mark'
 import { Icon } from '@/components/ui/icon'
@@ -14,23 +20,33 @@ import { getContextMenuProps } from '@/lib/pointer'
 import { toggleBypass } from '@/stores/chain-actions'
 import { setSelection } from '@/stores/chain-selection'
 import { showActionMenu } from '@/stores/dialog-store'
+import { useEditorStore } from '@/stores/editor'
 import { getPedalWidth, type BoardMetrics } from './board-layout'
 import { NodeCaption } from './node-caption'
 import { PedalFace } from './pedal-face'
 import { BLOCK_ISSUE_LABELS, useBlockIssue } from './use-block-issue'
 
 export interface PedalProps {
-  block: Block
-  scene: Scene
+  blockId: string
   metrics: BoardMetrics
   isSelected: boolean
 }
 
-export const Pedal = memo(function Pedal({ block, scene, metrics, isSelected }: PedalProps) {
+type PedalContentProps = Omit<PedalProps, 'blockId'> & { block: Block }
+
+/** Subscribes only to its own block and values, so that an edit renders one pedal. */
+export const Pedal = memo(function Pedal({ blockId, ...contentProps }: PedalProps) {
+  const block = useEditorStore(({ preset }) => findBlock(preset, blockId))
+  return block && <PedalContent block={block} {...contentProps} />
+})
+
+function PedalContent({ block, metrics, isSelected }: PedalContentProps) {
   const definition = getBlockDefinition(block.type)
-  const { bypassed, params } = resolveBlockState(block, scene)
+  const resolveState = (preset: Preset) => resolveBlockState(block, getActiveScene(preset))
+  const params = useEditorStore(useShallow(({ preset }) => resolveState(preset).params))
+  const bypassed = useEditorStore(({ preset }) => resolveState(preset).bypassed)
+  const override = useEditorStore(({ preset }) => getActiveScene(preset).overrides[block.id])
   const issue = useBlockIssue(block, params)
-  const override = scene.overrides[block.id]
   const hasSceneValues =
     override !== undefined &&
     (override.bypassed !== undefined || Object.keys(override.params).length > 0)
@@ -86,4 +102,4 @@ export const Pedal = memo(function Pedal({ block, scene, metrics, isSelected }: 
       )}
     </View>
   )
-})
+}

@@ -1,11 +1,10 @@
 import { getBlockDefinition } from '@tonekiln/rig/catalog/catalog'
 import type { Path } from '@tonekiln/rig/model/preset'
-import { getActiveScene } from '@tonekiln/rig/model/preset-queries'
 import { useEffect, useEffectEvent, useMemo } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useMeasuredSize, type Size } from '@/lib/use-layout'
+import { useScrollAxis } from '@/lib/use-scroll-axis'
 import { useSelection } from '@/stores/chain-selection'
-import { useEditorStore } from '@/stores/editor'
 import { BoardCables, BoardSurface } from './board-cables'
 import {
   BOARD_METRICS,
@@ -19,7 +18,7 @@ import {
 import { DraggablePedal } from './draggable-pedal'
 import { describePathInput } from './path-labels'
 import { InputJack, Junction, OutputJack, Slot } from './round-nodes'
-import { useScrollAxis } from '@/lib/use-scroll-axis'
+import { usePathStructure } from './use-path-structure'
 import { usePedalDrag } from './use-pedal-drag'
 
 const COMPACT_BOARD_WIDTH = 600
@@ -43,8 +42,7 @@ export function Pedalboard() {
 }
 
 function BoardContent({ viewport }: { viewport: Size }) {
-  const paths = useEditorStore(({ preset }) => preset.paths)
-  const scene = useEditorStore(({ preset }) => getActiveScene(preset))
+  const paths = usePathStructure()
   const selectionId = useSelection()
   const layout = useMemo(() => fitLayout(paths, viewport), [paths, viewport])
   const [scrollX, horizontalScrollProps] = useScrollAxis('x', viewport.width, layout.width)
@@ -105,8 +103,7 @@ function BoardContent({ viewport }: { viewport: Size }) {
             key={key}
             {...frame}
             {...dragHandlers}
-            block={node.block}
-            scene={scene}
+            blockId={node.block.id}
             metrics={layout.metrics}
             dragOffset={drag?.blockId === key ? drag.offset : undefined}
           />

@@ -1,5 +1,5 @@
 import { clamp } from '@tonekiln/rig/numbers'
-import { useRef } from 'react'
+import { useMemo, useRef } from 'react'
 import { Gesture } from 'react-native-gesture-handler'
 import { isShiftKeyDown } from '@/lib/pointer'
 import { useFrameThrottle } from '@/lib/use-frame-throttle'
@@ -44,18 +44,21 @@ export function useKnobGesture(options: KnobGestureOptions) {
     moveThrottle.flush()
     onRelease(dragPositionRef.current)
   })
+  const handleDoubleTap = useStableCallback(onDoubleTap)
 
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .enabled(isEnabled)
-    .minDistance(ACTIVATION_DISTANCE)
-    .onStart(startDrag)
-    .onChange(continueDrag)
-    .onEnd(endDrag)
-  const doubleTap = Gesture.Tap()
-    .runOnJS(true)
-    .enabled(isEnabled)
-    .numberOfTaps(2)
-    .onStart(onDoubleTap)
-  return Gesture.Race(drag, doubleTap)
+  return useMemo(() => {
+    const drag = Gesture.Pan()
+      .runOnJS(true)
+      .enabled(isEnabled)
+      .minDistance(ACTIVATION_DISTANCE)
+      .onStart(startDrag)
+      .onChange(continueDrag)
+      .onEnd(endDrag)
+    const doubleTap = Gesture.Tap()
+      .runOnJS(true)
+      .enabled(isEnabled)
+      .numberOfTaps(2)
+      .onStart(handleDoubleTap)
+    return Gesture.Race(drag, doubleTap)
+  }, [isEnabled, startDrag, continueDrag, endDrag, handleDoubleTap])
 }
