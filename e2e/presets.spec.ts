@@ -4,7 +4,7 @@ import { generateCapture } from '../engine/test/support/captures'
 import { measureRmsDecibels } from '../engine/test/support/measurements'
 import { createArchive } from '../rig/test/support/backup-fixtures'
 import { createApp } from './support/app'
-import { submitPrompt } from './support/chain-editor'
+import { getCenter, submitPrompt } from './support/chain-editor'
 import { expect, test } from './support/fixtures'
 import {
   chooseFiles,
@@ -102,7 +102,13 @@ test.describe('in the Preset Browser', () => {
     await expect(getRowMenus(page).first()).toHaveAccessibleName('Options for Default 2')
   })
 
-  test('on a full disk the app opens, refuses a change and recovers', async ({ page, baseURL }) => {
+  test('on a full disk the app opens, refuses a change and recovers', async ({
+    app,
+    page,
+    baseURL,
+  }) => {
+    // The first start stores its choice of devices, which must not be the write that fails.
+    await app.recordOutput()
     const session = await page.context().newCDPSession(page)
     await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1 })
     await page.reload()
@@ -142,9 +148,10 @@ test.describe('in a long bank', () => {
   test('a row held at the edge scrolls the list to its end', async ({ page }) => {
     const handle = page.getByLabel(`Reorder Song ${PRESET_COUNT}`)
     await handle.hover()
-    const { x } = await handle.boundingBox()
+    const { x, y } = await getCenter(handle)
     await page.mouse.down()
-    await page.mouse.move(x + 20, 20, { steps: 10 })
+    await page.mouse.move(x, y - 10, { steps: 3 })
+    await page.mouse.move(x, 1, { steps: 3 })
     await expect(getRowMenu(page, 'Song 1')).toBeInViewport({ ratio: 1 })
     await page.mouse.up()
     await expect(handle).toHaveAttribute('aria-valuetext', `1 of ${PRESET_COUNT}`)
