@@ -33,9 +33,9 @@ const SLICE_FRAMES = 8192
 export async function createPracticeEngine(options = {}) {
   const { sampleRate = DEFAULT_SAMPLE_RATE, blockSize = 128, tempoBpm = 120 } = options
   const { preset = createPreset({ tempoBpm }), isPro = true, roundTripFrames = 0 } = options
-  const instanceOptions = { isRealTime: true, arenaBytes: ARENA_BYTES }
+  const instanceOptions = { isRealTime: true, arenaBytes: options.arenaBytes ?? ARENA_BYTES }
   const transport = createWasmOfflineTransport(loadEngineModule(), sampleRate, instanceOptions)
-  const client = new EngineClient(transport)
+  const client = new EngineClient(transport, options.loadResource)
   const { connection } = client
   const configuration = { isPro, roundTripFrames }
   const loopOptions = { storeBlock, onEdit: () => {}, onError: rethrowError }
