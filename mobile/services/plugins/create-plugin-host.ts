@@ -1,5 +1,7 @@
+import { pluginsModule } from '@/modules/tonekiln-audio'
+import { createAudioUnitHost } from './phone/audio-unit-host'
 import type { PluginHost } from './plugin-host'
 
 export function createPluginHost(): PluginHost | null {
-  return null
+  return pluginsModule && createAudioUnitHost(pluginsModule)
 }

@@ -41,7 +41,12 @@ export function readTypeScriptSurfaces() {
     )
     .map((declaration) => ({
       name: declaration.field('name').text(),
-      surface: findKind(declaration, 'method_signature').map(describeMethod).sort(),
+      surface: declaration
+        .field('body')
+        .children()
+        .filter((member) => member.is('method_signature'))
+        .map(describeMethod)
+        .sort(),
     }))
     .filter(({ name }) => name.endsWith('Module'))
 }
