@@ -3,6 +3,7 @@
 #include <algorithm>
 #include <chrono>
 #include <cstdlib>
+#include <numeric>
 
 #include "dsp.h"
 
@@ -77,15 +78,15 @@ int32_t FakeDevice::time_callbacks(const std::vector<float>& input, int32_t pass
   using Clock = std::chrono::steady_clock;
   const uint32_t frames = format_.buffer_frames;
   std::vector<float> output(frames * format_.output_count);
-  auto fastest = std::chrono::nanoseconds::max();
+  std::vector fastest_times(input.size() / frames, std::chrono::nanoseconds::max());
   for (int32_t pass = 0; pass < pass_count; pass++) {
-    const auto start_time = Clock::now();
-    for (size_t offset = 0; offset + frames <= input.size(); offset += frames) {
-      tonekiln_process_stream(stream_, &input[offset], frames, output.data(), frames);
+    for (size_t index = 0; index < fastest_times.size(); index++) {
+      const auto start_time = Clock::now();
+      tonekiln_process_stream(stream_, &input[index * frames], frames, output.data(), frames);
+      fastest_times[index] = std::min(fastest_times[index], Clock::now() - start_time);
     }
-    fastest = std::min(fastest, Clock::now() - start_time);
   }
-  return fastest.count();
+  return std::reduce(fastest_times.begin(), fastest_times.end()).count();
 }
 
 void FakeDevice::attach_inverter(uint32_t insert_index) {

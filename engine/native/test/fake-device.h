@@ -15,7 +15,7 @@ class FakeDevice {
 
   TonekilnStream* get_stream() const { return stream_; }
   std::vector<float> run_callback(const std::vector<float>& input, uint32_t frame_count);
-  /** The nanoseconds of the fastest of many passes over `input`. */
+  /** The nanoseconds for all of `input`, counting each block at its fastest pass. */
   int32_t time_callbacks(const std::vector<float>& input, int32_t pass_count);
   void attach_inverter(uint32_t insert_index);
 
