@@ -4,9 +4,8 @@ import Footprints from 'lucide-react-native/icons/footprints'
 import { useState } from 'react'
 import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
-import { Card } from '@/components/ui/card'
 import { Dialog } from '@/components/ui/dialog'
-import { ListRow } from '@/components/ui/list-row'
+import { LinkCard } from '@/components/ui/link-card'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { Text } from '@/components/ui/text'
 import { runAction } from '@/lib/run-action'
@@ -30,16 +29,15 @@ const INSTALL_STEPS = [
 export function CaptainCard() {
   const [isOpen, setIsOpen] = useState(false)
   return (
-    <Card className="p-1">
-      <ListRow
+    <>
+      <LinkCard
         icon={Footprints}
         title="Set up a MIDI Captain"
         subtitle="Setup files that match your mappings, with install steps."
-        hasChevron
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <CaptainDialog onClose={() => setIsOpen(false)} />}
-    </Card>
+    </>
   )
 }
 
