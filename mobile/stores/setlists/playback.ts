@@ -9,7 +9,7 @@ import { combineCleanups } from '@/lib/combine-cleanups'
 import { findAdjacentPreset, openAdjacentPreset, openPreset } from '../editor'
 import { selectBackingTrack } from '../practice/backing-tracks'
 import { findWorkingPreset } from '../preset-queries'
-import { getEntitlement, useIsPro } from '../pro'
+import { getEntitlement, useIsPro, useProStore } from '../pro'
 import type { RecordMap } from '../record-map'
 import { getRecords, subscribeToRecords, useRecords } from '../records'
 import { getSetting, saveSetting, subscribeToSetting, useSetting } from '../settings'
@@ -71,7 +71,8 @@ export function followSongTracks(): () => void {
   loadTrack()
   return combineCleanups(
     subscribeToSetting(SETLIST_POSITION, loadTrack),
-    subscribeToRecords('setlist', loadTrack)
+    subscribeToRecords('setlist', loadTrack),
+    useProStore.subscribe(loadTrack)
   )
 }
 
