@@ -8,7 +8,7 @@ import { CircuitStage } from './circuit-stage'
 import { ClippingDesign, ClippingStage } from './clipping-stage'
 
 /** Lowest internal rates: 4 and 8 times 44.1 kHz. */
-export const LOW_GAIN_RATE: f32 = 176400
+const LOW_GAIN_RATE: f32 = 176400
 export const HIGH_GAIN_RATE: f32 = 352800
 
 const MAX_STAGE_COUNT = 8

@@ -1,6 +1,6 @@
 import { Effect } from './effect'
 
-/** Takes the place of a capture or an impulse response whose file is absent. */
+/** Substitutes for a capture or an impulse response whose file is absent. */
 export class PassThrough extends Effect {
   setParameter(_index: i32, _value: f32): void {}
 

@@ -8,7 +8,6 @@ export const DECIBELS_PER_DOUBLING: f32 = 6.0205999
 
 /** -300 dB. The square of this value is still a normal number. */
 const DENORMAL_THRESHOLD: f32 = 1e-15
-const TANH_INPUT_LIMIT: f32 = 4.97
 
 // WebAssembly's min and max propagate NaN, which costs several branches on x86. The
 // pseudo-minimum and pseudo-maximum are one instruction each.
@@ -60,14 +59,6 @@ export function flushDenormal(value: f32): f32 {
 
 export function flushDenormalLanes(values: v128): v128 {
   return v128.andnot(values, f32x4.lt(f32x4.abs(values), f32x4.splat(DENORMAL_THRESHOLD)))
-}
-
-/** The degree 7/6 Padé approximant; the absolute error is under 1e-4. */
-export function approximateTanh(value: f32): f32 {
-  const input = clamp(value, -TANH_INPUT_LIMIT, TANH_INPUT_LIMIT)
-  const square = input * input
-  const numerator = input * (((square + 378) * square + 17325) * square + 135135)
-  return numerator / (((square * 28 + 3150) * square + 62370) * square + 135135)
 }
 
 /** sin(2π · `phase`) for a phase in cycles; the absolute error is under 1e-6. */

@@ -18,10 +18,6 @@ export class OnePole {
     this.pole = computePole(cutoffHertz)
   }
 
-  setCutoff(cutoffHertz: f32): void {
-    this.pole = computePole(cutoffHertz)
-  }
-
   processLowPass(input: f32): f32 {
     const previous = this.state
     const next = previous * this.pole + input * (f32(1) - this.pole)

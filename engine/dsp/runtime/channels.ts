@@ -16,7 +16,7 @@ export const outputBlocks = createChannels(MAX_BLOCK_FRAMES)
 /** The device's channels. Auxiliary channels are counted apart. */
 export let inputChannelCount: i32 = 0
 export let outputChannelCount: i32 = 0
-export let auxiliaryChannelCount: i32 = 0
+let auxiliaryChannelCount: i32 = 0
 
 export function setChannelCounts(inputCount: i32, outputCount: i32, auxiliaryCount: i32): void {
   inputChannelCount = inputCount
