@@ -9,10 +9,10 @@ export async function readDrafts(): Promise<Preset[]> {
 }
 
 export function writeDraft(database: SqlDatabase, draft: Preset): Promise<void> {
-  return database.run('INSERT OR REPLACE INTO drafts (preset_id, body) VALUES (?, ?)', [
-    draft.id,
-    JSON.stringify(draft),
-  ])
+  return database.run(
+    'INSERT OR REPLACE INTO drafts (preset_id, updated_at, body) VALUES (?, ?, ?)',
+    [draft.id, Date.now(), JSON.stringify(draft)]
+  )
 }
 
 export function deleteDraft(database: SqlDatabase, presetId: string): Promise<void> {

@@ -21,6 +21,9 @@ const pinnedHashes = new Set<string>()
 /** Orders pinning against deletion. */
 const enqueueTask = createTaskQueue()
 const runningWrites = new Map<string, Promise<void>>()
+/** Deletions that wait until `retainCount` is 0. */
+const deferredHashes = new Set<string>()
+let retainCount = 0
 
 /** Stores a file under its content hash. If that is not `expectedHash`, nothing is stored. */
 export async function storeMedia(chunks: Chunks, expectedHash?: string): Promise<StoredMedia> {
@@ -105,6 +108,23 @@ export async function removeUnreferencedMedia(): Promise<void> {
   await removeIfUnreferenced(await listMediaHashes())
 }
 
+/** Defers every deletion until `task` settles, for a task that reads files while rows change. */
+export async function runWithRetainedMedia<Result>(task: () => Promise<Result>): Promise<Result> {
+  retainCount++
+  try {
+    return await task()
+  } finally {
+    retainCount--
+    await removeDeferredMedia().catch((error) => console.warn('Deleting media failed', error))
+  }
+}
+
+async function removeDeferredMedia(): Promise<void> {
+  const contentHashes = [...deferredHashes]
+  deferredHashes.clear()
+  if (contentHashes.length > 0) await removeIfUnreferenced(contentHashes)
+}
+
 function pinMedia(contentHashes: string[]): Promise<void> {
   return enqueueTask(async () => {
     for (const contentHash of contentHashes) pinnedHashes.add(contentHash)
@@ -116,7 +136,8 @@ function removeIfUnreferenced(contentHashes: string[]): Promise<void> {
     const referencedHashes = await readReferencedHashes()
     for (const contentHash of contentHashes) {
       if (referencedHashes.has(contentHash) || pinnedHashes.has(contentHash)) continue
-      await getServices().files.remove(getMediaPath(contentHash))
+      if (retainCount > 0) deferredHashes.add(contentHash)
+      else await getServices().files.remove(getMediaPath(contentHash))
     }
   })
 }

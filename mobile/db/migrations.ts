@@ -29,7 +29,11 @@ const MIGRATIONS = [
   CREATE TABLE install_settings (key TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
 
   -- No foreign key: a draft outlives a preset that another device deletes.
-  CREATE TABLE drafts (preset_id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
+  CREATE TABLE drafts (
+    preset_id TEXT PRIMARY KEY,
+    updated_at INTEGER NOT NULL,
+    body TEXT NOT NULL
+  ) STRICT;
   `,
 ]
 

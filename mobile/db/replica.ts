@@ -76,7 +76,8 @@ export async function replaceAllRows(database: SqlDatabase, rows: ReplicaRow[]):
 /** Changes with every write, and is 0 while the install holds only untouched defaults. */
 export async function readDataFingerprint(database: SqlDatabase): Promise<number> {
   const [{ fingerprint }] = await database.query<{ fingerprint: number }>(
-    'SELECT total(updated_at) AS fingerprint FROM records'
+    `SELECT total(updated_at) AS fingerprint
+     FROM (SELECT updated_at FROM records UNION ALL SELECT updated_at FROM drafts)`
   )
   return fingerprint
 }

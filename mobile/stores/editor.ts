@@ -169,6 +169,23 @@ export async function closeDeletedPreset(presetId: string): Promise<void> {
   await writeDrafts()
 }
 
+/** Drops every unsaved edit in favour of `drafts`, and the undo history with them. */
+export async function replaceDrafts(drafts: Preset[]): Promise<void> {
+  for (const presetId of getDrafts().keys()) setDraft(presetId, undefined)
+  for (const draft of drafts) setDraft(draft.id, draft)
+  startHistory(findWorkingPreset(useEditorStore.getState().preset.id) ?? getFallbackPreset())
+  await writeDrafts()
+}
+
+/** Hands a preset's draft to its copy, in which the editor continues if the preset is open. */
+export async function moveWorkingCopy(presetId: string, copyId: string): Promise<void> {
+  const draft = getDrafts().get(presetId)
+  setDraft(copyId, draft && { ...draft, id: copyId })
+  setDraft(presetId, undefined)
+  if (isOpen(presetId)) updateState({ preset: { ...useEditorStore.getState().preset, id: copyId } })
+  await writeDrafts()
+}
+
 function isOpen(presetId: string): boolean {
   return useEditorStore.getState().preset.id === presetId
 }

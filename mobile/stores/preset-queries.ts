@@ -1,12 +1,19 @@
+import { createId } from '@tonekiln/rig/model/fields'
 import type { Preset } from '@tonekiln/rig/model/preset'
+import type { Setlist } from '@tonekiln/rig/model/setlist'
 import { copyMetadata } from '@tonekiln/rig/presets/preset-metadata'
-import { groupPresetsByBank, type BankContents } from '@tonekiln/rig/presets/preset-order'
+import { appendNameSuffix } from '@tonekiln/rig/presets/preset-names'
+import {
+  getNextPosition,
+  groupPresetsByBank,
+  type BankContents,
+} from '@tonekiln/rig/presets/preset-order'
 import { useMemo } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 import { shallow } from 'zustand/shallow'
 import { getDrafts, useDraftsStore, type DraftMap } from './drafts'
 import type { RecordMap } from './record-map'
-import { getRecord, getRecords, useRecords } from './records'
+import { getRecord, getRecords, listRecords, useRecords } from './records'
 
 /** A preset change lists the banks a dozen times, and each listing sorts every preset. */
 let cachedListing: { inputs: unknown[]; contents: BankContents[] } | undefined
@@ -49,6 +56,29 @@ export function getBankContents(bankId: string): BankContents {
 
 export function listOrderedPresets(): Preset[] {
   return listBankContents().flatMap(({ presets }) => presets)
+}
+
+export function listSetlistsUsingPreset(presetId: string): Setlist[] {
+  return listRecords('setlist').filter(({ items }) =>
+    items.some((item) => item.presetId === presetId)
+  )
+}
+
+/** Each draft as a preset of its own, at the end of its bank so that no program number shifts. */
+export function listDraftsAsPresets(): Preset[] {
+  return listBankContents().flatMap(({ presets }) =>
+    presets.flatMap((preset, index) => {
+      const draft = getDrafts().get(preset.id)
+      if (!draft) return []
+      if (!getRecord('preset', preset.id)) return draft
+      return copyMetadata(draft, {
+        ...preset,
+        id: createId(),
+        name: appendNameSuffix(preset.name, ' (edited)'),
+        position: getNextPosition(presets) + index,
+      })
+    })
+  )
 }
 
 /** Unsaved work whose preset was removed by sync or restore stays listed, so it is not lost. */

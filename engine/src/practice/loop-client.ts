@@ -39,6 +39,10 @@ export class LoopClient {
     private readonly options: LoopClientOptions
   ) {}
 
+  get isRecording(): boolean {
+    return this.recording !== undefined
+  }
+
   /** The current take must be at `sampleRate`. */
   connect(connection: EngineConnection, sampleRate: number): () => void {
     const link: Link = { connection, sampleRate, streamId: 0 }

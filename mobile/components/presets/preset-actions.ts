@@ -11,7 +11,7 @@ import type { PickedFile } from '@/services/storage/storage-services'
 import { confirmAction, promptForName, showActionMenu, type MenuItem } from '@/stores/dialog-store'
 import { openPreset } from '@/stores/editor'
 import { exportPreset, importPreset } from '@/stores/preset-files'
-import { listBankContents } from '@/stores/preset-queries'
+import { listBankContents, listSetlistsUsingPreset } from '@/stores/preset-queries'
 import { deletePreset, duplicatePreset, movePreset, renamePreset } from '@/stores/presets'
 import { showToast } from '@/stores/toast-store'
 import { promptNewBank } from './bank-actions'
@@ -91,9 +91,14 @@ async function exportPresetFile({ id }: Preset): Promise<void> {
 async function confirmDeletion({ id, name }: Preset): Promise<void> {
   const isConfirmed = await confirmAction({
     title: `Delete "${name}"?`,
-    message: "This can't be undone. Its captures and IRs stay in your library.",
+    message: `${describeSetlistUse(id)}This can't be undone. Its captures and IRs stay in your library.`,
     confirmLabel: 'Delete',
     isDestructive: true,
   })
   if (isConfirmed) await deletePreset(id)
+}
+
+function describeSetlistUse(presetId: string): string {
+  const names = listSetlistsUsingPreset(presetId).map(({ name }) => `"${name}"`)
+  return names.length > 0 ? `Its songs in ${names.join(', ')} will be skipped. ` : ''
 }

@@ -1,5 +1,6 @@
 import type { ReportProgress } from '@tonekiln/rig/backup/progress'
 import { create } from 'zustand'
+import { runWithRetainedMedia } from '@/db/media'
 
 interface ActivityState {
   runningCount: number
@@ -22,7 +23,7 @@ export async function runActivity<Result>(task: () => Promise<Result>): Promise<
   if (useActivityStore.getState().runningCount === 0) startPhase('Getting ready')
   useActivityStore.setState(({ runningCount }) => ({ runningCount: runningCount + 1 }))
   try {
-    return await task()
+    return await runWithRetainedMedia(task)
   } finally {
     useActivityStore.setState(({ runningCount }) => ({ runningCount: runningCount - 1 }))
   }

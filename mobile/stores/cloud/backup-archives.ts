@@ -16,6 +16,7 @@ import { listMissingMedia, openMedia, writeMedia } from '@/db/media'
 import { createUploadForm, downloadFile } from '@/services/cloud/transfers'
 import { getServices } from '@/services/services'
 import { createTemporaryPath } from '@/services/storage/file-paths'
+import { listDraftsAsPresets } from '../preset-queries'
 import { listRecords } from '../records'
 import { startPhase } from './activity'
 import { getApiClient } from './session'
@@ -28,8 +29,9 @@ export interface UnpackedRecord {
 
 export function packLocalData() {
   const { computeSha256 } = getServices()
-  const contents = { records: mapRecordKinds(listRecords), openMedia, computeSha256 }
-  return writeBackup(contents, startPhase('Packing the backup'))
+  const records = mapRecordKinds(listRecords)
+  records.preset.push(...listDraftsAsPresets())
+  return writeBackup({ records, openMedia, computeSha256 }, startPhase('Packing the backup'))
 }
 
 export async function uploadLocalData(upload: BackupUpload): Promise<CloudBackup> {

@@ -13,7 +13,8 @@ import {
   selectReplicaRows,
   type ReplicaRow,
 } from '@/db/replica'
-import { hasUnsavedEdits } from '../editor'
+import { getDrafts } from '../drafts'
+import { hasUnsavedEdits, replaceDrafts } from '../editor'
 import { reloadRecords } from '../records'
 import { getSetting, saveSetting } from '../settings'
 import { showToast } from '../toast-store'
@@ -22,7 +23,7 @@ import { runActivity } from './activity'
 import { readCloudBackup, unpackBackup } from './backup-archives'
 import { fetchBackups } from './backups'
 import { createDataOwner, DATA_OWNER, updateDataOwner, type DataOwner } from './data-owner'
-import { commitWithSnapshot } from './restore-snapshot'
+import { commitWithSnapshot, type Replica } from './restore-snapshot'
 import { enqueueCloudTask } from './session'
 import { fetchChanges } from './sync-pull'
 
@@ -54,21 +55,24 @@ export function replaceLocalData(): Promise<void> {
       const newestBackup = (await fetchBackups()).at(0)
       const cloudRows = newestBackup ? await downloadRows(newestBackup) : []
       const rows = await runDatabaseTask(selectReplicaRows)
-      await commitWithSnapshot({ type: 'replica', rows, owner: getSetting(DATA_OWNER) }, () =>
-        adoptRows(account, cloudRows)
+      const drafts = [...getDrafts().values()]
+      await commitWithSnapshot(
+        { type: 'replica', rows, drafts, owner: getSetting(DATA_OWNER) },
+        () => adoptRows(account, cloudRows)
       )
     })
   )
 }
 
 /** Rows and owner change in one transaction, so that no crash leaves data under another account. */
-export async function replaceReplica(rows: ReplicaRow[], owner: DataOwner | null): Promise<void> {
+export async function replaceReplica({ rows, drafts, owner }: Replica): Promise<void> {
   await runTransaction(async (database) => {
     await replaceAllRows(database, rows)
     await insertDefaultRecords(database)
     await writeInstallSetting(database, DATA_OWNER.key, owner)
   })
   await reloadRecords()
+  await replaceDrafts(drafts)
   await publishOwner(owner)
 }
 
@@ -97,7 +101,7 @@ async function downloadRows(backup: CloudBackup): Promise<ReplicaRow[]> {
 }
 
 async function adoptRows(account: Account, rows: ReplicaRow[]): Promise<void> {
-  await replaceReplica(rows, createDataOwner(account))
+  await replaceReplica({ rows, drafts: [], owner: createDataOwner(account) })
   await updateDataOwner({ lastBackupFingerprint: await runDatabaseTask(readDataFingerprint) })
 }
 

@@ -1,4 +1,5 @@
 import { contentHashSchema, createId, idSchema, timestampSchema } from '@tonekiln/rig/model/fields'
+import type { Preset } from '@tonekiln/rig/model/preset'
 import { RECORD_KINDS } from '@tonekiln/rig/model/records'
 import { defineSetting } from '@tonekiln/rig/model/settings'
 import { listContentHashes } from '@tonekiln/rig/sync/media-references'
@@ -12,10 +13,16 @@ import { listRecords } from '../records'
 import { getSetting, saveSetting } from '../settings'
 import type { DataOwner } from './data-owner'
 
-/** What undoes a restore: the inverse of its edits, or the whole table that it replaced. */
+/** What an install holds for one account. */
+export interface Replica {
+  rows: ReplicaRow[]
+  drafts: Preset[]
+  owner: DataOwner | null
+}
+
+/** What undoes a restore: the inverse of its edits, or everything that it replaced. */
 export type RestoreSnapshot =
-  | { type: 'edits'; writes: RecordWrite[] }
-  | { type: 'replica'; rows: ReplicaRow[]; owner: DataOwner | null }
+  { type: 'edits'; writes: RecordWrite[] } | ({ type: 'replica' } & Replica)
 
 const SNAPSHOT_DIRECTORY = 'snapshots'
 const SNAPSHOT_VERSION = 1

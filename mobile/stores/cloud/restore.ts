@@ -51,7 +51,7 @@ export function undoRestore(): Promise<void> {
     enqueueCloudTask(async () => {
       const snapshot = await readSnapshot()
       if (snapshot.type === 'edits') await applyWrites(snapshot.writes)
-      else await replaceReplica(snapshot.rows, snapshot.owner)
+      else await replaceReplica(snapshot)
       await discardSnapshot()
     })
   )

@@ -1,6 +1,6 @@
 import { DEFAULT_PRESET_ID } from '@tonekiln/rig/model/defaults'
 import { createId } from '@tonekiln/rig/model/fields'
-import { presetSchema } from '@tonekiln/rig/model/preset'
+import { presetSchema, type Preset } from '@tonekiln/rig/model/preset'
 import { defineSetting } from '@tonekiln/rig/model/settings'
 import { hasEqualContent } from '@tonekiln/rig/presets/preset-metadata'
 import { z } from 'zod'
@@ -8,7 +8,10 @@ import { create } from 'zustand'
 import { runDatabaseTask, runTransaction } from '@/db/client'
 import { discardPendingEdit, hasPendingEdit } from '@/db/replica'
 import { isRefusal } from '@/services/cloud/cloud-errors'
-import { getRecord, saveRecord } from '../records'
+import { getDrafts } from '../drafts'
+import { moveWorkingCopy } from '../editor'
+import { listSetlistsUsingPreset } from '../preset-queries'
+import { getRecord, updateRecords } from '../records'
 import type { DataOwner } from './data-owner'
 import { fetchChanges, pullChanges } from './sync-pull'
 import { pushChanges } from './sync-push'
@@ -52,13 +55,29 @@ async function exchangeChanges(owner: DataOwner): Promise<void> {
  * presets, not two versions of one, so the local one continues under a new id.
  */
 async function separateDefaultPresets({ replicaId }: DataOwner): Promise<void> {
-  if (!(await runDatabaseTask((database) => hasPendingEdit(database, 'preset', DEFAULT_PRESET_ID))))
-    return
+  const isEdited =
+    getDrafts().has(DEFAULT_PRESET_ID) ||
+    (await runDatabaseTask((database) => hasPendingEdit(database, 'preset', DEFAULT_PRESET_ID)))
+  if (!isEdited) return
   const { changes } = await fetchChanges({ replicaId, cursor: 0, id: DEFAULT_PRESET_ID })
   if (changes.length === 0) return
   const localPreset = getRecord('preset', DEFAULT_PRESET_ID)
   const remotePreset = presetSchema.safeParse(changes[0].data).data
   if (localPreset && remotePreset && hasEqualContent(localPreset, remotePreset)) return
-  if (localPreset) await saveRecord('preset', { ...localPreset, id: createId() })
+  if (localPreset) await continueUnderNewId(localPreset)
   await runTransaction((database) => discardPendingEdit(database, 'preset', DEFAULT_PRESET_ID))
+}
+
+async function continueUnderNewId(preset: Preset): Promise<void> {
+  const copyId = createId()
+  await updateRecords((batch) => {
+    batch.put('preset', { ...preset, id: copyId })
+    for (const setlist of listSetlistsUsingPreset(preset.id)) {
+      const items = setlist.items.map((item) =>
+        item.presetId === preset.id ? { ...item, presetId: copyId } : item
+      )
+      batch.put('setlist', { ...setlist, items })
+    }
+  })
+  await moveWorkingCopy(preset.id, copyId)
 }

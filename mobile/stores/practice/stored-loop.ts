@@ -45,6 +45,8 @@ export class StoredLoop {
   /** Takes in a record that sync or a restore has changed, and converts the take to `sampleRate`. */
   load(sampleRate: number): Promise<void> {
     return this.enqueueTask(async () => {
+      // The take under way will be the later write, and replacing the track would discard it.
+      if (this.client.isRecording) return
       const record = getRecord('loop', this.recordId)
       const { current } = this.client.history
       const isSameRecord = record?.contentHash === this.saved.contentHash

@@ -1,16 +1,27 @@
-import { describe, expect, test } from 'vitest'
+import { describe, expect, test, vi } from 'vitest'
+import { listMediaHashes } from '@/db/media'
 import { createCloudBackup, deleteCloudBackup, fetchBackups } from '@/stores/cloud/backups'
 import { checkDailyBackup } from '@/stores/cloud/scheduler'
+import { applyEdit } from '@/stores/editor'
+import { deleteLibraryFile } from '@/stores/library'
+import { listOrderedPresets } from '@/stores/preset-queries'
 import { advanceClock, startTestServer } from '../../../server/test/support/test-server'
-import { createBackup, savePresetNamed, startTestDevice, syncNow } from '../support/test-device'
+import {
+  createBackup,
+  saveFileNamed,
+  savePresetNamed,
+  startTestDevice,
+  syncNow,
+} from '../support/test-device'
 
 const DAY_MS = 24 * 3600_000
 
 async function startWithBackups(backupCount) {
-  const device = await startTestDevice(await startTestServer())
+  const server = await startTestServer()
+  const device = await startTestDevice(server)
   await device.signIn()
   for (let index = 0; index < backupCount; index++) await createBackup()
-  return { device, backups: await fetchBackups() }
+  return { server, device, backups: await fetchBackups() }
 }
 
 async function editAndCheckAfter(milliseconds) {
@@ -18,6 +29,10 @@ async function editAndCheckAfter(milliseconds) {
   await savePresetNamed('Edit')
   await checkDailyBackup()
   return fetchBackups()
+}
+
+function editWithoutSaving(tempoBpm) {
+  applyEdit('Tempo', (preset) => ({ ...preset, tempoBpm }))
 }
 
 test('a confirmed fourth backup replaces the oldest', async () => {
@@ -46,7 +61,53 @@ test('a backup leaves no temporary file', async () => {
   expect(await device.services.files.list('temporary')).toEqual([])
 })
 
+test('unsaved edits come back on a new device, beside the saved preset', async () => {
+  const { server } = await startWithBackups(0)
+  editWithoutSaving(90)
+  await createBackup()
+  await (await startTestDevice(server)).signIn()
+  expect(listOrderedPresets()).toMatchObject([
+    { name: 'Default', tempoBpm: 120 },
+    { name: 'Default (edited)', tempoBpm: 90 },
+  ])
+})
+
+describe('a file that is deleted while a backup reads it', () => {
+  async function deleteDuringBackup() {
+    const { server, device } = await startWithBackups(0)
+    const { contentHash } = await saveFileNamed('Cabinet')
+    const { files } = device.services
+    vi.spyOn(files, 'open').mockImplementationOnce(async (path) => {
+      await deleteLibraryFile(contentHash)
+      return files.open(path)
+    })
+    await createBackup()
+    return { server, contentHash }
+  }
+
+  test('is in that backup', async () => {
+    const { server, contentHash } = await deleteDuringBackup()
+    await (await startTestDevice(server)).signIn()
+    expect(await listMediaHashes()).toEqual([contentHash])
+  })
+
+  test('is freed afterwards', async () => {
+    await deleteDuringBackup()
+    expect(await listMediaHashes()).toEqual([])
+  })
+})
+
 describe('the daily backup', () => {
+  test('counts an unsaved edit as a change', async () => {
+    await startWithBackups(0)
+    editWithoutSaving(90)
+    await createBackup()
+    advanceClock(DAY_MS)
+    editWithoutSaving(80)
+    await checkDailyBackup()
+    expect(await fetchBackups()).toHaveLength(2)
+  })
+
   test('takes a free slot', async () => {
     const { backups } = await startWithBackups(2)
     expect(await editAndCheckAfter(DAY_MS)).toMatchObject([

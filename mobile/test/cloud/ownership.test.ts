@@ -6,7 +6,8 @@ import { signOut } from '@/stores/cloud/account'
 import { keepLocalData, replaceLocalData, useOwnershipStore } from '@/stores/cloud/ownership'
 import { undoRestore } from '@/stores/cloud/restore'
 import { checkDailyBackup } from '@/stores/cloud/scheduler'
-import { applyEdit } from '@/stores/editor'
+import { applyEdit, openPreset, useEditorStore } from '@/stores/editor'
+import { findWorkingPreset, listOrderedPresets } from '@/stores/preset-queries'
 import { deleteRecord, saveRecord } from '@/stores/records'
 import { startTestServer } from '../../../server/test/support/test-server'
 import {
@@ -86,14 +87,16 @@ describe('sign-in with local work', () => {
 
 describe('sign-in to another account', () => {
   async function switchAccount() {
-    const { server, device } = await startWithBackup({ isPro: true })
+    const { server, device, preset } = await startWithBackup({ isPro: true })
+    openPreset(preset.id)
+    applyEdit('Tempo', (openedPreset) => ({ ...openedPreset, tempoBpm: 90 }))
     await syncNow()
     const otherUser = await server.signInAsPro(OTHER_EMAIL)
     await signOut()
     await device.signIn(OTHER_EMAIL)
     const listSyncedNames = async () =>
       (await otherUser.get('/sync')).data.changes.map(({ data }) => data?.name)
-    return { otherUser, listSyncedNames }
+    return { otherUser, listSyncedNames, preset }
   }
 
   test('neither syncs nor backs up until the player has chosen', async () => {
@@ -119,6 +122,20 @@ describe('sign-in to another account', () => {
     await replaceLocalData()
     await syncNow()
     expect([listNames('preset'), await listSyncedNames()]).toEqual([['Default'], []])
+  })
+
+  test("leaves no unsaved edits behind when the player takes the account's data", async () => {
+    await switchAccount()
+    await replaceLocalData()
+    expect(listOrderedPresets()).toMatchObject([{ name: 'Default' }])
+    expect(useEditorStore.getState().preset.name).toBe('Default')
+  })
+
+  test('brings unsaved edits back when that replacement is undone', async () => {
+    const { preset } = await switchAccount()
+    await replaceLocalData()
+    await undoRestore()
+    expect(findWorkingPreset(preset.id).tempoBpm).toBe(90)
   })
 
   test('can undo that replacement without touching the account', async () => {

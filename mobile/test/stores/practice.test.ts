@@ -63,6 +63,20 @@ test('a loop whose record arrives from sync or a restore plays from its media', 
   expect(await app.waitUntil((peak) => peak > 0.19 && peak)).toBeCloseTo(0.2)
 })
 
+test('a recording in progress survives a change that sync makes to its track', async () => {
+  const app = await startPractice()
+  await app.record(0)
+  performAction(PracticeAction.RecordLoop, 0)
+  await app.hardware.render(TONE)
+  await deleteRecord('loop', getLoopId(1))
+  await storedLoops[0].load(48_000)
+
+  performAction(PracticeAction.RecordLoop, 0)
+  await app.hardware.render(new Float32Array(TONE.length))
+  await storedLoops[0].save()
+  expect(listRecords('loop')).toMatchObject([{ frameCount: TONE.length }])
+})
+
 test('an overdub replaces the saved file, and undo saves the earlier one again', async () => {
   const app = await startPractice()
   await app.record(0, createSine(123, { amplitude: 0.2 }))

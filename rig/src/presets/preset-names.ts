@@ -5,8 +5,12 @@ export function createUniqueName(name: string, items: readonly { name: string }[
   const usedNames = new Set(items.map((item) => item.name))
   let candidate = name
   for (let copyNumber = 2; usedNames.has(candidate); copyNumber++) {
-    const suffix = ` ${copyNumber}`
-    candidate = name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix
+    candidate = appendNameSuffix(name, ` ${copyNumber}`)
   }
   return candidate
+}
+
+/** Shortens `name` if the result would exceed `MAX_NAME_LENGTH`. */
+export function appendNameSuffix(name: string, suffix: string): string {
+  return name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix
 }
