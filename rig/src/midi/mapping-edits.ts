@@ -1,4 +1,4 @@
-import { getBlockDefinition } from '../catalog/catalog'
+import { BLOCK_DEFINITIONS, getBlockDefinition } from '../catalog/catalog'
 import { editPreset } from '../edits/edit-preset'
 import { MAX_PRESET_MAPPINGS } from '../limits'
 import { createId } from '../model/fields'
@@ -54,6 +54,9 @@ export function checkGlobalMapping(mapping: MidiMapping, others: MidiMapping[], 
       `${describeTarget(preset, conflict.target)} in "${preset.name}"`
     )
   }
+  // A block that is added later would take the number over, and the switch would then move it.
+  const owner = BLOCK_DEFINITIONS.find(({ pedal }) => pedal?.cc === mapping.cc)
+  if (owner) throw createConflictError(mapping, `${owner.label} blocks`)
 }
 
 /** Two equal switches would undo each other on every press. */

@@ -21,6 +21,11 @@ describe('an older preset', () => {
     const mappings = [createMapping({ target: `${wah.id}.bypass`, cc: 4 })]
     expect(listControllers(addDefaultMappings({ ...unmappedPreset, mappings }))).toEqual([4, 11])
   })
+
+  test('gets no pedal on the number of one of its switches', () => {
+    const mappings = [createDriveSwitch({ cc: 11 })]
+    expect(listControllers(addDefaultMappings({ ...unmappedPreset, mappings }))).toEqual([11, 1])
+  })
 })
 
 describe("a preset's mapping", () => {
@@ -62,6 +67,12 @@ describe('a global mapping', () => {
     expect(() =>
       checkGlobalMapping(createMapping({ target: 'tuner', cc: 1 }), [], [createPreset(), preset])
     ).toThrow('Wah: Position in "Lead"')
+  })
+
+  test('is refused on CC 11 before any preset has a Volume block', () => {
+    expect(() => checkGlobalMapping(createMapping({ target: 'tuner', cc: 11 }), [], [])).toThrow(
+      'CC 11 belongs to the pedal for Volume blocks'
+    )
   })
 
   test('is refused for a block', () => {
