@@ -14,8 +14,9 @@
   let underrunCount = 0
 
   window.AudioWorkletNode = class extends NativeWorkletNode {
-    constructor(...parameters) {
-      super(...parameters)
+    constructor(context, processorName, options) {
+      super(context, processorName, options)
+      if (processorName !== 'tonekiln-engine') return
       engineNode = this
       underrunCount = 0
     }

@@ -1,44 +1,51 @@
+import { PLUGIN_CHANNEL_COUNT, PLUGIN_SLOT_COUNT } from '../protocol/hosting'
+import { FIRST_AUXILIARY_CHANNEL } from '../protocol/limits'
 import { EngineInstance } from '../wasm/engine-instance'
-import { PROCESSOR_NAME, type ProcessorOptions } from './worklet-options'
+import {
+  FIRST_PLUGIN_BUS,
+  PROCESSOR_NAME,
+  QUANTUM_FRAMES,
+  type ProcessorMessage,
+  type ProcessorOptions,
+} from './worklet-options'
 
 // TypeScript's DOM library does not describe the worklet's global scope.
 declare const sampleRate: number
 declare const AudioWorkletProcessor: new () => { readonly port: MessagePort }
 declare function registerProcessor(name: string, processorClass: unknown): void
 
-/** The render quantum of every context that is created without a `renderSizeHint`. */
-const QUANTUM_FRAMES = 128
-
 class EngineProcessor extends AudioWorkletProcessor {
   private readonly engine: EngineInstance
-  private readonly engineInputs: Float32Array[]
-  private readonly engineOutputs: Float32Array[]
+  /** Views of the engine's channels, by bus. */
+  private readonly engineInputs: Float32Array[][]
+  private readonly engineOutputs: Float32Array[][]
+  private slotCount = 0
   private commandError: unknown
 
   constructor({ processorOptions }: { processorOptions: ProcessorOptions }) {
     super()
     const { module, inputChannelCount, outputChannelCount } = processorOptions
     this.engine = new EngineInstance(module, { sampleRate, isRealTime: true })
-    this.engineInputs = createQuantumViews(this.engine.inputs, inputChannelCount)
-    this.engineOutputs = createQuantumViews(this.engine.outputs, outputChannelCount)
-    this.port.onmessage = ({ data }: MessageEvent<Uint8Array>) => this.applyCommands(data)
+    this.engineInputs = createBusViews(this.engine.inputs, inputChannelCount)
+    this.engineOutputs = createBusViews(this.engine.outputs, outputChannelCount)
+    this.port.onmessage = ({ data }: MessageEvent<ProcessorMessage>) => {
+      if (data instanceof Uint8Array) this.applyCommands(data)
+      else this.slotCount = Math.max(this.slotCount, data.usedSlotIndex + 1)
+    }
   }
 
   /** Uses indices throughout, because iterators and destructuring allocate. */
   process(inputs: Float32Array[][], outputs: Float32Array[][]): boolean {
     // Only an error thrown from here silences the node and raises its `processorerror` event.
     if (this.commandError) throw this.commandError
-    const { engine, engineInputs, engineOutputs } = this
+    const { engine, engineInputs, engineOutputs, slotCount } = this
+    const busCount = FIRST_PLUGIN_BUS + slotCount
+    const auxiliaryCount = slotCount * PLUGIN_CHANNEL_COUNT
     // A worklet's only clock counts whole milliseconds. The mean of many readings is unbiased.
     const startTime = Date.now()
-    for (let channel = 0; channel < engineInputs.length; channel++) {
-      if (channel < inputs[0].length) engineInputs[channel].set(inputs[0][channel])
-      else engineInputs[channel].fill(0)
-    }
-    engine.process(QUANTUM_FRAMES, engineInputs.length, engineOutputs.length)
-    for (let channel = 0; channel < outputs[0].length; channel++) {
-      outputs[0][channel].set(engineOutputs[channel])
-    }
+    for (let bus = 0; bus < busCount; bus++) copyChannels(inputs[bus], engineInputs[bus])
+    engine.process(QUANTUM_FRAMES, engineInputs[0].length, engineOutputs[0].length, auxiliaryCount)
+    for (let bus = 0; bus < busCount; bus++) copyChannels(engineOutputs[bus], outputs[bus])
     engine.recordProcessTime(Date.now() - startTime)
     engine.drainEvents(this.postPacket)
     return true
@@ -60,6 +67,19 @@ class EngineProcessor extends AudioWorkletProcessor {
 
 registerProcessor(PROCESSOR_NAME, EngineProcessor)
 
-function createQuantumViews(channels: Float32Array[], channelCount: number): Float32Array[] {
-  return channels.slice(0, channelCount).map((samples) => samples.subarray(0, QUANTUM_FRAMES))
+function createBusViews(channels: Float32Array[], deviceChannelCount: number): Float32Array[][] {
+  const views = channels.map((samples) => samples.subarray(0, QUANTUM_FRAMES))
+  const slotBuses = Array.from({ length: PLUGIN_SLOT_COUNT }, (_, slotIndex) => {
+    const firstChannel = FIRST_AUXILIARY_CHANNEL + slotIndex * PLUGIN_CHANNEL_COUNT
+    return views.slice(firstChannel, firstChannel + PLUGIN_CHANNEL_COUNT)
+  })
+  return [views.slice(0, deviceChannelCount), ...slotBuses]
+}
+
+/** A target without a source becomes silent. */
+function copyChannels(sources: Float32Array[], targets: Float32Array[]): void {
+  for (let channel = 0; channel < targets.length; channel++) {
+    if (channel < sources.length) targets[channel].set(sources[channel])
+    else targets[channel].fill(0)
+  }
 }

@@ -44,6 +44,7 @@ async function writeServiceWorker(): Promise<void> {
     // The default would skip the fonts and SQLite, which Expo exports under assets/node_modules.
     globIgnores: ['metadata.json'],
     swDest: join(EXPORT_DIRECTORY, 'service-worker.js'),
+    importScripts: ['/plugin-files.js'],
     maximumFileSizeToCacheInBytes: MAX_CACHED_FILE_BYTES,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [API_PATH_PATTERN],

@@ -48,6 +48,8 @@ export interface EngineEvents {
   selection: { presetId: string; activeScene: number }
   /** A pedal or switch set a value. Later calls of `setPreset` must include it, or they undo it. */
   control: ControlChange
+  /** The argument of each `preloadPresets` call. */
+  preloads: Preset[]
 }
 
 /** Drives one engine instance. Creating it changes nothing in an engine that is already playing. */
@@ -98,6 +100,7 @@ export class EngineClient {
 
   /** Replaces the presets that are kept ready for an instant change. */
   async preloadPresets(presets: Preset[]): Promise<void> {
+    this.events.publish('preloads', presets)
     await this.rigs.preloadPresets(presets.map(parsePreset))
   }
 

@@ -2,6 +2,7 @@ import { getBlockDefinition, type ParameterValues } from '@tonekiln/rig/catalog/
 import type { Block } from '@tonekiln/rig/model/preset'
 import Lock from 'lucide-react-native/icons/lock'
 import { useBlockIssue } from '@/components/board/use-block-issue'
+import { PluginIssueBanner } from '@/components/plugins/plugin-issue-banner'
 import { openUpsell } from '@/components/pro/open-upsell'
 import { Banner } from '@/components/ui/banner'
 import { runAction } from '@/lib/run-action'
@@ -52,6 +53,9 @@ export function BlockIssueBanner({ block, params, picker }: BlockIssueBannerProp
           action={{ label: 'Relink', onPress: importFile }}
         />
       )
+    case 'missing-plugin':
+    case 'failed-plugin':
+      return <PluginIssueBanner block={block} />
     default:
       return null
   }

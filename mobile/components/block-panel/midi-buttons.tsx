@@ -1,7 +1,7 @@
-import { getBlockDefinition } from '@tonekiln/rig/catalog/catalog'
 import { listVisibleParameters } from '@tonekiln/rig/catalog/parameter-values'
 import { listBlockControls } from '@tonekiln/rig/midi/targets'
 import { getBlock } from '@tonekiln/rig/model/preset-queries'
+import { resolveBlockDefinition } from '@tonekiln/rig/plugins/block-definition'
 import Footprints from 'lucide-react-native/icons/footprints'
 import Radio from 'lucide-react-native/icons/radio'
 import { memo } from 'react'
@@ -39,7 +39,7 @@ function assignLikeliestKnob(blockId: string): void {
   const preset = getOpenPreset()
   const block = getBlock(preset, blockId)
   const controls = listBlockControls(block)
-  const visibleParameters = listVisibleParameters(getBlockDefinition(block.type), block.params)
+  const visibleParameters = listVisibleParameters(resolveBlockDefinition(block), block.params)
   const pedalTargets = preset.mappings
     .filter(({ control }) => control === 'pedal')
     .map(({ target }) => target)

@@ -1,4 +1,4 @@
-import { getBlockDefinition, type ParameterValues } from '@tonekiln/rig/catalog/catalog'
+import type { ParameterValues } from '@tonekiln/rig/catalog/catalog'
 import {
   VOICING_PARAMETER_ID,
   type BlockDefinition,
@@ -6,6 +6,7 @@ import {
 } from '@tonekiln/rig/catalog/definition'
 import { listVisibleParameters } from '@tonekiln/rig/catalog/parameter-values'
 import type { Block } from '@tonekiln/rig/model/preset'
+import { resolveBlockDefinition } from '@tonekiln/rig/plugins/block-definition'
 import { View } from 'react-native'
 import { Text } from '@/components/ui/text'
 import { mergeClasses } from '@/lib/merge-classes'
@@ -20,7 +21,7 @@ interface ParameterGridProps {
 
 /** Every visible parameter of a block except its voicing, grouped as the catalogue says. */
 export function ParameterGrid({ block, params, isLarge }: ParameterGridProps) {
-  const definition = getBlockDefinition(block.type)
+  const definition = resolveBlockDefinition(block)
   const hasOneSize = !useLibraryFile(block.file?.contentHash)?.isSlimmable
   const parameters = listVisibleParameters(definition, params)
     .filter(({ id }) => id !== VOICING_PARAMETER_ID)

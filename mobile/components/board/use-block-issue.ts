@@ -3,6 +3,7 @@ import type { Block } from '@tonekiln/rig/model/preset'
 import { usesFile } from '@tonekiln/rig/model/preset-queries'
 import { useHasFxLoopChannels } from '@/stores/audio'
 import { useLibraryFile } from '@/stores/library-queries'
+import { usePluginStatus } from '@/stores/plugins/plugin-status'
 import { useIsPro } from '@/stores/pro'
 
 export type BlockIssue = keyof typeof BLOCK_ISSUE_LABELS
@@ -12,6 +13,9 @@ export const BLOCK_ISSUE_LABELS = {
   'no-channels': 'No channels',
   'no-file': 'No file',
   'missing-file': 'Missing',
+  'no-plugin': 'No plug-in',
+  'missing-plugin': 'Missing',
+  'failed-plugin': 'Failed',
 }
 
 /** Why the block passes audio through unchanged, if it does. */
@@ -19,8 +23,12 @@ export function useBlockIssue(block: Block, params: ParameterValues): BlockIssue
   const isPro = useIsPro()
   const hasFxLoopChannels = useHasFxLoopChannels()
   const file = useLibraryFile(block.file?.contentHash)
+  const pluginStatus = usePluginStatus(block)
   if (getBlockDefinition(block.type).proFeature && !isPro) return 'locked'
   if (block.type === 'fx-loop' && !hasFxLoopChannels) return 'no-channels'
   if (usesFile(block, params) && !file) return block.file ? 'missing-file' : 'no-file'
+  if (block.type === 'hosted-plugin' && !block.plugin) return 'no-plugin'
+  if (pluginStatus?.kind === 'missing') return 'missing-plugin'
+  if (pluginStatus?.kind === 'failed') return 'failed-plugin'
   return undefined
 }

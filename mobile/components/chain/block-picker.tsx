@@ -11,6 +11,7 @@ import { SearchField } from '@/components/ui/search-field'
 import { Text } from '@/components/ui/text'
 import { hasFinePointer } from '@/lib/pointer'
 import { runAction } from '@/lib/run-action'
+import { getServices } from '@/services/services'
 import { useHasFxLoopChannels } from '@/stores/audio'
 import { insertBlock, splitLanes } from '@/stores/chain-actions'
 import { closeBlockPicker, useChainSelectionStore } from '@/stores/chain-selection'
@@ -36,6 +37,7 @@ function PickerContent({ location }: { location: BlockLocation }) {
     split: !isSplit,
     mixer: false,
     'fx-loop': useHasFxLoopChannels(),
+    'hosted-plugin': getServices().plugins !== null,
   }
   const entries = listPickerEntries(query).filter(
     ({ definition }) => isOfferedByType[definition.type] ?? true

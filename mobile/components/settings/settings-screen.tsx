@@ -12,6 +12,7 @@ import { FxLoopCard } from './fx-loop-card'
 import { GlobalEqCard } from './global-eq-card'
 import { LatencyCard } from './latency-card'
 import { MidiCard } from './midi-card'
+import { PluginsCard } from './plugins-card'
 import { ProCard } from './pro-card'
 import { TempoCard } from './tempo-card'
 import { VersionFooter } from './version-footer'
@@ -21,7 +22,15 @@ const SECTIONS = [
   {
     value: 'general',
     label: 'General',
-    cards: [TempoCard, MidiCard, GlobalEqCard, WetDuckCard, FxLoopCard, AppearanceCard],
+    cards: [
+      TempoCard,
+      MidiCard,
+      GlobalEqCard,
+      WetDuckCard,
+      FxLoopCard,
+      PluginsCard,
+      AppearanceCard,
+    ],
   },
   { value: 'audio', label: 'Audio', cards: [DevicesCard, LatencyCard, CalibrationCard] },
   { value: 'account', label: 'Account and Pro', cards: [ProCard, AccountCard, BackupCard] },

@@ -5,6 +5,7 @@ import { bindBackingTrack } from './backing-track-binding'
 import { bindInputSource } from './input-binding'
 import { bindMidi } from './midi-binding'
 import { bindLoops } from './loop-binding'
+import { bindPlugins } from './plugin-binding'
 import { bindPractice } from './practice-binding'
 import { bindPreset } from './preset-binding'
 import { bindMute, bindSettings } from './settings-binding'
@@ -18,6 +19,7 @@ const BINDINGS = [
   bindInputSource,
   bindMidi,
   bindPreset,
+  bindPlugins,
   bindOverloadMonitor,
   bindPractice,
   bindLoops,

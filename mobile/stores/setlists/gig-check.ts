@@ -1,5 +1,6 @@
 import type { LoadRequest } from '@tonekiln/engine/measure-load'
 import type { Preset } from '@tonekiln/rig/model/preset'
+import { listBlocks } from '@tonekiln/rig/model/preset-queries'
 import type { Setlist, SetlistItem } from '@tonekiln/rig/model/setlist'
 import { requirePro } from '@tonekiln/rig/pro'
 import {
@@ -7,6 +8,7 @@ import {
   checkController,
   checkFiles,
   checkLoads,
+  checkPlugins,
   type GigFinding,
   type PresetLoad,
   type SongFacts,
@@ -42,7 +44,19 @@ export async function runGigCheck(
     loads.push(await measurePresetLoad(preset, signal))
     onProgress?.(loads.length / presets.length)
   }
-  return [...checkFiles(songs), ...checkLoads(loads), ...checkHardware()]
+  return [
+    ...checkFiles(songs),
+    ...(await checkInstalledPlugins(presets)),
+    ...checkLoads(loads),
+    ...checkHardware(),
+  ]
+}
+
+/** A scan can be slow, so it is skipped for presets that host nothing. */
+async function checkInstalledPlugins(presets: Preset[]): Promise<GigFinding[]> {
+  if (!presets.flatMap(listBlocks).some(({ plugin }) => plugin)) return []
+  const list = await getServices().plugins?.listPlugins()
+  return checkPlugins(presets, list?.plugins.map(({ id }) => id) ?? [])
 }
 
 function checkHardware(): GigFinding[] {

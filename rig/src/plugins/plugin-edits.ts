@@ -1,4 +1,5 @@
 import { CONTROL_IDS } from '../catalog/blocks/hosted-plugin'
+import { constrainValue } from '../catalog/parameter-values'
 import { editPreset } from '../edits/edit-preset'
 import { MAX_PLUGIN_CONTROLS, MAX_PLUGIN_STATE_LENGTH } from '../limits'
 import {
@@ -9,8 +10,8 @@ import {
 import { formatBlockTarget } from '../model/midi-mapping'
 import type { Preset } from '../model/preset'
 import { getActiveScene, getBlock, resolveBlockState } from '../model/preset-queries'
-import { clamp } from '../numbers'
 import { UserError } from '../user-error'
+import { definePluginParameter } from './block-definition'
 
 /** The earlier plug-in's state, scene values and MIDI mappings mean nothing to the new one. */
 export function setBlockPlugin(
@@ -41,9 +42,10 @@ export function assignPluginControl(
   if (findControlId(plugin, parameter.id)) return preset
   const index = CONTROL_IDS.findIndex((_, controlIndex) => !plugin.controls[controlIndex])
   if (index < 0) throw new UserError(`Limit: ${MAX_PLUGIN_CONTROLS} pinned parameters`)
+  const definition = definePluginParameter(CONTROL_IDS[index], parameter)
   return editPreset(preset, (draft) => {
     getPlugin(draft, blockId).controls[index] = parameter
-    getBlock(draft, blockId).params[CONTROL_IDS[index]] = clamp(value, parameter.min, parameter.max)
+    getBlock(draft, blockId).params[definition.id] = constrainValue(definition, value)
   })
 }
 

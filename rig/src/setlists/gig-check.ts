@@ -1,3 +1,6 @@
+import type { Preset } from '../model/preset'
+import { listBlocks } from '../model/preset-queries'
+
 /** Where the player can put a problem right. */
 export type GigDestination = 'library' | 'backing-tracks' | 'audio-settings' | 'midi'
 
@@ -43,6 +46,16 @@ export function checkFiles(songs: SongFacts[]): GigFinding[] {
   return findings.length > 0
     ? findings
     : [{ severity: 'ok', title: 'Every file is on this device' }]
+}
+
+export function checkPlugins(presets: Preset[], installedIds: string[]): GigFinding[] {
+  return presets.flatMap((preset) =>
+    listBlocks(preset).flatMap(({ plugin }): GigFinding[] => {
+      if (!plugin || installedIds.includes(plugin.id)) return []
+      const title = `"${preset.name}" needs the plug-in "${plugin.name}"`
+      return [{ severity: 'problem', title, remedy: 'Install it, or pick another in the preset.' }]
+    })
+  )
 }
 
 export function checkLoads(loads: PresetLoad[]): GigFinding[] {

@@ -8,7 +8,7 @@ import type {
   StreamState,
   StreamStatistics,
 } from '../audio-devices'
-import { createEngineNode, createNodeTransport } from './engine-node'
+import { createEngineNode } from './engine-node'
 import { openInput } from './open-input'
 
 /** Members that some browsers have and TypeScript's DOM library lacks. */
@@ -47,7 +47,7 @@ async function startStream(
   listener: StreamListener
 ): Promise<AudioStream> {
   const format = readFormat(context, track)
-  const node = await createEngineNode(context, format)
+  const { node, transport } = await createEngineNode(context, format)
   const source = track && context.createMediaStreamSource(new MediaStream([track]))
   source?.connect(node)
   if (format.outputChannelCount > 2) {
@@ -94,7 +94,6 @@ async function startStream(
     window.addEventListener(type, resumeStream, { signal, capture: true })
   }
 
-  const transport = createNodeTransport(node)
   return { transport, format, getState, resume: resumeStream, close: closeStream }
 }
 

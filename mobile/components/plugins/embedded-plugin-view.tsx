@@ -1,0 +1,6 @@
+import type { RunningPlugin } from '@/stores/plugins/running-plugin'
+
+/** On a phone, the system presents a plug-in's interface. */
+export function EmbeddedPluginView(_props: { running: RunningPlugin }) {
+  return null
+}

@@ -1,0 +1,41 @@
+import type { EngineClient } from '@tonekiln/engine/client/engine-client'
+import { combineCleanups } from '@/lib/combine-cleanups'
+import { getServices } from '@/services/services'
+import { getOpenPreset } from '../chain-actions'
+import { useEditorStore } from '../editor'
+import { PluginRack } from '../plugins/plugin-rack'
+import { findLatestPreset, listPluginRequests } from '../plugins/plugin-requests'
+import { usePluginStatusStore } from '../plugins/plugin-status'
+import { getEntitlement, useProStore } from '../pro'
+
+/** Runs the plug-ins of the open preset, and in the slots that remain those of preloaded ones. */
+export function bindPlugins(client: EngineClient): () => void {
+  const host = getServices().plugins
+  if (!host) return () => undefined
+  let standbyPresetIds: string[] = []
+
+  function listRequests() {
+    if (!getEntitlement().isPro) return []
+    return [...new Set([getOpenPreset().id, ...standbyPresetIds])]
+      .flatMap((presetId) => findLatestPreset(presetId) ?? [])
+      .flatMap(listPluginRequests)
+  }
+
+  const rack = new PluginRack(client, host, listRequests)
+  const updateSlots = () => void rack.updateSlots()
+  updateSlots()
+  return combineCleanups(
+    useEditorStore.subscribe(({ preset }, previous) => {
+      // The preset that closes is heard until the new one has loaded, and new preloads follow that.
+      if (preset.id !== previous.preset.id) standbyPresetIds.unshift(previous.preset.id)
+      updateSlots()
+    }),
+    client.on('preloads', (presets) => {
+      standbyPresetIds = presets.map(({ id }) => id)
+      updateSlots()
+    }),
+    useProStore.subscribe(updateSlots),
+    usePluginStatusStore.subscribe(updateSlots),
+    () => rack.dispose()
+  )
+}
