@@ -1,0 +1,3 @@
+#include <cstdlib>
+
+[[gnu::constructor]] static void crash_on_load() { std::abort(); }
