@@ -51,7 +51,7 @@ set_source_files_properties(view/web-view.cpp PROPERTIES COMPILE_DEFINITIONS
 file(GLOB_RECURSE app_sources CONFIGURE_DEPENDS app/*.cpp)
 add_executable(tonekiln ${app_sources})
 tonekiln_use_core(tonekiln)
-target_link_libraries(tonekiln PRIVATE tonekiln_engine tonekiln_view PkgConfig::DEVICES)
+target_link_libraries(tonekiln PRIVATE tonekiln_hosting tonekiln_view PkgConfig::DEVICES)
 set_target_properties(tonekiln PROPERTIES RUNTIME_OUTPUT_DIRECTORY ${DIST_DIRECTORY}/app)
 
 file(GLOB editor_sources CONFIGURE_DEPENDS editor/*.cpp)
@@ -60,4 +60,6 @@ tonekiln_use_core(tonekiln-editor)
 target_link_libraries(tonekiln-editor PRIVATE tonekiln_view)
 
 add_subdirectory(plugin)
+add_subdirectory(hosting)
 add_subdirectory(test)
+add_subdirectory(test/hosting)

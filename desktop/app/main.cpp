@@ -3,6 +3,7 @@
 #include "app/topics.h"
 #include "core/file-descriptor.h"
 #include "core/library.h"
+#include "hosting/topics.h"
 #include "tonekiln-session.h"
 #include "view/alert.h"
 #include "view/web-view.h"
@@ -31,6 +32,8 @@ void run_app() {
   bridge.add_topic("devices", TopicThread::WORKER, create_devices_topic(live_stream));
   bridge.add_topic("commands", TopicThread::CALLER, create_commands_topic());
   bridge.add_topic("events", TopicThread::WORKER, create_events_topic());
+  add_hosting_topics(bridge, get_program_directory() / "tonekiln-scanner",
+                     std::bind_front(&LiveStream::set_insert, &live_stream));
 
   GtkWindow* window = create_window();
   add_web_view(window, bridge, "app");
@@ -45,6 +48,8 @@ void run_app() {
 
 int main(int argument_count, char** arguments) try {
   using namespace tonekiln;
+  // The interfaces of hosted plug-ins need X11, which XWayland also provides.
+  gdk_set_allowed_backends("x11,*");
   gtk_init(&argument_count, &arguments);
   // Two apps would compete for the audio device, the drafts and the session's tokens.
   const FileDescriptor instance_lock(create_library_directory() / "app.lock", O_RDWR | O_CREAT);

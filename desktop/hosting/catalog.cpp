@@ -33,7 +33,8 @@ std::string get_cache_key(const PluginLocation& location) {
   for (const fs::directory_entry& entry : fs::directory_iterator(location.path, error)) {
     time = std::max(time, entry.last_write_time(error));
   }
-  return location.path + " " + location.identifier + " " + std::to_string(time.time_since_epoch().count());
+  return location.path + " " + location.identifier + " " +
+         std::to_string(time.time_since_epoch().count());
 }
 
 std::string get_failure_name(const PluginLocation& location) {
@@ -56,7 +57,8 @@ Json Catalog::scan_plugins(bool retries_failures) {
   for (const PluginLocation& location : find_plugin_locations()) {
     const std::string key = get_cache_key(location);
     Json& result = results[key] = cached_results.value(key, Json());
-    if (result.is_null() || (retries_failures && result.is_string())) result = run_scanner(location);
+    if (result.is_null() || (retries_failures && result.is_string()))
+      result = run_scanner(location);
     if (result.is_string()) {
       list["failures"].push_back({{"name", get_failure_name(location)}, {"cause", result}});
       continue;
@@ -64,8 +66,10 @@ Json Catalog::scan_plugins(bool retries_failures) {
     for (const Json& plugin : result) {
       const std::string identifier = plugin.at("identifier");
       const std::string id = location.format + ":" + identifier;
-      if (!locations_by_id.insert({id, {location.format, location.path, identifier}}).second) continue;
-      list["plugins"].push_back({{"id", id}, {"name", plugin.at("name")}, {"vendor", plugin.at("vendor")}});
+      if (!locations_by_id.insert({id, {location.format, location.path, identifier}}).second)
+        continue;
+      list["plugins"].push_back(
+          {{"id", id}, {"name", plugin.at("name")}, {"vendor", plugin.at("vendor")}});
     }
   }
   if (results != cached_results) write_cache(results);
@@ -82,10 +86,12 @@ std::optional<PluginLocation> Catalog::find_location(const std::string& plugin_i
 
 /** Returns the array that scanner/main.cpp prints, or the cause of its failure as a string. */
 Json Catalog::run_scanner(const PluginLocation& location) const {
-  const char* arguments[]{scanner_path_.c_str(), location.format.c_str(), location.path.c_str(), location.identifier.c_str(), nullptr};
+  const char* arguments[]{scanner_path_.c_str(), location.format.c_str(), location.path.c_str(),
+                          location.identifier.c_str(), nullptr};
   char* output_text = nullptr;
   int wait_status = 0;
-  if (!g_spawn_sync(nullptr, const_cast<char**>(arguments), nullptr, G_SPAWN_DEFAULT, nullptr, nullptr, &output_text, nullptr, &wait_status, nullptr)) {
+  if (!g_spawn_sync(nullptr, const_cast<char**>(arguments), nullptr, G_SPAWN_DEFAULT, nullptr,
+                    nullptr, &output_text, nullptr, &wait_status, nullptr)) {
     throw std::runtime_error("Could not start " + scanner_path_.string());
   }
   const Handle<char, g_free> output(output_text);

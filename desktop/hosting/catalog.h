@@ -4,6 +4,7 @@
 #include <mutex>
 #include <optional>
 
+#include "core/message.h"
 #include "hosting/plugin-location.h"
 
 namespace tonekiln {

@@ -18,7 +18,8 @@ void Effect::process(float* left, float* right, uint32_t frame_count) {
   const std::unique_lock lock(run_mutex_, std::try_to_lock);
   if (!lock) return;
   for (uint32_t offset = 0; offset < frame_count; offset += format_.max_frames) {
-    process_segment(left + offset, right + offset, std::min(frame_count - offset, format_.max_frames));
+    process_segment(left + offset, right + offset,
+                    std::min(frame_count - offset, format_.max_frames));
   }
 }
 

@@ -12,7 +12,8 @@ class MainLoopTimer {
   using Callback = std::function<void()>;
 
   MainLoopTimer(unsigned interval_milliseconds, Callback callback)
-      : source_id_(g_timeout_add_full(G_PRIORITY_DEFAULT, interval_milliseconds, run_callback, new Callback(std::move(callback)), delete_callback)) {}
+      : source_id_(g_timeout_add_full(G_PRIORITY_DEFAULT, interval_milliseconds, run_callback,
+                                      new Callback(std::move(callback)), delete_callback)) {}
   MainLoopTimer(const MainLoopTimer&) = delete;
   ~MainLoopTimer() { g_source_remove(source_id_); }
 

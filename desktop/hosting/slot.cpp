@@ -19,7 +19,8 @@ void Slot::set_parameter(const std::string& parameter_id, float value) {
 
 void Slot::assign_controls(const Json& parameter_ids) {
   for (size_t index = 0; index < TONEKILN_PLUGIN_CONTROL_COUNT; index++) {
-    parameter_indices_[index] = index < parameter_ids.size() ? find_parameter_index(parameter_ids[index]) : NO_PARAMETER;
+    parameter_indices_[index] =
+        index < parameter_ids.size() ? find_parameter_index(parameter_ids[index]) : NO_PARAMETER;
   }
 }
 

@@ -5,17 +5,25 @@
 
 namespace tonekiln {
 
-NLOHMANN_JSON_SERIALIZE_ENUM(ParameterScale, {{ParameterScale::LINEAR, "linear"}, {ParameterScale::LOGARITHMIC, "logarithmic"}, {ParameterScale::INTEGER, "integer"}})
+NLOHMANN_JSON_SERIALIZE_ENUM(ParameterScale, {{ParameterScale::LINEAR, "linear"},
+                                              {ParameterScale::LOGARITHMIC, "logarithmic"},
+                                              {ParameterScale::INTEGER, "integer"}})
 
 void to_json(Json& json, const Parameter& parameter) {
-  json = {{"id", parameter.id}, {"name", parameter.name}, {"min", parameter.min}, {"max", parameter.max}, {"defaultValue", parameter.default_value}, {"scale", parameter.scale}};
+  json = {{"id", parameter.id},
+          {"name", parameter.name},
+          {"min", parameter.min},
+          {"max", parameter.max},
+          {"defaultValue", parameter.default_value},
+          {"scale", parameter.scale}};
 }
 
 namespace {
 
 class Plugins {
  public:
-  Plugins(std::shared_ptr<Catalog> catalog, HostedStream stream) : catalog_(std::move(catalog)), stream_(std::move(stream)) {}
+  Plugins(std::shared_ptr<Catalog> catalog, SetStreamInsert set_insert)
+      : catalog_(std::move(catalog)), set_insert_(std::move(set_insert)) {}
 
   /** Replaces the slot's plug-in, which a closed stream or a page that crashed may have left. */
   Message load_plugin(const Message& request) {
@@ -24,12 +32,16 @@ class Plugins {
     const auto location = catalog_->find_location(request.fields.at("pluginId"));
     if (!location) return {{{"instance", nullptr}}};
     instance = {};
-    const TonekilnStreamFormat format = stream_.get_format();
-    auto effect = create_effect(*location, {static_cast<double>(format.sample_rate), format.buffer_frames});
+    const AudioFormat format{request.fields.at("sampleRate"), request.fields.at("bufferFrames")};
+    auto effect = create_effect(*location, format);
     if (!effect->is_audio_effect()) throw std::runtime_error("The plug-in is not an audio effect");
-    instance.slot = std::make_unique<Slot>(std::move(effect), std::bind_front(stream_.set_insert, slot_index));
+    instance.slot =
+        std::make_unique<Slot>(std::move(effect), std::bind_front(set_insert_, slot_index));
     instance.id = next_instance_id_++;
-    return {{{"instance", {{"instanceId", instance.id}, {"parameters", instance.slot->get_effect().get_parameters()}, {"hasWindow", instance.slot->has_window()}}}}};
+    return {{{"instance",
+              {{"instanceId", instance.id},
+               {"parameters", instance.slot->get_effect().get_parameters()},
+               {"hasWindow", instance.slot->has_window()}}}}};
   }
 
   Message unload_plugin(const Message& request) {
@@ -45,7 +57,9 @@ class Plugins {
     }
     const Bytes state = effect.save_state();
     const Handle<char, g_free> encoded_state(g_base64_encode(state.data(), state.size()));
-    return {{{"state", encoded_state.get()}, {"values", values}, {"latencyFrames", stream_.get_format().buffer_frames + effect.get_latency_frames()}}};
+    return {{{"state", encoded_state.get()},
+             {"values", values},
+             {"latencyFrames", effect.get_latency_frames()}}};
   }
 
   Message restore_state(const Message& request) {
@@ -96,31 +110,33 @@ class Plugins {
   }
 
   const std::shared_ptr<Catalog> catalog_;
-  const HostedStream stream_;
+  const SetStreamInsert set_insert_;
   std::array<Instance, TONEKILN_PLUGIN_SLOT_COUNT> instances_;
   int next_instance_id_ = 1;
 };
 
 }  // namespace
 
-void add_hosting_topics(Bridge& bridge, const std::filesystem::path& scanner_path, HostedStream stream) {
+void add_hosting_topics(Bridge& bridge, const std::filesystem::path& scanner_path,
+                        SetStreamInsert set_insert) {
   const auto catalog = std::make_shared<Catalog>(scanner_path);
   const auto scan_plugins = [catalog](const Message& request) {
     return Message{catalog->scan_plugins(request.fields.at("retriesFailures"))};
   };
   bridge.add_topic("catalog", TopicThread::WORKER, {{"scan", scan_plugins}});
 
-  const auto plugins = std::make_shared<Plugins>(catalog, std::move(stream));
-  bridge.add_topic("plugins", TopicThread::CALLER, {
-      {"load", bind_method(plugins, &Plugins::load_plugin)},
-      {"unload", bind_method(plugins, &Plugins::unload_plugin)},
-      {"readSnapshot", bind_method(plugins, &Plugins::read_snapshot)},
-      {"restoreState", bind_method(plugins, &Plugins::restore_state)},
-      {"setParameter", bind_method(plugins, &Plugins::set_parameter)},
-      {"assignControls", bind_method(plugins, &Plugins::assign_controls)},
-      {"showWindow", bind_method(plugins, &Plugins::show_window)},
-      {"getWindowState", bind_method(plugins, &Plugins::get_window_state)},
-  });
+  const auto plugins = std::make_shared<Plugins>(catalog, std::move(set_insert));
+  bridge.add_topic("plugins", TopicThread::CALLER,
+                   {
+                       {"load", bind_method(plugins, &Plugins::load_plugin)},
+                       {"unload", bind_method(plugins, &Plugins::unload_plugin)},
+                       {"readSnapshot", bind_method(plugins, &Plugins::read_snapshot)},
+                       {"restoreState", bind_method(plugins, &Plugins::restore_state)},
+                       {"setParameter", bind_method(plugins, &Plugins::set_parameter)},
+                       {"assignControls", bind_method(plugins, &Plugins::assign_controls)},
+                       {"showWindow", bind_method(plugins, &Plugins::show_window)},
+                       {"getWindowState", bind_method(plugins, &Plugins::get_window_state)},
+                   });
 }
 
 }  // namespace tonekiln

@@ -3,18 +3,15 @@
 #include <filesystem>
 
 #include "core/bridge.h"
-#include "tonekiln-stream.h"
+#include "tonekiln-insert.h"
 
 namespace tonekiln {
 
-/** The audio stream into which plug-ins go. */
-struct HostedStream {
-  std::function<TonekilnStreamFormat()> get_format;
-  /** Returns once the previous insert is no longer in use. */
-  std::function<void(uint32_t index, const TonekilnInsert*)> set_insert;
-};
+/** Returns once the slot's previous insert is no longer in use. */
+using SetStreamInsert = std::function<void(uint32_t slot_index, const TonekilnInsert*)>;
 
 /** Adds `catalog` and `plugins`, which mobile/services/desktop/plugin-host.ts calls. */
-void add_hosting_topics(Bridge& bridge, const std::filesystem::path& scanner_path, HostedStream stream);
+void add_hosting_topics(Bridge& bridge, const std::filesystem::path& scanner_path,
+                        SetStreamInsert set_insert);
 
 }  // namespace tonekiln

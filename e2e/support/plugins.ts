@@ -9,9 +9,7 @@ import { chooseFiles, confirmDialog } from './library'
 const PLUGIN_DIRECTORY = join(import.meta.dirname, '../../node_modules/wam-community/dist/plugins')
 
 /** Made with Faust. It fetches WebAssembly and images, and imports from a sibling directory. */
-export const FUZZ_DIRECTORIES = ['wimmics/BigMuff', 'wimmics/utils']
-/** One bundled script. It leaves the signal unchanged at its defaults. */
-export const EQUALIZER_DIRECTORIES = ['burns-audio/simpleEQ']
+const FUZZ_DIRECTORIES = ['wimmics/BigMuff', 'wimmics/utils']
 
 export function createPluginArchive(directories: string[]): Uint8Array {
   const files = directories
@@ -30,9 +28,13 @@ export async function installPlugin(page: Page, archive: Uint8Array): Promise<vo
   await confirmDialog(page, 'Trust and add')
 }
 
-export async function addPluginBlock(page: Page, directories: string[], slot?: string) {
-  await addBlock(page, 'Hosted Plug-in, Pro', slot)
+export async function addPluginBlock(page: Page, directories: string[]): Promise<void> {
+  await addBlock(page, 'Hosted Plug-in, Pro')
   await getButton(page, 'Choose a plug-in').click()
   await installPlugin(page, createPluginArchive(directories))
+}
+
+export async function addFuzzPlugin(page: Page): Promise<void> {
+  await addPluginBlock(page, FUZZ_DIRECTORIES)
   await expect(getButton(page, 'Open plug-in')).toBeVisible()
 }

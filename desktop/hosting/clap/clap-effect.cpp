@@ -76,7 +76,9 @@ uint32_t ClapEffect::get_latency_frames() const {
 
 bool ClapEffect::has_view() const { return has_clap_view(plugin_.get()); }
 
-std::unique_ptr<EffectView> ClapEffect::create_view(GtkWindow* window) { return create_clap_view(host_, window); }
+std::unique_ptr<EffectView> ClapEffect::create_view(GtkWindow* window) {
+  return create_clap_view(host_, window);
+}
 
 bool ClapEffect::run_block(uint32_t frame_count) {
   ClapHost::is_audio_thread = true;
@@ -84,23 +86,26 @@ bool ClapEffect::run_block(uint32_t frame_count) {
   if (!is_processing_) return false;
   const clap_input_events_t input_events = values_.take_events();
   const clap_output_events_t output_events{nullptr, discard_event};
-  const clap_process_t block{.steady_time = processed_frames_,
-                             .frames_count = frame_count,
-                             .transport = nullptr,
-                             .audio_inputs = input_ports_.buffers.data(),
-                             .audio_outputs = output_ports_.buffers.data(),
-                             .audio_inputs_count = static_cast<uint32_t>(input_ports_.buffers.size()),
-                             .audio_outputs_count = static_cast<uint32_t>(output_ports_.buffers.size()),
-                             .in_events = &input_events,
-                             .out_events = &output_events};
+  const clap_process_t block{
+      .steady_time = processed_frames_,
+      .frames_count = frame_count,
+      .transport = nullptr,
+      .audio_inputs = input_ports_.buffers.data(),
+      .audio_outputs = output_ports_.buffers.data(),
+      .audio_inputs_count = static_cast<uint32_t>(input_ports_.buffers.size()),
+      .audio_outputs_count = static_cast<uint32_t>(output_ports_.buffers.size()),
+      .in_events = &input_events,
+      .out_events = &output_events};
   processed_frames_ += frame_count;
   return plugin_->process(plugin_.get(), &block) != CLAP_PROCESS_ERROR;
 }
 
 ClapEffect::AudioPorts ClapEffect::create_ports(bool is_input) {
-  const auto* extension = find_extension<clap_plugin_audio_ports_t>(plugin_.get(), CLAP_EXT_AUDIO_PORTS);
+  const auto* extension =
+      find_extension<clap_plugin_audio_ports_t>(plugin_.get(), CLAP_EXT_AUDIO_PORTS);
   AudioPorts ports;
-  for (uint32_t index = 0; extension && index < extension->count(plugin_.get(), is_input); index++) {
+  for (uint32_t index = 0; extension && index < extension->count(plugin_.get(), is_input);
+       index++) {
     clap_audio_port_info_t info{};
     extension->get(plugin_.get(), index, is_input, &info);
     std::vector<float*>& channels = ports.channels.emplace_back(info.channel_count);

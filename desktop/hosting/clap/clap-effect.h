@@ -11,7 +11,9 @@ class ClapEffect : public Effect {
   ClapEffect(const PluginLocation& location, AudioFormat format);
   ~ClapEffect() override { deactivate_plugin(); }
 
-  float get_value(size_t parameter_index) const override { return values_.get_value(parameter_index); }
+  float get_value(size_t parameter_index) const override {
+    return values_.get_value(parameter_index);
+  }
   Bytes save_state() override;
   void restore_state(const Bytes& state) override;
   uint32_t get_latency_frames() const override;
@@ -27,7 +29,9 @@ class ClapEffect : public Effect {
 
   static void destroy_plugin(const clap_plugin_t* plugin) { plugin->destroy(plugin); }
 
-  void write_value(size_t parameter_index, float value) override { values_.queue_value(parameter_index, value); }
+  void write_value(size_t parameter_index, float value) override {
+    values_.queue_value(parameter_index, value);
+  }
   bool run_block(uint32_t frame_count) override;
   AudioPorts create_ports(bool is_input);
   void activate_plugin();

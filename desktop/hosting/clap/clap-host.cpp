@@ -33,21 +33,26 @@ bool register_timer(const clap_host_t* callbacks, uint32_t period_milliseconds, 
   ClapHost& host = get_host(callbacks);
   const clap_id id = *timer_id = host.next_timer_id++;
   host.timers.try_emplace(id, std::max(period_milliseconds, MIN_TIMER_MILLISECONDS), [&host, id] {
-    const auto* support = find_extension<clap_plugin_timer_support_t>(host.plugin, CLAP_EXT_TIMER_SUPPORT);
+    const auto* support =
+        find_extension<clap_plugin_timer_support_t>(host.plugin, CLAP_EXT_TIMER_SUPPORT);
     if (support) support->on_timer(host.plugin, id);
   });
   return true;
 }
 
-bool unregister_timer(const clap_host_t* host, clap_id timer_id) { return get_host(host).timers.erase(timer_id) > 0; }
+bool unregister_timer(const clap_host_t* host, clap_id timer_id) {
+  return get_host(host).timers.erase(timer_id) > 0;
+}
 
 bool is_main_thread(const clap_host_t*) { return gettid() == getpid(); }
 
 bool is_audio_thread(const clap_host_t*) { return ClapHost::is_audio_thread; }
 
-constexpr clap_host_gui_t GUI{ignore_notification, request_resize, refuse_request, refuse_request, ignore_notification};
+constexpr clap_host_gui_t GUI{ignore_notification, request_resize, refuse_request, refuse_request,
+                              ignore_notification};
 constexpr clap_host_latency_t LATENCY{ignore_notification};
-constexpr clap_host_params_t PARAMETERS{ignore_notification, ignore_notification, ignore_notification};
+constexpr clap_host_params_t PARAMETERS{ignore_notification, ignore_notification,
+                                        ignore_notification};
 constexpr clap_host_state_t STATE{ignore_notification};
 constexpr clap_host_thread_check_t THREAD_CHECK{is_main_thread, is_audio_thread};
 constexpr clap_host_timer_support_t TIMER_SUPPORT{register_timer, unregister_timer};
@@ -68,15 +73,17 @@ const void* find_host_extension(const clap_host_t*, const char* extension_id) {
 thread_local bool ClapHost::is_audio_thread = false;
 
 ClapHost::ClapHost()
-    : callbacks{.clap_version = CLAP_VERSION,
-                .host_data = this,
-                .name = "Tonekiln",
-                .vendor = "Tonekiln",
-                .url = "",
-                .version = TONEKILN_VERSION,
-                .get_extension = find_host_extension,
-                .request_restart = [](const clap_host_t* host) { get_host(host).needs_restart = true; },
-                .request_process = ignore_notification,
-                .request_callback = [](const clap_host_t* host) { get_host(host).needs_callback = true; }} {}
+    : callbacks{
+          .clap_version = CLAP_VERSION,
+          .host_data = this,
+          .name = "Tonekiln",
+          .vendor = "Tonekiln",
+          .url = "",
+          .version = TONEKILN_VERSION,
+          .get_extension = find_host_extension,
+          .request_restart = [](const clap_host_t* host) { get_host(host).needs_restart = true; },
+          .request_process = ignore_notification,
+          .request_callback =
+              [](const clap_host_t* host) { get_host(host).needs_callback = true; }} {}
 
 }  // namespace tonekiln

@@ -15,15 +15,26 @@ Parameter describe_parameter(const clap_param_info_t& info) {
           .min = static_cast<float>(info.min_value),
           .max = static_cast<float>(info.max_value),
           .default_value = static_cast<float>(info.default_value),
-          .scale = info.flags & CLAP_PARAM_IS_STEPPED ? ParameterScale::INTEGER : ParameterScale::LINEAR};
+          .scale = info.flags & CLAP_PARAM_IS_STEPPED ? ParameterScale::INTEGER
+                                                      : ParameterScale::LINEAR};
 }
 
 clap_event_param_value_t create_value_event(clap_id id, void* cookie, double value) {
   // -1 addresses every note, port, channel and key.
-  return {{sizeof(clap_event_param_value_t), 0, CLAP_CORE_EVENT_SPACE_ID, CLAP_EVENT_PARAM_VALUE, 0}, id, cookie, -1, -1, -1, -1, value};
+  return {
+      {sizeof(clap_event_param_value_t), 0, CLAP_CORE_EVENT_SPACE_ID, CLAP_EVENT_PARAM_VALUE, 0},
+      id,
+      cookie,
+      -1,
+      -1,
+      -1,
+      -1,
+      value};
 }
 
-uint32_t count_events(const clap_input_events_t* list) { return static_cast<ValueEvents*>(list->ctx)->size(); }
+uint32_t count_events(const clap_input_events_t* list) {
+  return static_cast<ValueEvents*>(list->ctx)->size();
+}
 
 const clap_event_header_t* get_event(const clap_input_events_t* list, uint32_t index) {
   return &(*static_cast<ValueEvents*>(list->ctx))[index].header;
@@ -59,7 +70,8 @@ clap_input_events_t ClapParameters::take_events() {
   events_.clear();
   for (Entry& entry : entries_) {
     if (std::isnan(entry.pending_value.load())) continue;
-    events_.push_back(create_value_event(entry.id, entry.cookie, entry.pending_value.exchange(NAN)));
+    events_.push_back(
+        create_value_event(entry.id, entry.cookie, entry.pending_value.exchange(NAN)));
   }
   return {&events_, count_events, get_event};
 }

@@ -10,7 +10,9 @@ namespace {
 
 constexpr unsigned RESIZE_INTERVAL_MILLISECONDS = 30;
 
-const clap_plugin_gui_t* find_gui(const clap_plugin_t* plugin) { return find_extension<clap_plugin_gui_t>(plugin, CLAP_EXT_GUI); }
+const clap_plugin_gui_t* find_gui(const clap_plugin_t* plugin) {
+  return find_extension<clap_plugin_gui_t>(plugin, CLAP_EXT_GUI);
+}
 
 void destroy_gui(const clap_plugin_t* plugin) { find_gui(plugin)->destroy(plugin); }
 
@@ -56,6 +58,8 @@ bool has_clap_view(const clap_plugin_t* plugin) {
   return gui && gui->is_api_supported(plugin, CLAP_WINDOW_API_X11, false);
 }
 
-std::unique_ptr<EffectView> create_clap_view(ClapHost& host, GtkWindow* window) { return std::make_unique<ClapView>(host, window); }
+std::unique_ptr<EffectView> create_clap_view(ClapHost& host, GtkWindow* window) {
+  return std::make_unique<ClapView>(host, window);
+}
 
 }  // namespace tonekiln

@@ -13,7 +13,8 @@ constexpr char SIDE_CHAIN_URI[] = LV2_CORE_PREFIX "isSideChain";
 const LilvPlugin* load_description(const Lv2World& world, const PluginLocation& location) {
   const Lv2Node bundle_uri(lilv_new_file_uri(world.get(), nullptr, location.path.c_str()));
   lilv_world_load_bundle(world.get(), bundle_uri.get());
-  const LilvPlugin* plugin = lilv_plugins_get_by_uri(lilv_world_get_all_plugins(world.get()), world.create_uri(location.identifier.c_str()).get());
+  const LilvPlugin* plugin = lilv_plugins_get_by_uri(
+      lilv_world_get_all_plugins(world.get()), world.create_uri(location.identifier.c_str()).get());
   if (!plugin) throw std::runtime_error(location.path + " does not hold " + location.identifier);
   return plugin;
 }
@@ -32,7 +33,9 @@ void check_required_features(const LilvPlugin* plugin, const Lv2Features& featur
 }  // namespace
 
 Lv2Effect::Lv2Effect(const PluginLocation& location, AudioFormat format)
-    : Effect(format), plugin_(load_description(world_, location)), features_(format, {worker_.get_feature()}) {
+    : Effect(format),
+      plugin_(load_description(world_, location)),
+      features_(format, {worker_.get_feature()}) {
   check_required_features(plugin_, features_);
   instance_.reset(lilv_plugin_instantiate(plugin_, format.sample_rate, features_.get_array()));
   if (!instance_) throw std::runtime_error("Could not create " + location.identifier);
@@ -42,7 +45,8 @@ Lv2Effect::Lv2Effect(const PluginLocation& location, AudioFormat format)
     lilv_instance_connect_port(instance_.get(), index, create_port_buffer(index));
   }
   if (lilv_plugin_has_feature(plugin_, world_.create_uri(LV2_STATE__loadDefaultState).get())) {
-    const Lv2State state(lilv_state_new_from_world(world_.get(), &urid_map, lilv_plugin_get_uri(plugin_)));
+    const Lv2State state(
+        lilv_state_new_from_world(world_.get(), &urid_map, lilv_plugin_get_uri(plugin_)));
     if (state) apply_state(state.get());
   }
   worker_.start_thread(instance_.get());
@@ -57,8 +61,11 @@ Lv2Effect::~Lv2Effect() {
 }
 
 Bytes Lv2Effect::save_state() {
-  const Lv2State state(lilv_state_new_from_instance(plugin_, instance_.get(), &urid_map, nullptr, nullptr, nullptr, nullptr, save_port, this, LV2_STATE_IS_POD | LV2_STATE_IS_PORTABLE, features_.get_array()));
-  const Handle<char, lilv_free> text(lilv_state_to_string(world_.get(), &urid_map, &urid_unmap, state.get(), STATE_URI, nullptr));
+  const Lv2State state(lilv_state_new_from_instance(
+      plugin_, instance_.get(), &urid_map, nullptr, nullptr, nullptr, nullptr, save_port, this,
+      LV2_STATE_IS_POD | LV2_STATE_IS_PORTABLE, features_.get_array()));
+  const Handle<char, lilv_free> text(
+      lilv_state_to_string(world_.get(), &urid_map, &urid_unmap, state.get(), STATE_URI, nullptr));
   if (!text) throw std::runtime_error(name_ + " could not save its state");
   return {text.get(), text.get() + std::strlen(text.get())};
 }
@@ -66,7 +73,8 @@ Bytes Lv2Effect::save_state() {
 void Lv2Effect::restore_state(const Bytes& bytes) {
   const std::string text(bytes.begin(), bytes.end());
   const Lv2State state(lilv_state_new_from_string(world_.get(), &urid_map, text.c_str()));
-  if (!state || !lilv_node_equals(lilv_state_get_plugin_uri(state.get()), lilv_plugin_get_uri(plugin_))) {
+  if (!state ||
+      !lilv_node_equals(lilv_state_get_plugin_uri(state.get()), lilv_plugin_get_uri(plugin_))) {
     throw std::runtime_error(name_ + " refused the stored state");
   }
   apply_state(state.get());
@@ -87,7 +95,8 @@ std::unique_ptr<EffectView> Lv2Effect::create_view(GtkWindow* window) {
   return create_lv2_view({world_, plugin_, instance_.get(), ports_, format_}, window);
 }
 
-const void* Lv2Effect::save_port(const char* symbol, void* context, uint32_t* size, uint32_t* type) {
+const void* Lv2Effect::save_port(const char* symbol, void* context, uint32_t* size,
+                                 uint32_t* type) {
   Lv2Effect& effect = *static_cast<Lv2Effect*>(context);
   effect.saved_value_ = effect.find_control_input(symbol)->shared_value;
   *size = sizeof(float);
@@ -95,7 +104,8 @@ const void* Lv2Effect::save_port(const char* symbol, void* context, uint32_t* si
   return &effect.saved_value_;
 }
 
-void Lv2Effect::restore_port(const char* symbol, void* effect, const void* value, uint32_t, uint32_t type) {
+void Lv2Effect::restore_port(const char* symbol, void* effect, const void* value, uint32_t,
+                             uint32_t type) {
   ControlPort* port = static_cast<Lv2Effect*>(effect)->find_control_input(symbol);
   if (port && type == map_uri(LV2_ATOM__Float)) {
     port->shared_value = *static_cast<const float*>(value);

@@ -10,7 +10,9 @@ class Lv2Effect final : public Effect {
   Lv2Effect(const PluginLocation& location, AudioFormat format);
   ~Lv2Effect() override;
 
-  float get_value(size_t parameter_index) const override { return ports_.control_inputs[parameter_index].shared_value; }
+  float get_value(size_t parameter_index) const override {
+    return ports_.control_inputs[parameter_index].shared_value;
+  }
   Bytes save_state() override;
   void restore_state(const Bytes& state) override;
   uint32_t get_latency_frames() const override;
@@ -19,9 +21,12 @@ class Lv2Effect final : public Effect {
 
  private:
   static const void* save_port(const char* symbol, void* effect, uint32_t* size, uint32_t* type);
-  static void restore_port(const char* symbol, void* effect, const void* value, uint32_t size, uint32_t type);
+  static void restore_port(const char* symbol, void* effect, const void* value, uint32_t size,
+                           uint32_t type);
 
-  void write_value(size_t parameter_index, float value) override { ports_.control_inputs[parameter_index].shared_value = value; }
+  void write_value(size_t parameter_index, float value) override {
+    ports_.control_inputs[parameter_index].shared_value = value;
+  }
   bool run_block(uint32_t frame_count) override;
   void* create_port_buffer(uint32_t index);
   ControlPort* find_control_input(std::string_view symbol);

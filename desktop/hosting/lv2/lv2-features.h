@@ -30,7 +30,8 @@ class Lv2Features {
   const LV2_Feature* const* get_array() const { return pointers_.data(); }
 
   bool has_feature(std::string_view uri) const {
-    return std::any_of(features_.begin(), features_.end(), [uri](const LV2_Feature& feature) { return feature.URI == uri; });
+    return std::any_of(features_.begin(), features_.end(),
+                       [uri](const LV2_Feature& feature) { return feature.URI == uri; });
   }
 
  private:
@@ -51,17 +52,12 @@ class Lv2Features {
       {},
   };
   std::vector<LV2_Feature> features_{
-      {LV2_URID__map, &urid_map},
-      {LV2_URID__unmap, &urid_unmap},
-      {LV2_OPTIONS__options, options_},
-      {LV2_BUF_SIZE__boundedBlockLength, nullptr},
-      {LV2_CORE__inPlaceBroken, nullptr},
-      {LV2_CORE__isLive, nullptr},
-      {LV2_CORE__hardRTCapable, nullptr},
-      {LV2_STATE__loadDefaultState, nullptr},
+      {LV2_URID__map, &urid_map},         {LV2_URID__unmap, &urid_unmap},
+      {LV2_OPTIONS__options, options_},   {LV2_BUF_SIZE__boundedBlockLength, nullptr},
+      {LV2_CORE__inPlaceBroken, nullptr}, {LV2_CORE__isLive, nullptr},
+      {LV2_CORE__hardRTCapable, nullptr}, {LV2_STATE__loadDefaultState, nullptr},
   };
   std::vector<const LV2_Feature*> pointers_;
-
 };
 
 }  // namespace tonekiln

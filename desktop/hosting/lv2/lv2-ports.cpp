@@ -9,12 +9,16 @@ namespace {
 
 constexpr size_t DEFAULT_SEQUENCE_BYTES = 32 * 1024;
 
-float get_node_number(const Lv2Node& node, float fallback) { return node ? lilv_node_as_float(node.get()) : fallback; }
+float get_node_number(const Lv2Node& node, float fallback) {
+  return node ? lilv_node_as_float(node.get()) : fallback;
+}
 
 }  // namespace
 
 AtomPort::AtomPort(uint32_t index, bool is_input, size_t min_bytes)
-    : index(index), is_input(is_input), empty_type_(map_uri(is_input ? LV2_ATOM__Sequence : LV2_ATOM__Chunk)),
+    : index(index),
+      is_input(is_input),
+      empty_type_(map_uri(is_input ? LV2_ATOM__Sequence : LV2_ATOM__Chunk)),
       sequence_(lv2_atom_pad_size(std::max(min_bytes, DEFAULT_SEQUENCE_BYTES))) {}
 
 void AtomPort::begin_block() {
@@ -50,9 +54,13 @@ void Lv2Ports::end_block() {
   for (AtomPort& port : atoms) port.end_block();
 }
 
-bool PortDescription::has_type(const char* uri) const { return lilv_port_is_a(plugin_, port_, world_.create_uri(uri).get()); }
+bool PortDescription::has_type(const char* uri) const {
+  return lilv_port_is_a(plugin_, port_, world_.create_uri(uri).get());
+}
 
-bool PortDescription::has_property(const char* uri) const { return lilv_port_has_property(plugin_, port_, world_.create_uri(uri).get()); }
+bool PortDescription::has_property(const char* uri) const {
+  return lilv_port_has_property(plugin_, port_, world_.create_uri(uri).get());
+}
 
 size_t PortDescription::get_min_bytes() const {
   const Lv2Node property = world_.create_uri(LV2_RESIZE_PORT__minimumSize);
@@ -76,7 +84,8 @@ ParameterScale PortDescription::get_scale() const {
   if (has_property(LV2_CORE__integer) || has_property(LV2_CORE__toggled)) {
     return ParameterScale::INTEGER;
   }
-  return has_property(LV2_PORT_PROPS__logarithmic) ? ParameterScale::LOGARITHMIC : ParameterScale::LINEAR;
+  return has_property(LV2_PORT_PROPS__logarithmic) ? ParameterScale::LOGARITHMIC
+                                                   : ParameterScale::LINEAR;
 }
 
 }  // namespace tonekiln

@@ -26,7 +26,9 @@ class AtomPort {
 
   AtomPort(uint32_t index, bool is_input, size_t min_bytes);
 
-  LV2_Atom_Sequence* get_sequence() { return reinterpret_cast<LV2_Atom_Sequence*>(sequence_.data()); }
+  LV2_Atom_Sequence* get_sequence() {
+    return reinterpret_cast<LV2_Atom_Sequence*>(sequence_.data());
+  }
   /** [audio] */
   void begin_block();
   /** [audio] */

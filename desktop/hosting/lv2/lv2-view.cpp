@@ -29,7 +29,9 @@ std::optional<UiDescription> find_ui(const Lv2World& world, const LilvPlugin* pl
     const LilvUI* ui = lilv_uis_get(uis.get(), iterator);
     for (const char* type_uri : {LV2_UI__X11UI, LV2_UI__Gtk3UI}) {
       if (!lilv_ui_is_a(ui, world.create_uri(type_uri).get())) continue;
-      return UiDescription{lilv_node_as_uri(lilv_ui_get_uri(ui)), type_uri, get_node_path(lilv_ui_get_bundle_uri(ui)), get_node_path(lilv_ui_get_binary_uri(ui))};
+      return UiDescription{lilv_node_as_uri(lilv_ui_get_uri(ui)), type_uri,
+                           get_node_path(lilv_ui_get_bundle_uri(ui)),
+                           get_node_path(lilv_ui_get_binary_uri(ui))};
     }
   }
   return std::nullopt;
@@ -40,19 +42,25 @@ class Lv2View : public EffectView {
   Lv2View(Lv2ViewSource source, GtkWindow* window)
       : source_(source),
         data_access_{lilv_instance_get_descriptor(source.instance)->extension_data},
-        features_(source.format, {{LV2_INSTANCE_ACCESS_URI, lilv_instance_get_handle(source.instance)}, {LV2_DATA_ACCESS_URI, &data_access_}}),
+        features_(source.format,
+                  {{LV2_INSTANCE_ACCESS_URI, lilv_instance_get_handle(source.instance)},
+                   {LV2_DATA_ACCESS_URI, &data_access_}}),
         shown_values_(lilv_plugin_get_num_ports(source.plugin), NAN) {
     const UiDescription ui = find_ui(source.world, source.plugin).value();
     // The plug-in has gone on writing while no view was reading.
     receive_atoms([](uint32_t, uint32_t) {});
-    ui_.reset(suil_instance_new(host_.get(), this, LV2_UI__Gtk3UI, lilv_node_as_uri(lilv_plugin_get_uri(source.plugin)), ui.uri.c_str(), ui.type_uri.c_str(), ui.bundle_path.c_str(), ui.binary_path.c_str(), features_.get_array()));
+    ui_.reset(suil_instance_new(host_.get(), this, LV2_UI__Gtk3UI,
+                                lilv_node_as_uri(lilv_plugin_get_uri(source.plugin)),
+                                ui.uri.c_str(), ui.type_uri.c_str(), ui.bundle_path.c_str(),
+                                ui.binary_path.c_str(), features_.get_array()));
     if (!ui_) throw std::runtime_error("The plug-in could not create its interface");
     gtk_container_add(GTK_CONTAINER(window), GTK_WIDGET(suil_instance_get_widget(ui_.get())));
     update_view();
   }
 
  private:
-  static void write_port(void* context, uint32_t index, uint32_t byte_length, uint32_t protocol, const void* bytes) {
+  static void write_port(void* context, uint32_t index, uint32_t byte_length, uint32_t protocol,
+                         const void* bytes) {
     Lv2View& view = *static_cast<Lv2View*>(context);
     for (ControlPort& port : view.source_.ports.control_inputs) {
       if (port.index != index || protocol != FLOAT_PROTOCOL) continue;
@@ -103,15 +111,20 @@ class Lv2View : public EffectView {
   /** By port index. */
   std::vector<float> shown_values_;
   Bytes atom_ = Bytes(AtomPort::QUEUE_BYTES);
-  const Handle<SuilHost, suil_host_free> host_{suil_host_new(write_port, find_port_index, nullptr, nullptr)};
+  const Handle<SuilHost, suil_host_free> host_{
+      suil_host_new(write_port, find_port_index, nullptr, nullptr)};
   Handle<SuilInstance, suil_instance_free> ui_;
   const MainLoopTimer update_timer_{UPDATE_INTERVAL_MILLISECONDS, [this] { update_view(); }};
 };
 
 }  // namespace
 
-bool has_lv2_view(const Lv2World& world, const LilvPlugin* plugin) { return find_ui(world, plugin).has_value(); }
+bool has_lv2_view(const Lv2World& world, const LilvPlugin* plugin) {
+  return find_ui(world, plugin).has_value();
+}
 
-std::unique_ptr<EffectView> create_lv2_view(Lv2ViewSource source, GtkWindow* window) { return std::make_unique<Lv2View>(source, window); }
+std::unique_ptr<EffectView> create_lv2_view(Lv2ViewSource source, GtkWindow* window) {
+  return std::make_unique<Lv2View>(source, window);
+}
 
 }  // namespace tonekiln

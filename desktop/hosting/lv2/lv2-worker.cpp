@@ -4,7 +4,8 @@ namespace tonekiln {
 
 void Lv2Worker::start_thread(LilvInstance* instance) {
   handle_ = lilv_instance_get_handle(instance);
-  callbacks_ = static_cast<const LV2_Worker_Interface*>(lilv_instance_get_extension_data(instance, LV2_WORKER__interface));
+  callbacks_ = static_cast<const LV2_Worker_Interface*>(
+      lilv_instance_get_extension_data(instance, LV2_WORKER__interface));
   if (callbacks_) thread_ = std::thread(&Lv2Worker::run_requests, this);
 }
 
@@ -31,7 +32,8 @@ LV2_Worker_Status Lv2Worker::queue_request(void* context, uint32_t byte_length, 
   return LV2_WORKER_SUCCESS;
 }
 
-LV2_Worker_Status Lv2Worker::queue_response(void* context, uint32_t byte_length, const void* bytes) {
+LV2_Worker_Status Lv2Worker::queue_response(void* context, uint32_t byte_length,
+                                            const void* bytes) {
   Lv2Worker& worker = *static_cast<Lv2Worker*>(context);
   const bool is_queued = worker.responses_.push(static_cast<const uint8_t*>(bytes), byte_length);
   return is_queued ? LV2_WORKER_SUCCESS : LV2_WORKER_ERR_NO_SPACE;

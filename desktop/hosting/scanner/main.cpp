@@ -21,7 +21,9 @@ Json describe_effects(const PluginLocation& file_location) {
     if (!effect->is_audio_effect()) continue;
     std::vector<float> left(SCAN_FORMAT.max_frames), right(SCAN_FORMAT.max_frames);
     effect->process(left.data(), right.data(), SCAN_FORMAT.max_frames);
-    effects.push_back({{"identifier", location.identifier}, {"name", effect->get_name()}, {"vendor", effect->get_vendor()}});
+    effects.push_back({{"identifier", location.identifier},
+                       {"name", effect->get_name()},
+                       {"vendor", effect->get_vendor()}});
   }
   return effects;
 }
@@ -37,7 +39,8 @@ int main(int argument_count, char** arguments) try {
   const int result_descriptor = fcntl(STDOUT_FILENO, F_DUPFD_CLOEXEC, 0);
   dup2(STDERR_FILENO, STDOUT_FILENO);
   const Json effects = describe_effects({arguments[1], arguments[2], arguments[3]});
-  dprintf(result_descriptor, "%s\n", effects.dump(-1, ' ', false, Json::error_handler_t::replace).c_str());
+  dprintf(result_descriptor, "%s\n",
+          effects.dump(-1, ' ', false, Json::error_handler_t::replace).c_str());
   return EXIT_SUCCESS;
 } catch (const std::exception& error) {
   std::fprintf(stderr, "%s\n", error.what());

@@ -10,8 +10,6 @@
 namespace tonekiln {
 namespace {
 
-constexpr TonekilnStreamFormat FORMAT{48000, 128, 2, 2};
-
 const TonekilnInsert* inserts[TONEKILN_INSERT_COUNT];
 
 /** Plays `samples` into both channels of the first slot, and returns its left output. */
@@ -23,7 +21,8 @@ Message process_audio(const Message& request) {
 }
 
 Message set_control(const Message& request) {
-  inserts[0]->set_control(inserts[0]->context, request.fields.at("index"), request.fields.at("value"));
+  inserts[0]->set_control(inserts[0]->context, request.fields.at("index"),
+                          request.fields.at("value"));
   return {};
 }
 
@@ -33,11 +32,15 @@ Message set_control(const Message& request) {
 int main(int, char** arguments) {
   using namespace tonekiln;
   Bridge bridge;
-  add_hosting_topics(bridge, arguments[1], {[] { return FORMAT; }, [](uint32_t index, const TonekilnInsert* insert) { inserts[index] = insert; }});
-  bridge.add_topic("stream", TopicThread::WORKER, {{"process", process_audio}, {"setControl", set_control}});
+  add_hosting_topics(bridge, arguments[1],
+                     [](uint32_t index, const TonekilnInsert* insert) { inserts[index] = insert; });
+  bridge.add_topic("stream", TopicThread::WORKER,
+                   {{"process", process_audio}, {"setControl", set_control}});
   for (std::string line; std::getline(std::cin, line);) {
     const Json request = Json::parse(line);
     g_main_context_iteration(nullptr, false);
-    bridge.dispatch(request.at("action"), {request}, [](const Message& reply) { std::cout << "reply " << reply.fields << std::endl; });
+    bridge.dispatch(request.at("action"), {request}, [](const Message& reply) {
+      std::cout << "reply " << reply.fields << std::endl;
+    });
   }
 }

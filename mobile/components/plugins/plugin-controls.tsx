@@ -7,9 +7,11 @@ import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { Dialog } from '@/components/ui/dialog'
 import { runAction } from '@/lib/run-action'
+import { getServices } from '@/services/services'
 import { choosePlugin, showPluginWindow } from '@/stores/plugins/plugin-actions'
 import { usePluginStatus } from '@/stores/plugins/plugin-status'
 import type { RunningPlugin } from '@/stores/plugins/running-plugin'
+import { useIsPro } from '@/stores/pro'
 import { EmbeddedPluginView } from './embedded-plugin-view'
 import { PluginManager } from './plugin-manager'
 import { PluginParameterList } from './plugin-parameter-list'
@@ -18,7 +20,9 @@ import { PluginParameterList } from './plugin-parameter-list'
 export function PluginControls({ block }: { block: Block }) {
   const [isChoosing, setIsChoosing] = useState(false)
   const status = usePluginStatus(block)
+  const isPro = useIsPro()
   const { plugin } = block
+  if (!isPro || !getServices().plugins) return null
 
   return (
     <View className="flex-row flex-wrap justify-center gap-2">

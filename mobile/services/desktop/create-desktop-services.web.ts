@@ -5,6 +5,7 @@ import { hasOtherWriters, openDatabase } from './database'
 import { fileStore } from './file-store'
 import { createKeyringTokenStore } from './keyring-token-store'
 import { midiService } from './midi'
+import { pluginHost } from './plugin-host'
 import { callPluginInstance } from './plugin-instance'
 
 /** What the desktop shell replaces. Jobs, decoding and file dialogs stay the web view's own. */
@@ -18,6 +19,8 @@ export function createDesktopServices(): Partial<Services> {
     serverUrl: shell.serverUrl || undefined,
     tokenStore: createKeyringTokenStore(),
     installOfflineCache: undefined,
-    ...(shell.role === 'app' ? { audioDevices, midi: midiService } : { callPluginInstance }),
+    ...(shell.role === 'app'
+      ? { audioDevices, midi: midiService, plugins: pluginHost }
+      : { callPluginInstance, plugins: null }),
   }
 }

@@ -38,7 +38,10 @@ const callCatalog = connectTopic<{
 }>('catalog')
 
 const callPluginsAtOnce = connectTopic<{
-  load: BridgeMethod<{ pluginId: string; slotIndex: number }, { instance: LoadedInstance | null }>
+  load: BridgeMethod<
+    { pluginId: string; slotIndex: number; sampleRate: number; bufferFrames: number },
+    { instance: LoadedInstance | null }
+  >
   unload: InstanceMethod
   readSnapshot: InstanceMethod<object, PluginSnapshot>
   restoreState: InstanceMethod<{ state: string }>
@@ -61,10 +64,15 @@ export const pluginHost: PluginHost = {
   async rescanPlugins() {
     await scanPlugins({ retriesFailures: true })
   },
-  async loadPlugin(pluginId, slotIndex) {
+  async loadPlugin(pluginId, slotIndex, { sampleRate, bufferFrames }) {
     if (!hasScanned) await scanPlugins({ retriesFailures: false })
-    const { instance } = await callPlugins('load', { pluginId, slotIndex })
-    return instance && createInstance(instance)
+    const { instance } = await callPlugins('load', {
+      pluginId,
+      slotIndex,
+      sampleRate,
+      bufferFrames,
+    })
+    return instance && createInstance(instance, bufferFrames)
   },
 }
 
@@ -77,10 +85,17 @@ async function scanPlugins(options: { retriesFailures: boolean }): Promise<Plugi
   }
 }
 
-function createInstance({ instanceId, parameters, hasWindow }: LoadedInstance): PluginInstance {
+/** The insert rack returns a plug-in's output `loopFrames` after the send. */
+function createInstance(
+  { instanceId, parameters, hasWindow }: LoadedInstance,
+  loopFrames: number
+): PluginInstance {
   return {
     parameters,
-    readSnapshot: () => callPlugins('readSnapshot', { instanceId }),
+    async readSnapshot() {
+      const { state, values, latencyFrames } = await callPlugins('readSnapshot', { instanceId })
+      return { state, values, latencyFrames: loopFrames + latencyFrames }
+    },
     async restoreState(state) {
       await callPlugins('restoreState', { instanceId, state })
     },

@@ -1,5 +1,6 @@
 import type { ByteSource } from '@tonekiln/rig/archive/byte-source'
 import type { PluginParameter } from '@tonekiln/rig/model/hosted-plugin'
+import type { StreamFormat } from '../audio/audio-devices'
 
 export interface PluginDescription {
   /** `format:identifier`, the same on every device. The formats are wam, lv2, clap and auv3. */
@@ -48,7 +49,11 @@ export interface PluginHost {
   /** Runs no plug-in's code in this process. */
   listPlugins(): Promise<PluginList>
   /** Starts the plug-in in an empty slot of the open stream. `null` means it is not installed. */
-  loadPlugin(pluginId: string, slotIndex: number): Promise<PluginInstance | null>
+  loadPlugin(
+    pluginId: string,
+    slotIndex: number,
+    format: StreamFormat
+  ): Promise<PluginInstance | null>
   /** Present where scans are cached. It also retries the plug-ins that failed. */
   rescanPlugins?: () => Promise<void>
   /** Present where the app, and not the system, holds the plug-ins. */

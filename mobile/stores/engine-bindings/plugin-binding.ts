@@ -1,6 +1,7 @@
 import type { EngineClient } from '@tonekiln/engine/client/engine-client'
 import { combineCleanups } from '@/lib/combine-cleanups'
 import { getServices } from '@/services/services'
+import { useAudioStore } from '../audio'
 import { getOpenPreset } from '../chain-actions'
 import { useEditorStore } from '../editor'
 import { PluginRack } from '../plugins/plugin-rack'
@@ -8,11 +9,21 @@ import { findLatestPreset, listPluginRequests } from '../plugins/plugin-requests
 import { usePluginStatusStore } from '../plugins/plugin-status'
 import { getEntitlement, useProStore } from '../pro'
 
+/** Lets a change reach the plug-in, and a pedal come to rest. */
+const LATENCY_CHECK_DELAY_MS = 300
+
 /** Runs the plug-ins of the open preset, and in the slots that remain those of preloaded ones. */
 export function bindPlugins(client: EngineClient): () => void {
   const host = getServices().plugins
-  if (!host) return () => undefined
+  const { format } = useAudioStore.getState()
+  if (!host || !format) return () => undefined
+  const rack = new PluginRack(
+    client,
+    (pluginId, slotIndex) => host.loadPlugin(pluginId, slotIndex, format),
+    listRequests
+  )
   let standbyPresetIds: string[] = []
+  let latencyTimer: ReturnType<typeof setTimeout> | undefined
 
   function listRequests() {
     if (!getEntitlement().isPro) return []
@@ -21,8 +32,12 @@ export function bindPlugins(client: EngineClient): () => void {
       .flatMap(listPluginRequests)
   }
 
-  const rack = new PluginRack(client, host, listRequests)
-  const updateSlots = () => void rack.updateSlots()
+  function updateSlots() {
+    void rack.updateSlots()
+    clearTimeout(latencyTimer)
+    latencyTimer = setTimeout(() => rack.refreshLatencies(), LATENCY_CHECK_DELAY_MS)
+  }
+
   updateSlots()
   return combineCleanups(
     useEditorStore.subscribe(({ preset }, previous) => {
@@ -36,6 +51,7 @@ export function bindPlugins(client: EngineClient): () => void {
     }),
     useProStore.subscribe(updateSlots),
     usePluginStatusStore.subscribe(updateSlots),
+    () => clearTimeout(latencyTimer),
     () => rack.dispose()
   )
 }

@@ -2,7 +2,7 @@ import type { EngineClient } from '@tonekiln/engine/client/engine-client'
 import { PLUGIN_SLOT_COUNT } from '@tonekiln/engine/protocol/hosting'
 import { initializePlugin } from '@tonekiln/rig/plugins/plugin-capture'
 import { describeError } from '@/lib/run-action'
-import type { PluginHost } from '@/services/plugins/plugin-host'
+import type { PluginInstance } from '@/services/plugins/plugin-host'
 import { getOpenPreset } from '../chain-actions'
 import { applyLiveChange } from '../editor'
 import { listPluginRequests, type PluginRequest } from './plugin-requests'
@@ -16,6 +16,7 @@ import {
 } from './plugin-status'
 import { RunningPlugin } from './running-plugin'
 
+type StartInstance = (pluginId: string, slotIndex: number) => Promise<PluginInstance | null>
 type Step = () => Promise<void>
 
 /** Longer than the crossfade with which a block leaves its slot. */
@@ -30,7 +31,7 @@ export class PluginRack {
   /** `listRequests` puts the most urgent first. */
   constructor(
     private readonly client: EngineClient,
-    private readonly host: PluginHost,
+    private readonly startInstance: StartInstance,
     private readonly listRequests: () => PluginRequest[]
   ) {}
 
@@ -40,6 +41,11 @@ export class PluginRack {
     this.isUpdating = true
     for (let step = this.findNextStep(); step; step = this.findNextStep()) await step()
     this.isUpdating = false
+  }
+
+  /** A control can change a plug-in's latency, as a limiter's look-ahead does. */
+  async refreshLatencies(): Promise<void> {
+    await Promise.allSettled(this.slots.map((running) => running?.readSnapshot()))
   }
 
   dispose(): void {
@@ -69,7 +75,7 @@ export class PluginRack {
     const slotIndex = this.slots.indexOf(null)
     let running: RunningPlugin | null = null
     try {
-      const instance = await this.host.loadPlugin(request.plugin.id, slotIndex)
+      const instance = await this.startInstance(request.plugin.id, slotIndex)
       if (!instance) return this.recordStatus(request, MISSING_STATUS)
       running = new RunningPlugin(instance, request, () => void this.sendSlots())
       await updatePlugin(running, request)

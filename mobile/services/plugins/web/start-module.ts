@@ -14,6 +14,7 @@ export function startModule(url: string, context: BaseAudioContext): Promise<Web
       START_TIMEOUT_MS
     )
     createModule(url, context)
+      .catch(explainEvalError)
       .then(resolve, reject)
       .finally(() => clearTimeout(timer))
   })
@@ -23,6 +24,14 @@ async function createModule(url: string, context: BaseAudioContext): Promise<Web
   const [groupId] = await Promise.all([getGroupId(context), waitForFileWorker()])
   const exports: { default: typeof WebAudioModule } = await import(/* @metro-ignore */ url)
   return exports.default.createInstance(groupId, context)
+}
+
+/** The Content Security Policy has no `unsafe-eval`, which some bundlers' debug builds need. */
+function explainEvalError(error: unknown): never {
+  if (!(error instanceof EvalError)) throw error
+  throw new UserError(
+    'It runs text as code (eval), which Tonekiln blocks. Ask its maker for a release build.'
+  )
 }
 
 async function getGroupId(context: BaseAudioContext): Promise<string> {
