@@ -8,6 +8,14 @@
 
 namespace tonekiln {
 
+Json Effect::get_values() const {
+  Json values = Json::object();
+  for (size_t index = 0; index < parameters_.size(); index++) {
+    values[parameters_[index].id] = get_value(index);
+  }
+  return values;
+}
+
 void Effect::set_value(size_t parameter_index, float value) {
   const Parameter& parameter = parameters_[parameter_index];
   if (parameter.scale == ParameterScale::INTEGER) value = std::round(value);

@@ -44,6 +44,8 @@ class Effect {
   bool is_audio_effect() const { return !inputs_.empty() && !outputs_.empty(); }
 
   virtual float get_value(size_t parameter_index) const = 0;
+  /** By parameter id. */
+  Json get_values() const;
   /** [any thread] Constrains `value`, which takes effect in the next block. */
   void set_value(size_t parameter_index, float value);
 

@@ -51,14 +51,10 @@ class Plugins {
 
   Message read_snapshot(const Message& request) {
     Effect& effect = get_slot(request).get_effect();
-    Json values = Json::object();
-    for (size_t index = 0; index < effect.get_parameters().size(); index++) {
-      values[effect.get_parameters()[index].id] = effect.get_value(index);
-    }
     const Bytes state = effect.save_state();
     const Handle<char, g_free> encoded_state(g_base64_encode(state.data(), state.size()));
     return {{{"state", encoded_state.get()},
-             {"values", values},
+             {"values", effect.get_values()},
              {"latencyFrames", effect.get_latency_frames()}}};
   }
 

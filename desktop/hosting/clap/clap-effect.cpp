@@ -2,30 +2,15 @@
 
 #include <clap/ext/audio-ports.h>
 #include <clap/ext/latency.h>
-#include <clap/ext/state.h>
 
 #include "hosting/clap/clap-library.h"
+#include "hosting/clap/clap-state.h"
 #include "hosting/clap/clap-view.h"
 
 namespace tonekiln {
 namespace {
 
 constexpr unsigned REQUEST_INTERVAL_MILLISECONDS = 20;
-
-int64_t write_state_bytes(const clap_ostream_t* stream, const void* buffer, uint64_t byte_length) {
-  Bytes& state = *static_cast<Bytes*>(stream->ctx);
-  const auto* bytes = static_cast<const uint8_t*>(buffer);
-  state.insert(state.end(), bytes, bytes + byte_length);
-  return byte_length;
-}
-
-int64_t read_state_bytes(const clap_istream_t* stream, void* buffer, uint64_t max_bytes) {
-  auto& unread = *static_cast<std::span<const uint8_t>*>(stream->ctx);
-  const size_t byte_length = std::min<size_t>(max_bytes, unread.size());
-  std::copy_n(unread.begin(), byte_length, static_cast<uint8_t*>(buffer));
-  unread = unread.subspan(byte_length);
-  return byte_length;
-}
 
 bool discard_event(const clap_output_events_t*, const clap_event_header_t*) { return true; }
 
@@ -50,23 +35,10 @@ ClapEffect::ClapEffect(const PluginLocation& location, AudioFormat format)
   if (!is_active_) throw std::runtime_error("Could not activate " + location.identifier);
 }
 
-Bytes ClapEffect::save_state() {
-  const auto* extension = find_extension<clap_plugin_state_t>(plugin_.get(), CLAP_EXT_STATE);
-  Bytes state;
-  const clap_ostream_t stream{&state, write_state_bytes};
-  if (extension && !extension->save(plugin_.get(), &stream)) {
-    throw std::runtime_error(name_ + " could not save its state");
-  }
-  return state;
-}
+Bytes ClapEffect::save_state() { return save_clap_state(*this, plugin_.get()); }
 
 void ClapEffect::restore_state(const Bytes& state) {
-  const auto* extension = find_extension<clap_plugin_state_t>(plugin_.get(), CLAP_EXT_STATE);
-  std::span<const uint8_t> unread(state);
-  const clap_istream_t stream{&unread, read_state_bytes};
-  if (extension && !extension->load(plugin_.get(), &stream)) {
-    throw std::runtime_error(name_ + " refused the stored state");
-  }
+  restore_clap_state(*this, plugin_.get(), state);
 }
 
 uint32_t ClapEffect::get_latency_frames() const {

@@ -44,10 +44,22 @@ bool unregister_timer(const clap_host_t* host, clap_id timer_id) {
   return get_host(host).timers.erase(timer_id) > 0;
 }
 
+bool unwatch_descriptor(const clap_host_t* host, int descriptor) {
+  return get_host(host).descriptors.erase(descriptor) > 0;
+}
+
+bool watch_descriptor(const clap_host_t* callbacks, int descriptor, uint32_t flags) {
+  ClapHost& host = get_host(callbacks);
+  host.descriptors.erase(descriptor);
+  return host.descriptors.try_emplace(descriptor, host.plugin, descriptor, flags).second;
+}
+
 bool is_main_thread(const clap_host_t*) { return gettid() == getpid(); }
 
 bool is_audio_thread(const clap_host_t*) { return ClapHost::is_audio_thread; }
 
+constexpr HostDescriptorExtension DESCRIPTORS{watch_descriptor, watch_descriptor,
+                                              unwatch_descriptor};
 constexpr clap_host_gui_t GUI{ignore_notification, request_resize, refuse_request, refuse_request,
                               ignore_notification};
 constexpr clap_host_latency_t LATENCY{ignore_notification};
@@ -59,6 +71,7 @@ constexpr clap_host_timer_support_t TIMER_SUPPORT{register_timer, unregister_tim
 
 const void* find_host_extension(const clap_host_t*, const char* extension_id) {
   const std::string_view id = extension_id;
+  if (id == DESCRIPTOR_EXTENSION_ID) return &DESCRIPTORS;
   if (id == CLAP_EXT_GUI) return &GUI;
   if (id == CLAP_EXT_LATENCY) return &LATENCY;
   if (id == CLAP_EXT_PARAMS) return &PARAMETERS;

@@ -5,6 +5,7 @@
 #include <atomic>
 #include <map>
 
+#include "hosting/clap/clap-descriptors.h"
 #include "hosting/main-loop-timer.h"
 
 namespace tonekiln {
@@ -27,6 +28,7 @@ struct ClapHost {
   std::atomic<bool> needs_callback{false};
   std::atomic<uint32_t> view_width{0};
   std::atomic<uint32_t> view_height{0};
+  std::map<int, DescriptorWatch> descriptors;
   std::map<clap_id, MainLoopTimer> timers;
   clap_id next_timer_id = 0;
 };

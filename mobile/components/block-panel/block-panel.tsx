@@ -11,6 +11,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { useShallow } from 'zustand/react/shallow'
 import { BlockSwatch } from '@/components/board/block-icon'
 import { EqEditor } from '@/components/eq/eq-editor'
+import { PluginControls } from '@/components/plugins/plugin-controls'
 import { adjustParameters } from '@/stores/chain-actions'
 import { finishContinuousEdit, useEditorStore } from '@/stores/editor'
 import { BlockActions } from './block-actions'
@@ -84,6 +85,7 @@ function BlockControls({ picker, hasStepper, isLarge }: BlockControlsProps) {
   return (
     <>
       <BlockIssueBanner block={block} params={params} picker={picker} />
+      {block.type === 'hosted-plugin' && <PluginControls block={block} />}
       {hasStepper && <SourceStepper {...picker} />}
       {block.type === 'eq' ? (
         <BlockEq blockId={blockId} params={params} />

@@ -1,4 +1,3 @@
-import { getBlockDefinition } from '@tonekiln/rig/catalog/catalog'
 import { listVisibleParameters, normalizeValue } from '@tonekiln/rig/catalog/parameter-values'
 import type { Block, Preset } from '@tonekiln/rig/model/preset'
 import {
@@ -7,6 +6,7 @@ import {
   getBlockSubtitle,
   resolveBlockState,
 } from '@tonekiln/rig/model/preset-queries'
+import { resolveBlockDefinition } from '@tonekiln/rig/plugins/block-definition'
 import Lock from 'lucide-react-native/icons/lock'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { memo } from 'react'
@@ -41,7 +41,7 @@ export const Pedal = memo(function Pedal({ blockId, ...contentProps }: PedalProp
 })
 
 function PedalContent({ block, metrics, isSelected }: PedalContentProps) {
-  const definition = getBlockDefinition(block.type)
+  const definition = resolveBlockDefinition(block)
   const resolveState = (preset: Preset) => resolveBlockState(block, getActiveScene(preset))
   const params = useEditorStore(useShallow(({ preset }) => resolveState(preset).params))
   const bypassed = useEditorStore(({ preset }) => resolveState(preset).bypassed)

@@ -1,5 +1,6 @@
 import type { PluginParameter } from '@tonekiln/rig/model/hosted-plugin'
 import { createTaskQueue } from '@/lib/task-queue'
+import { explainFailure } from '../explain-failure'
 import type {
   PluginDescription,
   PluginHost,
@@ -97,7 +98,10 @@ function createInstance(
       return { state, values, latencyFrames: loopFrames + latencyFrames }
     },
     async restoreState(state) {
-      await callPlugins('restoreState', { instanceId, state })
+      await explainFailure(
+        callPlugins('restoreState', { instanceId, state }),
+        "It didn't accept the settings in this preset. They may be from another version of it."
+      )
     },
     async setParameter(parameterId, value) {
       await callPlugins('setParameter', { instanceId, parameterId, value })

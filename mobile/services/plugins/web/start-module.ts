@@ -14,7 +14,6 @@ export function startModule(url: string, context: BaseAudioContext): Promise<Web
       START_TIMEOUT_MS
     )
     createModule(url, context)
-      .catch(explainEvalError)
       .then(resolve, reject)
       .finally(() => clearTimeout(timer))
   })
@@ -22,16 +21,19 @@ export function startModule(url: string, context: BaseAudioContext): Promise<Web
 
 async function createModule(url: string, context: BaseAudioContext): Promise<WebAudioModule> {
   const [groupId] = await Promise.all([getGroupId(context), waitForFileWorker()])
-  const exports: { default: typeof WebAudioModule } = await import(/* @metro-ignore */ url)
+  const exports: { default: typeof WebAudioModule } = await import(/* @metro-ignore */ url).catch(
+    explainImportError
+  )
   return exports.default.createInstance(groupId, context)
 }
 
 /** The Content Security Policy has no `unsafe-eval`, which some bundlers' debug builds need. */
-function explainEvalError(error: unknown): never {
-  if (!(error instanceof EvalError)) throw error
-  throw new UserError(
-    'It runs text as code (eval), which Tonekiln blocks. Ask its maker for a release build.'
-  )
+function explainImportError(cause: unknown): never {
+  const message =
+    cause instanceof EvalError
+      ? 'It runs text as code (eval), which Tonekiln blocks. Ask its maker for a release build.'
+      : 'Its files are incomplete or damaged. Add it again, with any folders that it shares with others.'
+  throw new UserError(message, { cause })
 }
 
 async function getGroupId(context: BaseAudioContext): Promise<string> {
