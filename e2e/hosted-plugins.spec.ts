@@ -17,7 +17,11 @@ const DISTORTED_DB = -35
 const CLEAN_DB = -55
 const SILENT_DB = -60
 
-test.beforeEach(({ app }) => app.open({ isPro: true, isSoundOn: true }))
+test.beforeEach(({ app }) => {
+  // The fuzz's knob library has a MIDI Learn menu with inline handlers, which our policy blocks.
+  app.allowConsoleError(/^Executing inline event handler/)
+  return app.open({ isPro: true, isSoundOn: true })
+})
 
 test('a Web Audio Module distorts mid-chain, and is missing once removed', async ({
   app,

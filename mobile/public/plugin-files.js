@@ -15,8 +15,8 @@ self.addEventListener('message', (event) => {
   if (event.data === 'claim') event.waitUntil(self.clients.claim())
 })
 
+/** Ignores doubled slashes, as the web servers do for which modules are written. */
 async function readPluginFile(url) {
-  return (
-    (await self.caches.match(url, { ignoreSearch: true })) ?? new Response(null, { status: 404 })
-  )
+  const path = new URL(url).pathname.replace(/\/+/g, '/')
+  return (await self.caches.match(path)) ?? new Response(null, { status: 404 })
 }

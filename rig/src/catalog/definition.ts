@@ -74,6 +74,8 @@ export interface BlockDefinition<Type extends string = string> {
   /** kebab-case name of the type, and of its file in `engine/dsp/effects/`. */
   type: Type
   label: string
+  /** Printed on the pedal, where `label` does not fit. */
+  shortLabel?: string
   description: string
   category: BlockCategory
   /** SVG path data for a 24 x 24 stroked icon. */
