@@ -1,6 +1,7 @@
 import { UserError } from '@tonekiln/rig/user-error'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
+import { expectSuccessOrError, generateMutations } from '../../../rig/test/support/json-mutations'
 import { createOfflineTransport } from '../../node/offline-transport'
 import { CaptureHeaderField } from '../../protocol/capture'
 import { inspectCapture } from '../../src/capture/inspect-capture'
@@ -28,32 +29,11 @@ const MODEL = generateModel('Sequential', {
 const transport = await createOfflineTransport(48_000)
 const reuseTransport = async () => Object.assign(transport, { dispose() {} })
 
-function listPaths(value, path = []) {
-  if (typeof value !== 'object' || value === null) return [path]
-  const keys = path.at(-1) === 'weights' ? ['0'] : Object.keys(value)
-  return [path, ...keys.flatMap((key) => listPaths(value[key], [...path, key]))]
-}
-
-function expectSuccessOrError(promise, errorClass) {
-  return promise.then(
-    (result) => void expect(result).toBeDefined(),
-    (error) => void expect(error).toBeInstanceOf(errorClass)
-  )
-}
-
 test('a file with any field replaced is imported, or refused with a reason', () => {
-  const pathArbitrary = fc.constantFrom(...listPaths(MODEL).slice(1))
-  const valueArbitrary = fc.oneof(
-    fc.integer({ min: -1, max: 4 }),
-    fc.jsonValue(),
-    fc.constant(undefined)
-  )
   return fc.assert(
-    fc.asyncProperty(pathArbitrary, valueArbitrary, (path, value) => {
-      const model = structuredClone(MODEL)
-      path.slice(0, -1).reduce((parent, key) => parent[key], model)[path.at(-1)] = value
-      return expectSuccessOrError(inspectCapture(encodeModel(model), reuseTransport), UserError)
-    }),
+    fc.asyncProperty(generateMutations(MODEL), (model) =>
+      expectSuccessOrError(inspectCapture(encodeModel(model), reuseTransport), UserError)
+    ),
     { numRuns: 300 }
   )
 })
