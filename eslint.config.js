@@ -37,7 +37,7 @@ const BROWSER_GLOBALS = [
   'navigator',
   'sessionStorage',
   'window',
-].map((name) => ({ name, message: 'Phones lack this API. Use it in a .web file or a web folder.' }))
+].map((name) => ({ name, message: 'Phones lack this API. Use it in a .web file or under web/.' }))
 const UNSUPPORTED_PROPERTIES = [
   ...['ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
     object: 'Intl',

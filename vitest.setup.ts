@@ -1,3 +1,3 @@
-import fastCheck from 'fast-check'
+import fc from 'fast-check'
 
-fastCheck.configureGlobal({ seed: Number(process.env.PROPERTY_SEED ?? 20270108) })
+fc.configureGlobal({ seed: Number(process.env.PROPERTY_SEED ?? 20270108) })

@@ -20,7 +20,7 @@ test('a pack imports with a report, and its files survive a reload', async ({ pa
     'Amps/<b>Größe.nam': CAPTURE,
     'IRs/Hall.WAV': generateImpulseResponse(2.5),
     'Broken.nam': strToU8('<!DOCTYPE html>'),
-    '__MACOSX/._Hall.WAV': strToU8('junk'),
+    '__MACOSX/._Hall.WAV': strToU8('metadata'),
   })
   await importLibraryFiles(page, { 'pack.zip': pack })
 

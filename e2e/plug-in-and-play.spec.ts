@@ -9,6 +9,7 @@ import { createChainPreset, createTestBlock } from '../engine/test/support/prese
 import { createNoise, createSine, sliceSeconds } from '../engine/test/support/signals'
 import { chooseMenuItem, readChain } from './support/chain-editor'
 import { expect, test } from './support/fixtures'
+import { importLibraryFiles } from './support/library'
 import { MICROPHONE_DECIBELS, MICROPHONE_HERTZ } from './support/microphone'
 import { measureSteadyTone } from './support/sound'
 
@@ -58,14 +59,10 @@ test('an imported capture and cabinet shape the microphone, also after a reload'
   const libraryTab = page.getByRole('tab', { name: 'Library', exact: true })
 
   await libraryTab.click()
-  const fileChooser = page.waitForEvent('filechooser')
-  await page.getByRole('button', { name: 'Import', exact: true }).click()
-  await (
-    await fileChooser
-  ).setFiles([
-    { name: 'Stack.nam', mimeType: '', buffer: Buffer.from(FILE_BYTES.capture) },
-    { name: 'Cabinet.wav', mimeType: '', buffer: Buffer.from(FILE_BYTES['impulse-response']) },
-  ])
+  await importLibraryFiles(page, {
+    'Stack.nam': FILE_BYTES.capture,
+    'Cabinet.wav': FILE_BYTES['impulse-response'],
+  })
   await chooseMenuItem(page, 'Options for Stack', 'Play in the chain')
   await libraryTab.click()
   await chooseMenuItem(page, 'Options for Cabinet', 'Play in the chain')

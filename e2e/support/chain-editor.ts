@@ -3,7 +3,7 @@ import type { App } from './app'
 import { MICROPHONE_HERTZ } from './microphone'
 import { measureSteadyTone } from './sound'
 
-export function getChain(page: Page): Locator {
+function getChain(page: Page): Locator {
   return page.getByRole('region', { name: 'Signal chain' })
 }
 

@@ -1,6 +1,7 @@
 import { join } from 'node:path'
 import { parseArgs } from 'node:util'
 import { build } from 'esbuild'
+import { runCommand } from '../node/command-line'
 import { getModuleFileName, parseModuleVariant } from '../wasm/module-variant'
 import { checkCatalog } from './check-catalog'
 import { buildModule } from './compile-module'
@@ -15,12 +16,7 @@ import { generateSources } from './generate-sources'
 
 const ENTRY_SUFFIX = '.entry.ts'
 
-try {
-  await buildEngine()
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error)
-  process.exitCode = 1
-}
+await runCommand(buildEngine)
 
 async function buildEngine(): Promise<void> {
   const { values } = parseArgs({

@@ -8,7 +8,7 @@ import { showToast } from './toast-store'
 export interface DeviceChoice {
   inputDevice: AudioDevice | null
   outputDevice: AudioDevice | null
-  /** A stored device that is not connected. No other device may take its place. */
+  /** A stored device that is not connected. No other device may be substituted for it. */
   missingDeviceName?: string
 }
 

@@ -36,7 +36,7 @@ test('no two nodes overlap', () => {
     fc.property(boards, ({ layout }) => {
       const boxes = layout.nodes.map((node) => getBox(layout, node))
       expect(
-        boxes.filter((box) => boxes.some((other) => other !== box && intersects(box, other)))
+        boxes.filter((box) => boxes.some((other) => other !== box && hasIntersection(box, other)))
       ).toEqual([])
     })
   )
@@ -106,7 +106,7 @@ function getBox({ metrics }, { kind, x, y, width }) {
   return { left: x, right: x + width, top: y - height / 2, bottom: y + height / 2 }
 }
 
-function intersects(first, second) {
+function hasIntersection(first, second) {
   return (
     first.left < second.right &&
     second.left < first.right &&

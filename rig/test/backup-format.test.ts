@@ -1,4 +1,4 @@
-import fastCheck from 'fast-check'
+import fc from 'fast-check'
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import { describe, expect, test } from 'vitest'
 import { createByteSource } from '../src/archive/byte-source'
@@ -65,18 +65,14 @@ describe('a backup archive', () => {
       return [reader.manifest, await reader.readRecords('preset')]
     }
     const expected = await readContents(archive)
-    const offsets = fastCheck.nat(archive.length - 1)
-    await fastCheck.assert(
-      fastCheck.asyncProperty(
-        offsets,
-        fastCheck.integer({ min: 1, max: 255 }),
-        async (offset, mask) => {
-          const result = await readContents(archive.with(offset, archive[offset] ^ mask)).catch(
-            (error) => error
-          )
-          if (!(result instanceof UserError)) expect(result).toEqual(expected)
-        }
-      )
+    const offsets = fc.nat(archive.length - 1)
+    await fc.assert(
+      fc.asyncProperty(offsets, fc.integer({ min: 1, max: 255 }), async (offset, mask) => {
+        const result = await readContents(archive.with(offset, archive[offset] ^ mask)).catch(
+          (error) => error
+        )
+        if (!(result instanceof UserError)) expect(result).toEqual(expected)
+      })
     )
   })
 

@@ -1,4 +1,4 @@
-import fastCheck from 'fast-check'
+import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { createPreset } from '../src/model/defaults'
 import { groupPresetsByBank, insertAtIndex } from '../src/presets/preset-order'
@@ -6,11 +6,11 @@ import { groupPresetsByBank, insertAtIndex } from '../src/presets/preset-order'
 const sortPresets = (presets) => groupPresetsByBank([], presets)[0].presets
 
 test('a moved preset sorts at its index, also between equal and adjacent positions', () => {
-  const positions = fastCheck.array(fastCheck.constantFrom(-3, 0, 1, 1 + Number.EPSILON, 2, 7), {
+  const positions = fc.array(fc.constantFrom(-3, 0, 1, 1 + Number.EPSILON, 2, 7), {
     minLength: 1,
   })
-  fastCheck.assert(
-    fastCheck.property(positions, fastCheck.nat(), fastCheck.nat(), (values, source, target) => {
+  fc.assert(
+    fc.property(positions, fc.nat(), fc.nat(), (values, source, target) => {
       const presets = sortPresets(values.map((position) => createPreset({ position })))
       const moved = presets[source % presets.length]
       const index = target % presets.length

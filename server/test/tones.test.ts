@@ -1,4 +1,4 @@
-import fastCheck from 'fast-check'
+import fc from 'fast-check'
 import { spawnSync } from 'node:child_process'
 import { mkdirSync, readdirSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
@@ -55,12 +55,12 @@ test('finds a maker typed without accents', async () => {
 
 test('reads any query as plain text', async () => {
   const { search } = await startLinked()
-  const syntax = fastCheck.constantFrom('"', '*', '(', ' OR ', 'NEAR', 'name:', '-', "'", '%', '\0')
-  const queries = fastCheck.string({
-    unit: fastCheck.oneof(syntax, fastCheck.string({ unit: 'grapheme', maxLength: 1 })),
+  const syntax = fc.constantFrom('"', '*', '(', ' OR ', 'NEAR', 'name:', '-', "'", '%', '\0')
+  const queries = fc.string({
+    unit: fc.oneof(syntax, fc.string({ unit: 'grapheme', maxLength: 1 })),
   })
-  await fastCheck.assert(
-    fastCheck.asyncProperty(queries, async (q) => {
+  await fc.assert(
+    fc.asyncProperty(queries, async (q) => {
       expect(await search({ q })).toEqual({ tones: [], nextPage: null })
     })
   )

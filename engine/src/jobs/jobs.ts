@@ -14,7 +14,7 @@ import type { JobContext } from './job-context'
  * Work that is too slow for the UI thread. To add a job, list an async function of
  * `(input, context)` whose input and result survive structured cloning.
  */
-export const JOBS = {
+const JOBS = {
   inspectLibraryFile: ({ bytes }: { bytes: Uint8Array }, context: JobContext) =>
     inspectLibraryFile(bytes, context.createOfflineTransport),
   prepareResource: (

@@ -1,4 +1,4 @@
-import fastCheck from 'fast-check'
+import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import {
   estimateFrequency,
@@ -22,11 +22,11 @@ import {
 const impulse = createImpulse({ seconds: 0.35, amplitude: 0.01 })
 
 test('the digital delay is an exact copy, late by the nearest whole number of samples', async () => {
-  const anyTime = fastCheck.integer({ min: 10, max: 2000 })
-  const anyRate = fastCheck.constantFrom(44_100, 48_000, 96_000)
+  const anyTime = fc.integer({ min: 10, max: 2000 })
+  const anyRate = fc.constantFrom(44_100, 48_000, 96_000)
   const burst = createNoise({ seconds: 0.02 })
-  await fastCheck.assert(
-    fastCheck.asyncProperty(anyTime, anyRate, async (time, sampleRate) => {
+  await fc.assert(
+    fc.asyncProperty(anyTime, anyRate, async (time, sampleRate) => {
       const gap = new Float32Array(Math.round((time * sampleRate) / 1000))
       const { left } = await renderDelay(concatenateSignals(burst, gap), { time }, { sampleRate })
       expect(measureErrorToSignalDecibels(left, concatenateSignals(gap, burst))).toBeLessThan(-130)

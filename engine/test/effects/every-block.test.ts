@@ -4,7 +4,7 @@ import {
   getParameterRange,
   listVisibleParameters,
 } from '@tonekiln/rig/catalog/parameter-values'
-import fastCheck from 'fast-check'
+import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
 import { MIN_SAMPLE_RATE } from '../../protocol/limits'
 import {
@@ -143,11 +143,11 @@ function setPositions(controls, getPosition) {
 
 /** Everything at its minimum, everything at its maximum, and random mixtures of the two. */
 function listExtremes(controls) {
-  const anyCorner = fastCheck.tuple(...controls.map(() => fastCheck.constantFrom(0, 1)))
+  const anyCorner = fc.tuple(...controls.map(() => fc.constantFrom(0, 1)))
   const corners = [
     controls.map(() => 0),
     controls.map(() => 1),
-    ...fastCheck.sample(anyCorner, RANDOM_EXTREME_COUNT),
+    ...fc.sample(anyCorner, RANDOM_EXTREME_COUNT),
   ]
   return corners.map((positions) => setPositions(controls, (index) => positions[index]))
 }

@@ -1,4 +1,4 @@
-import fastCheck from 'fast-check'
+import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
 import {
   CLICK_LIMIT_DECIBELS,
@@ -31,20 +31,14 @@ const tone = createSine(440, { seconds: 0.5, amplitude: 0.1 })
 
 describe('shift', () => {
   test('is within 3 cents for any guitar note and any interval', async () => {
-    const anyNote = fastCheck
+    const anyNote = fc
       .integer({ min: 0, max: 48 })
       .map((fret) => transposeFrequency(LOW_E_HERTZ, fret))
-    await fastCheck.assert(
-      fastCheck.asyncProperty(
-        anyNote,
-        fastCheck.integer({ min: -24, max: 24 }),
-        async (hertz, semitones) => {
-          const { left } = await renderPitch(createPluckedNote(hertz), { semitones })
-          expect(measureTuningErrorCents(left, transposeFrequency(hertz, semitones))).toBeLessThan(
-            3
-          )
-        }
-      ),
+    await fc.assert(
+      fc.asyncProperty(anyNote, fc.integer({ min: -24, max: 24 }), async (hertz, semitones) => {
+        const { left } = await renderPitch(createPluckedNote(hertz), { semitones })
+        expect(measureTuningErrorCents(left, transposeFrequency(hertz, semitones))).toBeLessThan(3)
+      }),
       { numRuns: 20 }
     )
   })

@@ -4,7 +4,7 @@ import { createId } from '@tonekiln/rig/model/fields'
 import { getPathLayout, isRoutingBlock, SECTIONS } from '@tonekiln/rig/model/path-layout'
 import type { Preset } from '@tonekiln/rig/model/preset'
 import { getPath, listBlocks } from '@tonekiln/rig/model/preset-queries'
-import fastCheck from 'fast-check'
+import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import {
   CLICK_LIMIT_DECIBELS,
@@ -23,19 +23,19 @@ const LINEAR_BLOCKS = [
   () => createEcho({ time: 15, mix: 20 }),
 ]
 
-const editArbitrary = fastCheck.record({
-  kind: fastCheck.constantFrom('add', 'add', 'move', 'remove', 'bypass', 'split', 'switch'),
-  path: fastCheck.constantFrom('A', 'B'),
-  section: fastCheck.constantFrom(...SECTIONS),
-  index: fastCheck.nat(2),
-  choice: fastCheck.nat(100),
+const editArbitrary = fc.record({
+  kind: fc.constantFrom('add', 'add', 'move', 'remove', 'bypass', 'split', 'switch'),
+  path: fc.constantFrom('A', 'B'),
+  section: fc.constantFrom(...SECTIONS),
+  index: fc.nat(2),
+  choice: fc.nat(100),
 })
-const sequenceArbitrary = fastCheck.record({
-  edits: fastCheck.array(editArbitrary, { minLength: 6, maxLength: 16 }),
-  intervalFrames: fastCheck.constantFrom(0, 130, 333, 1500),
+const sequenceArbitrary = fc.record({
+  edits: fc.array(editArbitrary, { minLength: 6, maxLength: 16 }),
+  intervalFrames: fc.constantFrom(0, 130, 333, 1500),
 })
 
-type Generated<Arbitrary> = Arbitrary extends fastCheck.Arbitrary<infer Value> ? Value : never
+type Generated<Arbitrary> = Arbitrary extends fc.Arbitrary<infer Value> ? Value : never
 
 describe('any sequence of edits', () => {
   it('makes no click', () =>
@@ -64,10 +64,10 @@ describe('any sequence of edits', () => {
 function checkSequences(
   check: (result: Awaited<ReturnType<typeof playSequence>>) => Promise<void>
 ) {
-  const property = fastCheck.asyncProperty(sequenceArbitrary, async (sequence) =>
+  const property = fc.asyncProperty(sequenceArbitrary, async (sequence) =>
     check(await playSequence(sequence))
   )
-  return fastCheck.assert(property, { numRuns: 20 })
+  return fc.assert(property, { numRuns: 20 })
 }
 
 async function playSequence({ edits, intervalFrames }: Generated<typeof sequenceArbitrary>) {

@@ -1,4 +1,4 @@
-import fastCheck from 'fast-check'
+import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import { createOfflineTransport, loadEngineModule } from '../../node/offline-transport'
 import { GraphCommand } from '../../protocol/graph'
@@ -24,16 +24,16 @@ const COMMAND_CODES = [RuntimeCommand, GraphCommand, OutputCommand].flatMap((cod
 )
 
 // Mostly small integers, so that many commands name objects that exist.
-const fieldArbitrary = fastCheck.oneof(
-  { weight: 8, arbitrary: fastCheck.nat(1) },
-  { weight: 10, arbitrary: fastCheck.nat(16) },
-  { weight: 1, arbitrary: fastCheck.integer() },
-  { weight: 1, arbitrary: fastCheck.float().map((f32) => ({ f32 })) }
+const fieldArbitrary = fc.oneof(
+  { weight: 8, arbitrary: fc.nat(1) },
+  { weight: 10, arbitrary: fc.nat(16) },
+  { weight: 1, arbitrary: fc.integer() },
+  { weight: 1, arbitrary: fc.float().map((f32) => ({ f32 })) }
 )
-const commandArbitrary = fastCheck
+const commandArbitrary = fc
   .tuple(
-    fastCheck.constantFrom(...COMMAND_CODES),
-    fastCheck.array(fieldArbitrary, { minLength: 1, maxLength: 10 })
+    fc.constantFrom(...COMMAND_CODES),
+    fc.array(fieldArbitrary, { minLength: 1, maxLength: 10 })
   )
   .map(([code, fields]) => encodeCommand(code, ...fields))
 
@@ -114,18 +114,16 @@ describe('fuzzed packets', () => {
   it.each([
     [
       'random commands',
-      fastCheck.array(commandArbitrary, { minLength: 10, maxLength: 20 }).map(encodeFields),
+      fc.array(commandArbitrary, { minLength: 10, maxLength: 20 }).map(encodeFields),
     ],
     [
       'truncated commands',
-      fastCheck
-        .tuple(commandArbitrary, fastCheck.nat(30))
-        .map(([bytes, end]) => bytes.slice(0, end)),
+      fc.tuple(commandArbitrary, fc.nat(30)).map(([bytes, end]) => bytes.slice(0, end)),
     ],
-    ['random bytes', fastCheck.uint8Array({ maxLength: 64 })],
+    ['random bytes', fc.uint8Array({ maxLength: 64 })],
   ])('never trap or reach the output as non-finite samples: %s', async (_name, packetArbitrary) => {
-    const packetsArbitrary = fastCheck.array(packetArbitrary, { minLength: 20, maxLength: 30 })
-    const property = fastCheck.asyncProperty(packetsArbitrary, async (packets) => {
+    const packetsArbitrary = fc.array(packetArbitrary, { minLength: 20, maxLength: 30 })
+    const property = fc.asyncProperty(packetsArbitrary, async (packets) => {
       const engine = await createTestEngine(preset, { settings: PRO, outputChannelCount: 4 })
       for (const packet of packets) {
         engine.transport.sendCommands(packet)
@@ -133,6 +131,6 @@ describe('fuzzed packets', () => {
         expect(Math.max(...outputs.map(measurePeak))).toBeLessThan(Infinity)
       }
     })
-    await fastCheck.assert(property, { numRuns: 20 })
+    await fc.assert(property, { numRuns: 20 })
   })
 })

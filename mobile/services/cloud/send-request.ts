@@ -17,7 +17,7 @@ export interface ApiRequest extends Pick<
   onBytesReceived?: (byteCount: number) => void
 }
 
-export const STALL_TIMEOUT_MS = 8000
+const STALL_TIMEOUT_MS = 8000
 /** The server checks a whole upload before it replies, and sends nothing meanwhile. */
 const VERIFICATION_MS_PER_MEGABYTE = 100
 

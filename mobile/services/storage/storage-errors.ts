@@ -9,7 +9,7 @@ export class StorageLockedError extends UserError {
   }
 }
 
-export class StorageWriteError extends UserError {
+class StorageWriteError extends UserError {
   constructor(cause: unknown) {
     super(
       DISK_FULL_PATTERN.test(String(cause))

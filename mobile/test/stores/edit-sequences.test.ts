@@ -10,7 +10,7 @@ import { getPathLayout, isRoutingBlock, SECTIONS } from '@tonekiln/rig/model/pat
 import { parsePreset } from '@tonekiln/rig/model/preset'
 import { listBlocks } from '@tonekiln/rig/model/preset-queries'
 import { UserError } from '@tonekiln/rig/user-error'
-import fastCheck from 'fast-check'
+import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { applyEdit, redoEdit, savePreset, undoEdit, useEditorStore } from '@/stores/editor'
 import { startTestStorage } from '../support/test-storage'
@@ -69,10 +69,10 @@ const EDITS = {
   removeScene: (preset, choose) => sceneEdits.removeScene(preset, choose(listSceneIndexes(preset))),
 }
 
-const editSequences = fastCheck.array(
-  fastCheck.record({
-    name: fastCheck.constantFrom(...Object.keys(EDITS)),
-    choices: fastCheck.array(fastCheck.nat(1000), { minLength: 4, maxLength: 4 }),
+const editSequences = fc.array(
+  fc.record({
+    name: fc.constantFrom(...Object.keys(EDITS)),
+    choices: fc.array(fc.nat(1000), { minLength: 4, maxLength: 4 }),
   }),
   { maxLength: MAX_UNDO_STEPS, size: 'max' }
 )
@@ -112,13 +112,13 @@ test('any sequence of edits survives save and load', () =>
   }))
 
 function checkEditSequences(checkResult) {
-  const property = fastCheck.asyncProperty(editSequences, async (steps) => {
+  const property = fc.asyncProperty(editSequences, async (steps) => {
     const { restart } = await startTestStorage()
     const initialPreset = getPreset()
     steps.forEach(applyStep)
     await checkResult({ initialPreset, restart })
   })
-  return fastCheck.assert(property, { numRuns: 40 })
+  return fc.assert(property, { numRuns: 40 })
 }
 
 /** A refused edit is part of the sequence: it must leave the preset as it was. */

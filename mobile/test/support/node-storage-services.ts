@@ -1,5 +1,4 @@
 import Database from 'better-sqlite3'
-import { createHash } from 'node:crypto'
 import { existsSync, openAsBlob } from 'node:fs'
 import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
@@ -43,8 +42,4 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
     requestPersistence: async () => true,
   }
   return files
-}
-
-export async function computeSha256(bytes: Uint8Array): Promise<Uint8Array> {
-  return createHash('sha256').update(bytes).digest()
 }

@@ -8,7 +8,8 @@ import { onTestFinished } from 'vitest'
 import { provideServices, type Services } from '@/services/services'
 import type { PickedFile, StorageServices } from '@/services/storage/storage-services'
 import { loadStorage } from '@/stores/load-storage'
-import { computeSha256, createNodeDatabase, createNodeFileStore } from './node-storage-services'
+import { computeSha256 } from '../../../rig/test/support/backup-fixtures'
+import { createNodeDatabase, createNodeFileStore } from './node-storage-services'
 
 /** Loads the stores from a fresh install that lasts for the current test. */
 export async function startTestStorage(otherServices: Partial<Services> = {}) {

@@ -9,7 +9,7 @@ export const MAX_SYNC_REQUEST_BYTES = 24 * MEGABYTE
 export const MEDIA_UPLOAD_FIELD = 'media'
 
 /** The server stores `data` unread, so it can relay records from a newer app. null is a delete. */
-export const syncChangeSchema = z.object({
+const syncChangeSchema = z.object({
   kind: z.string().regex(/^[a-zA-Z]{1,40}$/),
   id: z.string().min(1).max(64),
   updatedAt: timestampSchema,

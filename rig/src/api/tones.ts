@@ -10,7 +10,7 @@ export const toneQuerySchema = z.object({
   page: z.coerce.number().int().min(1).max(100_000).default(1),
 })
 
-export const toneSchema = z.object({
+const toneSchema = z.object({
   id: idSchema,
   name: z.string(),
   kind: fileDetailsSchema.shape.kind,

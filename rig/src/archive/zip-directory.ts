@@ -59,7 +59,7 @@ async function locateDirectory(source: ByteSource) {
   return undefined
 }
 
-/** Services that stream a folder as a download write ZIP64 whatever its size. */
+/** Services that stream a directory as a download write ZIP64 whatever its size. */
 async function locateZip64Directory(source: ByteSource, endRecordOffset: number) {
   const locator = await readView(source, endRecordOffset - ZIP64_LOCATOR.size, ZIP64_LOCATOR.size)
   if (locator?.getUint32(0, true) !== ZIP64_LOCATOR.signature) return undefined

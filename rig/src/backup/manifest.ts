@@ -24,7 +24,6 @@ export const manifestSchema = manifestHeaderSchema.extend({
   checksums: z.record(z.string(), contentHashSchema),
 })
 
-export type ItemCounts = z.infer<typeof itemCountsSchema>
 export type BackupManifest = z.infer<typeof manifestSchema>
 
 export function getRecordsEntryName(kind: RecordKind): string {

@@ -9,7 +9,7 @@ export type BackingTrackEdit = (track: BackingTrack) => BackingTrack
 export const MIN_REGION_SECONDS = 0.25
 
 /** Mastered music peaks at full scale, and would leave no room for the instrument. */
-export const DEFAULT_TRACK_LEVEL_DB = -6
+const DEFAULT_TRACK_LEVEL_DB = -6
 
 export function createBackingTrack(
   fileName: string,

@@ -9,6 +9,7 @@ import {
   type ZipEntry,
 } from '../archive/zip-reader'
 import { writeZip } from '../archive/zip-writer'
+import { getMediaEntryName } from '../backup/manifest'
 import { MAX_BACKUP_BYTES, MAX_BLOCKS, MAX_IMPULSE_RESPONSE_BYTES, MEGABYTE } from '../limits'
 import { parseExternalData } from '../model/fields'
 import { modelFileSchema } from '../model/library'
@@ -110,8 +111,4 @@ function parseJson(bytes: Uint8Array): unknown {
 
 function createWrongFormatError(): UserError {
   return new UserError('This is not a Tonekiln preset. Captures and IRs go in the Library.')
-}
-
-function getMediaEntryName(contentHash: string): string {
-  return `media/${contentHash}`
 }

@@ -1,4 +1,4 @@
-import fastCheck from 'fast-check'
+import fc from 'fast-check'
 import { strToU8, zipSync } from 'fflate'
 import { expect, test } from 'vitest'
 import { collectChunks, createByteSource } from '../../src/archive/byte-source'
@@ -47,11 +47,11 @@ test.each([
 })
 
 test('a changed byte gives the original content or a refusal', () =>
-  fastCheck.assert(
-    fastCheck.asyncProperty(
-      fastCheck.constantFrom(ZIP64_ARCHIVE, zipSync({ a: CONTENT }, { level: 0 })),
-      fastCheck.nat(),
-      fastCheck.nat(255),
+  fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(ZIP64_ARCHIVE, zipSync({ a: CONTENT }, { level: 0 })),
+      fc.nat(),
+      fc.nat(255),
       async (archive, offset, value) => {
         const damaged = new Uint8Array(archive)
         damaged[offset % damaged.length] = value

@@ -1,4 +1,4 @@
-import fastCheck from 'fast-check'
+import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { BLOCK_DEFINITIONS } from '../../src/catalog/catalog'
 import {
@@ -9,8 +9,8 @@ import {
 } from '../../src/catalog/parameter-values'
 
 const parameters = BLOCK_DEFINITIONS.flatMap((definition) => definition.parameters)
-const anyParameter = fastCheck.constantFrom(...parameters)
-const anyPosition = fastCheck.double({ min: 0, max: 1, noNaN: true })
+const anyParameter = fc.constantFrom(...parameters)
+const anyPosition = fc.double({ min: 0, max: 1, noNaN: true })
 
 test('every default value is valid', () => {
   const invalid = parameters.filter((parameter) => !isValidValue(parameter, parameter.defaultValue))
@@ -18,16 +18,16 @@ test('every default value is valid', () => {
 })
 
 test('constrainValue makes any number valid', () => {
-  fastCheck.assert(
-    fastCheck.property(anyParameter, fastCheck.double(), (parameter, value) => {
+  fc.assert(
+    fc.property(anyParameter, fc.double(), (parameter, value) => {
       expect(isValidValue(parameter, constrainValue(parameter, value))).toBe(true)
     })
   )
 })
 
 test('normalizeValue inverts denormalizeValue', () => {
-  fastCheck.assert(
-    fastCheck.property(anyParameter, anyPosition, (parameter, position) => {
+  fc.assert(
+    fc.property(anyParameter, anyPosition, (parameter, position) => {
       const value = denormalizeValue(parameter, position)
       expect(denormalizeValue(parameter, normalizeValue(parameter, value))).toBeCloseTo(value, 6)
     })

@@ -51,7 +51,7 @@ export function editArchive(
   return zipSync(entries)
 }
 
-export function setArchiveVersion(archive: Uint8Array, version: number) {
+function setArchiveVersion(archive: Uint8Array, version: number) {
   return editArchive(archive, (entries) => {
     const manifest = JSON.parse(strFromU8(entries['manifest.json']))
     entries['manifest.json'] = strToU8(JSON.stringify({ ...manifest, version }))
