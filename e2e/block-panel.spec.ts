@@ -10,6 +10,7 @@ import {
   typeParameter,
 } from './support/chain-editor'
 import { expect, test } from './support/fixtures'
+import { importLibraryFiles } from './support/library'
 import { MICROPHONE_DECIBELS, MICROPHONE_HERTZ } from './support/microphone'
 
 const IR_FILE = {
@@ -127,6 +128,17 @@ test('an IR imported from the amp picker is explained', async ({ app, page }) =>
   await expect(
     page.getByText(`"Room" is in your library, but an Amp Model can't play it.`)
   ).toBeVisible()
+})
+
+test("the Library's import report does not appear in a panel", async ({ app, page }) => {
+  await app.open({ path: '/library' })
+  await importLibraryFiles(page, { 'Empty.nam': new Uint8Array() })
+  await expect(page.getByText('Empty.nam')).toBeVisible()
+
+  await page.getByRole('tab', { name: 'Chain' }).click()
+  await addBlock(page, 'Amp Model')
+  await expect(getSlider(page, 'Gain')).toBeVisible()
+  await expect(page.getByText('Empty.nam')).toHaveCount(0)
 })
 
 test('dragging an EQ band down cuts the tone by its reading', async ({ app, page }) => {

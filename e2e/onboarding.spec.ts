@@ -51,3 +51,21 @@ test('a denied permission blocks onboarding until it is granted', async ({ conte
   await context.grantPermissions(['microphone'])
   await expect(page.getByRole('heading', { name: 'What are you playing?' })).toBeVisible()
 })
+
+test('the editor names a riff that stands in, and can switch to the instrument', async ({
+  page,
+}) => {
+  await page.goto('/')
+  await page.getByRole('button', { name: 'Allow audio' }).click()
+  await page.getByRole('button', { name: 'Guitar riff' }).click()
+  await page.getByRole('button', { name: 'Continue' }).click()
+  await page.getByRole('button', { name: 'Start playing' }).click()
+
+  await page.getByRole('button', { name: 'Path A input: Guitar riff' }).click()
+  await page.getByRole('button', { name: 'Playing: Guitar riff' }).click()
+  await page.getByRole('menu').getByText('My instrument').click()
+  await expect(page.getByRole('meter', { name: 'Input level' })).toHaveAttribute(
+    'aria-valuenow',
+    String(MICROPHONE_DECIBELS)
+  )
+})

@@ -14,11 +14,12 @@ import { INPUT_FILE, INPUT_SOURCE, type InputSourceName } from '@/stores/audio-s
 import { selectInputFile } from '@/stores/input-file'
 import { useSetting } from '@/stores/settings'
 import { useSettingControl } from '@/lib/use-setting-control'
+import { INPUT_SOURCE_LABELS } from './input-source-labels'
 
-const SOURCES: { source: InputSourceName; icon: LucideIcon; title: string; subtitle: string }[] = [
-  { source: 'device', icon: Cable, title: 'My instrument', subtitle: 'Guitar, bass or voice' },
-  { source: 'guitar-riff', icon: Guitar, title: 'Guitar riff', subtitle: 'Built in, on a loop' },
-  { source: 'bass-riff', icon: AudioWaveform, title: 'Bass riff', subtitle: 'Built in, on a loop' },
+const SOURCES: { source: InputSourceName; icon: LucideIcon; subtitle: string }[] = [
+  { source: 'device', icon: Cable, subtitle: 'Guitar, bass or voice' },
+  { source: 'guitar-riff', icon: Guitar, subtitle: 'Built in, on a loop' },
+  { source: 'bass-riff', icon: AudioWaveform, subtitle: 'Built in, on a loop' },
 ]
 
 const ROW_CLASSES = 'w-full wide:w-1/2'
@@ -30,6 +31,7 @@ export function InputSourcePicker() {
       {SOURCES.map(({ source, ...rowProps }) => (
         <ListRow
           key={source}
+          title={INPUT_SOURCE_LABELS[source]}
           className={ROW_CLASSES}
           isSelected={source === value}
           onPress={() => onChange(source)}
@@ -57,7 +59,7 @@ function FileSourceRow({ isSelected, onSelect }: { isSelected: boolean; onSelect
     <ListRow
       className={ROW_CLASSES}
       icon={FileMusic}
-      title="Audio file"
+      title={INPUT_SOURCE_LABELS.file}
       subtitle={isReading ? 'Reading…' : (file?.name ?? 'A dry recording of yours')}
       isSelected={isSelected}
       onPress={file ? onSelect : handlePick}

@@ -7,11 +7,13 @@ import Cable from 'lucide-react-native/icons/cable'
 import Merge from 'lucide-react-native/icons/merge'
 import Split from 'lucide-react-native/icons/split'
 import { ScrollView, View } from 'react-native'
+import { InputSourceSelect } from '@/components/audio/input-source-select'
 import { Button } from '@/components/ui/button'
 import { Icon } from '@/components/ui/icon'
 import { Select } from '@/components/ui/select'
 import { SettingRow } from '@/components/ui/setting-row'
 import { Text } from '@/components/ui/text'
+import { isDawEditor } from '@/lib/is-daw-editor'
 import { useAudioStore } from '@/stores/audio'
 import { mergePathLanes, splitLanes } from '@/stores/chain-actions'
 import {
@@ -85,6 +87,11 @@ export function PathPanel({ label, placement }: { label: PathLabel; placement: P
               onChange={(input) => applyEdit(`${title} input`, createEdit({ input }))}
             />
           </SettingRow>
+          {path.input.source === 'instrument' && !isDawEditor() && (
+            <SettingRow label="Playing">
+              <InputSourceSelect label="Playing" className="w-40" />
+            </SettingRow>
+          )}
           <SettingRow label="Output">
             {feedsPathB ? (
               <Text variant="muted">Feeds path B</Text>

@@ -1,9 +1,14 @@
 import type { PathInput } from '@tonekiln/rig/model/preset'
+import { INPUT_SOURCE_LABELS } from '@/components/audio/input-source-labels'
+import type { InputSourceName } from '@/stores/audio-settings'
 
-export function describePathInput(input: PathInput): string {
+export function describePathInput(
+  input: PathInput,
+  inputSource: InputSourceName = 'device'
+): string {
   switch (input.source) {
     case 'instrument':
-      return 'Instrument'
+      return inputSource === 'device' ? 'Instrument' : INPUT_SOURCE_LABELS[inputSource]
     case 'path-a':
       return 'From A'
     case 'off':

@@ -2,9 +2,12 @@ import { getBlockDefinition } from '@tonekiln/rig/catalog/catalog'
 import type { Path } from '@tonekiln/rig/model/preset'
 import { useEffect, useEffectEvent, useMemo } from 'react'
 import { ScrollView, View } from 'react-native'
+import { isDawEditor } from '@/lib/is-daw-editor'
 import { useMeasuredSize, type Size } from '@/lib/use-layout'
 import { useScrollAxis } from '@/lib/use-scroll-axis'
+import { INPUT_SOURCE } from '@/stores/audio-settings'
 import { useSelection } from '@/stores/chain-selection'
+import { useSetting } from '@/stores/settings'
 import { BoardCables, BoardSurface } from './board-cables'
 import {
   BOARD_METRICS,
@@ -43,6 +46,7 @@ export function Pedalboard() {
 
 function BoardContent({ viewport }: { viewport: Size }) {
   const paths = usePathStructure()
+  const inputSource = useSetting(INPUT_SOURCE)
   const selectionId = useSelection()
   const layout = useMemo(() => fitLayout(paths, viewport), [paths, viewport])
   const [scrollX, horizontalScrollProps] = useScrollAxis('x', viewport.width, layout.width)
@@ -70,7 +74,7 @@ function BoardContent({ viewport }: { viewport: Size }) {
             key={key}
             {...frame}
             path={node.path.label}
-            caption={describePathInput(node.path.input)}
+            caption={describePathInput(node.path.input, isDawEditor() ? 'device' : inputSource)}
           />
         )
       case 'output': {

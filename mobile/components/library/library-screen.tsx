@@ -1,12 +1,13 @@
+import { useFocusEffect } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
-import { useState } from 'react'
+import { useCallback, useState } from 'react'
 import { OnlineLibrary } from '@/components/tone-library/online-library'
 import { Button } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
 import { Tabs } from '@/components/ui/tabs'
 import { runAction } from '@/lib/run-action'
 import type { PickedFile } from '@/services/storage/storage-services'
-import { importFiles, pickAndImportFiles } from '@/stores/library-import'
+import { dismissImportResults, importFiles, pickAndImportFiles } from '@/stores/library-import'
 import { DropTarget } from './drop-target'
 import { FileBrowser } from './file-browser'
 
@@ -17,6 +18,8 @@ const TABS = [
 
 export function LibraryScreen() {
   const [tab, setTab] = useState('files')
+  // The Block Panel shows the same report, where it would push the controls out of view.
+  useFocusEffect(useCallback(() => dismissImportResults, []))
   const importPickedFiles = () => {
     setTab('files')
     void runAction(pickAndImportFiles)

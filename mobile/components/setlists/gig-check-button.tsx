@@ -26,7 +26,13 @@ export function GigCheckButton({ setlist }: { setlist: Setlist }) {
   const startRun = () => setRunNumber(runNumber + 1)
   return (
     <>
-      <Button icon={ClipboardCheck} label="Gig check" variant="secondary" onPress={startRun} />
+      <Button
+        icon={ClipboardCheck}
+        label="Gig check"
+        variant="secondary"
+        className="grow"
+        onPress={startRun}
+      />
       <Dialog
         isOpen={runNumber > 0}
         title="Gig check"

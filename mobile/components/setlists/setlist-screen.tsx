@@ -49,6 +49,7 @@ export function SetlistScreen({ setlist }: { setlist: Setlist }) {
             <Button
               icon={Plus}
               label="Add songs"
+              className="w-full grow wide:w-auto"
               variant="secondary"
               onPress={() => setPicker({})}
             />
@@ -56,6 +57,7 @@ export function SetlistScreen({ setlist }: { setlist: Setlist }) {
             <Button
               icon={Gauge}
               label="Level presets"
+              className="grow"
               variant="secondary"
               onPress={() =>
                 router.navigate({ pathname: '/levelling', params: { setlistId: setlist.id } })

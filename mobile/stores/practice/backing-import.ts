@@ -1,5 +1,6 @@
 import { createByteSource, readChunks } from '@tonekiln/rig/archive/byte-source'
 import { createBackingTrack, MIN_REGION_SECONDS } from '@tonekiln/rig/practice/backing-track-edits'
+import { createUniqueName } from '@tonekiln/rig/presets/preset-names'
 import { requirePro } from '@tonekiln/rig/pro'
 import { UserError } from '@tonekiln/rig/user-error'
 import { create } from 'zustand'
@@ -10,7 +11,7 @@ import { getServices } from '@/services/services'
 import type { PickedFile } from '@/services/storage/storage-services'
 import { decodeAudioFile, getStreamSampleRate, readAudioFile } from '../audio-files'
 import { getEntitlement } from '../pro'
-import { saveRecord } from '../records'
+import { listRecords, saveRecord } from '../records'
 import { offerDecodedAudio } from './backing-audio'
 import { useTrackSelection } from './backing-tracks'
 import { usePracticeStatus } from './engine-status'
@@ -38,8 +39,9 @@ export async function importTracks(files: PickedFile[]): Promise<void> {
   requirePro('backingTracks', getEntitlement())
   dismissRefusals()
   await enqueueImport(async () => {
+    const { selectedId } = useTrackSelection.getState()
     for (const file of files) {
-      await importTrack(file).catch((error: unknown) => {
+      await importTrack(file, selectedId).catch((error: unknown) => {
         const refusal = { fileName: file.name, reason: describeError(error) }
         useTrackImport.setState(({ refusals }) => ({ refusals: [...refusals, refusal] }))
       })
@@ -52,7 +54,8 @@ export function dismissRefusals(): void {
   useTrackImport.setState({ refusals: [] })
 }
 
-async function importTrack(file: PickedFile): Promise<void> {
+/** Selects the new track only while the selection is still `initialSelectedId`, and is stopped. */
+async function importTrack(file: PickedFile, initialSelectedId: string | undefined): Promise<void> {
   const sampleRate = getStreamSampleRate()
   reportProgress(file, 0)
   const bytes = await readAudioFile(file)
@@ -65,6 +68,7 @@ async function importTrack(file: PickedFile): Promise<void> {
     }
   )
   offerDecodedAudio({ trackId: id, contentHash, sampleRate }, audio, () => {
+    if (useTrackSelection.getState().selectedId !== initialSelectedId) return
     if (usePracticeStatus.getState().isBackingPlaying) return
     useTrackSelection.setState({ selectedId: id, draft: undefined })
   })
@@ -75,8 +79,9 @@ async function storeTrack(file: PickedFile, bytes: Uint8Array, durationSec: numb
     throw new UserError('This file is too short to play along to.')
   const { contentHash } = await storeMedia(readWithProgress(file, bytes))
   const track = createBackingTrack(file.name, contentHash, durationSec)
-  await saveRecord('backingTrack', track)
-  return track
+  const name = createUniqueName(track.name, listRecords('backingTrack'))
+  await saveRecord('backingTrack', { ...track, name })
+  return { id: track.id, contentHash }
 }
 
 async function* readWithProgress(file: PickedFile, bytes: Uint8Array): AsyncGenerator<Uint8Array> {

@@ -11,7 +11,11 @@ import { SAMPLE_RATE } from '@/stores/audio-settings'
 import { useEditorStore } from '@/stores/editor'
 import { useBackingAudio } from '@/stores/practice/backing-audio'
 import { importTracks, useTrackImport } from '@/stores/practice/backing-import'
-import { deleteBackingTrack, selectBackingTrack } from '@/stores/practice/backing-tracks'
+import {
+  deleteBackingTrack,
+  getPlayableTrack,
+  selectBackingTrack,
+} from '@/stores/practice/backing-tracks'
 import { performAction, tapTempo, usePracticeStatus } from '@/stores/practice/engine-status'
 import { exportStems, getLoopSummary, setLoopMix, storedLoops } from '@/stores/practice/loops'
 import { setAccountUnlock } from '@/stores/pro'
@@ -166,6 +170,18 @@ test('a refused file leaves nothing behind, and the next one is still imported',
   expect(await listMediaHashes()).toEqual(
     listRecords('backingTrack').map(({ contentHash }) => contentHash)
   )
+})
+
+test('importing several tracks selects the first and stays on it', async () => {
+  await startPractice({ isPro: true })
+  await importTracks([SONG_FILE, { ...SONG_FILE, name: 'Encore.wav' }])
+  expect(getPlayableTrack().name).toBe('Song')
+})
+
+test('tracks from files of one name get different names', async () => {
+  await startPractice({ isPro: true })
+  await importTracks([SONG_FILE, SONG_FILE])
+  expect(listRecords('backingTrack')).toMatchObject([{ name: 'Song' }, { name: 'Song 2' }])
 })
 
 test('deleting a track frees its file and its decoded audio', async () => {
