@@ -22,7 +22,7 @@ test('a stomp tile bypasses its block', async ({ app, page }) => {
   await expect.poll(() => app.measureOutputTone()).toBeCloseTo(MICROPHONE_DECIBELS, 0)
 })
 
-test('a dragged tile takes its new place and its number key', async ({ app, page }) => {
+test('a dragged tile takes its new position and its number key', async ({ app, page }) => {
   await app.open()
   await addBlock(page, 'Drive')
   await addBlock(page, 'Delay')

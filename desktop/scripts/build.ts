@@ -1,3 +1,4 @@
+import { runCommand } from '@tonekiln/engine/node/command-line'
 import { execFileSync } from 'node:child_process'
 import { cpSync, existsSync, rmSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
@@ -8,12 +9,7 @@ const CMAKE_TIMEOUT_MS = 1_200_000
 const MOBILE_DIRECTORY = join(DESKTOP_DIRECTORY, '../mobile')
 const WEB_DIRECTORY = join(MOBILE_DIRECTORY, 'dist')
 
-try {
-  buildDesktop()
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error)
-  process.exitCode = 1
-}
+await runCommand(buildDesktop)
 
 function buildDesktop(): void {
   if (!existsSync(WEB_DIRECTORY)) throw new Error(`${WEB_DIRECTORY} is missing. Run npm run build.`)

@@ -3,7 +3,9 @@ import { resolve } from 'node:path'
 import { UserError } from '@tonekiln/rig/user-error'
 
 /** Runs a command. A failure exits with 1 and its reason on standard error, without a stack trace. */
-export async function runCommand(main: (argumentList: string[]) => Promise<void>): Promise<void> {
+export async function runCommand(
+  main: (argumentList: string[]) => void | Promise<void>
+): Promise<void> {
   try {
     await main(process.argv.slice(2))
   } catch (error) {

@@ -52,7 +52,7 @@ describe('a backup archive', () => {
     expect(await reader.readRecords('modelFile')).toEqual([file])
   })
 
-  test('still opens after being unpacked and zipped again as a folder', async () => {
+  test('still opens after being unpacked and zipped again as a directory', async () => {
     const entries = unzipSync(await createArchive({ preset: [preset] }))
     const repacked = zipSync({ __MACOSX: { '._manifest.json': strToU8('x') }, backup: entries })
     expect(await (await openVerified(repacked)).readRecords('preset')).toEqual([preset])

@@ -87,7 +87,7 @@ test('serves the file of a tone with any name', async () => {
   expect(data).toEqual(generateAmp(3))
 })
 
-test("the operator's command adds a folder's valid files and names the others", async () => {
+test("the operator's command adds a directory's valid files and names the others", async () => {
   const { dataDirectory, search } = await startLinked()
   const directory = createTestDirectory()
   mkdirSync(join(directory, 'cabs'))

@@ -22,10 +22,10 @@ const systemMessage = fc
   .map((parts) => parts.flat())
 const segment = fc.oneof(
   { weight: 4, arbitrary: fc.record({ message: channelMessage, usesRunningStatus: fc.boolean() }) },
-  { weight: 1, arbitrary: fc.record({ garbage: systemMessage }) },
+  { weight: 1, arbitrary: fc.record({ ignoredBytes: systemMessage }) },
   {
     weight: 1,
-    arbitrary: fc.record({ garbage: channelMessage.map((bytes) => bytes.slice(0, -1)) }),
+    arbitrary: fc.record({ ignoredBytes: channelMessage.map((bytes) => bytes.slice(0, -1)) }),
   }
 )
 /** What follows each byte: nothing, a real-time byte, or the end of the packet. */
@@ -83,8 +83,8 @@ describe('the MIDI reader', () => {
   })
 
   test('reads the next message after any bytes at all', () => {
-    const property = fc.property(fc.uint8Array({ maxLength: 200, size: 'max' }), (garbage) => {
-      engine.sendBytes(...garbage)
+    const property = fc.property(fc.uint8Array({ maxLength: 200, size: 'max' }), (randomBytes) => {
+      engine.sendBytes(...randomBytes)
       received = []
       engine.sendBytes(0xb4, 7, 99)
       expect(received).toEqual([[0xb4, 7, 99]])
@@ -119,8 +119,8 @@ function playStream({ segments, interruptions }) {
 }
 
 function encodeSegments(segments) {
-  return segments.flatMap(({ message, usesRunningStatus, garbage }, index) => {
-    if (garbage) return garbage
+  return segments.flatMap(({ message, usesRunningStatus, ignoredBytes }, index) => {
+    if (ignoredBytes) return ignoredBytes
     const repeatsStatus = segments[index - 1]?.message?.[0] === message[0]
     return usesRunningStatus && repeatsStatus ? message.slice(1) : message
   })

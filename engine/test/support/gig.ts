@@ -1,5 +1,5 @@
 import { convertGainToDecibels } from '@tonekiln/rig/numbers'
-import fastCheck from 'fast-check'
+import fc from 'fast-check'
 import { createOfflineTransport } from '../../node/offline-transport'
 import { prepareFullRigFiles } from './full-rig'
 import { createGigPreset, GIG_ACTIONS } from './gig-actions'
@@ -55,13 +55,9 @@ async function createGig() {
 }
 
 function sampleActions(actionCount, seed) {
-  const fraction = fastCheck.nat(999).map((value) => value / 1000)
-  const action = fastCheck.tuple(
-    fastCheck.constantFrom(...Object.keys(GIG_ACTIONS)),
-    fraction,
-    fraction
-  )
-  return fastCheck.sample(action, { numRuns: actionCount, seed, unbiased: true })
+  const fraction = fc.nat(999).map((value) => value / 1000)
+  const action = fc.tuple(fc.constantFrom(...Object.keys(GIG_ACTIONS)), fraction, fraction)
+  return fc.sample(action, { numRuns: actionCount, seed, unbiased: true })
 }
 
 function createOutputMonitor() {

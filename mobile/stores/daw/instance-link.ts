@@ -3,7 +3,7 @@ import type { ModelFile } from '@tonekiln/rig/model/library'
 import { formatCount } from '@/lib/format-count'
 import { describeError, reportError } from '@/lib/run-action'
 import type { DawServices } from '@/services/desktop/plugin-instance'
-import { useAudioStore } from '../audio'
+import { setPresetError, useAudioStore } from '../audio'
 import { getOpenPreset } from '../chain-actions'
 import { applyLiveChange, openWorkingCopy } from '../editor'
 import { bindToEngine, setEngineClient } from '../engine'
@@ -81,8 +81,4 @@ async function importProjectFiles(callInstance: CallInstance, files: ModelFile[]
   }
   if (newFiles.length === 0) return
   showToast(`Added ${formatCount(newFiles.length, 'file')} from this project to your library.`)
-}
-
-function setPresetError(presetError: string | undefined): void {
-  if (presetError !== useAudioStore.getState().presetError) useAudioStore.setState({ presetError })
 }

@@ -5,7 +5,7 @@ import { findProgram } from '@tonekiln/rig/midi/programs'
 import type { Preset } from '@tonekiln/rig/model/preset'
 import { combineCleanups } from '@/lib/combine-cleanups'
 import { describeError, runAction } from '@/lib/run-action'
-import { useAudioStore } from '../audio'
+import { setPresetError } from '../audio'
 import { getOpenPreset } from '../chain-actions'
 import { applyLiveChange, openAdjacentPreset, openPreset, useEditorStore } from '../editor'
 import { useMidiStore } from '../midi/devices'
@@ -118,8 +118,4 @@ function followSelection({ presetId, activeScene }: EngineEvents['selection']): 
   // The preset or the scene may have been deleted while the event was on its way.
   if (preset.id !== presetId || activeScene > preset.scenes.length) return
   applyLiveChange((openedPreset) => selectScene(openedPreset, activeScene))
-}
-
-function setPresetError(presetError: string | undefined): void {
-  if (presetError !== useAudioStore.getState().presetError) useAudioStore.setState({ presetError })
 }

@@ -55,7 +55,7 @@ export async function requestMidiAccess(): Promise<void> {
   await enqueueTask(() => applyAccess(access))
 }
 
-export function refreshMidiDevices(): Promise<void> {
+function refreshMidiDevices(): Promise<void> {
   return enqueueTask(async () => applyAccess(await getServices().midi.getAccess()))
 }
 

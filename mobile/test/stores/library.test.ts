@@ -103,11 +103,16 @@ describe('import', () => {
     expect(await listMediaHashes()).toEqual([contentHash])
   })
 
-  test('of a pack skips its junk and continues past a bad file', async () => {
-    const junk = strToU8('junk')
+  test('of a pack skips unrelated entries and continues past a bad file', async () => {
+    const textBytes = strToU8('text')
     const pack = zipSync({
-      Pack: { 'bad.nam': junk, 'Amp.nam': CAPTURE, '.DS_Store': junk, 'README.txt': junk },
-      __MACOSX: { Pack: { '._Amp.nam': junk } },
+      Pack: {
+        'bad.nam': textBytes,
+        'Amp.nam': CAPTURE,
+        '.DS_Store': textBytes,
+        'README.txt': textBytes,
+      },
+      __MACOSX: { Pack: { '._Amp.nam': textBytes } },
       'Pack\\IRs\\Café.WAV': IMPULSE_RESPONSE,
     })
     await importNamedFiles({ 'pack.zip': pack })

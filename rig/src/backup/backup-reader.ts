@@ -73,7 +73,7 @@ export class BackupReader {
   }
 }
 
-/** Safari unpacks a downloaded zip, and zipping that folder again adds a top directory. */
+/** Safari unpacks a downloaded zip, and zipping the result again adds a root directory. */
 function findRootDirectory(entryNames: string[]): string {
   const manifestName = entryNames.find((name) => name.split('/').at(-1) === MANIFEST_ENTRY)
   return manifestName?.slice(0, -MANIFEST_ENTRY.length) ?? ''

@@ -11,8 +11,8 @@ export interface ImportCandidate {
   readBytes(): Promise<Uint8Array>
 }
 
-export const MAX_PACK_BYTES = 2048 * MEGABYTE
-export const MAX_PACK_FILES = 10_000
+const MAX_PACK_BYTES = 2048 * MEGABYTE
+const MAX_PACK_FILES = 10_000
 
 const SYSTEM_FILE_PATTERN = /(^|[/\\])(__MACOSX[/\\]|\._|(\.DS_Store|Thumbs\.db|desktop\.ini)$)/i
 const BACKUP_MEDIA_PATTERN = /^media\/[0-9a-f]{64}$/

@@ -1,7 +1,7 @@
 import { MAX_LOOP_TRACKS, MAX_SCENES } from '../limits'
 
 /** A switch can reach this many of the first STOMP tiles without a mapping in the preset. */
-export const STOMP_SWITCH_COUNT = 8
+const STOMP_SWITCH_COUNT = 8
 
 /** `count` makes that many numbered actions. */
 const ACTION_DEFINITIONS = [

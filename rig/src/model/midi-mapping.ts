@@ -27,7 +27,6 @@ export const midiMappingSchema = z.object({
 export const globalMappingSchema = midiMappingSchema.extend(recordSchema.shape)
 
 export type MidiMapping = z.infer<typeof midiMappingSchema>
-export type GlobalMapping = z.infer<typeof globalMappingSchema>
 
 export function formatBlockTarget(blockId: string, parameterId: string): string {
   return `${blockId}.${parameterId}`

@@ -5,7 +5,7 @@ import { UserError } from '../user-error'
 
 export type ItemsEdit = (items: SetlistItem[]) => SetlistItem[]
 
-export const MAX_SETLIST_ITEMS = 200
+const MAX_SETLIST_ITEMS = 200
 
 export function createSetlist(name: string, entitlement: Entitlement): Setlist {
   requirePro('setlists', entitlement)
