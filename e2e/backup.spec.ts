@@ -1,6 +1,5 @@
 import { createDefaultBank, createPreset } from '@tonekiln/rig/model/defaults'
 import { unzipSync } from 'fflate'
-import { readFileSync } from 'node:fs'
 import { createArchive } from '../rig/test/support/backup-fixtures'
 import { generateAmp, generateCabinet } from '../server/dev/example-tones'
 import { createApp } from './support/app'
@@ -10,6 +9,7 @@ import {
   chooseFiles,
   chooseRowAction,
   confirmDialog,
+  downloadFile,
   getRowMenu,
   importLibraryFiles,
 } from './support/library'
@@ -30,11 +30,8 @@ async function expectOnlyRow(page, name) {
 
 /** The records and media of the file that the Backup screen exports. */
 async function exportContents(page) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Export a file').click(),
-  ])
-  return unzipSync(readFileSync(await download.path()), {
+  const archiveBytes = await downloadFile(page, () => getButton(page, 'Export a file').click())
+  return unzipSync(archiveBytes, {
     filter: ({ name }) => name !== 'manifest.json',
   })
 }
@@ -115,7 +112,7 @@ test('a fresh profile gets back identical presets and files', async ({
 test('killing the app before a restore commits loses nothing', async ({ app, page, context }) => {
   await app.open({ path: '/backup' })
   await chooseFiles(getButton(page, 'Restore from a file'), { 'backup.zip': archive })
-  await page.evaluate(withholdRecordCommit)
+  await page.evaluate(blockRecordCommit)
   await confirmDialog(page, 'Restore')
   await page.waitForFunction(() => 'isCommitWithheld' in window)
   await page.close()
@@ -126,7 +123,7 @@ test('killing the app before a restore commits loses nothing', async ({ app, pag
 })
 
 /** Runs in the page. Keeps the COMMIT that follows a write of records from the SQLite worker. */
-function withholdRecordCommit() {
+function blockRecordCommit() {
   const { postMessage } = Worker.prototype
   let hasWrittenRecords = false
   Worker.prototype.postMessage = function (message, ...otherArguments) {

@@ -2,11 +2,10 @@ import { collectChunks } from '@tonekiln/rig/archive/byte-source'
 import { createMapping } from '@tonekiln/rig/midi/mapping-edits'
 import { writePresetFile } from '@tonekiln/rig/presets/preset-file'
 import { strFromU8, unzipSync } from 'fflate'
-import { readFileSync } from 'node:fs'
 import { createChainPreset, createTestBlock } from '../engine/test/support/presets'
 import { addBlock, getSlider } from './support/chain-editor'
 import { expect, test } from './support/fixtures'
-import { chooseFiles, confirmDialog } from './support/library'
+import { chooseFiles, confirmDialog, downloadFile } from './support/library'
 import { MICROPHONE_DECIBELS } from './support/microphone'
 import { connectPedal, installWebMidiPort, openMidiScreen } from './support/midi'
 
@@ -106,11 +105,8 @@ test('the MIDI Captain gets setup files whose switches pass the live check', asy
   await confirmDialog(page, 'Add the standard switches')
   await expect(page.getByRole('img', { name: 'Scene 1, CC 102: not heard yet' })).toBeVisible()
   await page.getByRole('radio', { name: 'Firmware 4' }).click()
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    confirmDialog(page, 'Export setup files'),
-  ])
-  const text = strFromU8(unzipSync(readFileSync(await download.path()))['supersetup/page0.txt'])
+  const archiveBytes = await downloadFile(page, () => confirmDialog(page, 'Export setup files'))
+  const text = strFromU8(unzipSync(archiveBytes)['supersetup/page0.txt'])
   await pedal.sendControlChange(Number(text.match(/\[CC\]\[(\d+)\]/)[1]))
   await expect(page.getByRole('img', { name: 'Scene 1, CC 102: works' })).toBeVisible()
 })

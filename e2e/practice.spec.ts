@@ -1,10 +1,10 @@
 import { decodeWav } from '@tonekiln/engine/audio-file/decode-wav'
-import { readFileSync } from 'node:fs'
 import { measurePeak } from '../engine/test/support/measurements'
 import { findOnsets } from '../engine/test/support/onsets'
 import { chooseMenuItem, submitPrompt } from './support/chain-editor'
 import { getButton } from './support/cloud'
 import { expect, test } from './support/fixtures'
+import { downloadFile } from './support/library'
 import { MICROPHONE_DECIBELS } from './support/microphone'
 import { measureSteadyTone } from './support/sound'
 
@@ -13,11 +13,6 @@ async function recordLoop(page, name) {
   await expect(page.getByText(/^0:(?!00)\d\d$/)).toBeVisible()
   await getButton(page, `Play ${name}`).click()
   await expect(getButton(page, `Overdub ${name}`)).toBeVisible()
-}
-
-async function downloadFile(page, startDownload) {
-  const [download] = await Promise.all([page.waitForEvent('download'), startDownload()])
-  return readFileSync(await download.path())
 }
 
 test('the metronome keeps its typed tempo on another screen', async ({ app, page }) => {

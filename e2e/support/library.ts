@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test'
+import { readFile } from 'node:fs/promises'
 import { chooseMenuItem } from './chain-editor'
 
 export type FileContents = Record<string, Uint8Array>
@@ -13,6 +14,12 @@ export async function chooseFiles(button: Locator, contents: FileContents): Prom
       buffer: Buffer.from(bytes),
     }))
   )
+}
+
+/** Returns the bytes of the file that `startDownload` makes the browser save. */
+export async function downloadFile(page: Page, startDownload: () => Promise<void>) {
+  const [download] = await Promise.all([page.waitForEvent('download'), startDownload()])
+  return readFile(await download.path())
 }
 
 /** Needs the Library on screen. */

@@ -28,7 +28,7 @@ export async function loadPreparedResource(
     recentResources.get(path) ??
     (await readCachedResource(path)) ??
     (await prepareAndCache(request, file, sampleRate))
-  rememberResource(path, bytes)
+  cacheInMemory(path, bytes)
   return { bytes, inputLevelDbu: file.inputLevelDbu }
 }
 
@@ -71,7 +71,7 @@ async function prepareAndCache(request: ResourceRequest, file: ModelFile, sample
   return resource.bytes
 }
 
-function rememberResource(path: string, bytes: Uint8Array): void {
+function cacheInMemory(path: string, bytes: Uint8Array): void {
   recentResources.delete(path)
   recentResources.set(path, bytes)
   const [oldestPath] = recentResources.keys()

@@ -91,11 +91,12 @@ describe('POST /me/purchases', () => {
   test('refuses a purchase that another account holds', async () => {
     const { signIn } = await startTestServer({ verifyPurchase })
     await (await signIn()).post('/me/purchases', await apple.createProof())
-    const stranger = await signIn()
+    const otherUser = await signIn()
     expect(
-      (await stranger.post('/me/purchases', await apple.createProof({ transactionId: '3' }))).status
+      (await otherUser.post('/me/purchases', await apple.createProof({ transactionId: '3' })))
+        .status
     ).toBe(409)
-    expect((await stranger.get('/me')).data.isPro).toBe(false)
+    expect((await otherUser.get('/me')).data.isPro).toBe(false)
   })
 
   test('leaves the account free after an invalid proof', async () => {

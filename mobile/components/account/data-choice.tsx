@@ -17,7 +17,7 @@ interface DataChoiceProps {
 export function DataChoice({ email, previousEmail }: DataChoiceProps) {
   const isBusy = useIsBusy()
   useFocusEffect(dismissDataChoicePrompt)
-  const situation = previousEmail
+  const ownershipText = previousEmail
     ? `The presets and files here belong to ${previousEmail}.`
     : 'This device has work of its own, and so does your account.'
 
@@ -35,7 +35,7 @@ export function DataChoice({ email, previousEmail }: DataChoiceProps) {
     <View role="alert" className="gap-1 rounded-xl border border-primary bg-accent p-4">
       <Text variant="strong">Which data should this device use?</Text>
       <Text variant="muted">
-        {situation} If you keep what is here, it becomes part of {email}. Sync and daily backups
+        {ownershipText} If you keep what is here, it becomes part of {email}. Sync and daily backups
         wait for your answer.
       </Text>
       <View className="mt-2 flex-row flex-wrap gap-2">

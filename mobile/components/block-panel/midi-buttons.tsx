@@ -25,7 +25,7 @@ export const MidiButtons = memo(function MidiButtons({ blockId }: { blockId: str
         label="Assign to expression"
         variant="ghost"
         className="px-3"
-        onPress={() => assignLikeliestKnob(blockId)}
+        onPress={() => assignDefaultParameter(blockId)}
       />
     </View>
   )
@@ -35,7 +35,7 @@ function learnFirstControl(blockId: string): void {
   startMidiLearn(listBlockControls(getBlock(getOpenPreset(), blockId))[0].target, 'preset')
 }
 
-function assignLikeliestKnob(blockId: string): void {
+function assignDefaultParameter(blockId: string): void {
   const preset = getOpenPreset()
   const block = getBlock(preset, blockId)
   const controls = listBlockControls(block)

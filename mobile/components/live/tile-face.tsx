@@ -11,15 +11,15 @@ const MIN_TITLE_SIZE = 18
 const MAX_TITLE_SIZE = 64
 const CHARACTER_WIDTH_PER_SIZE = 0.62
 const MIN_LINE_CHARACTERS = 7
-const ROOMY_TILE_HEIGHT = 104
+const LARGE_TILE_HEIGHT = 104
 
 /** Filled while on, and hollow while off. */
 export function TileFace({ tile, grid }: { tile: TileContent; grid: GridLayout }) {
   const { isOn, blockType } = tile
   const colors = useColors()
   const padding = clamp(Math.min(grid.tileHeight, grid.tileWidth) * 0.08, 8, 20)
-  const isRoomy = grid.tileHeight >= ROOMY_TILE_HEIGHT
-  const canWrap = isRoomy && !tile.subtitle
+  const isLarge = grid.tileHeight >= LARGE_TILE_HEIGHT
+  const canWrap = isLarge && !tile.subtitle
   const titleParts = canWrap ? tile.title.split(' ') : [tile.title]
   const fontSize = getTitleSize(titleParts, grid.tileWidth - padding * 2, grid.tileHeight)
   const smallSize = clamp(Math.min(grid.tileHeight, grid.tileWidth) * 0.07, 12, 18)
@@ -68,7 +68,7 @@ export function TileFace({ tile, grid }: { tile: TileContent; grid: GridLayout }
           className="font-semibold">
           {tile.title}
         </Text>
-        {isRoomy && tile.subtitle !== undefined && (
+        {isLarge && tile.subtitle !== undefined && (
           <Text
             allowFontScaling={false}
             numberOfLines={1}

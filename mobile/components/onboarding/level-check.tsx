@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react'
 import { LevelMeter } from '@/components/meters/level-meter'
 import { Banner } from '@/components/ui/banner'
 import { Card } from '@/components/ui/card'
-import { rateInputLevel, type LevelVerdict } from '@/lib/input-level'
+import { rateInputLevel, type LevelRating } from '@/lib/input-level'
 import { getInstrumentChannel } from '@/stores/audio'
 import { subscribeToMeters } from '@/stores/telemetry'
 
@@ -22,25 +22,25 @@ const ADVICE = {
 const WINDOW_READINGS = 90
 
 export function LevelCheck() {
-  const verdict = useLevelVerdict()
+  const rating = useLevelRating()
   return (
     <Card title="Going in">
       <LevelMeter label="Input" shortLabel="In" source="input" />
-      <Banner {...ADVICE[verdict]} />
+      <Banner {...ADVICE[rating]} />
     </Card>
   )
 }
 
-function useLevelVerdict(): LevelVerdict {
-  const [verdict, setVerdict] = useState<LevelVerdict>('silent')
+function useLevelRating(): LevelRating {
+  const [rating, setRating] = useState<LevelRating>('silent')
   useEffect(() => {
     let recentPeaks: number[] = []
     return subscribeToMeters(({ inputPeaks }) => {
       recentPeaks = [...recentPeaks, inputPeaks[getInstrumentChannel()] ?? 0].slice(
         -WINDOW_READINGS
       )
-      setVerdict(rateInputLevel(convertGainToDecibels(Math.max(...recentPeaks))))
+      setRating(rateInputLevel(convertGainToDecibels(Math.max(...recentPeaks))))
     })
   }, [])
-  return verdict
+  return rating
 }

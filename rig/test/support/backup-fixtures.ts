@@ -74,11 +74,11 @@ export async function createInvalidArchives(): Promise<[string, Uint8Array, RegE
     ['no content', new Uint8Array(0), /damaged/],
     ['a newer version', setArchiveVersion(archive, 2), /newer version/],
     ['a path that escapes', escapingPath, /unsafe path/],
-    ['an unpacked size over the limit', declareHugeEntry(archive), /Limit: 1024 MB/],
+    ['an unpacked size over the limit', declareOversizedEntry(archive), /Limit: 1024 MB/],
   ]
 }
 
-function declareHugeEntry(archive: Uint8Array) {
+function declareOversizedEntry(archive: Uint8Array) {
   const bytes = Buffer.from(archive)
   const centralHeaderOffset = bytes.lastIndexOf('PK\x01\x02')
   bytes.writeUInt32LE(2 ** 31, centralHeaderOffset + 24)
