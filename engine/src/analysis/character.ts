@@ -28,7 +28,7 @@ export async function measureCharacter(
 
 /**
  * Statistics of a sound's compression, harmonic density and saturation, followed by its spectrum.
- * `npm run evaluate -- fit` must be run again after any change to the list.
+ * `npm run evaluate -- CORPUS_DIR fit` must be run again after any change to the list.
  */
 export function describeCharacter(allWindows: number[][], spectrumDb: number[]): number[] {
   const windows = removePauses(allWindows)

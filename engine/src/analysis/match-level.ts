@@ -9,11 +9,11 @@ export interface LevelComparisonRequest extends RenderEnvironment {
   presets: [Preset, Preset]
   input: Float32Array
   sampleRate: number
+  /** The RMS level of `input` under which nothing is compared. */
+  minInputDb?: number
 }
 
 const SILENT_OUTPUT_DB = -80
-/** Quieter input is a fading note or hum, which says nothing about the level of playing. */
-const MIN_PLAYING_DB = -40
 
 /** Rejects with a `UserError` if the preset is silent. */
 export async function measureAudibleRmsDb(
@@ -47,8 +47,8 @@ export function compareLevels(
 ): Promise<number | undefined> {
   return runAnalysis(request, context, async (analyzer) => {
     const input = await analyzer.resampleSignal(request.input, request.sampleRate)
-    if (computeRmsDb((await analyzer.measureLevels([input])).powers) < MIN_PLAYING_DB)
-      return undefined
+    const inputDb = computeRmsDb((await analyzer.measureLevels([input])).powers)
+    if (inputDb < (request.minInputDb ?? -Infinity)) return undefined
     const firstDb = await measureRmsDb(analyzer, request.presets[0], input)
     const secondDb = await measureRmsDb(analyzer, request.presets[1], input)
     return Math.min(firstDb, secondDb) < SILENT_OUTPUT_DB ? undefined : secondDb - firstDb

@@ -24,12 +24,26 @@ export function splitClauses(tokens: Token[]): Clause[] {
     if (startsClause(token, groups[groups.length - 1], tokens.slice(index + 1))) groups.push([])
     groups[groups.length - 1].push(token)
   })
-  const topics = groups.filter((group) => hasRole(group, ...TOPIC_ROLES, 'lowCut', 'highCut'))
+  const topics = joinDirections(groups)
   const stated = topics.map((group) => readStatedPolarity(group, topics.length > 1))
   return topics.map((group, index) => ({
     tokens: group,
     polarity: stated[index] ?? findSharedPolarity(topics, stated, index) ?? inferPolarity(group),
   }))
+}
+
+export function readStatedPolarity(
+  tokens: Token[],
+  hasOtherClauses: boolean
+): Polarity | undefined {
+  if (hasRole(tokens, 'negation', 'without')) return readNegatedPolarity(tokens, hasOtherClauses)
+  if (hasRole(tokens, 'lack')) return 'more'
+  if (hasRole(tokens, 'excess') && tokens.at(-1)?.text !== 'too') return 'less'
+  if (hasRole(tokens, 'down')) return 'less'
+  if (hasForm(tokens, 'comparative')) return 'more'
+  if (hasRole(tokens, 'up') && !hasFault(tokens)) return 'more'
+  if (hasRole(tokens, 'keep')) return 'keep'
+  return tokens.map(({ role }) => VERB_POLARITIES[role]).find(Boolean)
 }
 
 export function hasRole(tokens: Token[], ...roles: Role[]): boolean {
@@ -50,15 +64,16 @@ function startsClause(token: Token, current: Token[], following: Token[]): boole
   return next !== undefined && TOPIC_ROLES.includes(next.role) && token.text !== 'off'
 }
 
-function readStatedPolarity(tokens: Token[], hasOtherClauses: boolean): Polarity | undefined {
-  if (hasRole(tokens, 'negation', 'without')) return readNegatedPolarity(tokens, hasOtherClauses)
-  if (hasRole(tokens, 'lack')) return 'more'
-  if (hasRole(tokens, 'excess') && tokens.at(-1)?.text !== 'too') return 'less'
-  if (hasRole(tokens, 'down')) return 'less'
-  if (hasForm(tokens, 'comparative')) return 'more'
-  if (hasRole(tokens, 'keep')) return 'keep'
-  if (hasRole(tokens, 'up') && !hasFault(tokens)) return 'more'
-  return tokens.map(({ role }) => VERB_POLARITIES[role]).find(Boolean)
+/** Drops the groups without a topic, but joins those as in "nice reverb, just a bit less". */
+function joinDirections(groups: Token[][]): Token[][] {
+  const topics: Token[][] = []
+  for (const group of groups) {
+    const previous = topics.at(-1) ?? []
+    if (hasRole(group, ...TOPIC_ROLES, 'lowCut', 'highCut')) topics.push(group)
+    else if (hasRole(group, 'up', 'down') && !hasRole(previous, 'description'))
+      previous.push(...group)
+  }
+  return topics
 }
 
 function readNegatedPolarity(tokens: Token[], hasOtherClauses: boolean): Polarity {
@@ -68,6 +83,8 @@ function readNegatedPolarity(tokens: Token[], hasOtherClauses: boolean): Polarit
     hasForm(tokens, 'comparative')
   if (forbidsChange) return 'keep'
   if (hasRole(tokens, 'without') && !hasRole(tokens, 'description', 'excess')) return 'remove'
+  if (hasRole(tokens, 'statement'))
+    return hasFault(tokens) || hasRole(tokens, 'excess', 'without') ? 'keep' : 'more'
   // In "brighter but not harsh", the second clause sets a limit and asks for nothing.
   return hasOtherClauses ? 'keep' : 'less'
 }

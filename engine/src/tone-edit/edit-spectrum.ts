@@ -1,7 +1,7 @@
 import { hasGain } from '@tonekiln/rig/eq/bands'
 import type { Preset } from '@tonekiln/rig/model/preset'
 import { computeMean, computeMedian, subtractValues } from '@tonekiln/rig/statistics'
-import { selectBands, type FrequencyRange } from '../analysis/bands'
+import { BAND_FREQUENCIES, selectBands, type FrequencyRange } from '../analysis/bands'
 import type { EditStep } from './edit-traits'
 import { DECIBELS_PER_AMOUNT, type FilterIntent, type Intent, type Outcome } from './intents'
 import type { EditContext } from './measure-trait'
@@ -48,9 +48,15 @@ export async function editSpectrum(
     spectrumDb:
       preset === reference ? referenceDb : await analyzer.measurePresetSpectrum(preset, riff),
   }
-  const levelChangeDb = computeMedian(selectBands(subtractValues(current.spectrumDb, referenceDb)))
-  const measureChange = (spectrumDb: number[], { range }: Goal) =>
-    computeMean(selectBands(subtractValues(spectrumDb, referenceDb), range)) - levelChangeDb
+  const anchorBands = listAnchorBands(goals)
+  function measureChange(spectrumDb: number[], { range }: Goal): number {
+    const changesDb = subtractValues(spectrumDb, referenceDb)
+    const anchorChangesDb = anchorBands.map((band) => changesDb[band])
+    return (
+      computeMean(selectBands(changesDb, range)) -
+      (anchorBands.length > 0 ? computeMedian(anchorChangesDb) : 0)
+    )
+  }
 
   for (const goal of goals) {
     for (const control of goal.controls) {
@@ -85,6 +91,15 @@ function listGoals(intents: Intent[]): Goal[] {
         : createZoneGoal(zone, 0)
     })
     .sort((first, second) => getRank(first) - getRank(second))
+}
+
+/** The bands that no goal moves. B is matched in level, so only a change against them is heard. */
+function listAnchorBands(goals: Goal[]): number[] {
+  const bands = [...BAND_FREQUENCIES.keys()]
+  const movedBands = goals.flatMap(({ range, changeDb }) =>
+    changeDb === 0 ? [] : selectBands(bands, range)
+  )
+  return selectBands(bands).filter((band) => !movedBands.includes(band))
 }
 
 function createZoneGoal(zone: ZoneDefinition, changeDb: number, isImplied = false): Goal {

@@ -1,4 +1,5 @@
 import type { Preset } from '@tonekiln/rig/model/preset'
+import { listBlocks } from '@tonekiln/rig/model/preset-queries'
 import { bypassBlocks, listActiveBlocks } from '@tonekiln/rig/tone/instrument-chain'
 import type { AdjustIntent, EnableIntent, Outcome } from './intents'
 import { measureTrait, type EditContext } from './measure-trait'
@@ -29,17 +30,20 @@ export async function adjustTrait(
   let preset = original
   let progressDb = 0
 
-  async function tryEdit(edited: Preset) {
-    if (edited === preset) return
+  async function tryEdit(edited: Preset): Promise<boolean> {
+    if (edited === preset) return false
     const editedProgressDb =
       ((await measureTrait(edited, trait, context)) - startDb) * Math.sign(amount)
-    if (!(editedProgressDb >= progressDb + MIN_CHANGE_DB)) return
+    if (!(editedProgressDb >= progressDb + MIN_CHANGE_DB)) return false
     preset = edited
     progressDb = editedProgressDb
+    return true
   }
 
   for (const knob of trait.knobs) {
-    if (progressDb < goalDb) await tryEdit(turnKnob(preset, trait, knob, amount))
+    if (progressDb >= goalDb) break
+    const hasMoved = await tryEdit(turnKnob(preset, trait, knob, amount))
+    if (!hasMoved) await tryEdit(turnKnob(preset, trait, knob, 2 * amount))
   }
   if (amount > 0 && !isImplied && progressDb < goalDb * SUFFICIENT_FRACTION) {
     await tryEdit(enableAtAmount(preset, trait, { values: {}, amount }))
@@ -73,19 +77,16 @@ export function removeTrait(original: Preset, trait: TraitDefinition): EditStep 
   return preset === original ? createFailure(preset, trait) : createStep(preset, trait, 'removed')
 }
 
-/** An effect that was off starts weaker for "a touch of" and stronger for "lots of". */
+/** A new block starts weaker for "a touch of" and stronger for "lots of". */
 function enableAtAmount(
   preset: Preset,
   trait: TraitDefinition,
   { values, amount }: Pick<EnableIntent, 'values' | 'amount'>
 ) {
   const enabled = enableSource(preset, trait, values)
-  const sourceTypes = trait.source ? [trait.source.type] : []
-  const knob = trait.knobs.find(({ type }) => !type || sourceTypes.includes(type))
-  const wasOff = listActiveBlocks(preset, sourceTypes).length === 0
-  return knob && wasOff && enabled !== preset && amount > 0
-    ? turnKnob(enabled, trait, knob, amount - 1)
-    : enabled
+  const knob = trait.knobs.find(({ type }) => !type || type === trait.source?.type)
+  const isAdded = listBlocks(enabled).length > listBlocks(preset).length
+  return knob && isAdded && amount > 0 ? turnKnob(enabled, trait, knob, amount - 1) : enabled
 }
 
 function createFailure(preset: Preset, trait: TraitDefinition): EditStep {

@@ -64,7 +64,11 @@ function moveSyncToModulation(subjects: Subject[]): Subject[] {
   const modulation = subjects.find(
     ({ quality }) => isTrait(quality) && TRAITS[quality].measure === 'movement'
   )
-  return sync && modulation ? [{ ...modulation, values: { ...modulation.values, sync } }] : subjects
+  if (!sync || !modulation) return subjects
+  // A rotary speaker cannot follow the tempo.
+  return modulation.quality === 'rotary'
+    ? [modulation]
+    : [{ ...modulation, values: { ...modulation.values, sync } }]
 }
 
 /** In "clean up the mud" and "smooth the fizz", the fault says what to change. */

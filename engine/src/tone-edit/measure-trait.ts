@@ -33,6 +33,11 @@ const TAIL_FRAMES = 4 * ANALYSIS_SAMPLE_RATE
 const HEAD_STEPS = 2
 const SETTLING_WINDOWS = 10
 const MIN_MOVEMENT_DB = 0.02
+/** Up to 650 Hz. Higher up, even a slow chorus makes consecutive windows unrelated. */
+const MOVEMENT_BIN_COUNT = 24
+/** In multiples of the sample rate. The probe's sweep aliases into white noise. */
+const BURST_SWEEP_RANGE = 1 / 8
+const PROBE_SWEEP_RANGE = 37
 
 const MEASURES: Record<MeasureName, Measure> = {
   saturation: (preset, context) =>
@@ -60,7 +65,10 @@ const MEASURES: Record<MeasureName, Measure> = {
     const levels = await analyzer.computeSpectrogram(
       samples.subarray(SETTLING_WINDOWS * WINDOW_FRAMES)
     )
-    const changeDb = computeSpectrogramDistanceDb(levels, levels.subarray(SPECTROGRAM_BIN_COUNT))
+    const lowLevels = levels.filter(
+      (_, index) => index % SPECTROGRAM_BIN_COUNT < MOVEMENT_BIN_COUNT
+    )
+    const changeDb = computeSpectrogramDistanceDb(lowLevels, lowLevels.subarray(MOVEMENT_BIN_COUNT))
     return convertGainToDecibels(changeDb + MIN_MOVEMENT_DB)
   },
 
@@ -126,7 +134,7 @@ async function measureGainLossDb(preset: Preset, quietDb: number, { analyzer, ri
 
 function renderBurst(preset: Preset, { analyzer }: EditContext, types: BlockType[]) {
   const isolated = bypassOthers(preset, [...AMBIENCE_TYPES, 'pitch'], types)
-  return analyzer.renderPreset(isolated, createSweep(), TAIL_FRAMES)
+  return analyzer.renderPreset(isolated, createSweep(BURST_SWEEP_RANGE), TAIL_FRAMES)
 }
 
 function bypassOthers(preset: Preset, group: BlockType[], keptTypes: BlockType[]): Preset {
@@ -137,13 +145,13 @@ function bypassOthers(preset: Preset, group: BlockType[], keptTypes: BlockType[]
 }
 
 function createProbe(): Float32Array {
-  const sweep = createSweep()
+  const sweep = createSweep(PROBE_SWEEP_RANGE)
   return new Float32Array(PROBE_FRAMES).map((_, frame) => sweep[frame % WINDOW_FRAMES])
 }
 
-/** One window that sweeps from 0 Hz to an eighth of the sample rate, and ends in phase. */
-function createSweep(): Float32Array {
+/** One window that sweeps from 0 Hz to `range` times the sample rate. */
+function createSweep(range: number): Float32Array {
   return new Float32Array(WINDOW_FRAMES).map(
-    (_, frame) => PROBE_AMPLITUDE * Math.sin((Math.PI * frame ** 2) / (8 * WINDOW_FRAMES))
+    (_, frame) => PROBE_AMPLITUDE * Math.sin((Math.PI * range * frame ** 2) / WINDOW_FRAMES)
   )
 }

@@ -2,6 +2,7 @@ import { clamp } from '@tonekiln/rig/numbers'
 import { UserError } from '@tonekiln/rig/user-error'
 import { hasRole, selectTokens, splitClauses, type Clause } from './clauses'
 import type { AdjustIntent, Intent } from './intents'
+import { interpretFollowUp } from './interpret-follow-up'
 import { interpretNumbers } from './interpret-numbers'
 import { interpretWords } from './interpret-words'
 import { tokenizeRequest, type Correction } from './tokenize'
@@ -16,7 +17,8 @@ export interface ParsedRequest {
 export const MAX_REQUEST_LENGTH = 300
 const MAX_AMOUNT = 4
 
-export function parseRequest(text: string): ParsedRequest {
+/** `previousIntents` are what a request without a topic, such as "a bit more", refers to. */
+export function parseRequest(text: string, previousIntents: Intent[] = []): ParsedRequest {
   if (text.trim() === '') {
     throw new UserError('Describe the change you want, such as “warmer, a bit less gain”.')
   }
@@ -34,7 +36,9 @@ export function parseRequest(text: string): ParsedRequest {
     (token) => token.role === 'unknown' || unusedTokens.includes(token)
   )
   return {
-    intents: mergeIntents(clauseIntents.flat()),
+    intents: mergeIntents(
+      clauses.length > 0 ? clauseIntents.flat() : interpretFollowUp(tokens, previousIntents)
+    ),
     unknownWords: [...new Set(unknownTokens.map((token) => token.text))],
     corrections,
   }

@@ -24,6 +24,10 @@ const MAX_PHRASE_WORDS = 3
 /** Shorter words lie too close to other English words to be corrected by a letter. */
 const MIN_ONE_EDIT_LENGTH = 5
 const MIN_TWO_EDIT_LENGTH = 9
+/** Reading another word as one of these, such as "lover" as "lower", could reverse a request. */
+const SHORT_GRAMMAR_WORDS = new Set(
+  GRAMMAR_ENTRIES.map(([phrase]) => phrase).filter(({ length }) => length <= MIN_ONE_EDIT_LENGTH)
+)
 
 const QUANTITY_PATTERN = /^([+-])?(\d*\.?\d+)([a-z%]*)$/
 const PUNCTUATION_PATTERN = /^[,.;:!?\n]$/
@@ -110,7 +114,9 @@ function listTranspositions(word: string): string[] {
 /** The first letter has to match, since typos rarely change it and rhymes always do. */
 function findNearestWord(word: string): string | undefined {
   if (word.length < MIN_ONE_EDIT_LENGTH) return undefined
-  const candidates = [...KNOWN_WORDS].filter((known) => known[0] === word[0])
+  const candidates = [...KNOWN_WORDS].filter(
+    (known) => known[0] === word[0] && !SHORT_GRAMMAR_WORDS.has(known)
+  )
   const findWithinEdits = (editCount: number) =>
     candidates.find((known) => distance(word, known) <= editCount)
   return findWithinEdits(1) ?? (word.length >= MIN_TWO_EDIT_LENGTH ? findWithinEdits(2) : undefined)

@@ -1,7 +1,7 @@
-import { getBlockDefinition } from '@tonekiln/rig/catalog/catalog'
+import { getBlockDefinition, type ParameterValues } from '@tonekiln/rig/catalog/catalog'
 import { resolveNamedValues, type NamedValues } from '@tonekiln/rig/catalog/named-values'
 import { listVisibleParameters } from '@tonekiln/rig/catalog/parameter-values'
-import { setBypassed, setParameters } from '@tonekiln/rig/edits/block-edits'
+import { setBypassed, setParameterPerScene, setParameters } from '@tonekiln/rig/edits/block-edits'
 import type { Block, Preset } from '@tonekiln/rig/model/preset'
 import {
   insertInSignalOrder,
@@ -38,11 +38,21 @@ export function enableSource(
   const values = resolveNamedValues(source.type, namedValues)
   const blocks = listInstrumentBlocks(preset).filter(({ type }) => type === source.type)
   const block = blocks.find(({ bypassed }) => !bypassed) ?? blocks.at(0)
-  if (block) return setBypassed(setParameters(preset, block.id, values), block.id, false)
+  if (block) return configureBlock(preset, block, values)
   return insertInSignalOrder(preset, source.type, {
     ...resolveNamedValues(source.type, source.values),
     ...values,
   })
+}
+
+/** A block that is off here was set up for other scenes, so they keep their values. */
+function configureBlock(preset: Preset, { id, bypassed }: Block, values: ParameterValues): Preset {
+  const perSceneIds = bypassed && preset.scenes.length > 1 ? Object.keys(values) : []
+  const prepared = perSceneIds.reduce(
+    (edited, parameterId) => setParameterPerScene(edited, id, parameterId, true),
+    preset
+  )
+  return setBypassed(setParameters(prepared, id, values), id, false)
 }
 
 function computeKnobValue({ type, params }: Block, knob: Knob, amount: number): number | undefined {

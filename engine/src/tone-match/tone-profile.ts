@@ -3,7 +3,7 @@ import { measureCharacter } from '../analysis/character'
 import { computeSpectrogramDistanceDb } from '../analysis/spectrogram'
 import type { ToneAnalyzer } from '../analysis/tone-analyzer'
 import { encodeFields, PayloadReader } from '../packets'
-import CHARACTER_AXES from './character-axes.json'
+import { CHARACTER_AXES } from './character-axes'
 
 /** How one capture responds to a riff's excerpt at one input gain. */
 export interface ToneProfile {

@@ -49,7 +49,7 @@ export function RequestForm({
     <Card>
       <TextField
         label={isRefining ? 'What else should change?' : 'What should change?'}
-        placeholder={isRefining ? 'A little less of the highs' : 'Warmer, a bit less gain'}
+        placeholder={isRefining ? 'A bit more, or something new' : 'Warmer, a bit less gain'}
         value={text}
         error={errorMessage}
         maxLength={MAX_REQUEST_LENGTH}

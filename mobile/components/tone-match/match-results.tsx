@@ -2,7 +2,6 @@ import type { Candidate, MatchResult } from '@tonekiln/engine/tone-match/match-t
 import { View } from 'react-native'
 import { ChangeList } from '@/components/tone/change-list'
 import { SkippedBanner } from '@/components/tone/skipped-banner'
-import { Badge } from '@/components/ui/badge'
 import { Card } from '@/components/ui/card'
 import { ListRow } from '@/components/ui/list-row'
 import { Text } from '@/components/ui/text'
@@ -25,7 +24,7 @@ export function MatchResults({ result }: { result: MatchResult }) {
     <>
       <Card
         title="Spectrum"
-        action={<Badge label={`Within ${selected.spectrumErrorDb.toFixed(1)} dB`} />}
+        action={<Text variant="reading">Within {selected.spectrumErrorDb.toFixed(1)} dB</Text>}
         className="gap-1 pb-2">
         <MatchChart targetDb={targetDb} candidate={selected} />
       </Card>

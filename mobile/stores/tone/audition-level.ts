@@ -10,6 +10,8 @@ import { useAuditionStore } from './audition'
 
 const MATCH_SECONDS = 3
 const UPDATE_SECONDS = 1.5
+/** Quieter input is a fading note or hum, which says nothing about the level of playing. */
+const MIN_PLAYING_DB = -40
 /** Soft playing can ask a clean B for a gain that the next hard chord would make painful. */
 const MAX_BOOST_DB = 12
 
@@ -46,6 +48,7 @@ async function updateCorrection(input: Float32Array, sampleRate: number): Promis
     presets: [preset, proposal],
     input,
     sampleRate,
+    minInputDb: MIN_PLAYING_DB,
   })
   if (differenceDb === undefined || proposal !== useAuditionStore.getState().proposal) return
   useAuditionStore.setState({ correctionDb: Math.min(levelChangeDb - differenceDb, MAX_BOOST_DB) })

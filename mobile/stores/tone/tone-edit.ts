@@ -28,7 +28,7 @@ useAuditionStore.subscribe(({ proposal }) => {
 /** Proposes a B for `text`, or refines the B that there is. Resolves to whether it was understood. */
 export async function requestToneEdit(text: string): Promise<boolean> {
   requirePro('toneEdit', getEntitlement())
-  const parsed = parseRequest(text)
+  const parsed = parseRequest(text, useToneEditStore.getState().reports.at(-1)?.intents)
   const isUnderstood = parsed.intents.length > 0
   const outcomes = isUnderstood
     ? await runAnalysisTask('Trying it out', (options) => proposeEdit(parsed.intents, options))

@@ -1,0 +1,35 @@
+import { computeStandardDeviation, subtractValues } from '@tonekiln/rig/statistics'
+import { transformInPlace } from './fourier'
+import { measureBandDecibels } from './measurements'
+import { DEFAULT_SAMPLE_RATE } from './signals'
+
+export const THIRD_OCTAVE_CENTRES = Array.from(
+  { length: 21 },
+  (_, index) => 1000 * 2 ** ((index - 11) / 3)
+)
+
+/** From 80 Hz to 8 kHz. */
+export function measureThirdOctavesDb(samples: Float32Array): number[] {
+  const spectrum = computeWholeSpectrum(samples)
+  return THIRD_OCTAVE_CENTRES.map((hertz) =>
+    measureBandDecibels(spectrum, hertz / 2 ** (1 / 6), hertz * 2 ** (1 / 6))
+  )
+}
+
+export function measureSpectrumErrorDb(first: Float32Array, second: Float32Array): number {
+  return computeStandardDeviation(
+    subtractValues(measureThirdOctavesDb(first), measureThirdOctavesDb(second))
+  )
+}
+
+/** One transform of the whole signal, without a window, so that all of it counts equally. */
+function computeWholeSpectrum(samples: Float32Array) {
+  const real = new Float64Array(2 ** Math.ceil(Math.log2(samples.length)))
+  const imaginary = new Float64Array(real.length)
+  real.set(samples)
+  transformInPlace(real, imaginary)
+  return {
+    powers: real.map((value, bin) => value ** 2 + imaginary[bin] ** 2),
+    binHertz: DEFAULT_SAMPLE_RATE / real.length,
+  }
+}

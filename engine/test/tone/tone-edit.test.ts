@@ -1,0 +1,190 @@
+import { addScene } from '@tonekiln/rig/edits/scene-edits'
+import { listBlocks, resolveBlockState } from '@tonekiln/rig/model/preset-queries'
+import { describe, expect, test } from 'vitest'
+import { JOB_CONTEXT } from '../../node/capture-directory'
+import { editTone } from '../../src/tone-edit/edit-tone'
+import { parseRequest } from '../../src/tone-edit/parse-request'
+import {
+  computeSpectrum,
+  findPeakIndex,
+  measureBandDecibels,
+  measurePeak,
+  measureResponseDecibels,
+  measureRmsDecibels,
+  measureToneDecibels,
+} from '../support/measurements'
+import { createChainPreset, createRoutedPreset, createTestBlock } from '../support/presets'
+import { createImpulse, createSine, DEFAULT_SAMPLE_RATE, sliceSeconds } from '../support/signals'
+import { getGuitarPhrase, renderTone } from '../support/tone'
+
+const AMP = createTestBlock('amp', { gain: 35 })
+const CABINET = createTestBlock('cab')
+const STACK = createChainPreset([AMP, CABINET])
+const EMPTY = createChainPreset([])
+const IMPULSE = createImpulse({ seconds: 0.6, amplitude: 0.1 })
+
+const riff = await getGuitarPhrase(0, 1)
+
+const applyRequest = (preset, text) =>
+  editTone({ preset, intents: parseRequest(text).intents, riff }, JOB_CONTEXT)
+const renderLeft = async (preset, input = riff) => (await renderTone(preset, input))[0]
+const listTypes = (preset) => listBlocks(preset).map(({ type }) => type)
+
+/** The level of a range relative to the mids. */
+async function measureBalanceDb(preset, lowHertz, highHertz) {
+  const spectrum = computeSpectrum(await renderLeft(preset))
+  return (
+    measureBandDecibels(spectrum, lowHertz, highHertz) - measureBandDecibels(spectrum, 500, 1000)
+  )
+}
+
+async function measureThirdHarmonicDb(preset) {
+  const output = await renderLeft(preset, createSine(300, { seconds: 0.3, amplitude: 0.05 }))
+  return measureToneDecibels(output, 900) - measureToneDecibels(output, 300)
+}
+
+describe('the sound', () => {
+  test('"too fizzy" lowers the top end', async () => {
+    const { preset } = await applyRequest(STACK, 'too fizzy')
+    expect(await measureBalanceDb(preset, 5000, 10_000)).toBeLessThan(
+      (await measureBalanceDb(STACK, 5000, 10_000)) - 1.5
+    )
+  })
+
+  test('"less gain" lowers the distortion', async () => {
+    const { preset } = await applyRequest(STACK, 'less gain')
+    expect(await measureThirdHarmonicDb(preset)).toBeLessThan(
+      (await measureThirdHarmonicDb(STACK)) - 1
+    )
+  })
+
+  test('"cut 3 dB at 400 Hz" cuts exactly that', async () => {
+    const response = await renderLeft(
+      (await applyRequest(EMPTY, 'cut 3 dB at 400 Hz')).preset,
+      IMPULSE
+    )
+    expect(
+      measureResponseDecibels(response, 400) - measureResponseDecibels(response, 10_000)
+    ).toBeCloseTo(-3, 1)
+  })
+
+  test('a dotted-eighth delay repeats after 375 ms at 120 BPM', async () => {
+    const response = await renderLeft(
+      (await applyRequest(EMPTY, 'add a dotted-eighth delay')).preset,
+      IMPULSE
+    )
+    expect(findPeakIndex(response.fill(0, 0, 100)) / DEFAULT_SAMPLE_RATE).toBeCloseTo(0.375, 3)
+  })
+
+  test('"no reverb" leaves no tail', async () => {
+    const { preset } = await applyRequest(
+      createChainPreset([createTestBlock('reverb')]),
+      'no reverb'
+    )
+    expect(measurePeak(sliceSeconds(await renderLeft(preset, IMPULSE), 0.05))).toBe(0)
+  })
+
+  test('"keep the mids" holds them while the lows move', async () => {
+    const { outcomes } = await applyRequest(STACK, 'much tighter low end but keep the mids')
+    expect(outcomes.slice(-2)).toMatchObject([
+      { label: 'Lows', status: 'lowered' },
+      { label: 'Mids', status: 'kept' },
+    ])
+  })
+
+  test.each([
+    ['way more gain and bass', 0],
+    ['darker and 4 dB louder', 4],
+  ])('"%s" changes the RMS level by %d dB', async (text, expectedDb) => {
+    const { preset } = await applyRequest(STACK, text)
+    const changeDb =
+      measureRmsDecibels(await renderLeft(preset)) - measureRmsDecibels(await renderLeft(STACK))
+    expect(Math.abs(changeDb - expectedDb)).toBeLessThan(0.1)
+  })
+
+  test.each([
+    ['reverb', 'longer reverb', 'raised'],
+    ['reverb', 'darker reverb', 'lowered'],
+    ['delay', 'shorter delay', 'lowered'],
+    ['delay', 'darker repeats', 'lowered'],
+    ['chorus', 'faster chorus', 'raised'],
+    ['chorus', 'narrower', 'lowered'],
+    ['tremolo', 'less tremolo', 'lowered'],
+    ['rotary', 'faster leslie', 'raised'],
+    ['rotary', 'eighth note leslie', 'raised'],
+    ['compressor', 'more compression', 'raised'],
+    ['gate', 'too noisy', 'raised'],
+    ['eq', 'less hiss', 'raised'],
+    ['eq', 'add an octave down', 'set'],
+    ['eq', 'add a wah', 'raised'],
+    ['eq', 'add fuzz', 'set'],
+  ])('on a chain of one %s, "%s" is measured as %s', async (type, text, status) => {
+    const { outcomes } = await applyRequest(createChainPreset([createTestBlock(type)]), text)
+    expect(outcomes).toMatchObject([{ status }])
+  })
+})
+
+describe('the chain', () => {
+  test('the amp’s own controls are used before a block is added', async () => {
+    expect(listTypes((await applyRequest(STACK, 'warmer, a bit less gain')).preset)).toEqual([
+      'amp',
+      'cab',
+    ])
+  })
+
+  test('an EQ is added behind the cabinet when the amp’s control is at its end', async () => {
+    const original = createChainPreset([
+      createTestBlock('amp', { treble: 12 }),
+      CABINET,
+      createTestBlock('reverb'),
+    ])
+    expect(listTypes((await applyRequest(original, 'brighter')).preset)).toEqual([
+      'amp',
+      'cab',
+      'eq',
+      'reverb',
+    ])
+  })
+
+  test('a bypassed delay is turned on instead of adding a second', async () => {
+    const original = createChainPreset([createTestBlock('delay', {}, { bypassed: true })])
+    expect(listBlocks((await applyRequest(original, 'add delay')).preset)).toMatchObject([
+      { bypassed: false },
+    ])
+  })
+
+  test('a delay that is turned on keeps its settings in the other scenes', async () => {
+    const original = addScene(
+      createChainPreset([createTestBlock('delay', { time: 500 }, { bypassed: true })])
+    )
+    const { preset } = await applyRequest(original, 'a 200 ms delay')
+    const times = preset.scenes.map(
+      (scene) => resolveBlockState(listBlocks(preset)[0], scene).params.time
+    )
+    expect(times).toEqual([500, 200])
+  })
+
+  test('a path on another input is left alone', async () => {
+    const original = createRoutedPreset(
+      { blocks: [createTestBlock('reverb')] },
+      { input: { source: 'channel', channel: 1 }, blocks: [createTestBlock('reverb')] }
+    )
+    expect(listBlocks((await applyRequest(original, 'no reverb')).preset)).toMatchObject([
+      { bypassed: true },
+      { bypassed: false },
+    ])
+  })
+
+  test('less of an effect that is absent changes nothing, and says why', async () => {
+    const result = await applyRequest(STACK, 'less chorus')
+    expect(result).toMatchObject({
+      preset: STACK,
+      outcomes: [{ status: 'failed', reason: expect.stringContaining('No block') }],
+    })
+  })
+
+  test('a silent preset is refused with advice', async () => {
+    const original = createChainPreset([createTestBlock('volume', { position: 0 })])
+    await expect(applyRequest(original, 'brighter')).rejects.toThrow(/no sound.*Volume pedal/)
+  })
+})
