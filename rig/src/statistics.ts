@@ -1,5 +1,7 @@
-export function computeSum(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0)
+export function computeSum(values: Iterable<number>): number {
+  let sum = 0
+  for (const value of values) sum += value
+  return sum
 }
 
 export function computeMean(values: readonly number[]): number {

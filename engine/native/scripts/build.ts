@@ -1,15 +1,11 @@
 import { execFileSync } from 'node:child_process'
 import { parseArgs } from 'node:util'
+import { runCommand } from '../../node/command-line'
 import { NATIVE_DIRECTORY, translateModule } from './translate-module'
 
 const CMAKE_TIMEOUT_MS = 1_200_000
 
-try {
-  await buildNativeEngine()
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error)
-  process.exitCode = 1
-}
+await runCommand(buildNativeEngine)
 
 async function buildNativeEngine(): Promise<void> {
   const { values } = parseArgs({

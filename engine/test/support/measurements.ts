@@ -1,4 +1,5 @@
 import { convertGainToDecibels } from '@tonekiln/rig/numbers'
+import { computeSum } from '@tonekiln/rig/statistics'
 import { getWindow, transformInPlace } from './fourier'
 import { DEFAULT_SAMPLE_RATE } from './signals'
 
@@ -87,7 +88,7 @@ export function computeSpectrum(samples: Float32Array, sampleRate = DEFAULT_SAMP
 export function measureBandDecibels(spectrum: Spectrum, lowHertz: number, highHertz: number) {
   const { powers, binHertz } = spectrum
   const band = powers.subarray(Math.ceil(lowHertz / binHertz), Math.ceil(highHertz / binHertz))
-  return 10 * Math.log10(band.reduce((sum, power) => sum + power, 0))
+  return 10 * Math.log10(computeSum(band))
 }
 
 /** The peak level in dBFS of the steady sine component at `hertz`. */
@@ -97,7 +98,7 @@ export function measureToneDecibels(
   sampleRate = DEFAULT_SAMPLE_RATE
 ): number {
   const weights = getWindow(samples.length)
-  const scale = 2 / weights.reduce((sum, weight) => sum + weight, 0)
+  const scale = 2 / computeSum(weights)
   const windowed = weights.map((weight, frame) => weight * samples[frame] * scale)
   return measureResponseDecibels(windowed, hertz, sampleRate)
 }

@@ -1,3 +1,4 @@
+import { computeSum } from '@tonekiln/rig/statistics'
 import { computeSpectrum, estimateFrequency, measureCents } from './measurements'
 import { DEFAULT_SAMPLE_RATE } from './signals'
 
@@ -25,7 +26,7 @@ export function measureInharmonicDecibels(samples: Float32Array, fundamentals: n
         Math.abs(hertz - Math.round(hertz / fundamental) * fundamental) <= toleranceHertz
     )
   const inharmonicPowers = powers.filter((_, bin) => !isHarmonic(bin * binHertz))
-  return 10 * Math.log10(sumValues(inharmonicPowers) / sumValues(powers))
+  return 10 * Math.log10(computeSum(inharmonicPowers) / computeSum(powers))
 }
 
 /** The largest distance of a tone from `hertz` in any 20 ms after the first 100 ms. */
@@ -41,10 +42,7 @@ export function measurePitchSwingCents(samples: Float32Array, hertz: number): nu
 /** The mean time of the signal's energy. */
 export function measureCentroidMilliseconds(samples: Float32Array): number {
   const energies = Float64Array.from(samples, (sample) => sample * sample)
-  const meanFrame = sumValues(energies.map((energy, frame) => energy * frame)) / sumValues(energies)
+  const meanFrame =
+    computeSum(energies.map((energy, frame) => energy * frame)) / computeSum(energies)
   return (meanFrame * 1000) / DEFAULT_SAMPLE_RATE
-}
-
-function sumValues(values: Float64Array): number {
-  return values.reduce((sum, value) => sum + value, 0)
 }
