@@ -86,35 +86,52 @@ export const BandHandle = memo(function BandHandle(props: BandHandleProps) {
         collapsable={false}
         style={{
           position: 'absolute',
-          left: x - HANDLE_RADIUS,
-          top: y - HANDLE_RADIUS,
+          left: -HANDLE_RADIUS,
+          top: -HANDLE_RADIUS,
+          transform: [{ translateX: x }, { translateY: y }],
           zIndex: Number(isSelected),
         }}>
-        <Pressable
-          role="radio"
-          aria-label={`Band ${bandNumber}${isEnabled ? '' : ', off'}`}
-          aria-checked={isSelected}
-          onPress={() => onSelect(bandNumber)}
-          className="h-11 w-11 cursor-grab select-none items-center justify-center rounded-full hover:bg-filter/10 active:bg-filter/20">
-          <View
-            className={mergeClasses(
-              'h-6 w-6 items-center justify-center rounded-full border-2 border-filter bg-card',
-              isSelected && 'h-7 w-7 bg-filter',
-              !isEnabled && 'border border-dashed border-input'
-            )}>
-            <Text
-              variant="reading"
-              allowFontScaling={false}
-              className={mergeClasses(
-                'text-[12px]',
-                !isEnabled && 'text-muted-foreground',
-                isSelected && 'text-primary-foreground'
-              )}>
-              {bandNumber}
-            </Text>
-          </View>
-        </Pressable>
+        <BandButton
+          bandNumber={bandNumber}
+          isEnabled={isEnabled}
+          isSelected={isSelected}
+          onSelect={onSelect}
+        />
       </View>
     </GestureDetector>
+  )
+})
+
+const BandButton = memo(function BandButton({
+  bandNumber,
+  isEnabled,
+  isSelected,
+  onSelect,
+}: Pick<BandHandleProps, 'bandNumber' | 'isEnabled' | 'isSelected' | 'onSelect'>) {
+  return (
+    <Pressable
+      role="radio"
+      aria-label={`Band ${bandNumber}${isEnabled ? '' : ', off'}`}
+      aria-checked={isSelected}
+      onPress={() => onSelect(bandNumber)}
+      className="h-11 w-11 cursor-grab select-none items-center justify-center rounded-full hover:bg-filter/10 active:bg-filter/20">
+      <View
+        className={mergeClasses(
+          'h-6 w-6 items-center justify-center rounded-full border-2 border-filter bg-card',
+          isSelected && 'h-7 w-7 bg-filter',
+          !isEnabled && 'border border-dashed border-input'
+        )}>
+        <Text
+          variant="reading"
+          allowFontScaling={false}
+          className={mergeClasses(
+            'text-[12px]',
+            !isEnabled && 'text-muted-foreground',
+            isSelected && 'text-primary-foreground'
+          )}>
+          {bandNumber}
+        </Text>
+      </View>
+    </Pressable>
   )
 })

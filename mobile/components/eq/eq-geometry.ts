@@ -1,4 +1,5 @@
 import {
+  hasGain,
   MAX_EQ_FREQUENCY,
   MAX_EQ_GAIN_DB,
   MIN_EQ_FREQUENCY,
@@ -40,8 +41,9 @@ export function createResponsePath(bands: readonly EqBand[], size: Size): string
   const frequencies = [...gridFrequencies, ...bands.map(({ frequency }) => frequency)].sort(
     (left, right) => left - right
   )
+  const audibleBands = bands.filter(({ shape, gain }) => gain !== 0 || !hasGain(shape))
   const points = frequencies.map((frequency) => {
-    const y = convertGainToY(computeEqResponseDb(bands, frequency), size)
+    const y = convertGainToY(computeEqResponseDb(audibleBands, frequency), size)
     return formatPoint(
       convertFrequencyToX(frequency, size),
       clamp(y, -size.height, 2 * size.height)

@@ -27,6 +27,11 @@ export type ParameterValues = Record<string, number>
 export const BLOCK_DEFINITIONS: readonly BlockDefinition<BlockType>[] = DEFINITIONS
 export const BLOCK_TYPES = BLOCK_DEFINITIONS.map((definition) => definition.type)
 
+/** Computed once, because every frame of a drag reads them for each block. */
+const DEFAULT_PARAMETERS = BLOCK_DEFINITIONS.map(({ parameters }) =>
+  Object.fromEntries(parameters.map(({ id, defaultValue }) => [id, defaultValue]))
+)
+
 export function getBlockDefinition(type: BlockType): BlockDefinition<BlockType> {
   return BLOCK_DEFINITIONS[BLOCK_TYPES.indexOf(type)]
 }
@@ -40,7 +45,6 @@ export function getParameterIndex(type: BlockType, id: string): number {
   return getBlockDefinition(type).parameters.findIndex((parameter) => parameter.id === id)
 }
 
-export function getDefaultParameters(type: BlockType): ParameterValues {
-  const { parameters } = getBlockDefinition(type)
-  return Object.fromEntries(parameters.map(({ id, defaultValue }) => [id, defaultValue]))
+export function getDefaultParameters(type: BlockType): Readonly<ParameterValues> {
+  return DEFAULT_PARAMETERS[BLOCK_TYPES.indexOf(type)]
 }
