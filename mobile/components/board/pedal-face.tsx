@@ -6,15 +6,15 @@ import { Text } from '@/components/ui/text'
 import { useColors } from '@/theme/theme-scope'
 import { COLORS } from '@/theme/tokens'
 import { PEDAL_HEIGHT } from './board-layout'
+import { FaceKnobs } from './face-knobs'
 
 interface PedalFaceProps {
+  blockId: string
   definition: BlockDefinition
   /** Before scaling. */
   width: number
   scale: number
   isBypassed: boolean
-  /** From 0 to 1. The face shows as many as fit. */
-  knobPositions: readonly number[]
 }
 
 interface EnclosureProps extends Pick<PedalFaceProps, 'definition' | 'width' | 'isBypassed'> {
@@ -24,16 +24,11 @@ interface EnclosureProps extends Pick<PedalFaceProps, 'definition' | 'width' | '
 // Knobs, lamps and switches are the same physical parts in both schemes.
 const DARK_HARDWARE = COLORS.light.foreground
 const LIGHT_HARDWARE = COLORS.light.card
-const KNOB_SPACING = 22
-const KNOB_SWEEP_DEGREES = 270
 const SWITCH_Y = 87
 
-export function PedalFace({ definition, width, scale, isBypassed, knobPositions }: PedalFaceProps) {
+export function PedalFace({ blockId, definition, width, scale, isBypassed }: PedalFaceProps) {
   const colors = useColors()
   const contentColor = isBypassed ? colors['muted-foreground'] : colors['primary-foreground']
-  const maxKnobCount = definition.category === 'cab' ? 0 : Math.floor(width / KNOB_SPACING)
-  const visiblePositions = knobPositions.slice(0, maxKnobCount)
-  const firstKnobX = (width - (visiblePositions.length - 1) * KNOB_SPACING) / 2
 
   return (
     <View className="pointer-events-none">
@@ -50,14 +45,14 @@ export function PedalFace({ definition, width, scale, isBypassed, knobPositions 
           isBypassed={isBypassed}
           contentColor={contentColor}
         />
-        {visiblePositions.map((position, index) => (
-          <FaceKnob
-            key={index}
-            x={firstKnobX + index * KNOB_SPACING}
-            angle={Math.round((position - 0.5) * KNOB_SWEEP_DEGREES)}
+        {definition.category !== 'cab' && (
+          <FaceKnobs
+            blockId={blockId}
+            faceWidth={width}
             capColor={isBypassed ? colors.input : DARK_HARDWARE}
+            pointerColor={LIGHT_HARDWARE}
           />
-        ))}
+        )}
       </Svg>
       <Text
         numberOfLines={1}
@@ -69,7 +64,7 @@ export function PedalFace({ definition, width, scale, isBypassed, knobPositions 
           fontSize: 12 * scale,
           lineHeight: 16 * scale,
         }}>
-        {definition.label}
+        {definition.shortLabel ?? definition.label}
       </Text>
     </View>
   )
@@ -137,15 +132,6 @@ const Enclosure = memo(function Enclosure({
       />
       {!isBypassed && <Circle cx={14} cy={SWITCH_Y} r={5.5} fill={LIGHT_HARDWARE} opacity={0.3} />}
       <Circle cx={14} cy={SWITCH_Y} r={2.5} fill={isBypassed ? colors.border : LIGHT_HARDWARE} />
-    </G>
-  )
-})
-
-const FaceKnob = memo(function FaceKnob(props: { x: number; angle: number; capColor: string }) {
-  return (
-    <G transform={`translate(${props.x} 15) rotate(${props.angle})`}>
-      <Circle r={7.5} fill={props.capColor} />
-      <Path d="M0 -2V-6" stroke={LIGHT_HARDWARE} strokeWidth={1.6} />
     </G>
   )
 })

@@ -1,8 +1,9 @@
-import { listVisibleParameters, normalizeValue } from '@tonekiln/rig/catalog/parameter-values'
+import type { BlockDefinition } from '@tonekiln/rig/catalog/definition'
 import type { Block, Preset } from '@tonekiln/rig/model/preset'
 import {
   findBlock,
   getActiveScene,
+  getBlock,
   getBlockSubtitle,
   resolveBlockState,
 } from '@tonekiln/rig/model/preset-queries'
@@ -17,14 +18,14 @@ import { SceneMark } from '@/components/block-panel/scene-mark'
 import { Icon } from '@/components/ui/icon'
 import { mergeClasses } from '@/lib/merge-classes'
 import { getContextMenuProps } from '@/lib/pointer'
-import { toggleBypass } from '@/stores/chain-actions'
+import { getOpenPreset, toggleBypass } from '@/stores/chain-actions'
 import { setSelection } from '@/stores/chain-selection'
 import { showActionMenu } from '@/stores/dialog-store'
 import { useEditorStore } from '@/stores/editor'
 import { getPedalWidth, type BoardMetrics } from './board-layout'
 import { NodeCaption } from './node-caption'
 import { PedalFace } from './pedal-face'
-import { BLOCK_ISSUE_LABELS, useBlockIssue } from './use-block-issue'
+import { BLOCK_ISSUE_LABELS, useBlockIssue, type BlockIssue } from './use-block-issue'
 
 export interface PedalProps {
   blockId: string
@@ -32,16 +33,22 @@ export interface PedalProps {
   isSelected: boolean
 }
 
-type PedalContentProps = Omit<PedalProps, 'blockId'> & { block: Block }
+interface PedalBodyProps extends PedalProps {
+  definition: BlockDefinition
+  width: number
+  bypassed: boolean
+  hasSceneValues: boolean
+  subtitle: string | undefined
+  issue: BlockIssue | undefined
+}
 
-/** Subscribes only to its own block and values, so that an edit renders one pedal. */
-export const Pedal = memo(function Pedal({ blockId, ...contentProps }: PedalProps) {
-  const block = useEditorStore(({ preset }) => findBlock(preset, blockId))
-  return block && <PedalContent block={block} {...contentProps} />
+export const Pedal = memo(function Pedal(props: PedalProps) {
+  const block = useEditorStore(({ preset }) => findBlock(preset, props.blockId))
+  return block && <BlockPedal block={block} {...props} />
 })
 
-function PedalContent({ block, metrics, isSelected }: PedalContentProps) {
-  const definition = resolveBlockDefinition(block)
+/** Reduces the block to what the body shows, which does not change while a knob turns. */
+function BlockPedal({ block, ...pedalProps }: PedalProps & { block: Block }) {
   const resolveState = (preset: Preset) => resolveBlockState(block, getActiveScene(preset))
   const params = useEditorStore(useShallow(({ preset }) => resolveState(preset).params))
   const bypassed = useEditorStore(({ preset }) => resolveState(preset).bypassed)
@@ -50,13 +57,23 @@ function PedalContent({ block, metrics, isSelected }: PedalContentProps) {
   const hasSceneValues =
     override !== undefined &&
     (override.bypassed !== undefined || Object.keys(override.params).length > 0)
-  const details = [
-    bypassed && 'Off',
-    issue ? BLOCK_ISSUE_LABELS[issue] : getBlockSubtitle(block, params),
-  ].filter(Boolean)
-  const knobPositions = listVisibleParameters(definition, params)
-    .filter(({ kind }) => kind === 'range')
-    .map((parameter) => normalizeValue(parameter, params[parameter.id]))
+  return (
+    <PedalBody
+      {...pedalProps}
+      definition={resolveBlockDefinition(block)}
+      width={getPedalWidth(block)}
+      bypassed={bypassed}
+      hasSceneValues={hasSceneValues}
+      subtitle={issue ? BLOCK_ISSUE_LABELS[issue] : getBlockSubtitle(block, params)}
+      issue={issue}
+    />
+  )
+}
+
+const PedalBody = memo(function PedalBody(props: PedalBodyProps) {
+  const { blockId, definition, metrics, isSelected, bypassed, hasSceneValues, issue } = props
+  const details = [bypassed && 'Off', props.subtitle].filter(Boolean)
+  const readBlock = () => getBlock(getOpenPreset(), blockId)
   // On a smaller pedal a 44-point switch would take the taps meant to select it.
   const hasFootswitch = metrics.pedalScale >= 1
 
@@ -67,17 +84,21 @@ function PedalContent({ block, metrics, isSelected }: PedalContentProps) {
         role="button"
         aria-label={[definition.label, ...details].join(', ')}
         aria-expanded={isSelected}
-        onPress={() => setSelection(block.id)}
+        onPress={() => setSelection(blockId)}
         {...getContextMenuProps((anchor) =>
-          showActionMenu({ title: definition.label, items: listBlockMenuItems(block), anchor })
+          showActionMenu({
+            title: definition.label,
+            items: listBlockMenuItems(readBlock()),
+            anchor,
+          })
         )}
         className="select-none rounded-[10px] active:opacity-80">
         <PedalFace
+          blockId={blockId}
           definition={definition}
-          width={getPedalWidth(block)}
+          width={props.width}
           scale={metrics.pedalScale}
           isBypassed={bypassed}
-          knobPositions={knobPositions}
         />
       </Pressable>
       <NodeCaption
@@ -90,7 +111,7 @@ function PedalContent({ block, metrics, isSelected }: PedalContentProps) {
           role="button"
           aria-label={`Turn ${bypassed ? 'on' : 'off'} ${definition.label}`}
           tabIndex={-1}
-          onPress={() => toggleBypass(block)}
+          onPress={() => toggleBypass(readBlock())}
           className="absolute -bottom-1 h-11 w-11 self-center rounded-full hover:bg-card/15 active:bg-card/30"
         />
       )}
@@ -102,4 +123,4 @@ function PedalContent({ block, metrics, isSelected }: PedalContentProps) {
       )}
     </View>
   )
-}
+})
