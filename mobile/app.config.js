@@ -73,6 +73,7 @@ module.exports = {
     ],
     require.resolve('./plugins/with-android-targets'),
     require.resolve('./plugins/with-file-types'),
+    require.resolve('./plugins/with-keyboard-hotplug'),
     require.resolve('./plugins/with-native-engine'),
   ],
 }

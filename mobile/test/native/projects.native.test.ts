@@ -89,6 +89,12 @@ describe('prebuild of the staging variant', () => {
     expect(readOutput('android/app/src/main/AndroidManifest.xml')).toContain(entry)
   })
 
+  test('keeps the Android activity when a keyboard connects', () => {
+    expect(readOutput('android/app/src/main/AndroidManifest.xml')).toMatch(
+      /android:configChanges="[^"]*\bnavigation\b/
+    )
+  })
+
   test("uses the variant's application id", () => {
     expect(readOutput('android/app/build.gradle')).toContain("applicationId 'app.tonekiln.staging'")
   })
