@@ -1,4 +1,4 @@
-import type { Unit } from '@tonekiln/rig/catalog/definition'
+import type { ParameterDefinition, Unit } from '@tonekiln/rig/catalog/definition'
 
 const FORMATTERS: Record<Unit, (value: number) => string> = {
   none: (value) => formatNumber(value, Math.abs(value) < 1 && value !== 0 ? 2 : 1),
@@ -29,6 +29,12 @@ const SUFFIX_FACTORS: Record<Unit, Record<string, number>> = {
 
 export function formatValue(unit: Unit, value: number): string {
   return FORMATTERS[unit](value)
+}
+
+export function formatParameterValue(parameter: ParameterDefinition, value: number): string {
+  if (parameter.kind === 'range') return formatValue(parameter.unit, value)
+  if (parameter.kind === 'choice') return parameter.options[value].label
+  return value ? 'On' : 'Off'
 }
 
 /** Parses text such as `1.2k`, `−3,5 dB` or `L 30`. Returns undefined for any other text. */

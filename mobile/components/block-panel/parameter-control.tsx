@@ -10,7 +10,7 @@ import { Slider } from '@/components/ui/slider'
 import { Switch } from '@/components/ui/switch'
 import { Text } from '@/components/ui/text'
 import { useAnchoredMenu } from '@/components/ui/use-anchored-menu'
-import { formatValue } from '@/lib/format-value'
+import { formatParameterValue, formatValue } from '@/lib/format-value'
 import { mergeClasses } from '@/lib/merge-classes'
 import type { MenuItem } from '@/stores/dialog-store'
 import type { ColorName } from '@/theme/tokens'
@@ -74,12 +74,6 @@ export function ParameterControl(props: ParameterControlProps) {
       {isPerScene && <SceneMark className="absolute -top-1.5 right-0" />}
     </View>
   )
-}
-
-export function formatParameterValue(parameter: ParameterDefinition, value: number): string {
-  if (parameter.kind === 'range') return formatValue(parameter.unit, value)
-  if (parameter.kind === 'choice') return parameter.options[value].label
-  return value ? 'On' : 'Off'
 }
 
 function ParameterInput(props: ParameterControlProps & { knobSize: number }) {

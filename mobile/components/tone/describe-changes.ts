@@ -1,18 +1,17 @@
 import { getBlockDefinition } from '@tonekiln/rig/catalog/catalog'
-import type { ParameterDefinition } from '@tonekiln/rig/catalog/definition'
 import { getParameterName, listVisibleParameters } from '@tonekiln/rig/catalog/parameter-values'
 import { isRoutingBlock } from '@tonekiln/rig/model/path-layout'
 import type { Preset } from '@tonekiln/rig/model/preset'
 import { usesFile } from '@tonekiln/rig/model/preset-queries'
 import type { BlockChange } from '@tonekiln/rig/tone/block-changes'
-import { formatValue } from '@/lib/format-value'
+import { formatParameterValue, formatValue } from '@/lib/format-value'
 
 export function describeBlockChange(change: BlockChange): string[] {
   const { block, status, parameters } = change
   if (block.type === 'eq') return describeBands(change)
   const lines = parameters.map(({ parameter, before, after }) => {
     const values = status === 'added' ? [after] : [before, after]
-    return `${getParameterName(parameter)} ${values.map((value) => formatSetting(parameter, value)).join(' → ')}`
+    return `${getParameterName(parameter)} ${values.map((value) => formatParameterValue(parameter, value)).join(' → ')}`
   })
   return block.file && usesFile(block, block.params) ? [block.file.name, ...lines] : lines
 }
@@ -41,14 +40,8 @@ function describeBands({ block, parameters }: BlockChange): string[] {
       .filter(({ group }) => group === band)
       .map(
         (parameter) =>
-          `${parameter.label === 'Q' ? 'Q ' : ''}${formatSetting(parameter, block.params[parameter.id])}`
+          `${parameter.label === 'Q' ? 'Q ' : ''}${formatParameterValue(parameter, block.params[parameter.id])}`
       )
       .join(' ')
   )
-}
-
-function formatSetting(parameter: ParameterDefinition, value: number): string {
-  if (parameter.kind === 'range') return formatValue(parameter.unit, value)
-  if (parameter.kind === 'choice') return parameter.options[value].label
-  return value ? 'On' : 'Off'
 }
