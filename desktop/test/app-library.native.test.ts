@@ -1,4 +1,4 @@
-import { existsSync, readFileSync, writeFileSync } from 'node:fs'
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { createByteSource } from '@tonekiln/rig/archive/byte-source'
 import { openPresetFile } from '@tonekiln/rig/presets/preset-file'
@@ -10,6 +10,9 @@ import { WAIT_OPTIONS } from './support/jack'
 import { queryLibrary, writeLibrary } from './support/library'
 import { createGainPreset } from './support/presets'
 import { createSandbox } from './support/sandbox'
+
+const SHOW_DESKTOP_KEY = 'alt+d'
+const OPEN_FIRST_ROW = 'mousemove --window %1 400 85 click --repeat 2 1'
 
 const sandbox = createSandbox()
 const preset = createGainPreset(0)
@@ -34,13 +37,28 @@ function focusWindow(title) {
   )
 }
 
+/** Repeats an xdotool command until the dialog has closed. GTK would drop a path typed quickly. */
+async function acceptDialog(title, command) {
+  const sendInput = () =>
+    sandbox.runProgram('xdotool', 'search', '--onlyvisible', '--name', title, ...command.split(' '))
+  await vi.waitUntil(
+    () =>
+      sendInput().then(
+        () => false,
+        () => true
+      ),
+    { ...WAIT_OPTIONS, interval: 1000 }
+  )
+}
+
 test("imports a capture through the system's file dialog", async () => {
-  const path = join(sandbox.home, 'Tweed.nam')
-  writeFileSync(path, generateCapture('a2-lite'))
+  mkdirSync(join(sandbox.home, 'Desktop'))
+  writeFileSync(join(sandbox.home, 'Desktop/Tweed.nam'), generateCapture('a2-lite'))
   await app.view.click('Library')
   await app.view.click('Import')
   await focusWindow('^Select Files$')
-  await app.view.submitText(path)
+  await sandbox.runProgram('xdotool', 'key', SHOW_DESKTOP_KEY)
+  await acceptDialog('^Select Files$', OPEN_FIRST_ROW)
   await app.view.waitForText('Imported 1 file.')
   expect(
     queryLibrary(sandbox, "SELECT body ->> 'name' FROM records WHERE kind = 'modelFile'")
@@ -48,17 +66,21 @@ test("imports a capture through the system's file dialog", async () => {
 })
 
 test("exports a preset through the system's file dialog", async () => {
-  const path = join(sandbox.home, 'exported.tonekiln')
+  const path = join(sandbox.home, 'Gain.tonekiln')
   await app.view.click('Chain')
-  await app.view.click('Preset options')
+  await app.view.click(/^Browse presets/)
+  await app.view.click(/^Options for Gain/)
   await app.view.click(/^Export/)
   await focusWindow('^Export$')
-  await app.view.submitText(path)
+  // The bridge feeds backing tracks, so it must answer while the dialog is open.
+  await app.view.waitForText('Presets')
+  await acceptDialog('^Export$', 'key --window 0 alt+s')
   const exported = await vi.waitFor(
     () => openPresetFile(createByteSource(readFileSync(path))),
     WAIT_OPTIONS
   )
   expect(exported.preset.id).toBe(preset.id)
+  await app.view.click('Gain')
 })
 
 test('shows what another process writes to the library', async () => {
@@ -89,5 +111,5 @@ test('exits cleanly when its window is closed', async () => {
   await focusWindow('^Tonekiln$')
   await sandbox.runProgram('xdotool', 'key', 'alt+F4')
   expect(await app.program.exitCode).toBe(0)
-  expect(app.program.getOutput()).not.toContain('CONSOLE JS ERROR')
+  expect(app.program.getOutput()).not.toMatch(/CONSOLE (JS )?ERROR/)
 })

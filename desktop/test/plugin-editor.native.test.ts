@@ -25,7 +25,7 @@ beforeAll(async () => {
     'host',
     'urn:tonekiln:rig'
   )
-  await view.click(/^Volume/)
+  await view.waitForElement('Level options')
 })
 afterAll(sandbox.dispose)
 
@@ -34,9 +34,10 @@ function measureGain() {
 }
 
 async function setLevel(decibels) {
-  await view.click('Type a value for Level')
+  await view.click('Level options')
+  await view.click('Type a value')
   await view.waitForElement('Cancel')
-  await view.submitText(` ${decibels}`)
+  await view.submitText(String(decibels))
   await expect.poll(measureGain, WAIT_OPTIONS).toBeCloseTo(decibels, 1)
 }
 

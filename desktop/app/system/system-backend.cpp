@@ -10,11 +10,28 @@ namespace {
 const std::string ID_PREFIX = "system:";
 constexpr RtMidi::Api SYSTEM_MIDI_API = RtMidi::LINUX_ALSA;
 constexpr unsigned int MAX_CHANNEL_COUNT = TONEKILN_FIRST_AUXILIARY_CHANNEL;
+constexpr unsigned int STEREO_CHANNEL_COUNT = 2;
 
 struct AudioDevice {
   unsigned int index;
   RtAudio::DeviceInfo info;
 };
+
+bool is_system_mixer(const RtAudio::DeviceInfo& info) { return info.name == "default"; }
+
+Device describe_device(const RtAudio::DeviceInfo& info) {
+  return {ID_PREFIX + info.name, is_system_mixer(info) ? "System sound" : info.name};
+}
+
+/** The system's mixer accepts any number of channels, and would fold an FX send into the speakers.
+ */
+RtAudio::StreamParameters create_parameters(const AudioDevice& device, unsigned int channel_count) {
+  RtAudio::StreamParameters parameters;
+  parameters.deviceId = device.index;
+  parameters.nChannels = std::min(
+      channel_count, is_system_mixer(device.info) ? STEREO_CHANNEL_COUNT : MAX_CHANNEL_COUNT);
+  return parameters;
+}
 
 /** RtMidi appends ALSA's client and port numbers, which change when a device reconnects. */
 std::string remove_port_numbers(const std::string& name) { return name.substr(0, name.rfind(' ')); }
@@ -56,8 +73,8 @@ class SystemBackend : public DeviceBackend {
     const bool had_busy_devices = audio_devices_.size() < probed_count_;
     if ((is_idle && had_busy_devices) || audio_.getDeviceCount() != probed_count_) probe_devices();
     for (const auto& [index, info] : audio_devices_) {
-      if (info.inputChannels > 0) devices.inputs.push_back({ID_PREFIX + info.name, info.name});
-      if (info.outputChannels > 0) devices.outputs.push_back({ID_PREFIX + info.name, info.name});
+      if (info.inputChannels > 0) devices.inputs.push_back(describe_device(info));
+      if (info.outputChannels > 0) devices.outputs.push_back(describe_device(info));
     }
     for (unsigned int index = 0; midi_ && index < midi_->getPortCount(); index++) {
       const std::string name = midi_->getPortName(index);
@@ -70,13 +87,10 @@ class SystemBackend : public DeviceBackend {
     RtAudio::StreamParameters input;
     if (request.input_id) {
       const AudioDevice& device = get_device(*request.input_id);
-      input.deviceId = device.index;
-      input.nChannels = std::min(device.info.inputChannels, MAX_CHANNEL_COUNT);
+      input = create_parameters(device, device.info.inputChannels);
     }
     const AudioDevice& device = get_device(request.output_id);
-    RtAudio::StreamParameters output;
-    output.deviceId = device.index;
-    output.nChannels = std::min(device.info.outputChannels, MAX_CHANNEL_COUNT);
+    const auto output = create_parameters(device, device.info.outputChannels);
     const uint32_t sample_rate = request.sample_rate.value_or(device.info.preferredSampleRate);
     last_request_ = request;
     return std::make_unique<SystemStream>(input, output, sample_rate, request.buffer_frames);

@@ -1,7 +1,5 @@
 #include "app/system/system-stream.h"
 
-#include <cstring>
-
 namespace tonekiln {
 namespace {
 
@@ -46,10 +44,11 @@ int SystemStream::process_buffer(void* output, void* input, unsigned int frame_c
 }
 
 /** RtAudio reports an unplugged device as a warning, like an underrun, so only its text tells. */
-void SystemStream::handle_error(RtAudioError::Type type, const std::string& text) {
-  const bool is_warning = type == RtAudioError::WARNING || type == RtAudioError::DEBUG_WARNING;
-  const auto names_error = [&](int code) { return text.find(std::strerror(code)) != text.npos; };
-  if (is_warning && !names_error(ENODEV) && !names_error(EBADFD)) return;
+void SystemStream::handle_error(RtAudioError::Type, const std::string& text) {
+  const auto contains = [&](const char* part) { return text.find(part) != text.npos; };
+  const bool has_failed =
+      contains("read error") || contains("write error") || contains("preparing");
+  if (!has_failed || text.ends_with("underrun.")) return;
   if (SystemStream* stream = current_stream_) stream->report_disconnection();
 }
 

@@ -43,7 +43,7 @@ void TonekilnPlugin::initParameter(uint32_t index, Parameter& parameter) {
   } else {
     const String number(index - TONEKILN_HOST_PARAMETER_FIRST_MACRO + 1);
     describe_parameter(parameter, "Macro " + number, "macro" + number, kParameterIsAutomatable,
-                       {0.5, 0, 1});
+                       {0, 0, 1});
   }
 }
 

@@ -3,7 +3,8 @@
 local FRAME_COUNT = 48000
 
 local function bounce(track, last_processor, name)
-  local region = track:bounce_range(0, FRAME_COUNT, ARDOUR.InterThreadInfo(), last_processor, true, name)
+  local progress = ARDOUR.InterThreadInfo()
+  local region = track:bounce_range(0, FRAME_COUNT, progress, last_processor, true, name)
   print("result", name, region:source(0):to_filesource():path())
   return region
 end
@@ -24,9 +25,10 @@ function create_project(directory, plugin_type)
   local plugin = ARDOUR.LuaAPI.new_plugin(session, "Tonekiln", ARDOUR.PluginType[plugin_type], "")
   local track = add_track(session, "guitar", plugin)
   track:playlist():add_region(take, Temporal.timepos_t(0), 1, false)
-  bounce(track, ARDOUR.LuaAPI.nil_proc(), "dry")
+  -- Ardour fades in the first audio that passes a new track's trim.
+  bounce(track, track:trim(), "faded")
+  bounce(track, track:trim(), "dry")
   bounce(track, plugin, "wet")
-  print("result", "latency", plugin:to_insert():signal_latency())
   session:save_state("", false, false, false, false, false)
   close_session()
 end
@@ -34,6 +36,7 @@ end
 function reopen_project(directory)
   AudioEngine:set_backend("None (Dummy)", "", "")
   local track = load_session(directory, "song"):route_by_name("guitar"):to_track()
+  bounce(track, track:trim(), "faded")
   bounce(track, track:nth_plugin(0), "reopened")
   close_session()
 end

@@ -21,7 +21,7 @@ export async function startJack({ home, startProgram, runProgram }: Sandbox) {
     '--no-realtime',
     '--sync',
     '--timeout',
-    5000,
+    100,
     ...driverOptions
   )
   await runProgram('jack_wait', '--wait', '--timeout', 60)

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto'
 import { mkdirSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { encodeWav } from '@tonekiln/engine/audio-file/encode-wav'
@@ -13,13 +14,7 @@ import Database from 'better-sqlite3'
 import { generateCapture, type CaptureShape } from '../../../engine/test/support/captures'
 import { createChainPreset, createTestBlock } from '../../../engine/test/support/presets'
 import { createNoise } from '../../../engine/test/support/signals'
-import { writeInstallSetting } from '../../../mobile/db/install-settings'
 import { applyMigrations } from '../../../mobile/db/migrations'
-import { writeRecords } from '../../../mobile/db/records'
-import {
-  computeSha256,
-  createNodeDatabase,
-} from '../../../mobile/test/support/node-storage-services'
 import type { Sandbox } from './sandbox'
 
 export interface LibraryFile {
@@ -48,20 +43,23 @@ export async function writeLibrary(
   for (const { record, bytes } of files)
     writeFileSync(join(directory, 'files/media', record.contentHash), bytes)
   const connection = new Database(join(directory, 'tonekiln.db'))
-  const database = createNodeDatabase(connection)
-  const createWrite = (kind, record) => ({ kind, id: record.id, record })
-  await database.execute('PRAGMA journal_mode = WAL')
-  await applyMigrations(database)
-  await writeRecords(database, [
-    createWrite('bank', createDefaultBank()),
-    ...presets.map((preset, position) => createWrite('preset', { ...preset, position })),
-    ...files.map(({ record }) => createWrite('modelFile', record)),
-  ])
-  await writeInstallSetting(database, PRO_UNLOCK.key, {
-    ...PRO_UNLOCK.defaultValue,
-    isPurchased: isPro,
+  connection.pragma('journal_mode = WAL')
+  await applyMigrations({
+    execute: async (script) => void connection.exec(script),
+    query: async (sql) => connection.prepare(sql).all(),
   })
-  if (presets.length > 0) await writeInstallSetting(database, OPEN_PRESET_ID.key, presets[0].id)
+  const insertRecord = connection.prepare(
+    'INSERT OR REPLACE INTO records (kind, id, updated_at, body) VALUES (?, ?, ?, ?)'
+  )
+  const insertSetting = connection.prepare('INSERT OR REPLACE INTO install_settings VALUES (?, ?)')
+  const putRecord = (kind, record) =>
+    insertRecord.run(kind, record.id, Date.now(), JSON.stringify(record))
+  const putSetting = ({ key }, value) => insertSetting.run(key, JSON.stringify(value))
+  putRecord('bank', createDefaultBank())
+  presets.forEach((preset, position) => putRecord('preset', { ...preset, position }))
+  files.forEach(({ record }) => putRecord('modelFile', record))
+  putSetting(PRO_UNLOCK, { ...PRO_UNLOCK.defaultValue, isPurchased: isPro })
+  if (presets.length > 0) putSetting(OPEN_PRESET_ID, presets[0].id)
   connection.close()
 }
 
@@ -91,7 +89,9 @@ export async function createAmpRig(shape: CaptureShape = 'a1-feather') {
 
 async function createLibraryFile(name: string, bytes: Uint8Array): Promise<LibraryFile> {
   const details = await inspectLibraryFile(bytes, createOfflineTransport)
-  const contentHash = await computeContentHash([bytes], computeSha256)
+  const contentHash = await computeContentHash([bytes], async (block) =>
+    createHash('sha256').update(block).digest()
+  )
   const fields = { id: createId(), name, contentHash, sizeBytes: bytes.length }
   return { record: { ...details, ...fields, source: 'import', createdAt: 0, updatedAt: 0 }, bytes }
 }

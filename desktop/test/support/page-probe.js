@@ -3,19 +3,24 @@
 
 const SELECTOR = '[role], button, a, input, [dir]'
 
+let expectedClick
 let lastQuery
 let nextUrl
 
 const QUERIES = {
   readText: () => document.body.innerText,
 
-  /** The centre of the last visible element whose label or text matches `pattern`. */
+  /** Where to click the last visible element whose label or text matches `pattern`. */
   findElement(pattern) {
     const matches = [...document.querySelectorAll(SELECTOR)].filter((element) =>
       new RegExp(pattern).test(element.ariaLabel ?? element.textContent)
     )
-    return matches.reverse().map(findExposedCenter).find(Boolean)
+    const element = matches.findLast(findExposedPoint)
+    expectedClick = { element }
+    return element && findExposedPoint(element)
   },
+
+  getClickOutcome: () => expectedClick?.outcome,
 
   callBridge: async (name, request) => (await callBridge(name, request)).fields,
 
@@ -29,17 +34,21 @@ const QUERIES = {
   navigate: (url) => void (nextUrl = url),
 }
 
-function findExposedCenter(element) {
+function findExposedPoint(element) {
   if (element.closest('[aria-disabled=true], [aria-hidden=true]')) return undefined
   element.scrollIntoView({ block: 'nearest', inline: 'nearest' })
   const { x, y, width, height } = element.getBoundingClientRect()
-  const center = [Math.round(x + width / 2), Math.round(y + height / 2)]
-  return element.contains(document.elementFromPoint(...center)) ? center : undefined
+  const point = [Math.round(x + width / 2), Math.round(y + height / 2)]
+  return element.contains(document.elementFromPoint(...point)) ? point : undefined
 }
 
 async function callBridge(name, request, text = '') {
   const json = new TextEncoder().encode(JSON.stringify(request))
-  const body = await new Blob([Uint32Array.of(json.length), json, text]).arrayBuffer()
+  const body = Uint8Array.of(
+    ...new Uint8Array(Uint32Array.of(json.length).buffer),
+    ...json,
+    ...new TextEncoder().encode(text)
+  )
   const reply = await (await fetch(`/bridge/${name}`, { method: 'POST', body })).arrayBuffer()
   const jsonEnd = 4 + new DataView(reply).getUint32(0, true)
   const decodeText = (...range) => new TextDecoder().decode(reply.slice(...range))
@@ -63,4 +72,15 @@ async function answerQueries() {
   setTimeout(answerQueries, 50)
 }
 
+/** A banner can move the element just before the click, which must then press nothing else. */
+function dropMissedClick(event) {
+  if (!expectedClick) return
+  expectedClick.isHit ??= expectedClick.element?.contains(event.target) ?? false
+  if (event.type === 'pointerup') expectedClick.outcome = expectedClick.isHit ? 'hit' : 'missed'
+  if (!expectedClick.isHit) event.stopImmediatePropagation()
+}
+
+for (const type of ['pointerdown', 'mousedown', 'pointerup', 'mouseup', 'click']) {
+  addEventListener(type, dropMissedClick, { capture: true })
+}
 answerQueries()

@@ -1,14 +1,21 @@
 import { spawn } from 'node:child_process'
+import { createHash } from 'node:crypto'
 import { once } from 'node:events'
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
-import { basename, join } from 'node:path'
+import { join } from 'node:path'
 
 export type Sandbox = ReturnType<typeof createSandbox>
 export type Program = ReturnType<Sandbox['startProgram']>
 
 const PROGRAM_TIMEOUT_SECONDS = '600'
 const KILL_DELAY_SECONDS = '3'
+const CHECKOUT_ID = createHash('sha256')
+  .update(import.meta.url)
+  .digest('hex')
+  .slice(0, 8)
+/** JACK has eight server slots, and only a server of the same name frees that of one that crashed. */
+const JACK_SERVER_NAME = `tonekiln-${CHECKOUT_ID}-${process.env.VITEST_POOL_ID ?? 0}`
 
 /** A home directory, and programs that see no display, session bus or JACK server but its own. */
 export function createSandbox() {
@@ -23,7 +30,7 @@ export function createSandbox() {
     XDG_RUNTIME_DIR: home,
     GSETTINGS_BACKEND: 'memory',
     NO_AT_BRIDGE: '1',
-    JACK_DEFAULT_SERVER: basename(home),
+    JACK_DEFAULT_SERVER: JACK_SERVER_NAME,
     JACK_NO_AUDIO_RESERVATION: '1',
     JACK_NO_START_SERVER: '1',
   }

@@ -61,44 +61,47 @@ export function connectToView(sandbox: Sandbox, programName: string) {
     return value
   }
 
-  /** Resolves with its centre once that has stopped moving. */
+  /** Resolves with where to click it, once it has stopped moving. */
   async function waitForElement(name: string | RegExp): Promise<number[]> {
     const pattern = typeof name === 'string' ? `^${name}$` : name.source
-    let previousCenter: number[] | undefined
+    let previousPoint: number[] | undefined
     return vi.waitFor(async () => {
-      const center = await queryPage('findElement', pattern)
-      const isSettled = center && String(center) === String(previousCenter)
-      previousCenter = center
-      if (isSettled) return center
+      const point = await queryPage('findElement', pattern)
+      const isSettled = point && String(point) === String(previousPoint)
+      previousPoint = point
+      if (isSettled) return point
       throw new Error(`No element matches ${pattern} in:\n${await queryPage('readText')}`)
     }, WAIT_OPTIONS)
   }
 
-  function runOnWindow(...commands: (string | number)[]) {
-    return runProgram(
-      'xdotool',
-      'search',
-      '--onlyvisible',
-      '--classname',
-      `^${programName}$`,
-      ...commands
+  async function clickPoint(point: number[]) {
+    const search = ['search', '--onlyvisible', '--classname', `^${programName}$`]
+    const geometries = await runProgram('xdotool', ...search, 'getwindowgeometry', '--shell', '%@')
+    // A tooltip is a window of the same program.
+    const [[, windowId]] = [...geometries.matchAll(/WINDOW=(\d+).*?HEIGHT=(\d+)/gs)].sort(
+      (left, right) => Number(right[2]) - Number(left[2])
     )
+    await runProgram('xdotool', 'mousemove', '--window', windowId, ...point, 'click', 1)
   }
 
   return {
     queryPage,
     waitForElement,
-    runOnWindow,
     waitForText: (text: string) =>
       expect.poll(() => queryPage('readText'), WAIT_OPTIONS).toContain(text),
 
     async click(name: string | RegExp) {
-      await runOnWindow('mousemove', '--window', '%1', ...(await waitForElement(name)), 'click', 1)
+      let outcome: string | undefined
+      while (outcome !== 'hit') {
+        await clickPoint(await waitForElement(name))
+        outcome = await vi.waitUntil(() => queryPage('getClickOutcome'), WAIT_OPTIONS)
+      }
     },
 
     /** Replaces the text of the field that has the focus. */
     async submitText(text: string) {
-      await runProgram('xdotool', 'key', 'ctrl+a', 'type', `${text}\n`)
+      await runProgram('xdotool', 'key', 'ctrl+a', 'type', '--', text)
+      await runProgram('xdotool', 'key', 'Return')
     },
 
     async saveScreenshot(name: string) {

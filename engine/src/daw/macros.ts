@@ -1,4 +1,4 @@
-import { getBlockDefinition } from '@tonekiln/rig/catalog/catalog'
+import { getParameterIndex } from '@tonekiln/rig/catalog/catalog'
 import {
   denormalizeValue,
   getParameterRange,
@@ -86,8 +86,7 @@ export function encodeHostValue(parameterIndex: number, value: number): Uint8Arr
 function listRangeFields({ block, parameter }: BlockControl): CommandField[] {
   if (parameter.id === BYPASS_TARGET)
     return [SceneColumn.Bypassed, false, { f32: 1 }, { f32: 0 }, { f32: 1 }]
-  const column =
-    SceneColumn.FirstParameter + getBlockDefinition(block.type).parameters.indexOf(parameter)
+  const column = SceneColumn.FirstParameter + getParameterIndex(block.type, parameter.id)
   const { min, max } = getParameterRange(parameter)
   const isLogarithmic = parameter.kind === 'range' && parameter.taper === 'logarithmic'
   const step = parameter.kind === 'range' ? (parameter.step ?? 0) : 1

@@ -12,6 +12,7 @@ import { promptPresetRename } from '@/components/presets/preset-actions'
 import { PRO_FEATURE_DETAILS } from '@/components/pro/pro-features'
 import { promptForParameterValue } from '@/components/ui/parameter-prompt'
 import { formatValue } from '@/lib/format-value'
+import { isDawEditor } from '@/lib/is-daw-editor'
 import { getOpenPreset } from '@/stores/chain-actions'
 import { promptForName, showActionMenu, type MenuItem } from '@/stores/dialog-store'
 import { applyEdit, revertPreset, savePresetAs, undoEdit, useEditorStore } from '@/stores/editor'
@@ -24,8 +25,10 @@ const TONE_TOOLS = [
 
 export function listPresetMenuItems(): MenuItem[] {
   const { preset, isDirty, undoStack } = useEditorStore.getState()
+  // They record and audition through the app's own engine, which a DAW editor lacks.
+  const toneTools = isDawEditor() ? [] : TONE_TOOLS
   return [
-    ...TONE_TOOLS.map(({ feature, route }) => ({
+    ...toneTools.map(({ feature, route }) => ({
       label: PRO_FEATURES[feature],
       description: PRO_FEATURE_DETAILS[feature].summary,
       icon: PRO_FEATURE_DETAILS[feature].icon,

@@ -8,7 +8,8 @@ const DOWNLOAD_URL_LIFETIME_MS = 60_000
 
 export const fileExchange: FileExchange = {
   async pickFiles({ multiple }) {
-    const { assets } = await getDocumentAsync({ multiple, base64: false })
+    // With the default type, which is a wildcard, WebKitGTK's dialog hides every file.
+    const { assets } = await getDocumentAsync({ multiple, base64: false, type: [] })
     return (assets ?? []).flatMap(({ file }) => (file ? createPickedFile(file) : []))
   },
 
