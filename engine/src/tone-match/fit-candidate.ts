@@ -15,6 +15,7 @@ import { analyzeCapture, type CaptureRequest } from './profile-capture'
 export interface FitRequest extends CaptureRequest {
   inputDb: number
   targetDb: number[]
+  isSameTake: boolean
 }
 
 export interface FittedTone extends MatchedTone {
@@ -27,7 +28,7 @@ export interface FittedTone extends MatchedTone {
 const CABINET_OPTIONS = (findParameter('cab', VOICING_PARAMETER_ID) as ChoiceParameter).options
 const IMPULSE = Float32Array.of(1)
 const IMPULSE_RESPONSE_FRAMES = 8192
-/** More would be filling in notes that the riff lacks, and would boom once they are played. */
+/** For another take, more could be filling in notes that the riff lacks, and boom on them later. */
 const MAX_BOOST_DB = 15
 
 /** Picks the cabinet that leaves the least to equalize, and fits the EQ to the rest. */
@@ -47,12 +48,12 @@ export function fitCandidate(request: FitRequest, context: JobContext): Promise<
       ])
 
     const firstBands = fitEq(
-      computeNeededCurveDb([], targetDb, await analyzer.measureSpectrum([cabinetOutput]))
+      computeNeededCurveDb([], request, await analyzer.measureSpectrum([cabinetOutput]))
     )
     // A band's energy is not all at its centre, so a render shows an error that the fit could not.
     const eqBands = refineEq(
       firstBands,
-      computeNeededCurveDb(firstBands, targetDb, await measureWithEq(firstBands))
+      computeNeededCurveDb(firstBands, request, await measureWithEq(firstBands))
     )
     const spectrumDb = await measureWithEq(eqBands)
     const cabinetLabel =
@@ -62,11 +63,16 @@ export function fitCandidate(request: FitRequest, context: JobContext): Promise<
   })
 }
 
-function computeNeededCurveDb(bands: EqBand[], targetDb: number[], measuredDb: number[]): number[] {
+function computeNeededCurveDb(
+  bands: EqBand[],
+  { targetDb, isSameTake }: FitRequest,
+  measuredDb: number[]
+): number[] {
   const curveDb = subtractValues(
     computeCurveDb(bands),
     selectBands(subtractValues(measuredDb, targetDb))
   )
+  if (isSameTake) return curveDb
   const ceilingDb = computeMedian(curveDb) + MAX_BOOST_DB
   return curveDb.map((levelDb) => Math.min(levelDb, ceilingDb))
 }

@@ -9,9 +9,9 @@ const FREQUENCIES = selectBands(BAND_FREQUENCIES)
 const MIN_Q = 0.4
 /** A narrower band would ring, and would fit single notes rather than the tone. */
 const MAX_Q = 4
-const ITERATION_COUNT = 25
+const ITERATION_COUNT = 50
 /** Stops neighbouring bands from cancelling each other with large gains. */
-const GAIN_PENALTY = 0.06
+const GAIN_PENALTY = 0.04
 const DERIVATIVE_STEP = 0.001
 /** A step of 1 in each of a band's gain, frequency and Q. */
 const UNIT_STEPS = [

@@ -59,6 +59,7 @@ export async function matchTone(
   let finishedCount = 0
   const finishStep = () => onProgress?.(++finishedCount / stepCount)
   const target = await runJob('analyzeTarget', { recording, riff })
+  const isSameTake = 'spectrogram' in target.profile
   const excerpt = getExcerpt(riff)
   const skipped: MatchResult['skipped'] = []
 
@@ -90,6 +91,7 @@ export async function matchTone(
         source,
         input,
         settings,
+        isSameTake,
         targetDb: target.spectrumDb,
       })),
     }
@@ -101,7 +103,7 @@ export async function matchTone(
   if (ranking.length === 0) throw new UserError(`No capture could be played. ${skipped[0].reason}`)
   const candidates = await mapConcurrently(ranking.slice(0, candidateCount), fitCapture, finishStep)
   return {
-    isSameTake: 'spectrogram' in target.profile,
+    isSameTake,
     targetDb: target.spectrumDb,
     ranking,
     candidates,

@@ -19,8 +19,8 @@ export type TargetProfile = Pick<ToneProfile, 'coordinates'> | Pick<ToneProfile,
 export const PROFILE_VERSION = 1
 
 // The median distances of wrong captures in the tuning set. They define a closeness of 50%.
-const TYPICAL_SPECTROGRAM_DISTANCE_DB = 5
-const TYPICAL_CHARACTER_DISTANCE = 5
+const TYPICAL_SPECTROGRAM_DISTANCE_DB = 7.5
+const TYPICAL_CHARACTER_DISTANCE = 5.9
 /** Without it, three gains would give every wrong capture three chances to fit by accident. */
 const DISTANCE_PER_INPUT_DB = 0.25
 
