@@ -133,12 +133,12 @@ test('an IR imported from the amp picker is explained', async ({ app, page }) =>
 test("the Library's import report does not appear in a panel", async ({ app, page }) => {
   await app.open({ path: '/library' })
   await importLibraryFiles(page, { 'Empty.nam': new Uint8Array() })
-  await expect(page.getByText('Empty.nam')).toBeVisible()
+  await expect(page.getByText('This file is empty.')).toBeVisible()
 
   await page.getByRole('tab', { name: 'Chain' }).click()
   await addBlock(page, 'Amp Model')
   await expect(getSlider(page, 'Gain')).toBeVisible()
-  await expect(page.getByText('Empty.nam')).toHaveCount(0)
+  await expect(page.getByText('This file is empty.')).toHaveCount(0)
 })
 
 test('dragging an EQ band down cuts the tone by its reading', async ({ app, page }) => {
