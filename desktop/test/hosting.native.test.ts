@@ -4,13 +4,16 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 import { findPeakIndex, measureErrorToSignalDecibels } from '../../engine/test/support/measurements'
 import { createPluckedNote } from '../../engine/test/support/signals'
 import { installTestPlugins, startHostingDriver } from './support/hosting-driver'
+import { WAIT_OPTIONS } from './support/jack'
 import { createAmpRig, writeLibrary } from './support/library'
 import { measureGainAt, TONE } from './support/plugin'
 import { renderReference } from './support/reference-render'
 import { createSandbox } from './support/sandbox'
 import { CLAP_PATH } from './support/scripted-host'
+import { connectToView, startDisplay } from './support/view'
 
 const SETTLED_FRAME = 4000
+const MAX_EMPTY_WINDOW_COLORS = 500
 
 const sandbox = createSandbox()
 let driver
@@ -20,6 +23,7 @@ beforeAll(async () => {
   installTestPlugins(sandbox, ['mda', 'ZamComp', 'ZaMaximX2', 'ZamVerb'])
   writeFileSync(join(sandbox.home, '.clap/Empty.clap'), '')
   sandbox.environment.CLAP_PATH = dirname(CLAP_PATH)
+  await startDisplay(sandbox)
   driver = startHostingDriver(sandbox)
   list = await driver.scanPlugins()
 })
@@ -27,6 +31,10 @@ afterAll(sandbox.dispose)
 
 async function measureGain(plugin) {
   return measureGainAt(await plugin.process(TONE.subarray(0, 2 * SETTLED_FRAME)), SETTLED_FRAME)
+}
+
+async function countScreenColors() {
+  return Number(await sandbox.runProgram('import', '-window', 'root', '-format', '%k', 'info:'))
 }
 
 describe('a scan', () => {
@@ -86,6 +94,17 @@ describe.each(['lv2:urn:zamaudio:', 'clap:com.zamaudio.'])('%s', (idPrefix) => {
     }
   )
 
+  test('its own interface is drawn in a window', async () => {
+    const plugin = await loadCompressor()
+    expect(await plugin.callMethod('showWindow')).toEqual({})
+    await expect.poll(countScreenColors, WAIT_OPTIONS).toBeGreaterThan(MAX_EMPTY_WINDOW_COLORS)
+    await connectToView(sandbox, 'hosting-driver').saveScreenshot(
+      `hosted-${idPrefix.split(':')[0]}`
+    )
+    await plugin.callMethod('unload')
+    await expect.poll(countScreenColors, WAIT_OPTIONS).toBe(1)
+  })
+
   test('the latency that it reports is the delay of its output', async () => {
     const plugin = await driver.loadPlugin(`${idPrefix}ZaMaximX2`)
     const output = await plugin.process(new Float32Array(2000).fill(0.1, 0, 1))
@@ -106,6 +125,8 @@ test('our own CLAP, hosted as a block, matches the render command', async () => 
   await writeLibrary(sandbox, rig)
   const note = createPluckedNote(110, { seconds: 0.5 })
   const plugin = await driver.loadPlugin(list.plugins.find(({ name }) => name === 'Tonekiln').id)
-  const expected = await renderReference(sandbox, rig, note)
-  expect(measureErrorToSignalDecibels(await plugin.process(note), expected)).toBeLessThan(-80)
+  const { latencyFrames } = await plugin.callMethod('readSnapshot')
+  const output = (await plugin.process(note)).subarray(latencyFrames)
+  const expected = (await renderReference(sandbox, rig, note)).subarray(0, output.length)
+  expect(measureErrorToSignalDecibels(output, expected)).toBeLessThan(-80)
 })

@@ -1,7 +1,9 @@
 // Usage: hosting-driver SCANNER_PATH
 // The app's hosting topics without its window or a device. support/hosting-driver.ts drives it.
 
-#include <glib.h>
+#include <gtk/gtk.h>
+#include <poll.h>
+#include <unistd.h>
 
 #include <iostream>
 
@@ -26,19 +28,26 @@ Message set_control(const Message& request) {
   return {};
 }
 
+/** Runs the main loop, as the app does, until a request arrives. */
+bool wait_for_request(std::string& line) {
+  pollfd input{STDIN_FILENO, POLLIN, 0};
+  while (poll(&input, 1, 1) == 0) g_main_context_iteration(nullptr, false);
+  return static_cast<bool>(std::getline(std::cin, line));
+}
+
 }  // namespace
 }  // namespace tonekiln
 
 int main(int, char** arguments) {
   using namespace tonekiln;
+  gtk_init(nullptr, nullptr);
   Bridge bridge;
   add_hosting_topics(bridge, arguments[1],
                      [](uint32_t index, const TonekilnInsert* insert) { inserts[index] = insert; });
   bridge.add_topic("stream", TopicThread::WORKER,
                    {{"process", process_audio}, {"setControl", set_control}});
-  for (std::string line; std::getline(std::cin, line);) {
+  for (std::string line; wait_for_request(line);) {
     const Json request = Json::parse(line);
-    g_main_context_iteration(nullptr, false);
     bridge.dispatch(request.at("action"), {request}, [](const Message& reply) {
       std::cout << "reply " << reply.fields << std::endl;
     });

@@ -6,6 +6,9 @@ import type { EngineNode } from '../../audio/web/engine-node'
 import type { PluginInstance, PluginSnapshot } from '../plugin-host'
 import { connectSlot, LOOP_LATENCY_FRAMES } from './connect-slot'
 
+/** Every module built on the SDK's ParamMgr reports these frames, though its audio has no delay. */
+const PARAMETER_MANAGER_DELAY = 128
+
 export async function createModuleInstance(
   module: WebAudioModule,
   engine: EngineNode,
@@ -62,7 +65,8 @@ async function readSnapshot(node: WamNode): Promise<PluginSnapshot> {
   return {
     state: JSON.stringify(state ?? {}),
     values: Object.fromEntries(Object.entries(values).map(([id, { value }]) => [id, value])),
-    latencyFrames: LOOP_LATENCY_FRAMES + delayFrames,
+    latencyFrames:
+      LOOP_LATENCY_FRAMES + (delayFrames === PARAMETER_MANAGER_DELAY ? 0 : delayFrames),
   }
 }
 
