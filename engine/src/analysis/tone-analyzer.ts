@@ -21,6 +21,9 @@ export interface RenderEnvironment {
   resources?: Record<string, PreparedResource | undefined>
 }
 
+/** 20 ms */
+const FADE_FRAMES = 960
+
 /** Renders and measures on one offline instance. Every signal is at `ANALYSIS_SAMPLE_RATE`. */
 export class ToneAnalyzer {
   private readonly faults: EngineFault[] = []
@@ -73,7 +76,7 @@ export class ToneAnalyzer {
   async measureSpectrum(channels: Float32Array[]): Promise<number[]> {
     const channelPowers: Float32Array[] = []
     for (const samples of channels)
-      channelPowers.push(await this.runFloatTask('measure-bands', samples))
+      channelPowers.push(await this.runFloatTask('measure-bands', fadeEnds(samples)))
     return Array.from(channelPowers[0], (_, band) =>
       convertPowerToDecibels(computeMean(channelPowers.map((powers) => powers[band])))
     )
@@ -127,6 +130,16 @@ export async function runAnalysis<Result>(
   } finally {
     transport.dispose()
   }
+}
+
+/** A cut end is a click, whose highs would hide those of a dark cabinet. */
+function fadeEnds(samples: Float32Array): Float32Array {
+  const faded = samples.slice()
+  for (let frame = 0; frame < FADE_FRAMES; frame++) {
+    faded[frame] *= frame / FADE_FRAMES
+    faded[faded.length - 1 - frame] *= frame / FADE_FRAMES
+  }
+  return faded
 }
 
 function encodeInput(input: number | Float32Array): CommandField[] {

@@ -26,7 +26,8 @@ export interface FittedTone extends MatchedTone {
 }
 
 const CABINET_OPTIONS = (findParameter('cab', VOICING_PARAMETER_ID) as ChoiceParameter).options
-const IMPULSE = Float32Array.of(1)
+/** Late enough to pass the fade-in of `measureSpectrum`. */
+const IMPULSE = new Float32Array(2048).fill(1, -1)
 const IMPULSE_RESPONSE_FRAMES = 8192
 /** For another take, more could be filling in notes that the riff lacks, and boom on them later. */
 const MAX_BOOST_DB = 15

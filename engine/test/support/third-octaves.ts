@@ -3,6 +3,8 @@ import { transformInPlace } from './fourier'
 import { measureBandDecibels } from './measurements'
 import { DEFAULT_SAMPLE_RATE } from './signals'
 
+const FADE_FRAMES = 1000
+
 export const THIRD_OCTAVE_CENTRES = Array.from(
   { length: 21 },
   (_, index) => 1000 * 2 ** ((index - 11) / 3)
@@ -22,11 +24,13 @@ export function measureSpectrumErrorDb(first: Float32Array, second: Float32Array
   )
 }
 
-/** One transform of the whole signal, without a window, so that all of it counts equally. */
+/** One transform of the whole signal, with only its cut ends faded, so that all of it counts. */
 function computeWholeSpectrum(samples: Float32Array) {
   const real = new Float64Array(2 ** Math.ceil(Math.log2(samples.length)))
   const imaginary = new Float64Array(real.length)
-  real.set(samples)
+  const getFade = (frame: number) =>
+    Math.min(frame, samples.length - frame, FADE_FRAMES) / FADE_FRAMES
+  real.set(samples.map((sample, frame) => sample * getFade(frame)))
   transformInPlace(real, imaginary)
   return {
     powers: real.map((value, bin) => value ** 2 + imaginary[bin] ** 2),
