@@ -1,9 +1,11 @@
 import type { Preset } from '@tonekiln/rig/model/preset'
+import { hasEqualContent } from '@tonekiln/rig/presets/preset-metadata'
 import { create } from 'zustand'
 import { runTransaction } from '@/db/client'
 import { deleteDraft, readDrafts, writeDraft } from '@/db/drafts'
 import { isDawEditor } from '@/lib/is-daw-editor'
 import { createTaskQueue } from '@/lib/task-queue'
+import { getRecord } from './records'
 
 export type DraftMap = ReadonlyMap<string, Preset>
 
@@ -17,6 +19,8 @@ export async function loadDrafts(): Promise<void> {
   const storedDrafts = isDawEditor() ? [] : await readDrafts()
   committedDrafts = new Map(storedDrafts.map((draft) => [draft.id, draft]))
   useDraftsStore.setState({ drafts: committedDrafts })
+  // The app can close after a save has committed and before its draft is deleted.
+  for (const draft of storedDrafts.filter(isAlreadySaved)) setDraft(draft.id, undefined)
 }
 
 export function getDrafts(): DraftMap {
@@ -47,4 +51,9 @@ export function commitDrafts(): Promise<void> {
     })
     committedDrafts = drafts
   })
+}
+
+function isAlreadySaved(draft: Preset): boolean {
+  const savedPreset = getRecord('preset', draft.id)
+  return savedPreset !== undefined && hasEqualContent(savedPreset, draft)
 }

@@ -9,6 +9,8 @@ import {
 } from '@tonekiln/rig/model/defaults'
 import { getBlock } from '@tonekiln/rig/model/preset-queries'
 import { beforeEach, describe, expect, test } from 'vitest'
+import { runTransaction } from '@/db/client'
+import { writeDraft } from '@/db/drafts'
 import {
   applyContinuousEdit,
   applyEdit,
@@ -150,6 +152,14 @@ describe('saving', () => {
     await savePreset()
     await storage.restart()
     expect(getSavedPreset().tempoBpm).toBe(90)
+    expect(hasUnsavedEdits()).toBe(false)
+  })
+
+  test('leaves no unsaved edits when the app closes before the draft is deleted', async () => {
+    applyEdit('Tempo', setTempo(90))
+    await savePreset()
+    await runTransaction((database) => writeDraft(database, getEditor().preset))
+    await storage.restart()
     expect(hasUnsavedEdits()).toBe(false)
   })
 
