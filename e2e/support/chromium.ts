@@ -11,8 +11,24 @@ const OFFLINE_ARGUMENTS = [
   '--no-first-run',
 ]
 
+const DISABLED_FEATURES = [
+  // The address bar's pages cost a second of CPU time in every browser context.
+  ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'WebUIOmniboxFullPopup', 'PreloadTopChromeWebUI'],
+  // Chromium reads only the last --disable-features, so these repeat Playwright's defaults.
+  ['AvoidUnnecessaryBeforeUnloadCheckSync', 'DestroyProfileOnBrowserClose', 'PaintHolding'],
+  ['AimEnabled', 'HttpsUpgrades', 'LensOverlay', 'MediaRouter', 'NetworkTimeServiceQuerying'],
+  ['HttpsFirstBalancedModeAutoEnable', 'OptimizationHints', 'PreconnectToSearch'],
+].flat()
+
 export function getLaunchOptions(extraArguments: string[] = []) {
-  return { executablePath: findChromium(), args: [...OFFLINE_ARGUMENTS, ...extraArguments] }
+  return {
+    executablePath: findChromium(),
+    args: [
+      ...OFFLINE_ARGUMENTS,
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+      ...extraArguments,
+    ],
+  }
 }
 
 function findChromium(): string {
