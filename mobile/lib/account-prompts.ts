@@ -1,5 +1,5 @@
 import { router } from 'expo-router'
-import { dismissToast, showToast, useToastStore } from '@/stores/toast-store'
+import { dismissToast, showToast, useToastStore } from '@/stores/toasts'
 
 const DATA_CHOICE_PROMPT = 'Choose which data to use on this device.'
 

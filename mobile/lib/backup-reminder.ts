@@ -5,7 +5,7 @@ import { ACCOUNT } from '@/stores/cloud/account'
 import { useStorageStatus } from '@/stores/load-storage'
 import { subscribeToLocalChanges } from '@/stores/records'
 import { getSetting, saveSetting } from '@/stores/settings'
-import { showToast } from '@/stores/toast-store'
+import { showToast } from '@/stores/toasts'
 import { runAction } from './run-action'
 
 const REMINDED_AT = defineSetting('backupRemindedAt', 'install', timestampSchema, 0)

@@ -1,7 +1,7 @@
 import { ProRequiredError } from '@tonekiln/rig/pro'
 import { UserError } from '@tonekiln/rig/user-error'
 import { openUpsell } from '@/components/pro/open-upsell'
-import { showToast } from '@/stores/toast-store'
+import { showToast } from '@/stores/toasts'
 
 /** Starts `action` synchronously. If it fails, reports the error and resolves to undefined. */
 export async function runAction<Result>(

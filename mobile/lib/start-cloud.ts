@@ -3,7 +3,7 @@ import { getServices } from '@/services/services'
 import { useOwnershipStore } from '@/stores/cloud/ownership'
 import { startCloudScheduler, updateCloud } from '@/stores/cloud/scheduler'
 import { useSessionStore } from '@/stores/cloud/session'
-import { showToast } from '@/stores/toast-store'
+import { showToast } from '@/stores/toasts'
 import { promptForDataChoice, promptForSignIn } from './account-prompts'
 import { watchForBackupReminder } from './backup-reminder'
 

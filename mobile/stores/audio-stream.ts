@@ -28,7 +28,7 @@ import {
 import { setEngineClient } from './engine'
 import { loadPreparedResource } from './prepared-resources'
 import { getSetting, subscribeToSetting } from './settings'
-import { showToast } from './toast-store'
+import { showToast } from './toasts'
 
 /** A stream that ends twice within this time is not reopened until the player asks. */
 const REOPEN_COOLDOWN_MS = 10_000

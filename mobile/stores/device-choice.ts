@@ -3,7 +3,7 @@ import type { AudioDevice, AudioDeviceList } from '@/services/audio/audio-device
 import { useAudioStore } from './audio'
 import { INPUT_DEVICE, INPUT_SOURCE, OUTPUT_DEVICE } from './audio-settings'
 import { getSetting, saveSetting } from './settings'
-import { showToast } from './toast-store'
+import { showToast } from './toasts'
 
 export interface DeviceChoice {
   inputDevice: AudioDevice | null

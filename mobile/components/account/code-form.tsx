@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/card'
 import { TextField } from '@/components/ui/text-field'
 import { runAction } from '@/lib/run-action'
 import { requestSignInCode, signIn } from '@/stores/cloud/account'
-import { showToast } from '@/stores/toast-store'
+import { showToast } from '@/stores/toasts'
 import { useFieldForm } from './use-field-form'
 
 interface CodeFormProps {

@@ -6,7 +6,7 @@ import { dismissDataChoicePrompt } from '@/lib/account-prompts'
 import { runAction } from '@/lib/run-action'
 import { useIsBusy } from '@/stores/cloud/activity'
 import { keepLocalData, replaceLocalData } from '@/stores/cloud/ownership'
-import { confirmAction } from '@/stores/dialog-store'
+import { confirmAction } from '@/stores/dialogs'
 
 interface DataChoiceProps {
   email: string

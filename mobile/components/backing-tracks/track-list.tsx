@@ -9,7 +9,7 @@ import { formatCount } from '@/lib/format-count'
 import { formatDuration } from '@/lib/format-duration'
 import { formatValue } from '@/lib/format-value'
 import { runAction } from '@/lib/run-action'
-import { confirmAction, promptForName } from '@/stores/dialog-store'
+import { confirmAction, promptForName } from '@/stores/dialogs'
 import {
   deleteBackingTrack,
   renameBackingTrack,

@@ -11,7 +11,7 @@ import { formatCount } from '@/lib/format-count'
 import { runAction } from '@/lib/run-action'
 import { useIsBusy } from '@/stores/cloud/activity'
 import { deleteCloudBackup } from '@/stores/cloud/backups'
-import { confirmAction } from '@/stores/dialog-store'
+import { confirmAction } from '@/stores/dialogs'
 import { formatBackupDate, formatFullDate } from './format-backup-date'
 
 const NO_BREAK_SPACE = '\u00a0'

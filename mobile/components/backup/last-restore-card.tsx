@@ -6,9 +6,9 @@ import { runAction } from '@/lib/run-action'
 import { useIsBusy } from '@/stores/cloud/activity'
 import { undoRestore } from '@/stores/cloud/restore'
 import { discardSnapshot, LAST_RESTORE } from '@/stores/cloud/restore-snapshot'
-import { confirmAction } from '@/stores/dialog-store'
+import { confirmAction } from '@/stores/dialogs'
 import { useSetting } from '@/stores/settings'
-import { showToast } from '@/stores/toast-store'
+import { showToast } from '@/stores/toasts'
 import { formatBackupDate } from './format-backup-date'
 
 export function LastRestoreCard() {

@@ -7,7 +7,7 @@ import { Dialog } from '@/components/ui/dialog'
 import { runAction } from '@/lib/run-action'
 import { getSourceSummary, restoreBackup, type RestoreSource } from '@/stores/cloud/restore'
 import { useRecordsStore } from '@/stores/records'
-import { showToast } from '@/stores/toast-store'
+import { showToast } from '@/stores/toasts'
 import { formatFullDate } from './format-backup-date'
 
 export function RestoreDialog({ source, onClose }: { source: RestoreSource; onClose: () => void }) {

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import Gauge from 'lucide-react-native/icons/gauge'
 import { Banner } from '@/components/ui/banner'
 import { BUFFER_FRAMES } from '@/stores/audio-settings'
-import { showActionMenu, type MenuItem } from '@/stores/dialog-store'
+import { showActionMenu, type MenuItem } from '@/stores/dialogs'
 import { findLargerBufferSize, hasFullSizeCaptures, switchCapturesToLite } from '@/stores/overload'
 import { saveSetting } from '@/stores/settings'
 

@@ -22,7 +22,7 @@ import {
   splitLanes,
 } from '@/stores/chain-actions'
 import { openBlockPicker } from '@/stores/chain-selection'
-import { showActionMenu, type MenuItem } from '@/stores/dialog-store'
+import { showActionMenu, type MenuItem } from '@/stores/dialogs'
 import { createPerSceneItem } from './parameter-menu'
 
 export function listBlockMenuItems(block: Block): MenuItem[] {

@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/text'
 import { useAnchoredMenu } from '@/components/ui/use-anchored-menu'
 import { formatParameterValue, formatValue } from '@/lib/format-value'
 import { mergeClasses } from '@/lib/merge-classes'
-import type { MenuItem } from '@/stores/dialog-store'
+import type { MenuItem } from '@/stores/dialogs'
 import type { ColorName } from '@/theme/tokens'
 import { SceneMark } from './scene-mark'
 

@@ -9,7 +9,7 @@ import Layers from 'lucide-react-native/icons/layers'
 import Radio from 'lucide-react-native/icons/radio'
 import { listAutomationItems } from '@/components/daw/automation-menu'
 import { getOpenPreset } from '@/stores/chain-actions'
-import type { MenuItem } from '@/stores/dialog-store'
+import type { MenuItem } from '@/stores/dialogs'
 import { applyEdit } from '@/stores/editor'
 import { startExpressionAssignment, startMidiLearn } from '@/stores/midi/mapping-dialog'
 

@@ -14,7 +14,7 @@ import { promptForParameterValue } from '@/components/ui/parameter-prompt'
 import { formatValue } from '@/lib/format-value'
 import { isDawEditor } from '@/lib/is-daw-editor'
 import { getOpenPreset } from '@/stores/chain-actions'
-import { promptForName, showActionMenu, type MenuItem } from '@/stores/dialog-store'
+import { promptForName, showActionMenu, type MenuItem } from '@/stores/dialogs'
 import { applyEdit, revertPreset, savePresetAs, undoEdit, useEditorStore } from '@/stores/editor'
 
 const PRESET_LEVEL = defineGain('trimDb', 'Preset level', -MAX_TRIM_DB, MAX_TRIM_DB)

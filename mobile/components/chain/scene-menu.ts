@@ -3,7 +3,7 @@ import Copy from 'lucide-react-native/icons/copy'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Trash from 'lucide-react-native/icons/trash'
 import { getOpenPreset } from '@/stores/chain-actions'
-import { promptForName, showActionMenu, type MenuItem } from '@/stores/dialog-store'
+import { promptForName, showActionMenu, type MenuItem } from '@/stores/dialogs'
 import { applyEdit } from '@/stores/editor'
 
 export function listSceneMenuItems(): MenuItem[] {

@@ -3,7 +3,7 @@ import { tempoSchema } from '@tonekiln/rig/model/fields'
 import { TEMPO_MODE } from '@tonekiln/rig/model/settings'
 import { UserError } from '@tonekiln/rig/user-error'
 import { parseValue } from '@/lib/format-value'
-import { promptForValue } from '@/stores/dialog-store'
+import { promptForValue } from '@/stores/dialogs'
 import { getSetting } from '@/stores/settings'
 import { setTempoBpm } from '@/stores/tempo'
 

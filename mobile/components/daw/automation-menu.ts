@@ -1,8 +1,8 @@
 import Spline from 'lucide-react-native/icons/spline'
 import { isDawEditor } from '@/lib/is-daw-editor'
 import { automateControl, stopAutomatingControl, useMacroStore } from '@/stores/daw/macros'
-import type { MenuItem } from '@/stores/dialog-store'
-import { showToast } from '@/stores/toast-store'
+import type { MenuItem } from '@/stores/dialogs'
+import { showToast } from '@/stores/toasts'
 
 /** Empty outside a DAW. */
 export function listAutomationItems(target: string, name: string): MenuItem[] {

@@ -1,7 +1,7 @@
 import { loadFileIntoPreset } from '@tonekiln/rig/library/load-file-edit'
 import type { ModelFile } from '@tonekiln/rig/model/library'
 import { router } from 'expo-router'
-import { confirmAction, promptForName } from '@/stores/dialog-store'
+import { confirmAction, promptForName } from '@/stores/dialogs'
 import { applyEdit } from '@/stores/editor'
 import { deleteLibraryFile, renameLibraryFile } from '@/stores/library'
 

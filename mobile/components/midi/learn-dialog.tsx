@@ -11,7 +11,7 @@ import { getOpenPreset } from '@/stores/chain-actions'
 import { setMappingDraft, startMidiLearn, type MappingDraft } from '@/stores/midi/mapping-dialog'
 import { applyLearnedMessage, saveMapping } from '@/stores/midi/mappings'
 import { captureControlChanges } from '@/stores/midi/monitor'
-import { showToast } from '@/stores/toast-store'
+import { showToast } from '@/stores/toasts'
 import { ConnectionNotice } from './connection-notice'
 import { TargetFields } from './target-fields'
 

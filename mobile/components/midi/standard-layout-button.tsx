@@ -2,7 +2,7 @@ import { Button } from '@/components/ui/button'
 import { formatCount } from '@/lib/format-count'
 import { runAction } from '@/lib/run-action'
 import { addStandardMappings } from '@/stores/midi/mappings'
-import { showToast } from '@/stores/toast-store'
+import { showToast } from '@/stores/toasts'
 
 export function StandardLayoutButton() {
   return (

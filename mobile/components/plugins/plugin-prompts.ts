@@ -1,6 +1,6 @@
 import type { PluginDescription } from '@/services/plugins/plugin-host'
 import { getServices } from '@/services/services'
-import { confirmAction } from '@/stores/dialog-store'
+import { confirmAction } from '@/stores/dialogs'
 import { installPlugins, uninstallPlugin } from '@/stores/plugins/plugin-list'
 
 const FORMAT_NAMES: Record<string, string | undefined> = {

@@ -5,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import Trash from 'lucide-react-native/icons/trash'
 import { formatCount } from '@/lib/format-count'
 import { addBank, deleteBank, moveBank, renameBank } from '@/stores/banks'
-import { confirmAction, promptForName, type MenuItem } from '@/stores/dialog-store'
+import { confirmAction, promptForName, type MenuItem } from '@/stores/dialogs'
 import { getBankContents, listBankContents } from '@/stores/preset-queries'
 
 export async function promptNewBank(): Promise<Bank | undefined> {

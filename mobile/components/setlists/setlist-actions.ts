@@ -3,7 +3,7 @@ import { router } from 'expo-router'
 import Copy from 'lucide-react-native/icons/copy'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Trash from 'lucide-react-native/icons/trash'
-import { confirmAction, promptForName, type MenuItem } from '@/stores/dialog-store'
+import { confirmAction, promptForName, type MenuItem } from '@/stores/dialogs'
 import { deleteRecord } from '@/stores/records'
 import { addSetlist, saveSetlistName } from '@/stores/setlists/setlists'
 

@@ -3,7 +3,7 @@ import { EqEditor } from '@/components/eq/eq-editor'
 import { Button } from '@/components/ui/button'
 import { Switch } from '@/components/ui/switch'
 import { useSettingFields } from '@/lib/use-setting-control'
-import { showToast } from '@/stores/toast-store'
+import { showToast } from '@/stores/toasts'
 import { ProSettingCard } from './pro-setting-card'
 
 export function GlobalEqCard() {

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/card'
 import { runAction } from '@/lib/run-action'
 import { getServices } from '@/services/services'
 import { restorePro, useIsPro, useProStore } from '@/stores/pro'
-import { showToast } from '@/stores/toast-store'
+import { showToast } from '@/stores/toasts'
 
 export function ProCard() {
   const isPro = useIsPro()

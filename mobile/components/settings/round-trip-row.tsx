@@ -6,9 +6,9 @@ import { SettingRow } from '@/components/ui/setting-row'
 import { Text } from '@/components/ui/text'
 import { runAction } from '@/lib/run-action'
 import { getInstrumentChannel, setMuted } from '@/stores/audio'
-import { confirmAction } from '@/stores/dialog-store'
+import { confirmAction } from '@/stores/dialogs'
 import { measureRoundTrip, useRoundTrip } from '@/stores/round-trip'
-import { showToast } from '@/stores/toast-store'
+import { showToast } from '@/stores/toasts'
 
 export function RoundTripRow() {
   const roundTrip = useRoundTrip()

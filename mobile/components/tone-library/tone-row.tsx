@@ -15,7 +15,7 @@ import { formatBytes } from '@/lib/format-bytes'
 import { runAction } from '@/lib/run-action'
 import { downloadTone, useToneDownloadsStore } from '@/stores/cloud/tone-library'
 import { useLibraryFile } from '@/stores/library-queries'
-import { showToast } from '@/stores/toast-store'
+import { showToast } from '@/stores/toasts'
 
 export const ToneRow = memo(function ToneRow({ tone }: { tone: Tone }) {
   const facts = [

@@ -1,6 +1,6 @@
 import { PRO_FEATURES } from '@tonekiln/rig/pro'
 import { goBack } from '@/components/ui/screen'
-import { showToast } from '@/stores/toast-store'
+import { showToast } from '@/stores/toasts'
 import { acceptAudition } from '@/stores/tone/audition'
 
 export function finishAudition(feature: 'toneEdit' | 'toneMatch'): void {

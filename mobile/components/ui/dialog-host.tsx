@@ -1,4 +1,4 @@
-import { useDialogStore, type ConfirmOptions, type OpenDialog } from '@/stores/dialog-store'
+import { useDialogStore, type ConfirmOptions, type OpenDialog } from '@/stores/dialogs'
 import { ActionMenu } from './action-menu'
 import { Button } from './button'
 import { Dialog } from './dialog'

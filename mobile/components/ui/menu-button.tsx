@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
-import type { MenuItem } from '@/stores/dialog-store'
+import type { MenuItem } from '@/stores/dialogs'
 import { IconButton, type IconButtonProps } from './icon-button'
 import { useAnchoredMenu } from './use-anchored-menu'
 

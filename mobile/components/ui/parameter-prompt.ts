@@ -3,7 +3,7 @@ import { getParameterName } from '@tonekiln/rig/catalog/parameter-values'
 import { Platform } from 'react-native'
 import { formatValue } from '@/lib/format-value'
 import { describeParameterRange, parseParameterValue } from '@/lib/parameter-input'
-import { promptForValue } from '@/stores/dialog-store'
+import { promptForValue } from '@/stores/dialogs'
 
 export function promptForParameterValue(parameter: RangeParameter, value: number) {
   return promptForValue({

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { describeError } from '@/lib/run-action'
-import type { PromptOptions } from '@/stores/dialog-store'
+import type { PromptOptions } from '@/stores/dialogs'
 import { Button } from './button'
 import { Dialog } from './dialog'
 import { TextField } from './text-field'

@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { runAction } from '@/lib/run-action'
 import { useIsWide } from '@/lib/use-layout'
-import { dismissToast, useToastStore, type Toast } from '@/stores/toast-store'
+import { dismissToast, useToastStore, type Toast } from '@/stores/toasts'
 import { Banner } from './banner'
 import { SlideIn } from './slide-in'
 

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import type { View } from 'react-native'
-import { showActionMenu, type MenuOptions } from '@/stores/dialog-store'
+import { showActionMenu, type MenuOptions } from '@/stores/dialogs'
 
 /** Returns a ref callback for the anchor view, and a function that opens a menu beside it. */
 export function useAnchoredMenu() {

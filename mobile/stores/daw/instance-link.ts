@@ -10,7 +10,7 @@ import { bindToEngine, setEngineClient } from '../engine'
 import { bindTuner } from '../engine-bindings/tuner-binding'
 import { importLibraryFile } from '../library'
 import { findLibraryFile } from '../library-queries'
-import { showToast } from '../toast-store'
+import { showToast } from '../toasts'
 import { useMacroStore } from './macros'
 import { MonitorClient, RelayTransport } from './monitor-client'
 

@@ -7,7 +7,7 @@ import { getStreamSampleRate } from '../audio-files'
 import { LOOP_TRACK_INDICES, storedLoops } from '../practice/loops'
 import { getEntitlement, useProStore } from '../pro'
 import { subscribeToRecords } from '../records'
-import { showToast } from '../toast-store'
+import { showToast } from '../toasts'
 
 export function bindLoops(client: EngineClient): () => void {
   return combineCleanups(

@@ -14,7 +14,7 @@ import { useProStore } from '../pro'
 import { subscribeToRecords, validateRecordsInBackground } from '../records'
 import { getPlayingSetlist, SETLIST_POSITION, stepSong } from '../setlists/playback'
 import { subscribeToSetting } from '../settings'
-import { showToast } from '../toast-store'
+import { showToast } from '../toasts'
 import { getPlayingPreset, useAuditionStore } from '../tone/audition'
 import { createProgramTable, listTablePresets } from './preload-plan'
 

@@ -9,7 +9,7 @@ import type { MidiAccess, MidiDevice } from '@/services/midi/midi-service'
 import { getServices } from '@/services/services'
 import { findEngineClient } from '../engine'
 import { getSetting, saveSetting, subscribeToSetting } from '../settings'
-import { showToast } from '../toast-store'
+import { showToast } from '../toasts'
 import { IGNORED_MIDI_DEVICES } from './midi-settings'
 
 export interface MidiDeviceStatus extends MidiDevice {

@@ -10,7 +10,7 @@ import { startAudio } from '@/stores/audio-stream'
 import { selectInterface } from '@/stores/device-choice'
 import { measureRoundTrip } from '@/stores/round-trip'
 import { saveSetting } from '@/stores/settings'
-import { useToastStore } from '@/stores/toast-store'
+import { useToastStore } from '@/stores/toasts'
 
 const UNPLUGGED = { inputs: [MICROPHONE], outputs: [SPEAKERS] }
 const TONE = createSine(220, { seconds: 0.05, amplitude: 0.25 })

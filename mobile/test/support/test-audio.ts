@@ -8,7 +8,7 @@ import type { Services } from '@/services/services'
 import { startAudio, stopAudio } from '@/stores/audio-stream'
 import { registerEngineBindings } from '@/stores/engine-bindings/register-bindings'
 import { loadProUnlock } from '@/stores/pro'
-import { useToastStore } from '@/stores/toast-store'
+import { useToastStore } from '@/stores/toasts'
 import { createFakeHardware } from './fake-hardware'
 import { startTestStorage } from './test-storage'
 
