@@ -5,7 +5,7 @@ import { MAX_IMPULSE_RESPONSE_SECONDS } from '@tonekiln/rig/limits'
 import { createBlock, createPreset } from '@tonekiln/rig/model/defaults'
 import { createId } from '@tonekiln/rig/model/fields'
 import { parsePreset, type Block } from '@tonekiln/rig/model/preset'
-import { openPresetFile, type PresetFile } from '@tonekiln/rig/presets/preset-file'
+import { openPresetFile, parsePresetJson, type PresetFile } from '@tonekiln/rig/presets/preset-file'
 import { UserError } from '@tonekiln/rig/user-error'
 import type { AudioData } from '../src/audio-file/decode-wav'
 import type { LoadResource, PreparedResource } from '../src/client/resource-cache'
@@ -51,7 +51,7 @@ function createEmptyPreset({ channels }: AudioData): PresetFile {
 async function readPreset(bytes: Uint8Array): Promise<PresetFile> {
   const source = createByteSource(bytes)
   if (await isZipFile(source)) return openPresetFile(source)
-  const data: unknown = JSON.parse(new TextDecoder().decode(bytes))
+  const data = parsePresetJson(bytes)
   const isManifest = data instanceof Object && 'format' in data
   return isManifest ? openPresetFile(source) : { preset: parsePreset(data), files: [] }
 }

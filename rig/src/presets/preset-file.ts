@@ -91,7 +91,7 @@ async function readEntries(source: ByteSource): Promise<ReadonlyMap<string, Read
 
 async function readManifest(entry: ReadableEntry | undefined) {
   if (!entry || entry.size > MAX_MANIFEST_BYTES) throw createWrongFormatError()
-  const data = parseJson(await entry.readBytes())
+  const data = parsePresetJson(await entry.readBytes())
   const header = headerSchema.safeParse(data)
   if (!header.success) throw createWrongFormatError()
   if (header.data.version > VERSION) {
@@ -100,7 +100,7 @@ async function readManifest(entry: ReadableEntry | undefined) {
   return parseExternalData(manifestSchema, data, SUBJECT)
 }
 
-function parseJson(bytes: Uint8Array): unknown {
+export function parsePresetJson(bytes: Uint8Array): unknown {
   const text = strFromU8(bytes)
   try {
     return JSON.parse(text)
