@@ -1,11 +1,14 @@
+import Database from 'better-sqlite3'
 import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { measureRmsDecibels } from '../engine/test/support/measurements'
 import { TEST_LOGIN } from '../server/dev/test-login'
 import { startProductionServer } from '../server/test/support/production-server'
 import { OWNS_PRO_KEY } from './support/app'
+import { measureDistortionDb } from './support/chain-editor'
 import { getButton, signInWithCode } from './support/cloud'
 import { test as appTest, expect } from './support/fixtures'
+import { addPluginBlock, readPluginFiles } from './support/plugins'
 
 const STAND_IN_MARKERS = ['dev-purchase:', 'dev-push-token', 'localhost:8787', OWNS_PRO_KEY]
 
@@ -67,4 +70,28 @@ test('the web app opens and plays with the network off', async ({ app, page, con
   await expect
     .poll(async () => measureRmsDecibels((await app.recordOutput()).samples))
     .toBeGreaterThan(-30)
+})
+
+test('a Web Audio Module plays again with the server gone', async ({
+  app,
+  page,
+  server,
+  browserName,
+}, testInfo) => {
+  await app.open({ path: '/backup' })
+  await signInWithCode(page, 'ada@example.com', server.readCode)
+  new Database(testInfo.outputPath(browserName, 'tonekiln.sqlite'))
+    .exec("INSERT INTO purchases SELECT 'apple', id, id FROM users")
+    .close()
+  await app.open({ isSoundOn: true })
+  await addPluginBlock(page, readPluginFiles('wimmics/quadrafuzz/dist'))
+  await getButton(page, 'Open plug-in').waitFor()
+  await getButton(page, 'Save').click()
+  await getButton(page, 'Saved').waitFor()
+  await server.stop('SIGKILL')
+  app.allowConsoleError(/net::ERR_/)
+
+  await page.reload()
+
+  await expect.poll(() => measureDistortionDb(app)).toBeGreaterThan(-35)
 })
