@@ -24,6 +24,13 @@ const runningWrites = new Map<string, Promise<void>>()
 /** Deletions that wait until `retainCount` is 0. */
 const deferredHashes = new Set<string>()
 let retainCount = 0
+const storeListeners = new Set<(contentHash: string) => void>()
+
+/** Reports each file that this device did not have before. Its record may be older than it. */
+export function subscribeToStoredMedia(listener: (contentHash: string) => void): () => void {
+  storeListeners.add(listener)
+  return () => storeListeners.delete(listener)
+}
 
 /** Stores a file under its content hash. If that is not `expectedHash`, nothing is stored. */
 export async function storeMedia(chunks: Chunks, expectedHash?: string): Promise<StoredMedia> {
@@ -37,7 +44,10 @@ export async function storeMedia(chunks: Chunks, expectedHash?: string): Promise
     if (expectedHash !== undefined && contentHash !== expectedHash) {
       throw new UserError("A file is damaged: its contents don't match its checksum.")
     }
-    if (!(await hasMedia(contentHash))) await files.move(temporaryPath, getMediaPath(contentHash))
+    if (!(await hasMedia(contentHash))) {
+      await files.move(temporaryPath, getMediaPath(contentHash))
+      reportStoredMedia(contentHash)
+    }
     return { contentHash, sizeBytes: source.size }
   } catch (error) {
     throw convertWriteError(error)
@@ -57,6 +67,7 @@ export function writeMedia(contentHash: string, chunks: Chunks): Promise<void> {
     runningWrites.get(contentHash) ??
     getServices()
       .files.write(getMediaPath(contentHash), chunks)
+      .then(() => reportStoredMedia(contentHash))
       .finally(() => runningWrites.delete(contentHash))
   runningWrites.set(contentHash, write)
   return write
@@ -117,6 +128,10 @@ export async function runWithRetainedMedia<Result>(task: () => Promise<Result>):
     retainCount--
     await removeDeferredMedia().catch((error) => console.warn('Deleting media failed', error))
   }
+}
+
+function reportStoredMedia(contentHash: string): void {
+  for (const listener of storeListeners) listener(contentHash)
 }
 
 async function removeDeferredMedia(): Promise<void> {

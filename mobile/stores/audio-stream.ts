@@ -26,6 +26,7 @@ import {
   type DeviceChoice,
 } from './device-choice'
 import { setEngineClient } from './engine'
+import { forgetPlayback, rememberPlayback, resumePlayback } from './practice/interrupted-playback'
 import { loadPreparedResource } from './prepared-resources'
 import { getSetting, subscribeToSetting } from './settings'
 import { showToast } from './toasts'
@@ -111,10 +112,12 @@ async function applyChoice(choice: DeviceChoice): Promise<void> {
     outputDevice: outputDevice ?? stream.systemOutput ?? null,
     format: stream.format,
   })
-  setEngineClient(createClient(stream))
+  const client = createClient(stream)
+  setEngineClient(client)
   restorePairingMute()
   handleStreamState(stream.getState())
   pinDevices(choice).catch(reportError)
+  resumePlayback(client).catch(reportError)
 }
 
 function createClient({ transport }: AudioStream): EngineClient {
@@ -156,6 +159,9 @@ async function recoverStream(state: 'disconnected' | 'crashed'): Promise<void> {
 async function closeStream(outcome: Partial<AudioState>): Promise<void> {
   const stream = openStream?.stream
   openStream = undefined
+  // After an unplug or a failure, the next stream may open when nobody expects drums.
+  if (outcome.status !== 'starting') forgetPlayback()
+  else if (stream) rememberPlayback()
   setEngineClient(undefined)
   useAudioStore.setState({
     inputDevice: null,

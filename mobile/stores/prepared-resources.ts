@@ -3,7 +3,7 @@ import type { ResourceRequest } from '@tonekiln/engine/compiler/compile-preset'
 import { ENGINE_BUILD_ID } from '@tonekiln/engine/generated/build-id'
 import type { ModelFile } from '@tonekiln/rig/model/library'
 import { listContentHashes } from '@tonekiln/rig/model/preset-queries'
-import { UserError } from '@tonekiln/rig/user-error'
+import { create } from 'zustand'
 import { readMedia } from '@/db/media'
 import { getServices } from '@/services/services'
 import { useEditorStore } from './editor'
@@ -16,7 +16,14 @@ const MAX_RECENT_RESOURCES = 12
 
 const recentResources = new Map<string, Uint8Array>()
 
-/** Resolves with undefined while the file is not in the library. */
+/** By content hash, whether the last load found the file's record and not its media. */
+const useMissingMedia = create<Partial<Record<string, boolean>>>(() => ({}))
+
+export function useIsMediaMissing(contentHash = ''): boolean {
+  return useMissingMedia((missingMedia) => missingMedia[contentHash] ?? false)
+}
+
+/** Resolves with undefined while the file's record or its media is not on this device. */
 export async function loadPreparedResource(
   request: ResourceRequest,
   sampleRate: number
@@ -28,6 +35,8 @@ export async function loadPreparedResource(
     recentResources.get(path) ??
     (await readCachedResource(path)) ??
     (await prepareAndCache(request, file, sampleRate))
+  useMissingMedia.setState({ [file.contentHash]: !bytes })
+  if (!bytes) return undefined
   cacheInMemory(path, bytes)
   return { bytes, inputLevelDbu: file.inputLevelDbu }
 }
@@ -58,7 +67,7 @@ async function readCachedResource(path: string): Promise<Uint8Array | undefined>
 async function prepareAndCache(request: ResourceRequest, file: ModelFile, sampleRate: number) {
   const { files, jobs } = getServices()
   const bytes = await readMedia(file.contentHash)
-  if (!bytes) throw new UserError('Its data is not on this device. Import the file again.')
+  if (!bytes) return undefined
   const { fileKind, size } = request
   const resource = await jobs.runJob('prepareResource', {
     request: { fileKind, size, sampleRate },

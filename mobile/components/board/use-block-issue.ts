@@ -4,6 +4,7 @@ import { usesFile } from '@tonekiln/rig/model/preset-queries'
 import { useHasFxLoopChannels } from '@/stores/audio'
 import { useLibraryFile } from '@/stores/library-queries'
 import { usePluginStatus } from '@/stores/plugins/plugin-status'
+import { useIsMediaMissing } from '@/stores/prepared-resources'
 import { useIsPro } from '@/stores/pro'
 
 export type BlockIssue = keyof typeof BLOCK_ISSUE_LABELS
@@ -23,10 +24,11 @@ export function useBlockIssue(block: Block, params: ParameterValues): BlockIssue
   const isPro = useIsPro()
   const hasFxLoopChannels = useHasFxLoopChannels()
   const file = useLibraryFile(block.file?.contentHash)
+  const isFileMissing = useIsMediaMissing(file?.contentHash) || !file
   const pluginStatus = usePluginStatus(block)
   if (getBlockDefinition(block.type).proFeature && !isPro) return 'locked'
   if (block.type === 'fx-loop' && !hasFxLoopChannels) return 'no-channels'
-  if (usesFile(block, params) && !file) return block.file ? 'missing-file' : 'no-file'
+  if (usesFile(block, params) && isFileMissing) return block.file ? 'missing-file' : 'no-file'
   if (block.type === 'hosted-plugin' && !block.plugin) return 'no-plugin'
   if (pluginStatus?.kind === 'missing') return 'missing-plugin'
   if (pluginStatus?.kind === 'failed') return 'failed-plugin'

@@ -6,11 +6,17 @@ import {
   encodeLoading,
 } from '@tonekiln/engine/practice/practice-commands'
 import { servePages } from '@tonekiln/engine/streaming/paged-audio'
+import { subscribeToStoredMedia } from '@/db/media'
 import { combineCleanups } from '@/lib/combine-cleanups'
 import { reportError } from '@/lib/run-action'
 import { getStreamSampleRate } from '../audio-files'
 import { useEditorStore } from '../editor'
-import { requestBackingAudio, useBackingAudio } from '../practice/backing-audio'
+import {
+  isBackingAudioLoading,
+  requestBackingAudio,
+  retryBackingAudio,
+  useBackingAudio,
+} from '../practice/backing-audio'
 import { getPlayableTrack, useTrackSelection } from '../practice/backing-tracks'
 import { useProStore } from '../pro'
 import { subscribeToRecords } from '../records'
@@ -27,10 +33,9 @@ export function bindBackingTrack({ connection }: EngineClient): () => void {
   }
 
   function serveAudio() {
-    const { request, audio, errorMessage } = useBackingAudio.getState()
+    const { audio } = useBackingAudio.getState()
     stream?.close()
-    if (!audio)
-      connection.send([encodeLoading(request !== undefined && errorMessage === undefined)])
+    if (!audio) connection.send([encodeLoading(isBackingAudioLoading())])
     stream = audio && { close: servePages(connection, BACKING_TRACK_CODES, audio, reportError) }
     sendChanges()
   }
@@ -53,6 +58,7 @@ export function bindBackingTrack({ connection }: EngineClient): () => void {
     useTrackSelection.subscribe(followTrack),
     subscribeToRecords('backingTrack', followTrack),
     useProStore.subscribe(followTrack),
+    subscribeToStoredMedia(retryBackingAudio),
     useBackingAudio.subscribe(({ audio }, previous) => {
       if (!audio || audio !== previous.audio) serveAudio()
     }),

@@ -1,12 +1,14 @@
 import type { EngineClient } from '@tonekiln/engine/client/engine-client'
 import { PracticeEvent } from '@tonekiln/engine/protocol/practice'
 import { MAX_LOOP_SECONDS } from '@tonekiln/rig/limits'
+import { getLoopId } from '@tonekiln/rig/model/practice'
 import { countLoopTracks } from '@tonekiln/rig/practice/loop-rules'
+import { subscribeToStoredMedia } from '@/db/media'
 import { combineCleanups } from '@/lib/combine-cleanups'
 import { getStreamSampleRate } from '../audio-files'
 import { LOOP_TRACK_INDICES, storedLoops } from '../practice/loops'
 import { getEntitlement, useProStore } from '../pro'
-import { subscribeToRecords } from '../records'
+import { getRecord, subscribeToRecords } from '../records'
 import { showToast } from '../toasts'
 
 export function bindLoops(client: EngineClient): () => void {
@@ -41,6 +43,10 @@ function bindTrack({ connection }: EngineClient, trackIndex: number): () => void
   void updateConnection()
   return combineCleanups(
     subscribeToRecords('loop', updateConnection),
+    subscribeToStoredMedia((contentHash) => {
+      const record = getRecord('loop', getLoopId(trackIndex + 1))
+      if (record?.contentHash === contentHash) void updateConnection()
+    }),
     useProStore.subscribe(updateConnection),
     () => {
       isBound = false

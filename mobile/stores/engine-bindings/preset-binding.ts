@@ -3,6 +3,8 @@ import { sendProgramTable, subscribeToProgramRequests } from '@tonekiln/engine/m
 import { selectScene } from '@tonekiln/rig/edits/scene-edits'
 import { findProgram } from '@tonekiln/rig/midi/programs'
 import type { Preset } from '@tonekiln/rig/model/preset'
+import { listContentHashes } from '@tonekiln/rig/model/preset-queries'
+import { subscribeToStoredMedia } from '@/db/media'
 import { combineCleanups } from '@/lib/combine-cleanups'
 import { describeError, runAction } from '@/lib/run-action'
 import { setPresetError } from '../audio'
@@ -75,6 +77,10 @@ export function bindPreset(client: EngineClient): () => void {
     }),
     useAuditionStore.subscribe(playOpenPreset),
     subscribeToRecords('modelFile', loadPresets),
+    subscribeToStoredMedia((contentHash) => {
+      if (listContentHashes(getPlayingPreset()).includes(contentHash)) void playOpenPreset()
+      schedulePreload()
+    }),
     subscribeToSetting(SETLIST_POSITION, loadPresets),
     subscribeToRecords('preset', schedulePreload),
     subscribeToRecords('bank', schedulePreload),

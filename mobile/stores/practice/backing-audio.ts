@@ -54,7 +54,35 @@ export function requestBackingAudio(request: AudioRequest | undefined): void {
   if (isEqual(request, previous.request)) return
   useBackingAudio.setState({ request }, true)
   previous.audio?.dispose()
-  if (!request) return
+  if (request) startLoading(request)
+}
+
+/** Loads the requested track again if its media is `contentHash` and the last load failed. */
+export function retryBackingAudio(contentHash: string): void {
+  const { request, errorMessage } = useBackingAudio.getState()
+  if (request?.contentHash !== contentHash || errorMessage === undefined) return
+  useBackingAudio.setState({ request }, true)
+  startLoading(request)
+}
+
+export function isBackingAudioLoading(): boolean {
+  const { request, audio, errorMessage } = useBackingAudio.getState()
+  return request !== undefined && !audio && errorMessage === undefined
+}
+
+/** Resolves once the requested track can play or has failed to load. */
+export async function waitForBackingAudio(): Promise<void> {
+  if (!isBackingAudioLoading()) return
+  await new Promise<void>((resolve) => {
+    const unsubscribe = useBackingAudio.subscribe(() => {
+      if (isBackingAudioLoading()) return
+      unsubscribe()
+      resolve()
+    })
+  })
+}
+
+function startLoading(request: AudioRequest): void {
   loadAudio(request).catch((error: unknown) => {
     if (isCurrent(request)) useBackingAudio.setState({ errorMessage: describeError(error) })
   })

@@ -1,4 +1,5 @@
-import { encodeSeek } from '@tonekiln/engine/practice/practice-commands'
+import { encodeAction, encodeSeek } from '@tonekiln/engine/practice/practice-commands'
+import { PracticeAction } from '@tonekiln/engine/protocol/practice'
 import { parseName } from '@tonekiln/rig/model/fields'
 import type { BackingTrack } from '@tonekiln/rig/model/practice'
 import type { BackingTrackEdit } from '@tonekiln/rig/practice/backing-track-edits'
@@ -6,7 +7,7 @@ import { requirePro } from '@tonekiln/rig/pro'
 import { create } from 'zustand'
 import { releaseMedia } from '@/db/media'
 import { getStreamSampleRate } from '../audio-files'
-import { requireEngineClient } from '../engine'
+import { findEngineClient, requireEngineClient } from '../engine'
 import { getEntitlement } from '../pro'
 import { deleteRecord, getRecord, updateRecords, useRecords } from '../records'
 import { usePracticeStatus } from './engine-status'
@@ -32,7 +33,7 @@ export function getPlayableTrack(): BackingTrack | undefined {
   return track && getEntitlement().isPro ? (draft ?? track) : undefined
 }
 
-/** Loads the track, stopped at its start. `undefined` unloads the current one. */
+/** Loads another track, stopped at its start. `undefined` unloads the current one. */
 export async function selectBackingTrack(selectedId: string | undefined): Promise<void> {
   if (selectedId !== undefined) requirePro('backingTracks', getEntitlement())
   useTrackSelection.setState({ selectedId, draft: undefined })
@@ -69,6 +70,11 @@ export async function deleteBackingTrack({ id, contentHash }: BackingTrack): Pro
 
 export function seekBackingTrack(seconds: number): void {
   requireEngineClient().connection.send([encodeSeek(seconds * getStreamSampleRate())])
+}
+
+/** Also stops it. */
+export function rewindBackingTrack(): void {
+  findEngineClient()?.connection.send([encodeAction(PracticeAction.StopBackingTrack)])
 }
 
 export function getPlayheadSeconds({ backingFrame } = usePracticeStatus.getState()): number {

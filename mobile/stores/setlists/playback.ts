@@ -7,7 +7,7 @@ import { UserError } from '@tonekiln/rig/user-error'
 import { z } from 'zod'
 import { combineCleanups } from '@/lib/combine-cleanups'
 import { findAdjacentPreset, openAdjacentPreset, openPreset } from '../editor'
-import { selectBackingTrack } from '../practice/backing-tracks'
+import { rewindBackingTrack, selectBackingTrack } from '../practice/backing-tracks'
 import { findWorkingPreset } from '../preset-queries'
 import { getEntitlement, useIsPro, useProStore } from '../pro'
 import type { RecordMap } from '../record-map'
@@ -65,7 +65,10 @@ export function followSongTracks(): () => void {
     const isLoaded =
       item?.id === loadedItem?.id && item?.backingTrackId === loadedItem?.backingTrackId
     loadedItem = item
-    if (item && !isLoaded) void selectBackingTrack(item.backingTrackId)
+    if (!item || isLoaded) return
+    // Selecting does nothing if the previous song had the same track.
+    rewindBackingTrack()
+    void selectBackingTrack(item.backingTrackId)
   }
 
   loadTrack()

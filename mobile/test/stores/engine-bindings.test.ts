@@ -14,6 +14,7 @@ import {
 } from '../../../engine/test/support/signals'
 import { startTestAudio } from '../support/test-audio'
 import { createPickedFile } from '../support/test-storage'
+import { getMediaPath, storeMedia } from '@/db/media'
 import { setMuted, useAudioStore } from '@/stores/audio'
 import { BUFFER_FRAMES, INPUT_CHANNEL, INPUT_SOURCE, SAMPLE_RATE } from '@/stores/audio-settings'
 import { applyEdit, applyLiveChange, undoEdit, useEditorStore } from '@/stores/editor'
@@ -126,6 +127,19 @@ describe('library files', () => {
     setChain(block)
     expect(await measureGainDb()).toBeCloseTo(0)
     await importLibraryFile({ name: 'Cabinet.wav', bytes })
+    await expect.poll(measureGainDb, POLLING).toBeLessThan(-20)
+  })
+
+  test.each([
+    ['is imported again', (bytes) => importLibraryFile({ name: 'Cabinet.wav', bytes })],
+    ['arrives by sync', (bytes) => storeMedia([bytes])],
+  ])('a file whose record lacks its media sounds when that %s', async (_, supplyMedia) => {
+    const { measureGainDb, services } = await startPlaying()
+    const { bytes, file, block } = await importCabinet()
+    await services.files.remove(getMediaPath(file.contentHash))
+    setChain(block)
+    await requireEngineClient().setPreset(useEditorStore.getState().preset)
+    await supplyMedia(bytes)
     await expect.poll(measureGainDb, POLLING).toBeLessThan(-20)
   })
 

@@ -1,12 +1,11 @@
 import { decodeWav } from '@tonekiln/engine/audio-file/decode-wav'
-import { encodeWav } from '@tonekiln/engine/audio-file/encode-wav'
 import { LoopState, PracticeAction } from '@tonekiln/engine/protocol/practice'
 import { createFrameSource } from '@tonekiln/engine/streaming/paged-audio'
 import { getLoopId } from '@tonekiln/rig/model/practice'
 import { ProRequiredError } from '@tonekiln/rig/pro'
-import { expect, test, vi } from 'vitest'
-import { listMediaHashes } from '@/db/media'
-import { setMuted, useAudioStore } from '@/stores/audio'
+import { expect, onTestFinished, test, vi } from 'vitest'
+import { getMediaPath, listMediaHashes, readMedia, storeMedia } from '@/db/media'
+import { useAudioStore } from '@/stores/audio'
 import { SAMPLE_RATE } from '@/stores/audio-settings'
 import { useEditorStore } from '@/stores/editor'
 import { useBackingAudio } from '@/stores/practice/backing-audio'
@@ -20,39 +19,15 @@ import { performAction, tapTempo, usePracticeStatus } from '@/stores/practice/en
 import { exportStems, getLoopSummary, setLoopMix, storedLoops } from '@/stores/practice/loops'
 import { setAccountUnlock } from '@/stores/pro'
 import { deleteRecord, getRecord, listRecords, saveRecord } from '@/stores/records'
+import { followSongTracks, startSetlist, stepSong } from '@/stores/setlists/playback'
+import { addSetlist, addSong, updateSong } from '@/stores/setlists/setlists'
 import { saveSetting } from '@/stores/settings'
 import { measurePeak } from '../../../engine/test/support/measurements'
 import { createSine } from '../../../engine/test/support/signals'
-import { startTestAudio } from '../support/test-audio'
+import { SONG_FILE, startPractice, TONE, WAIT_OPTIONS } from '../support/test-practice'
 import { createPickedFile } from '../support/test-storage'
 
 vi.mock('expo-router', () => ({ router: { navigate: vi.fn() } }))
-
-const TONE = createSine(440, { seconds: 1, amplitude: 0.2 })
-const SONG_FILE = createPickedFile('Song.wav', encodeWav({ sampleRate: 48_000, channels: [TONE] }))
-const WAIT_OPTIONS = { timeout: 20_000, interval: 5 }
-
-async function startPractice({ isPro = false, ...services } = {}) {
-  const app = await startTestAudio(undefined, services)
-  await setMuted(false)
-  await setAccountUnlock(isPro)
-  await Promise.all(storedLoops.map((loop) => loop.load(48_000)))
-  const listen = async () => measurePeak((await app.hardware.render(new Float32Array(2400)))[0])
-  const waitUntil = (isDone) => vi.waitUntil(async () => isDone(await listen()), WAIT_OPTIONS)
-  return {
-    ...app,
-    waitUntil,
-    waitForState: (trackIndex, state) =>
-      waitUntil(() => usePracticeStatus.getState().loops[trackIndex].state === state),
-    async record(trackIndex, samples = TONE) {
-      performAction(PracticeAction.RecordLoop, trackIndex)
-      await app.hardware.render(samples)
-      performAction(PracticeAction.RecordLoop, trackIndex)
-      await app.hardware.render(new Float32Array(TONE.length))
-      await storedLoops[trackIndex].save()
-    },
-  }
-}
 
 test('a loop whose record arrives from sync or a restore plays from its media', async () => {
   const app = await startPractice()
@@ -116,7 +91,7 @@ test('a loop keeps its duration at another sample rate, and its file stays as re
   await app.record(0)
   await saveSetting(SAMPLE_RATE, 96_000)
   await vi.waitUntil(() => useAudioStore.getState().format?.sampleRate === 96_000, WAIT_OPTIONS)
-  await app.waitForState(0, LoopState.Stopped)
+  await app.waitForState(0, LoopState.Playing)
   expect(usePracticeStatus.getState().loops[0].lengthSeconds).toBe(1)
   expect(listRecords('loop')).toMatchObject([{ sampleRate: 48_000 }])
 })
@@ -132,10 +107,7 @@ test('without Pro, a stored second track is silent and stays stored', async () =
 
 test('losing Pro stops a backing track, which stays stored', async () => {
   const app = await startPractice({ isPro: true })
-  await importTracks([SONG_FILE])
-  await app.waitUntil(() => useBackingAudio.getState().peaks)
-  performAction(PracticeAction.ToggleBackingTrack)
-  await app.waitUntil((peak) => peak > 0.09)
+  await app.playSong()
   await setAccountUnlock(false)
   const [output] = await app.hardware.render(new Float32Array(4800))
   expect(measurePeak(output.subarray(600))).toBe(0)
@@ -149,6 +121,40 @@ test('a track that is started while it still loads plays once it has', async () 
   void selectBackingTrack(listRecords('backingTrack')[0].id)
   performAction(PracticeAction.ToggleBackingTrack)
   expect(await app.waitUntil((peak) => peak > 0.09 && peak)).toBeCloseTo(0.1)
+})
+
+test('a selected track whose media arrives later can play', async () => {
+  const app = await startPractice({ isPro: true })
+  await importTracks([SONG_FILE])
+  const [{ id, contentHash }] = listRecords('backingTrack')
+  const bytes = await readMedia(contentHash)
+  await selectBackingTrack(undefined)
+  await app.services.files.remove(getMediaPath(contentHash))
+  await selectBackingTrack(id)
+  await app.waitUntil(() => useBackingAudio.getState().errorMessage)
+
+  await storeMedia([bytes])
+  performAction(PracticeAction.ToggleBackingTrack)
+  expect(await app.waitUntil((peak) => peak > 0.09 && peak)).toBeCloseTo(0.1)
+})
+
+test('the next song rewinds a track that it shares with this one', async () => {
+  const app = await startPractice({ isPro: true })
+  await importTracks([SONG_FILE])
+  const { id } = await addSetlist('Friday')
+  for (const index of [0, 1]) {
+    await addSong(id, useEditorStore.getState().preset.id)
+    const song = getRecord('setlist', id).items[index]
+    await updateSong(id, song.id, { backingTrackId: getPlayableTrack().id })
+  }
+  onTestFinished(followSongTracks())
+  await startSetlist(getRecord('setlist', id))
+  performAction(PracticeAction.ToggleBackingTrack)
+  await app.waitUntil(() => usePracticeStatus.getState().backingFrame > 0)
+
+  await stepSong(1)
+  await app.hardware.render(new Float32Array(2400))
+  expect(usePracticeStatus.getState()).toMatchObject({ isBackingPlaying: false, backingFrame: 0 })
 })
 
 test.each([

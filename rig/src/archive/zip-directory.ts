@@ -1,6 +1,6 @@
-import { strFromU8 } from 'fflate'
 import { MEGABYTE } from '../limits'
 import { sliceByteSource, type ByteSource } from './byte-source'
+import { decodeEntryName } from './zip-names'
 
 // Field offsets follow PKWARE's APPNOTE.TXT, section 4.3. fflate's streaming reader is no
 // substitute: it finds an entry's end by scanning for a signature, which long audio may contain.
@@ -21,6 +21,8 @@ const ZIP64_END_RECORD = { signature: 0x06064b50, size: 56 }
 const CENTRAL_HEADER = { signature: 0x02014b50, size: 46 }
 const LOCAL_HEADER = { signature: 0x04034b50, size: 30 }
 const ZIP64_EXTRA_ID = 1
+/** WinRAR, WinZip and 7-Zip repeat a name from any code page in this field, as UTF-8. */
+const UNICODE_PATH_EXTRA = { id: 0x7075, nameOffset: 5 }
 /** A 32-bit field with this value has its real value in the entry's ZIP64 extra field. */
 const ZIP64_PLACEHOLDER = 0xffff_ffff
 const ENCRYPTED_FLAG = 1
@@ -79,8 +81,9 @@ function parseDirectory(view: DataView): DirectoryEntry[] | undefined {
     const extraOffset = nameOffset + nameLength
     const extraLength = view.getUint16(offset + 30, true)
     if (extraOffset + extraLength > view.byteLength) return undefined
+    const extra = sliceView(view, extraOffset, extraLength)
     const entry = {
-      name: strFromU8(new Uint8Array(view.buffer, view.byteOffset + nameOffset, nameLength)),
+      name: readName(sliceView(view, nameOffset, nameLength), extra),
       method: view.getUint16(offset + 10, true),
       isEncrypted: (view.getUint16(offset + 8, true) & ENCRYPTED_FLAG) !== 0,
       crc32: view.getUint32(offset + 16, true),
@@ -88,7 +91,7 @@ function parseDirectory(view: DataView): DirectoryEntry[] | undefined {
       size: view.getUint32(offset + 24, true),
       headerOffset: view.getUint32(offset + 42, true),
     }
-    applyZip64Fields(entry, new DataView(view.buffer, view.byteOffset + extraOffset, extraLength))
+    applyZip64Fields(entry, extra)
     entries.push(entry)
     const commentLength = view.getUint16(offset + 32, true)
     offset = extraOffset + extraLength + commentLength
@@ -96,18 +99,40 @@ function parseDirectory(view: DataView): DirectoryEntry[] | undefined {
   return entries
 }
 
-/** `extra` is a sequence of fields, each with a 16-bit id and a 16-bit length. */
+function readName(headerName: DataView, extra: DataView): string {
+  const unicodePath = findExtraField(extra, UNICODE_PATH_EXTRA.id)
+  const unicodeName = unicodePath && getBytes(unicodePath).subarray(UNICODE_PATH_EXTRA.nameOffset)
+  return decodeEntryName(unicodeName?.length ? unicodeName : getBytes(headerName))
+}
+
 function applyZip64Fields(entry: DirectoryEntry, extra: DataView): void {
+  const values = findExtraField(extra, ZIP64_EXTRA_ID)
+  if (!values) return
   let offset = 0
-  while (offset + 4 <= extra.byteLength && extra.getUint16(offset, true) !== ZIP64_EXTRA_ID) {
-    offset += 4 + extra.getUint16(offset + 2, true)
-  }
-  offset += 4
   for (const field of ['size', 'packedSize', 'headerOffset'] as const) {
-    if (entry[field] !== ZIP64_PLACEHOLDER || offset + 8 > extra.byteLength) continue
-    entry[field] = readUint64(extra, offset)
+    if (entry[field] !== ZIP64_PLACEHOLDER || offset + 8 > values.byteLength) continue
+    entry[field] = readUint64(values, offset)
     offset += 8
   }
+}
+
+/** `extra` is a sequence of fields, each with a 16-bit id and a 16-bit length. */
+function findExtraField(extra: DataView, id: number): DataView | undefined {
+  let offset = 0
+  while (offset + 4 <= extra.byteLength) {
+    const length = Math.min(extra.getUint16(offset + 2, true), extra.byteLength - offset - 4)
+    if (extra.getUint16(offset, true) === id) return sliceView(extra, offset + 4, length)
+    offset += 4 + length
+  }
+  return undefined
+}
+
+function sliceView(view: DataView, offset: number, length: number): DataView {
+  return new DataView(view.buffer, view.byteOffset + offset, length)
+}
+
+function getBytes(view: DataView): Uint8Array {
+  return new Uint8Array(view.buffer, view.byteOffset, view.byteLength)
 }
 
 function readUint64(view: DataView, offset: number): number {

@@ -54,7 +54,7 @@ export async function openZip(
   return new Map(entries.map((entry) => [entry.name, entry]))
 }
 
-/** Keeps entries with equal names, which names in a legacy encoding can decode to. */
+/** Keeps entries with equal names, which the format allows. */
 export async function listZipEntries(source: ByteSource, options: ZipOptions): Promise<ZipEntry[]> {
   const { subject, maxBytes } = options
   if (source.size > maxBytes) throw new OversizedArchiveError(options)
