@@ -90,6 +90,7 @@ describe('a version 1 preset file', () => {
 
 test('a version 1 server database keeps its tone catalogue searchable', async () => {
   const user = await (await startReleasedServer()).signIn(EMAIL)
+  await user.put('/me/tone-library')
   expect((await user.get('/tones?q=noise')).data.tones).toMatchObject([{ name: 'Noise Cabinet' }])
 })
 
