@@ -2,6 +2,7 @@ import { cpSync } from 'node:fs'
 import { join } from 'node:path'
 import { HostParameter } from '@tonekiln/engine/protocol/automation'
 import { describe, expect, test } from 'vitest'
+import { measureErrorToSignalDecibels } from '../../engine/test/support/measurements'
 import { WAIT_OPTIONS } from './support/jack'
 import { createAmpRig, writeLibrary } from './support/library'
 import { measureGain, measureGainAt, startPlugin, TONE } from './support/plugin'
@@ -11,7 +12,9 @@ import {
   SECOND_SCENE_CONTROLLER,
   SECOND_SCENE_DECIBELS,
 } from './support/presets'
+import { readFirstChannel } from './support/reference-render'
 import { CLAP_PATH, startScriptedHost } from './support/scripted-host'
+import { HOST_STATE_V1, OUTPUT_V1_PATH, readStateText } from './support/state-fixture'
 
 const SECOND_SCENE_MESSAGE = { midi: [0xb0, SECOND_SCENE_CONTROLLER, 127] }
 
@@ -23,6 +26,23 @@ async function switchProgram(host, event, expectedGain) {
   await measureGain(host, event)
   await expect.poll(() => measureGain(host), WAIT_OPTIONS).toBeCloseTo(expectedGain, 1)
 }
+
+describe('a state of version 1, on a computer with an empty library', () => {
+  test('sounds as it did', async () => {
+    const { host } = await startPlugin({}, HOST_STATE_V1)
+    const expected = readFirstChannel(OUTPUT_V1_PATH)
+    const output = (await host.process(TONE)).output.subarray(-expected.length)
+    expect(measureErrorToSignalDecibels(output, expected)).toBeLessThan(-60)
+  })
+
+  test('is saved again with all of its content', async () => {
+    const { host } = await startPlugin({}, HOST_STATE_V1)
+    expect(JSON.parse(readStateText(await host.saveState()))).toMatchObject({
+      ...JSON.parse(readStateText(HOST_STATE_V1)),
+      version: expect.any(Number),
+    })
+  })
+})
 
 test('plays a state that arrives while it is active', async () => {
   const { host } = await startPlugin({ presets: [createGainPreset(0)] })

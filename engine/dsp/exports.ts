@@ -17,6 +17,9 @@ import { createArena } from './runtime/arena'
 import { inputBlocks, outputBlocks, setChannelCounts } from './runtime/channels'
 import { eventPacket, finishEventPacket } from './runtime/events'
 
+// Lets a native shell commit pages before the audio thread needs them.
+export { getArenaTop } from './runtime/arena'
+
 const commandPacket = new StaticArray<u8>(MAX_PACKET_BYTES)
 
 let engine: Engine | null = null

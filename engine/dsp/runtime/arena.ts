@@ -82,6 +82,11 @@ export function canAllocate(byteLength: i64): bool {
   return byteLength >= 0 && byteLength <= i64(cursorLimit) - i64(cursor)
 }
 
+/** The address above the last region. */
+export function getArenaTop(): usize {
+  return getGapStart(regionCount)
+}
+
 export function getArenaBytesInUse(): i32 {
   return i32(bytesInUse)
 }
