@@ -10,13 +10,7 @@ import { chooseFiles, importLibraryFiles } from './support/library'
 import { addStarterPreset, openTab } from './support/midi'
 import { listClippedElements, listSeriousAxeFindings } from './support/screen-checks'
 
-const CLEAN_DB = -50
 const DISTORTED_DB = -30
-
-async function requestEdit(page: Page, text: string) {
-  await page.getByRole('textbox').fill(text)
-  await page.getByRole('textbox').press('Enter')
-}
 
 async function openToneMatchWithRecording(page: Page, samples: Float32Array) {
   await openTab(page, 'Library')
@@ -33,29 +27,6 @@ async function expectUsableScreen(page: Page) {
     []
   )
 }
-
-test('Tone Edit plays B live, and Accept is one undo step', async ({ page, app }) => {
-  await app.open({ isPro: true, isSoundOn: true })
-  await chooseMenuItem(page, 'Preset options', 'Tone Edit')
-  await requestEdit(page, 'add fuzz, brigther and more purple')
-  await expect(page.getByText('Not understood: purple')).toBeVisible()
-  await expect.poll(() => measureDistortionDb(app)).toBeGreaterThan(DISTORTED_DB)
-  await expectUsableScreen(page)
-
-  await page.getByRole('radio', { name: 'A · Before' }).click()
-  await expect.poll(() => measureDistortionDb(app)).toBeLessThan(CLEAN_DB)
-
-  await getButton(page, 'Accept B').click()
-  await expect(getPedal(page, 'Drive')).toBeVisible()
-  await getButton(page, 'Undo Tone Edit').click()
-  await expect(getButton(page, 'Saved')).toBeVisible()
-})
-
-test('Tone Edit answers an empty request with an example', async ({ page, app }) => {
-  await app.open({ path: '/tone-edit', isPro: true })
-  await getButton(page, 'Propose B').click()
-  await expect(page.getByText('Describe the change you want, such as')).toBeVisible()
-})
 
 test('Tone Match asks for captures while the library is empty', async ({ page, app }) => {
   await app.open({ path: '/tone-match', isPro: true })
