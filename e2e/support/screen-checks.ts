@@ -1,7 +1,9 @@
-import { AxeBuilder } from '@axe-core/playwright'
 import type { Page } from '@playwright/test'
+import axeCore from 'axe-core'
 import { readdirSync } from 'node:fs'
 import { join, sep } from 'node:path'
+
+declare const axe: typeof axeCore
 
 const ROUTE_DIRECTORY = join(import.meta.dirname, '../../mobile/app')
 const CONTROL_SELECTOR =
@@ -16,9 +18,11 @@ export function listRoutePaths(): string[] {
 }
 
 export async function listSeriousAxeFindings(page: Page, ruleIds?: string[]): Promise<string[]> {
-  // Legacy mode skips the extra page that axe opens for frames, of which the app has none.
-  const builder = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] })
-  const { violations } = await (ruleIds ? builder.withRules(ruleIds) : builder).analyze()
+  if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axeCore.source)
+  const violations = await page.evaluate(
+    async (runOnly) => (await axe.run({ resultTypes: ['violations'], runOnly })).violations,
+    ruleIds
+  )
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
