@@ -13,7 +13,7 @@ const SILENCE_THRESHOLD = 1e-5
 const INPUT_HERTZ = 200
 
 /** Plays a held note through two full rigs while performing seeded actions at even intervals. */
-export async function playGig({ seconds, actionCount, seed = 1 }) {
+export async function playGig({ seconds, actionCount, seed = 1, onAction }) {
   const gig = await createGig()
   const input = createSine(INPUT_HERTZ, { seconds: seconds / actionCount })
   const monitor = createOutputMonitor()
@@ -23,6 +23,7 @@ export async function playGig({ seconds, actionCount, seed = 1 }) {
     await GIG_ACTIONS[actionName](gig, first, second)
     monitor.inspect(await gig.engine.play(input))
     arenaBytes.push(gig.engine.client.connection.arenaBytesInUse)
+    onAction?.(arenaBytes.length)
   }
   return { ...monitor.getResult(), faults: gig.faults, arenaBytes }
 }
