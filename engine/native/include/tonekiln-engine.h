@@ -39,6 +39,13 @@ typedef struct {
   size_t byte_length;
 } TonekilnMidi;
 
+/** An instance's memory. Nothing above `used_bytes` is allocated. */
+typedef struct {
+  void* start;
+  size_t used_bytes;
+  size_t total_bytes;
+} TonekilnMemory;
+
 /**
  * A real-time instance touches its whole arena now, starts muted and refuses tasks. Returns NULL if
  * an argument is out of range, the memory is not available or the CPU is not supported.
@@ -87,6 +94,15 @@ bool tonekiln_process(TonekilnEngine* engine, const TonekilnBlock* block);
  */
 bool tonekiln_take_control(TonekilnEngine* engine, uint32_t slot_index, uint32_t control_index,
                            float* value);
+
+/**
+ * [audio] Whether, since the last call, the instance has trapped, queued an event other than
+ * meters, or filled half of its event queue. A control thread can sleep until then.
+ */
+bool tonekiln_take_event_signal(TonekilnEngine* engine);
+
+/** [any thread] As of the last command whose events have been queued. */
+TonekilnMemory tonekiln_get_memory(const TonekilnEngine* engine);
 
 /** [any thread] The reason for which the instance trapped, or NULL. A trap is final. */
 const char* tonekiln_get_trap(const TonekilnEngine* engine);

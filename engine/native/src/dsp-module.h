@@ -26,6 +26,10 @@ class DspModule {
   /** Returns the byte length of the packet in the event buffer. */
   size_t take_events();
 
+  /** Its address and size are constant after `initialize`. */
+  const wasm_rt_memory_t& get_memory() const { return instance_->w2c_memory; }
+  size_t get_used_bytes() const { return w2c_dsp_getArenaTop(instance_); }
+
   bool process(const TonekilnBlock& block);
   void record_process_time(float milliseconds);
 

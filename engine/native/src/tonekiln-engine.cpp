@@ -23,6 +23,8 @@ struct TonekilnEngine {
   std::mutex midi_mutex;
   std::mutex event_mutex;
   std::atomic<bool> is_module_in_use{false};
+  std::atomic<bool> has_event_signal{false};
+  std::atomic<size_t> used_bytes{0};
   std::atomic<wasm_rt_trap_t> trap{WASM_RT_TRAP_NONE};
 };
 
@@ -44,9 +46,21 @@ bool is_cpu_supported() {
 template <typename Function>
 bool try_use_module(TonekilnEngine& engine, Function function) {
   if (engine.is_module_in_use.exchange(true, std::memory_order_acquire)) return false;
-  if (engine.trap == WASM_RT_TRAP_NONE) engine.trap = tonekiln::catch_trap(function);
+  if (engine.trap == WASM_RT_TRAP_NONE) {
+    engine.trap = tonekiln::catch_trap(function);
+    if (engine.trap != WASM_RT_TRAP_NONE) engine.has_event_signal = true;
+  }
   engine.is_module_in_use.store(false, std::memory_order_release);
   return engine.trap == WASM_RT_TRAP_NONE;
+}
+
+bool has_only_meters(const uint8_t* packet, size_t byte_length) {
+  tonekiln::MessageHeader header;
+  for (size_t offset = 0; offset < byte_length; offset += sizeof(header) + header.payload_bytes) {
+    std::memcpy(&header, packet + offset, sizeof(header));
+    if (header.code != TONEKILN_OUTPUT_EVENT_METERS) return false;
+  }
+  return true;
 }
 
 /** Returns false if the queue filled up before the module ran out of events. */
@@ -54,8 +68,12 @@ bool queue_events(TonekilnEngine& engine) {
   while (engine.events.has_room(TONEKILN_MAX_PACKET_BYTES)) {
     const size_t byte_length = engine.module.take_events();
     if (byte_length == 0) return true;
-    engine.plugin_controls.read_events(engine.module.get_event_buffer(), byte_length);
-    engine.events.push(engine.module.get_event_buffer(), byte_length);
+    const uint8_t* packet = engine.module.get_event_buffer();
+    engine.used_bytes = engine.module.get_used_bytes();
+    engine.plugin_controls.read_events(packet, byte_length);
+    engine.events.push(packet, byte_length);
+    const bool is_half_full = !engine.events.has_room(2 * TONEKILN_MAX_PACKET_BYTES);
+    if (is_half_full || !has_only_meters(packet, byte_length)) engine.has_event_signal = true;
   }
   return false;
 }
@@ -166,6 +184,15 @@ bool tonekiln_process(TonekilnEngine* engine, const TonekilnBlock* block) {
 bool tonekiln_take_control(TonekilnEngine* engine, uint32_t slot_index, uint32_t control_index,
                            float* value) {
   return engine->plugin_controls.take_value(slot_index, control_index, *value);
+}
+
+bool tonekiln_take_event_signal(TonekilnEngine* engine) {
+  return engine->has_event_signal.exchange(false);
+}
+
+TonekilnMemory tonekiln_get_memory(const TonekilnEngine* engine) {
+  const wasm_rt_memory_t& memory = engine->module.get_memory();
+  return {memory.data, engine->used_bytes, static_cast<size_t>(memory.size)};
 }
 
 const char* tonekiln_get_trap(const TonekilnEngine* engine) {
