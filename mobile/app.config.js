@@ -71,7 +71,16 @@ module.exports = {
         dark: { backgroundColor: COLORS.dark.background },
       },
     ],
-    require.resolve('./plugins/with-android-targets'),
+    [
+      'expo-build-properties',
+      {
+        // An app that is built with Xcode 27 does not launch without the scene life cycle.
+        ios: { enableSceneSupport: true },
+        // Android 12 finds Bluetooth MIDI without a location permission. The engine needs 64 bits.
+        android: { minSdkVersion: 31, buildArchs: ['arm64-v8a', 'x86_64'] },
+      },
+    ],
+    require.resolve('./plugins/with-bluetooth-scan'),
     require.resolve('./plugins/with-file-types'),
     require.resolve('./plugins/with-keyboard-hotplug'),
     require.resolve('./plugins/with-native-engine'),

@@ -4,6 +4,11 @@ import { midiModule } from '@/modules/tonekiln-audio'
 import { explainFailure } from '../explain-failure'
 import type { MidiService } from './midi-service'
 
+const PAIRING_FAILURE = Platform.select({
+  android: 'Turn on Bluetooth and Location, then try again.',
+  default: "Bluetooth isn't available right now.",
+})
+
 /** Neither system has a permission for MIDI itself. */
 export function createMidiService(): MidiService {
   return {
@@ -25,9 +30,12 @@ export function createMidiService(): MidiService {
 async function pairBluetoothDevice(): Promise<void> {
   // The picker of iOS asks for its permission itself.
   if (Platform.OS === 'android') {
-    const result = await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT')
-    if (result !== 'granted')
+    const results = await PermissionsAndroid.requestMultiple([
+      'android.permission.BLUETOOTH_CONNECT',
+      'android.permission.BLUETOOTH_SCAN',
+    ])
+    if (Object.values(results).some((result) => result !== 'granted'))
       throw new UserError('Allow "Nearby devices" for Tonekiln in the system settings.')
   }
-  await explainFailure(midiModule.pairBluetoothDevice(), "Bluetooth isn't available right now.")
+  await explainFailure(midiModule.pairBluetoothDevice(), PAIRING_FAILURE)
 }

@@ -68,6 +68,18 @@ describe('prebuild of the staging variant', () => {
     })
   })
 
+  test('adopts the scene life cycle, which iOS 27 requires at launch', () => {
+    expect(plist.parse(readOutput('ios/TonekilnBeta/Info.plist'))).toHaveProperty(
+      'UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication'
+    )
+  })
+
+  test("has the entitlement that lists other makers' Audio Units", () => {
+    expect(plist.parse(readOutput('ios/TonekilnBeta/TonekilnBeta.entitlements'))).toMatchObject({
+      'inter-app-audio': true,
+    })
+  })
+
   test('targets iPhone and iPad', () => {
     expect(readOutput('ios/TonekilnBeta.xcodeproj/project.pbxproj')).toContain(
       'TARGETED_DEVICE_FAMILY = "1,2"'
@@ -88,6 +100,19 @@ describe('prebuild of the staging variant', () => {
   ])('puts %s in the Android manifest', (entry) => {
     expect(readOutput('android/app/src/main/AndroidManifest.xml')).toContain(entry)
   })
+
+  test('lets Android scan for Bluetooth devices without the location', () => {
+    expect(readOutput('android/app/src/main/AndroidManifest.xml')).toContain(
+      '"android.permission.BLUETOOTH_SCAN" android:usesPermissionFlags="neverForLocation"'
+    )
+  })
+
+  test.each(['android.minSdkVersion=31', 'reactNativeArchitectures=arm64-v8a,x86_64'])(
+    'sets the Gradle property %s',
+    (property) => {
+      expect(readOutput('android/gradle.properties').split('\n')).toContain(property)
+    }
+  )
 
   test('keeps the Android activity when a keyboard connects', () => {
     expect(readOutput('android/app/src/main/AndroidManifest.xml')).toMatch(
