@@ -30,6 +30,21 @@ test('Tone Edit plays B live, and Accept is one undo step', async ({ page, app }
   await expect(getButton(page, 'Saved')).toBeVisible()
 })
 
+test('a further request refines B, and Reject leaves no trace', async ({ page, app }) => {
+  await app.open({ isPro: true, isSoundOn: true })
+  await chooseMenuItem(page, 'Preset options', 'Tone Edit')
+  await requestEdit(page, 'add fuzz')
+  await expect(page.getByText('“add fuzz”')).toBeVisible()
+  await requestEdit(page, 'darker')
+  await expect(page.getByText('“darker”')).toBeVisible()
+  await expect.poll(() => measureDistortionDb(app)).toBeGreaterThan(DISTORTED_DB)
+
+  await getButton(page, 'Reject').click()
+  await expect.poll(() => measureDistortionDb(app)).toBeLessThan(CLEAN_DB)
+  await page.goBack()
+  await expect(getButton(page, 'Saved')).toBeVisible()
+})
+
 test('Tone Edit answers an empty request with an example', async ({ page, app }) => {
   await app.open({ path: '/tone-edit', isPro: true })
   await getButton(page, 'Propose B').click()

@@ -1,128 +1,164 @@
-import type { Token } from './tokenize'
+import {
+  COMPLAINT_ROLES,
+  DIRECTION_ROLES,
+  hasEffect,
+  hasFault,
+  hasForm,
+  hasPhrase,
+  hasRole,
+  isBoundary,
+  isRole,
+  isTopic,
+  selectTokens,
+  splitTokens,
+  type Role,
+  type Token,
+} from './tokens'
 
-export type Polarity = 'more' | 'less' | 'remove' | 'keep'
+const PREDICATE_ROLES: Role[] = [...DIRECTION_ROLES, ...COMPLAINT_ROLES, 'keep']
+const OPENING_ROLES: Role[] = [
+  ...(['raise', 'lower', 'less', 'remove', 'remedy', 'excess', 'lack', 'keep'] as const),
+  ...(['wish', 'adjust', 'negation', 'denial', 'resemblance'] as const),
+]
+const NEUTRAL_ROLES: Role[] = ['filler', 'definite', 'preposition', 'context', 'quantity']
 
-export interface Clause {
-  tokens: Token[]
-  /** Undefined if an unknown word may have said what to do. */
-  polarity?: Polarity
+/** Splits a request into clauses that each hold a topic and all that is said about it. */
+export function splitClauses(tokens: Token[]): Token[][] {
+  const groups = splitTokens(tokens, isBoundary).flatMap((group) =>
+    splitTokens(group, startsClause)
+  )
+  const clauses = joinFragments(groups).filter((clause, index) => !isAside(clause, index))
+  return shareSubjects(sharePredicates(clauses))
 }
 
-type Role = Token['role']
-
-const TOPIC_ROLES: Role[] = ['subject', 'description', 'quantity']
-const OPENING_ROLES: Role[] = ['raise', 'lower', 'down', 'remove', 'lack', 'keep']
-const VERB_POLARITIES: Partial<Record<Role, Polarity>> = {
-  raise: 'more',
-  lower: 'less',
-  remove: 'remove',
-}
-
-export function splitClauses(tokens: Token[]): Clause[] {
-  const groups: Token[][] = [[]]
-  tokens.forEach((token, index) => {
-    if (startsClause(token, groups[groups.length - 1], tokens.slice(index + 1))) groups.push([])
-    groups[groups.length - 1].push(token)
-  })
-  const topics = joinDirections(groups)
-  const stated = topics.map((group) => readStatedPolarity(group, topics.length > 1))
-  return topics.map((group, index) => ({
-    tokens: group,
-    polarity: stated[index] ?? findSharedPolarity(topics, stated, index) ?? inferPolarity(group),
-  }))
-}
-
-export function readStatedPolarity(
-  tokens: Token[],
-  hasOtherClauses: boolean
-): Polarity | undefined {
-  if (hasRole(tokens, 'negation', 'without')) return readNegatedPolarity(tokens, hasOtherClauses)
-  if (hasRole(tokens, 'lack')) return 'more'
-  if (hasRole(tokens, 'excess') && tokens.at(-1)?.text !== 'too') return 'less'
-  if (hasRole(tokens, 'down')) return 'less'
-  if (hasForm(tokens, 'comparative')) return 'more'
-  if (hasRole(tokens, 'up') && !hasFault(tokens)) return 'more'
-  if (hasRole(tokens, 'keep')) return 'keep'
-  return tokens.map(({ role }) => VERB_POLARITIES[role]).find(Boolean)
-}
-
-export function hasRole(tokens: Token[], ...roles: Role[]): boolean {
-  return tokens.some(({ role }) => roles.includes(role))
-}
-
-export function selectTokens<Selected extends Role>(tokens: Token[], role: Selected) {
-  return tokens.filter((token): token is Extract<Token, { role: Selected }> => token.role === role)
-}
-
-/** Also splits "more bass less treble", where only a second verb marks the second clause. */
+/** Finds the second clause in "more bass less treble" and "less bass for a tighter sound". */
 function startsClause(token: Token, current: Token[], following: Token[]): boolean {
-  if (hasRole([token], 'separator', 'conjunction', 'without')) return true
-  if (!OPENING_ROLES.includes(token.role) || !hasRole(current, 'subject', 'description'))
+  const isComplete = current.some(isTopic) && hasRole(current, ...PREDICATE_ROLES, 'description')
+  if (!isComplete || !following.some(isTopic))
+    return startsParticleClause(token, current, following)
+  if (token.role === 'purpose') return true
+  if (hasPhrase([token], 'for', 'to'))
+    return hasRole(following, 'description') || hasRole(current, 'replace')
+  // In "the long reverb is too loud", the predicate is still to come.
+  if (isRole(current.at(-1), 'statement', 'size')) return false
+  if (token.role === 'excess' && !hasRole(current, ...PREDICATE_ROLES) && hasForm(current, 'noun'))
     return false
-  if (!hasRole(current, ...OPENING_ROLES, 'excess', 'description')) return false
-  const next = following.find(({ role }) => role !== 'filler' && role !== 'size')
-  return next !== undefined && TOPIC_ROLES.includes(next.role) && token.text !== 'off'
+  const opening = [token, ...following].find((next) => !isRole(next, 'size', 'indefinite'))
+  if (hasPhrase([token], 'its', 'im', 'theres')) return true
+  if (isRole(opening, ...OPENING_ROLES)) return !['off', 'back'].includes(opening?.phrase ?? '')
+  return startsParticleClause(token, current, following)
 }
 
-/** Drops the groups without a topic, but joins those as in "nice reverb, just a bit less". */
-function joinDirections(groups: Token[][]): Token[][] {
-  const topics: Token[][] = []
-  for (const group of groups) {
-    const previous = topics.at(-1) ?? []
-    if (hasRole(group, ...TOPIC_ROLES, 'lowCut', 'highCut')) topics.push(group)
-    else if (hasRole(group, 'up', 'down') && !hasRole(previous, 'description'))
-      previous.push(...group)
-  }
-  return topics
-}
-
-function readNegatedPolarity(tokens: Token[], hasOtherClauses: boolean): Polarity {
-  if (hasRole(tokens, 'enough') || tokens.some(({ text }) => text === 'doesnt')) return 'more'
-  const forbidsChange =
-    hasRole(tokens, 'raise', 'lower', 'remove', 'up', 'down', 'change', 'wish', 'keep') ||
-    hasForm(tokens, 'comparative')
-  if (forbidsChange) return 'keep'
-  if (hasRole(tokens, 'without') && !hasRole(tokens, 'description', 'excess')) return 'remove'
-  if (hasRole(tokens, 'statement'))
-    return hasFault(tokens) || hasRole(tokens, 'excess', 'without') ? 'keep' : 'more'
-  // In "brighter but not harsh", the second clause sets a limit and asks for nothing.
-  return hasOtherClauses ? 'keep' : 'less'
-}
-
-/** "Less bass and treble" and "turn bass and treble down" state one polarity for both clauses. */
-function findSharedPolarity(
-  topics: Token[][],
-  stated: (Polarity | undefined)[],
-  index: number
-): Polarity | undefined {
-  const isJoined = (clauseIndex: number) => topics[clauseIndex]?.[0].role === 'conjunction'
-  if (isJoined(index + 1) && hasRole(topics[index + 1].slice(-1), 'up', 'down', 'remove')) {
-    return hasRole(topics[index], 'description') ? undefined : stated[index + 1]
-  }
-  if (index === 0 || !isJoined(index) || hasRole(topics[index], 'wish')) return undefined
-  const previous = topics[index - 1]
-  if (hasForm(previous, 'adjective') !== hasForm(topics[index], 'adjective')) return undefined
+/** Finds the second clause in "bass up treble down". */
+function startsParticleClause(token: Token, current: Token[], following: Token[]): boolean {
+  const isParticle = (other?: Token) => isRole(other, 'up', 'down', 'remove')
   return (
-    stated[index - 1] ?? findSharedPolarity(topics, stated, index - 1) ?? inferPolarity(previous)
+    token.role === 'subject' &&
+    hasRole(current, 'subject') &&
+    isParticle(current.at(-1)) &&
+    isParticle(following[0])
   )
 }
 
-function inferPolarity(tokens: Token[]): Polarity | undefined {
-  const isWish = hasRole(tokens, 'wish') && !hasRole(tokens, 'statement')
-  const isComplaint =
-    hasRole(tokens, 'statement') || selectTokens(tokens, 'size').some(({ isHedge }) => isHedge)
-  if (selectTokens(tokens, 'quantity').some(({ isSigned }) => isSigned)) return 'more'
-  if (hasFault(tokens)) return isWish && hasForm(tokens, 'adjective') ? 'more' : 'less'
-  if (isComplaint && !isWish && hasForm(tokens, 'adjective')) return 'less'
-  const isUnclear =
-    hasRole(tokens, 'statement') || (hasRole(tokens, 'unknown') && !hasForm(tokens, 'adjective'))
-  return isUnclear ? undefined : 'more'
+/** A group without a topic belongs to the clause before it: "nice reverb, just a bit less". */
+function joinFragments(groups: Token[][]): Token[][] {
+  const clauses: Token[][] = []
+  for (const group of groups) {
+    const previous = clauses.at(-1)
+    if (group.some(isTopic)) clauses.push(group)
+    else if (previous) clauses[clauses.length - 1] = appendFragment(previous, group)
+  }
+  return clauses
 }
 
-function hasForm(tokens: Token[], form: 'adjective' | 'comparative'): boolean {
-  return selectTokens(tokens, 'description').some((description) => description.form === form)
+function appendFragment(clause: Token[], fragment: Token[]): Token[] {
+  const hasDirection = (tokens: Token[]) => hasRole(tokens, ...DIRECTION_ROLES, ...COMPLAINT_ROLES)
+  if (hasRole(fragment, 'negation', 'unknown') && !hasRole(fragment, 'enough')) return clause
+  if (
+    hasDirection(fragment) &&
+    !hasDirection(clause) &&
+    !hasForm(clause, 'adjective', 'comparative', 'verb') &&
+    !hasFault(clause)
+  )
+    return [...clause.filter((token) => !isRole(token, 'keep', 'praise')), ...fragment]
+  return [...clause, ...fragment.filter((token) => isRole(token, 'size', 'quantity'))]
 }
 
-function hasFault(tokens: Token[]): boolean {
-  return selectTokens(tokens, 'description').some(({ isFault }) => isFault)
+/** A reason or an occasion asks for nothing: "so it sits better", "the drummer is loud". */
+function isAside(clause: Token[], index: number): boolean {
+  const [first, second] = clause.filter((token) => !isBoundary(token) && token.role !== 'definite')
+  if (first.role === 'bystander' && isRole(second, 'statement')) return true
+  const isPurpose = first.role === 'purpose' || hasPhrase([first], 'for', 'to')
+  if (first.phrase === 'than') return true
+  return index > 0 && isPurpose && !hasRole(clause, ...DIRECTION_ROLES) && !hasEffect(clause)
+}
+
+/** "Less bass and treble" and "the delay and reverb are too loud" say one thing about two topics. */
+function sharePredicates(clauses: Token[][]): Token[][] {
+  const isListed = (index: number): boolean =>
+    index > 0 &&
+    index < clauses.length &&
+    (clauses[index][0].role === 'conjunction' ||
+      (clauses[index][0].phrase === ',' && isListed(index + 1)))
+  const shared = [...clauses]
+  for (let index = shared.length - 2; index >= 0; index--) {
+    if (isListed(index + 1) && takesNextPredicate(shared[index], shared[index + 1]))
+      shared[index] = [
+        ...shared[index],
+        ...shared[index + 1].filter(({ role }) => role !== 'subject'),
+      ]
+  }
+  for (let index = 1; index < shared.length; index++) {
+    if (isListed(index) && takesPreviousPredicate(shared[index], shared[index - 1]))
+      shared[index] = [...listPredicate(shared[index - 1], shared[index]), ...shared[index]]
+  }
+  return shared
+}
+
+function takesNextPredicate(clause: Token[], next: Token[]): boolean {
+  const nextOpening = next.find((token) => !isBoundary(token) && token.role !== 'definite')
+  return isRole(nextOpening, 'subject') && hasOnlyRoles(clause, 'subject', 'wish', 'adjust')
+}
+
+function takesPreviousPredicate(clause: Token[], previous: Token[]): boolean {
+  if (!hasOnlyRoles(clause, 'subject', 'description') || hasForm(clause, 'comparative', 'verb'))
+    return false
+  if (selectTokens(clause, 'quantity').some(({ isSigned }) => isSigned)) return false
+  return hasForm(clause, 'adjective') === hasForm(previous, 'adjective')
+}
+
+/** What `source` says about its topic, without what `target` says itself. */
+function listPredicate(source: Token[], target: Token[]): Token[] {
+  return source.filter((token) => {
+    if (token.role === 'description')
+      return token.aspect && hasRole(source, 'subject') && !hasRole(target, 'description')
+    if (token.role === 'quantity')
+      return (
+        token.unit === 'decibels' &&
+        !selectTokens(target, 'quantity').some(({ unit }) => unit === 'decibels')
+      )
+    return !isTopic(token)
+  })
+}
+
+/** "Add a delay and make it long" and "I love the reverb but it's too loud" describe the effect. */
+function shareSubjects(clauses: Token[][]): Token[][] {
+  return clauses.map((clause, index) => {
+    const previous = clauses[index - 1] ?? []
+    const [description] = selectTokens(clause, 'description')
+    if (!description?.aspect || hasRole(clause, 'subject') || !hasEffect(previous)) return clause
+    const refersBack =
+      Object.keys(description.moves).length === 0 ||
+      (clause[0].phrase === 'with' && description.phrase === 'depth') ||
+      (hasRole(previous, 'keep', 'praise') && hasRole(clause, ...COMPLAINT_ROLES))
+    const subjects = selectTokens(previous, 'subject').map((subject) => ({
+      ...subject,
+      values: undefined,
+    }))
+    return refersBack ? [...subjects, ...clause] : clause
+  })
+}
+
+function hasOnlyRoles(tokens: Token[], ...roles: Role[]): boolean {
+  return tokens.every((token) => isBoundary(token) || isRole(token, ...roles, ...NEUTRAL_ROLES))
 }

@@ -6,7 +6,8 @@ import type { EditStep } from './edit-traits'
 import { DECIBELS_PER_AMOUNT, type FilterIntent, type Intent, type Outcome } from './intents'
 import type { EditContext } from './measure-trait'
 import { isZone, ZONES, type ZoneDefinition } from './qualities'
-import { addEq, changeExistingEq, setCabinetCut, turnAmpControl } from './spectrum-edits'
+import { addEq, changeExistingEq, setCabinetCut } from './spectrum-edits'
+import { turnKnob } from './trait-edits'
 
 /** `missingDb` is how far the range still is from its goal. */
 type Control = (preset: Preset, missingDb: number) => Preset
@@ -17,13 +18,15 @@ interface Goal {
   range: FrequencyRange
   changeDb: number
   controls: Control[]
+  /** Tried after all goals have had their turn, by when an EQ may have been added. */
+  finalControls: Control[]
   isImplied?: boolean
   /** The player gave the values, so exactly one control is used. */
   isExact?: boolean
 }
 
-const KEEP_TOLERANCE_DB = 0.7
-const MIN_PROGRESS_DB = 0.25
+const KEEP_TOLERANCE_DB = 0.5
+const MIN_PROGRESS_DB = 0.15
 /** A goal counts as reached at this fraction of its change. */
 const SUFFICIENT_FRACTION = 0.65
 /** About what a second-order cut takes from the octave beyond its corner. */
@@ -48,18 +51,17 @@ export async function editSpectrum(
     spectrumDb:
       preset === reference ? referenceDb : await analyzer.measurePresetSpectrum(preset, riff),
   }
-  const anchorBands = listAnchorBands(goals)
-  function measureChange(spectrumDb: number[], { range }: Goal): number {
+  function measureChange(spectrumDb: number[], goal: Goal): number {
     const changesDb = subtractValues(spectrumDb, referenceDb)
-    const anchorChangesDb = anchorBands.map((band) => changesDb[band])
+    const anchorChangesDb = listAnchorBands(goal, goals).map((band) => changesDb[band])
     return (
-      computeMean(selectBands(changesDb, range)) -
-      (anchorBands.length > 0 ? computeMedian(anchorChangesDb) : 0)
+      computeMean(selectBands(changesDb, goal.range)) -
+      (anchorChangesDb.length > 0 ? computeMedian(anchorChangesDb) : 0)
     )
   }
 
-  for (const goal of goals) {
-    for (const control of goal.controls) {
+  async function pursueGoal(goal: Goal, controls: Control[]): Promise<void> {
+    for (const control of controls) {
       const changeDb = measureChange(current.spectrumDb, goal)
       if (!goal.isExact && isReached(goal, changeDb)) break
       const missingDb = Math.round((goal.changeDb - changeDb) * 10) / 10
@@ -72,6 +74,9 @@ export async function editSpectrum(
       if (goal.isExact) break
     }
   }
+
+  for (const goal of goals) await pursueGoal(goal, goal.controls)
+  for (const goal of goals) await pursueGoal(goal, goal.finalControls)
   const outcomes = goals.flatMap((goal) =>
     describeGoal(goal, measureChange(current.spectrumDb, goal))
   )
@@ -93,27 +98,34 @@ function listGoals(intents: Intent[]): Goal[] {
     .sort((first, second) => getRank(first) - getRank(second))
 }
 
-/** The bands that no goal moves. B is matched in level, so only a change against them is heard. */
-function listAnchorBands(goals: Goal[]): number[] {
+/**
+ * B is matched in level, so a range is heard to move only against the bulk of the spectrum: all
+ * bands but those that other requested goals move the same way.
+ */
+function listAnchorBands(goal: Goal, goals: Goal[]): number[] {
   const bands = [...BAND_FREQUENCIES.keys()]
-  const movedBands = goals.flatMap(({ range, changeDb }) =>
-    changeDb === 0 ? [] : selectBands(bands, range)
+  const parallelBands = goals
+    .filter((other) => other !== goal && !other.isImplied && other.changeDb * goal.changeDb > 0)
+    .flatMap(({ range }) => selectBands(bands, range))
+  const ownBands = selectBands(bands, goal.range)
+  return selectBands(bands).filter(
+    (band) => ownBands.includes(band) || !parallelBands.includes(band)
   )
-  return selectBands(bands).filter((band) => !movedBands.includes(band))
 }
 
 function createZoneGoal(zone: ZoneDefinition, changeDb: number, isImplied = false): Goal {
-  const { label, range, ampParameterId, shape, frequency } = zone
-  const turnAmp: Control = (preset, gain) =>
-    ampParameterId ? turnAmpControl(preset, ampParameterId, gain) : preset
-  // A tone stack delivers less than its knob says, so it gets a second turn.
-  const controls: Control[] = [
-    turnAmp,
-    turnAmp,
-    (preset, gain) => changeExistingEq(preset, { shape, frequency, gain }),
+  const { label, range, knobs, shape, frequency } = zone
+  const changeEq: Control = (preset, gain) => changeExistingEq(preset, { shape, frequency, gain })
+  const controls = [
+    ...knobs.map(
+      (knob): Control =>
+        (preset, missingDb) =>
+          turnKnob(preset, knob, missingDb)
+    ),
+    changeEq,
   ]
   if (!isImplied) controls.push((preset, gain) => addEq(preset, { shape, frequency, gain }))
-  return { label, range, changeDb, controls, isImplied }
+  return { label, range, changeDb, controls, finalControls: [changeEq], isImplied }
 }
 
 function createFilterGoal(filter: FilterIntent): Goal {
@@ -123,6 +135,7 @@ function createFilterGoal(filter: FilterIntent): Goal {
     controls: [setCabinetCut, changeExistingEq, addEq].map(
       (edit) => (preset: Preset) => edit(preset, filter)
     ),
+    finalControls: [],
     isExact: true,
   }
   if (shape === 'bell')

@@ -3,9 +3,9 @@ import { matchLevel, measureAudibleRmsDb } from '../analysis/match-level'
 import { runAnalysis, type RenderEnvironment } from '../analysis/tone-analyzer'
 import type { JobContext } from '../jobs/job-context'
 import { editSpectrum } from './edit-spectrum'
-import { adjustTrait, enableTrait, removeTrait, type EditStep } from './edit-traits'
+import { adjustTrait, enableTrait, keepTrait, removeTrait, type EditStep } from './edit-traits'
 import { DECIBELS_PER_AMOUNT, type Intent, type Outcome } from './intents'
-import { measureTrait, type EditContext } from './measure-trait'
+import type { EditContext } from './measure-trait'
 import { isTrait, TRAITS } from './qualities'
 
 export interface ToneEditRequest extends RenderEnvironment {
@@ -19,7 +19,7 @@ export interface ToneEditResult extends EditStep {
   levelChangeDb: number
 }
 
-const KEEP_TOLERANCE_DB = 1.5
+type Stage = (preset: Preset) => EditStep | Promise<EditStep>
 
 export function editTone(
   request: ToneEditRequest,
@@ -27,65 +27,44 @@ export function editTone(
 ): Promise<ToneEditResult> {
   const { preset: original, intents, riff } = request
   return runAnalysis(request, jobContext, async (analyzer) => {
-    const context = { analyzer, riff }
     const originalRmsDb = await measureAudibleRmsDb(analyzer, original, riff)
     const outcomes: Outcome[] = []
     let preset = original
-    for (const [index, intent] of intents.entries()) {
-      const step = await applyTraitIntent(preset, intent, context)
+    const stages = listStages(original, intents, { analyzer, riff })
+    for (const [index, runStage] of stages.entries()) {
+      // Measuring the original and matching the level count as a stage each.
+      jobContext.reportProgress((index + 1) / (stages.length + 2))
+      const step = await runStage(preset)
       preset = step.preset
       outcomes.push(...step.outcomes)
-      jobContext.reportProgress((index + 1) / (intents.length + 1))
     }
-    const equalized = await editSpectrum(preset, original, intents, context)
-    outcomes.push(
-      ...equalized.outcomes,
-      ...(await checkKeptTraits(original, equalized.preset, intents, context))
-    )
+    jobContext.reportProgress((stages.length + 1) / (stages.length + 2))
     const requestedChangeDb = readLevelChangeDb(intents)
-    const levelled = await matchLevel(
-      analyzer,
-      equalized.preset,
-      riff,
-      originalRmsDb + requestedChangeDb
-    )
+    const levelled = await matchLevel(analyzer, preset, riff, originalRmsDb + requestedChangeDb)
     const levelChangeDb = requestedChangeDb === 0 ? 0 : levelled.rmsDb - originalRmsDb
     if (requestedChangeDb !== 0) outcomes.push(describeLevelChange(levelChangeDb))
     return { preset: levelled.preset, outcomes, levelChangeDb }
   })
 }
 
-async function applyTraitIntent(
-  preset: Preset,
-  intent: Intent,
-  context: EditContext
-): Promise<EditStep> {
-  if (intent.kind === 'enable') return enableTrait(preset, intent, context)
-  if (intent.kind === 'remove') return removeTrait(preset, TRAITS[intent.quality])
-  if (intent.kind === 'adjust' && isTrait(intent.quality))
-    return adjustTrait(preset, TRAITS[intent.quality], intent, context)
-  return { preset, outcomes: [] }
+/** Traits come first and limits last, so that each stage corrects what the earlier ones disturb. */
+function listStages(original: Preset, intents: Intent[], context: EditContext): Stage[] {
+  const keptTraits = intents.flatMap((intent) =>
+    intent.kind === 'keep' && isTrait(intent.quality) ? TRAITS[intent.quality] : []
+  )
+  return [
+    ...intents.flatMap((intent) => createTraitStage(intent, context) ?? []),
+    (preset) => editSpectrum(preset, original, intents, context),
+    ...keptTraits.map((trait) => (preset: Preset) => keepTrait(preset, original, trait, context)),
+  ]
 }
 
-async function checkKeptTraits(
-  original: Preset,
-  edited: Preset,
-  intents: Intent[],
-  context: EditContext
-) {
-  const outcomes: Outcome[] = []
-  for (const intent of intents) {
-    if (intent.kind !== 'keep' || !isTrait(intent.quality)) continue
-    const trait = TRAITS[intent.quality]
-    const changeDb =
-      (await measureTrait(edited, trait, context)) - (await measureTrait(original, trait, context))
-    outcomes.push(
-      Math.abs(changeDb) <= KEEP_TOLERANCE_DB
-        ? { label: trait.label, status: 'kept' }
-        : { label: trait.label, status: 'failed', reason: 'It moved with the other changes.' }
-    )
-  }
-  return outcomes
+function createTraitStage(intent: Intent, context: EditContext): Stage | undefined {
+  if (intent.kind === 'enable') return (preset) => enableTrait(preset, intent, context)
+  if (intent.kind === 'remove') return (preset) => removeTrait(preset, TRAITS[intent.quality])
+  if (intent.kind !== 'adjust' || !isTrait(intent.quality)) return undefined
+  const trait = TRAITS[intent.quality]
+  return (preset) => adjustTrait(preset, trait, intent, context)
 }
 
 function readLevelChangeDb(intents: Intent[]): number {

@@ -2,7 +2,7 @@ import type { Preset } from '@tonekiln/rig/model/preset'
 import { listBlocks } from '@tonekiln/rig/model/preset-queries'
 import { bypassBlocks, listActiveBlocks } from '@tonekiln/rig/tone/instrument-chain'
 import type { AdjustIntent, EnableIntent, Outcome } from './intents'
-import { measureTrait, type EditContext } from './measure-trait'
+import { isTailMasked, measureTrait, type EditContext } from './measure-trait'
 import { TRAITS, type TraitDefinition } from './qualities'
 import { enableSource, turnKnob } from './trait-edits'
 
@@ -17,6 +17,11 @@ const GOAL_DB_PER_AMOUNT = 1.2
 const MIN_CHANGE_DB = 0.1
 /** A block is added only if the knobs reach less than this fraction of the goal. */
 const SUFFICIENT_FRACTION = 0.4
+/** How much further a knob is turned when one step would not be heard. */
+const LARGE_STEP_FACTOR = 2
+const KEEP_TOLERANCE_DB = 0.8
+/** The step that finds out how fast a knob moves a kept trait. */
+const TRIAL_AMOUNT = 0.5
 
 /** Tries the trait's knobs in turn, and keeps those that a render shows to move it the right way. */
 export async function adjustTrait(
@@ -27,6 +32,7 @@ export async function adjustTrait(
 ): Promise<EditStep> {
   const startDb = await measureTrait(original, trait, context)
   const goalDb = Math.abs(amount) * GOAL_DB_PER_AMOUNT
+  const step = amount * ((await isTailMasked(original, trait, context)) ? LARGE_STEP_FACTOR : 1)
   let preset = original
   let progressDb = 0
 
@@ -42,8 +48,8 @@ export async function adjustTrait(
 
   for (const knob of trait.knobs) {
     if (progressDb >= goalDb) break
-    const hasMoved = await tryEdit(turnKnob(preset, trait, knob, amount))
-    if (!hasMoved) await tryEdit(turnKnob(preset, trait, knob, 2 * amount))
+    const hasMoved = await tryEdit(turnKnob(preset, knob, step, trait.types))
+    if (!hasMoved) await tryEdit(turnKnob(preset, knob, LARGE_STEP_FACTOR * step, trait.types))
   }
   if (amount > 0 && !isImplied && progressDb < goalDb * SUFFICIENT_FRACTION) {
     await tryEdit(enableAtAmount(preset, trait, { values: {}, amount }))
@@ -59,17 +65,43 @@ export async function enableTrait(
 ): Promise<EditStep> {
   const trait = TRAITS[intent.quality]
   const preset = enableAtAmount(original, trait, intent)
-  if (preset === original) {
-    // Naming the kind of effect that already plays asks for more of it.
-    const asksForMore = intent.amount > 0 && Object.keys(intent.values).length > 0
-    return asksForMore
-      ? adjustTrait(preset, trait, intent, context)
-      : createStep(preset, trait, 'kept')
+  // Asking for an effect that already plays asks for more of it, unless the request sets its level.
+  const wasPlaying = listActiveBlocks(original, trait.types).length > 0
+  const setsLevel = preset !== original && trait.knobs[0].parameterId in intent.values
+  if (wasPlaying && intent.amount > 0 && !setsLevel) {
+    const raised = await adjustTrait(preset, trait, intent, context)
+    if (raised.preset !== preset || preset === original) return raised
   }
+  if (preset === original) return createStep(preset, trait, 'kept')
   const withEffectDb = await measureTrait(preset, trait, context)
   const withoutEffectDb = await measureTrait(bypassBlocks(preset, trait.types), trait, context)
   if (withEffectDb - withoutEffectDb >= MIN_CHANGE_DB) return createStep(preset, trait, 'set')
   return createStep(original, trait, 'failed', 'It could not be heard in this chain.')
+}
+
+/** Takes back what the request's other changes have done to a trait that it asks to keep. */
+export async function keepTrait(
+  edited: Preset,
+  original: Preset,
+  trait: TraitDefinition,
+  context: EditContext
+): Promise<EditStep> {
+  const originalDb = await measureTrait(original, trait, context)
+  const measureDrift = async (preset: Preset) =>
+    (await measureTrait(preset, trait, context)) - originalDb
+  const driftDb = await measureDrift(edited)
+  if (Math.abs(driftDb) <= KEEP_TOLERANCE_DB) return createStep(edited, trait, 'kept')
+  // "Don't touch the delay" forbids turning its knobs, even to make up for another change.
+  for (const knob of trait.isEffect ? [] : trait.knobs) {
+    const trialAmount = -Math.sign(driftDb) * TRIAL_AMOUNT
+    const trial = turnKnob(edited, knob, trialAmount, trait.types)
+    const correctedFraction = trial === edited ? 0 : 1 - (await measureDrift(trial)) / driftDb
+    if (correctedFraction <= 0) continue
+    const preset = turnKnob(edited, knob, trialAmount / correctedFraction, trait.types)
+    if (Math.abs(await measureDrift(preset)) <= KEEP_TOLERANCE_DB)
+      return createStep(preset, trait, 'kept')
+  }
+  return createStep(edited, trait, 'failed', 'It moved with the other changes.')
 }
 
 export function removeTrait(original: Preset, trait: TraitDefinition): EditStep {
@@ -86,7 +118,7 @@ function enableAtAmount(
   const enabled = enableSource(preset, trait, values)
   const knob = trait.knobs.find(({ type }) => !type || type === trait.source?.type)
   const isAdded = listBlocks(enabled).length > listBlocks(preset).length
-  return knob && isAdded && amount > 0 ? turnKnob(enabled, trait, knob, amount - 1) : enabled
+  return knob && isAdded && amount > 0 ? turnKnob(enabled, knob, amount - 1, trait.types) : enabled
 }
 
 function createFailure(preset: Preset, trait: TraitDefinition): EditStep {

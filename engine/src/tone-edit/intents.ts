@@ -14,6 +14,7 @@ export interface EnableIntent {
   kind: 'enable'
   quality: Trait
   values: NamedValues
+  /** How much more of the effect is asked for. With 0, it only has to play with `values`. */
   amount: number
 }
 

@@ -1,22 +1,24 @@
+import type { NamedValues } from '@tonekiln/rig/catalog/named-values'
 import { MAX_EQ_FREQUENCY, MAX_EQ_GAIN_DB, MIN_EQ_FREQUENCY } from '@tonekiln/rig/eq/bands'
 import { UserError } from '@tonekiln/rig/user-error'
-import { hasRole, selectTokens, type Polarity } from './clauses'
+import { listSubjects } from './clause-subjects'
 import { DECIBELS_PER_AMOUNT, type FilterIntent, type Intent } from './intents'
-import { listSubjects } from './interpret-words'
-import { isTrait, TRAITS } from './qualities'
-import type { Token } from './tokenize'
-import type { Quantity } from './vocabulary/terms'
+import type { Polarity } from './polarity'
+import { isTrait, TRAITS, type TraitDefinition } from './qualities'
+import { findValue, hasPhrase, hasRole, readSize, selectTokens, type Token } from './tokens'
 
 const DEFAULT_LOW_CUT_HERTZ = 100
 const DEFAULT_HIGH_CUT_HERTZ = 7000
 
 /** The intents of a clause that gives a frequency, a time or a setting, or else undefined. */
 export function interpretNumbers(tokens: Token[], polarity: Polarity): Intent[] | undefined {
-  const filter = readFilter(tokens, polarity)
-  if (filter) checkFilter(filter)
-  const intent = filter ?? readSetting(tokens)
-  if (intent) return polarity === 'keep' ? [] : [intent]
-  return undefined
+  const intent = readSetting(tokens) ?? readFilter(tokens, polarity)
+  if (!intent) return undefined
+  if (intent.kind === 'filter') checkFilter(intent)
+  // "Remove the low cut" must not add one.
+  const opposesCut =
+    hasRole(tokens, 'lowCut', 'highCut') && polarity !== 'more' && !hasRole(tokens, 'quantity')
+  return polarity === 'keep' || opposesCut ? [] : [intent]
 }
 
 function readFilter(tokens: Token[], polarity: Polarity): FilterIntent | undefined {
@@ -28,8 +30,9 @@ function readFilter(tokens: Token[], polarity: Polarity): FilterIntent | undefin
     return { ...cut, shape: 'highCut', frequency: frequency ?? DEFAULT_HIGH_CUT_HERTZ }
   if (frequency === undefined) return undefined
   const decibels = findValue(tokens, 'decibels')
-  const size = selectTokens(tokens, 'size').at(-1)?.amount ?? 1
-  const gain = Math.abs(decibels ?? size * DECIBELS_PER_AMOUNT) * readDirection(tokens, polarity)
+  const size = readSize(tokens) ?? 1
+  const gain =
+    Math.abs(decibels ?? Math.round(size * DECIBELS_PER_AMOUNT)) * readDirection(tokens, polarity)
   const isCut = gain < 0 && decibels === undefined
   const filter = { kind: 'filter', frequency, gain } as const
   if (hasRole(tokens, 'below')) return { ...filter, shape: isCut ? 'lowCut' : 'lowShelf' }
@@ -57,32 +60,28 @@ function checkFilter({ frequency, gain }: FilterIntent): void {
 /** "A 300 ms delay" and "reverb at 30%" give a value. "20% more reverb" gives a step. */
 function readSetting(tokens: Token[]): Intent | undefined {
   const [subject] = listSubjects(tokens)
-  const isStep = tokens.some(({ text }) =>
-    ['by', 'more', 'less', 'longer', 'shorter'].includes(text)
-  )
+  const isStep = hasPhrase(tokens, 'by', 'more', 'less', 'longer', 'shorter')
   if (!subject || !isTrait(subject.quality) || isStep) return undefined
-  const { types, knobs, isEffect } = TRAITS[subject.quality]
-  const seconds = findValue(tokens, 'seconds')
-  const percent = findValue(tokens, 'percent')
-  const setting = { kind: 'enable', amount: 0 } as const
-  if (seconds !== undefined && types[0] === 'delay') {
-    return {
-      ...setting,
-      quality: 'delay',
-      values: { ...subject.values, sync: 'off', time: seconds * 1000 },
-    }
-  }
-  if (seconds !== undefined && types[0] === 'reverb') {
-    return { ...setting, quality: 'reverb', values: { ...subject.values, decay: seconds } }
-  }
-  if (percent === undefined || !isEffect || subject.quality === 'gate') return undefined
-  return {
-    ...setting,
-    quality: subject.quality,
-    values: { ...subject.values, [knobs[0].parameterId]: percent },
-  }
+  const trait = TRAITS[subject.quality]
+  const values = readValues(tokens, trait)
+  if (Object.keys(values).length === 0) return undefined
+  const [type] = trait.types
+  const quality = type === 'delay' || type === 'reverb' ? type : subject.quality
+  return { kind: 'enable', quality, values: { ...subject.values, ...values }, amount: 0 }
 }
 
-function findValue(tokens: Token[], unit: Quantity['unit']): number | undefined {
-  return selectTokens(tokens, 'quantity').find((quantity) => quantity.unit === unit)?.value
+function readValues(tokens: Token[], { types, knobs, measure, isEffect }: TraitDefinition) {
+  const seconds = findValue(tokens, 'seconds')
+  const hertz = findValue(tokens, 'hertz')
+  const percent = findValue(tokens, 'percent')
+  const [{ parameterId }] = knobs
+  const values: NamedValues = {}
+  if (seconds !== undefined && types[0] === 'delay')
+    Object.assign(values, { sync: 'off', time: seconds * 1000 })
+  if (seconds !== undefined && types[0] === 'reverb') values.decay = seconds
+  if (!isEffect) return values
+  if (hertz !== undefined && measure === 'movement' && types[0] !== 'rotary')
+    Object.assign(values, { sync: 'off', rate: hertz })
+  if (percent !== undefined && parameterId !== 'threshold') values[parameterId] = percent
+  return values
 }

@@ -1,162 +1,103 @@
-import { hasRole, selectTokens, type Polarity } from './clauses'
-import { DECIBELS_PER_AMOUNT, type Intent } from './intents'
-import { isTrait, isZone, TRAITS, ZONES, type Quality } from './qualities'
-import type { Token } from './tokenize'
-import type { Aspect, Description, Moves, Subject } from './vocabulary/terms'
+import { listSubjects } from './clause-subjects'
+import { applyToSubject } from './describe-subject'
+import type { Intent } from './intents'
+import { isStatement, type Polarity } from './polarity'
+import { isEffect } from './qualities'
+import {
+  COMPLAINT_ROLES,
+  hasForm,
+  hasRole,
+  isRole,
+  readSize,
+  selectTokens,
+  type Token,
+} from './tokens'
+import { listMoves, type Description, type Moves, type Subject } from './vocabulary/terms'
 
 /** For "no bass" and "no gain", which cannot be turned off. */
 const REMOVAL_AMOUNT = 2.5
-const PERCENT_PER_AMOUNT = 25
-const ZONE_ORDER = Object.keys(ZONES)
-
-/** What "longer" and "faster" move for subjects that have a control for it. */
-const ASPECT_MOVES: Record<Aspect[0], Partial<Record<Quality, Moves>>> = {
-  level: { delayRepeats: { delay: 1 } },
-  length: { reverb: { reverbLength: 1 }, ambience: { reverbLength: 1 }, delay: { delayTime: 1 } },
-  speed: {
-    delay: { delayTime: -1 },
-    delayRepeats: { delayTime: -1 },
-    delayTime: { delayTime: -1 },
-    reverbLength: { reverbLength: -1 },
-  },
-}
-const TONE_TRAITS: Partial<Record<Quality, Quality>> = {
-  reverb: 'reverbTone',
-  reverbLength: 'reverbTone',
-  delay: 'delayTone',
-  delayRepeats: 'delayTone',
-}
+/** For "get rid of the mud" and "take the edge off". */
+const DESCRIPTION_REMOVAL_AMOUNT = 1.5
 
 /** The intents of a clause that is made of subjects and descriptions. */
 export function interpretWords(tokens: Token[], polarity: Polarity): Intent[] {
   const subjects = listSubjects(tokens)
   const descriptions = listDescriptions(tokens)
-  const size = readSize(tokens)
   if (descriptions.length === 0)
-    return subjects.flatMap((subject) => interpretSubject(subject, polarity, size))
+    return subjects.flatMap((subject) => interpretSubject(subject, polarity, tokens))
+  const size = readSize(tokens) ?? (polarity === 'remove' ? DESCRIPTION_REMOVAL_AMOUNT : 1)
   const described = descriptions.flatMap((description) => {
-    const moves =
-      subjects.length > 0 ? applyToSubject(description, subjects[0].quality) : description.moves
+    const moves = subjects.length > 0 ? applyToSubject(description, subjects[0]) : description.moves
     return interpretMoves(moves, getOwnPolarity(description, tokens, polarity), size)
   })
   const named = asksForSubject(tokens, polarity) ? subjects.flatMap(requireSubject) : []
   return [...named, ...described]
 }
 
-/** Joins "spring" with "reverb", and drops "level" from "delay level". */
-export function listSubjects(tokens: Token[]): Subject[] {
-  const subjects = new Map<Quality, Subject>()
-  for (const subject of selectTokens(tokens, 'subject')) {
-    const earlierValues = subjects.get(subject.quality)?.values
-    subjects.set(
-      subject.quality,
-      earlierValues ? { ...subject, values: { ...earlierValues, ...subject.values } } : subject
-    )
-  }
-  const speed = subjects.get('speed')
-  if (subjects.size > 1) subjects.delete('volume')
-  return speed ? [speed] : moveSyncToModulation([...subjects.values()])
-}
-
-/** A note value means the delay, unless it stands beside a modulation: "eighth-note tremolo". */
-function moveSyncToModulation(subjects: Subject[]): Subject[] {
-  const sync = subjects.find(({ values }) => values?.sync)?.values?.sync
-  const modulation = subjects.find(
-    ({ quality }) => isTrait(quality) && TRAITS[quality].measure === 'movement'
-  )
-  if (!sync || !modulation) return subjects
-  // A rotary speaker cannot follow the tempo.
-  return modulation.quality === 'rotary'
-    ? [modulation]
-    : [{ ...modulation, values: { ...modulation.values, sync } }]
-}
-
-/** In "clean up the mud" and "smooth the fizz", the fault says what to change. */
-function listDescriptions(tokens: Token[]): Description[] {
+/** In "clean up the mud" and "compress it harder", the word with an aspect only qualifies the other. */
+function listDescriptions(tokens: Token[]) {
   const descriptions = selectTokens(tokens, 'description')
-  const faults = descriptions.filter(({ isFault, form }) => isFault && form === 'noun')
-  return faults.length > 0 ? faults : descriptions
+  const isQualified = descriptions.some(
+    (description) =>
+      isFaultNoun(description) || (description.form === 'verb' && !description.aspect)
+  )
+  return isQualified
+    ? descriptions.filter((description) => isFaultNoun(description) || !description.aspect)
+    : descriptions
 }
 
-function getOwnPolarity(
-  { isFault, form }: Description,
-  tokens: Token[],
-  polarity: Polarity
-): Polarity {
-  const isUnwanted = isFault && form === 'noun' && !hasRole(tokens, 'raise', 'lack', 'enough')
-  return isUnwanted && polarity === 'more' ? 'less' : polarity
+function isFaultNoun({ isFault, form }: Description): boolean {
+  return isFault === true && form === 'noun'
 }
 
-function readSize(tokens: Token[]): number | undefined {
-  for (const { unit, value } of selectTokens(tokens, 'quantity')) {
-    if (unit === 'decibels') return Math.abs(value) / DECIBELS_PER_AMOUNT
-    if (unit === 'percent') return Math.abs(value) / PERCENT_PER_AMOUNT
-  }
-  return selectTokens(tokens, 'size').at(-1)?.amount
+/** A named fault is unwanted, unless the player asks for it: "more clank". */
+function getOwnPolarity(description: Description, tokens: Token[], polarity: Polarity): Polarity {
+  const isRequested =
+    hasRole(tokens, 'lack', 'enough') ||
+    (hasRole(tokens, 'raise', 'wish') && !hasRole(tokens, 'definite') && !hasForm(tokens, 'verb'))
+  return polarity === 'more' && isFaultNoun(description) && !isRequested ? 'less' : polarity
 }
 
 function interpretSubject(
   { quality, values }: Subject,
   polarity: Polarity,
-  size?: number
+  tokens: Token[]
 ): Intent[] {
-  if (isTrait(quality) && TRAITS[quality].isEffect) {
-    if (polarity === 'remove' && (size === undefined || size > REMOVAL_AMOUNT))
-      return [{ kind: 'remove', quality }]
+  const size = readSize(tokens) ?? (polarity === 'remove' ? REMOVAL_AMOUNT : 1)
+  if (isEffect(quality)) {
+    if (polarity === 'remove' && size >= REMOVAL_AMOUNT) return [{ kind: 'remove', quality }]
     if (polarity === 'more' && values)
-      return [{ kind: 'enable', quality, values, amount: size ?? 1 }]
+      return [{ kind: 'enable', quality, values, amount: changesKindOnly(tokens) ? 0 : size }]
   }
   return interpretMoves({ [quality]: 1 }, polarity, size)
 }
 
-function interpretMoves(moves: Moves, polarity: Polarity, size?: number): Intent[] {
-  const magnitude = size ?? (polarity === 'remove' ? REMOVAL_AMOUNT : 1)
+/** "Switch to a plate" and "make the delay a dotted eighth" do not ask for more of the effect. */
+function changesKindOnly(tokens: Token[]): boolean {
+  const subjectIndex = tokens.findIndex(({ role }) => role === 'subject')
+  const isChange = hasRole(tokens, 'change') || isRole(tokens[subjectIndex - 1], 'definite')
+  return isChange && !hasRole(tokens, 'raise', 'up', ...COMPLAINT_ROLES)
+}
+
+function interpretMoves(moves: Moves, polarity: Polarity, size: number): Intent[] {
   return listMoves(moves).flatMap(([quality, weight]): Intent[] => {
     const isImplied = Math.abs(weight) < 1
     if (polarity === 'keep') return isImplied ? [] : [{ kind: 'keep', quality }]
-    const amount = weight * magnitude * (polarity === 'more' ? 1 : -1)
+    const amount = weight * size * (polarity === 'more' ? 1 : -1)
     return [{ kind: 'adjust', quality, amount, isImplied }]
   })
 }
 
 /** "A slow tremolo" asks for a tremolo. "Slower tremolo" and "the tremolo is slow" do not. */
 function asksForSubject(tokens: Token[], polarity: Polarity): boolean {
-  const isComparative = selectTokens(tokens, 'description').some(
-    ({ form }) => form === 'comparative'
-  )
-  return polarity === 'more' && !isComparative && !hasRole(tokens, 'statement', 'enough', 'lack')
+  const describesExisting =
+    hasForm(tokens, 'comparative', 'verb') ||
+    isStatement(tokens) ||
+    hasRole(tokens, 'denial', ...COMPLAINT_ROLES)
+  return polarity === 'more' && !describesExisting
 }
 
 function requireSubject({ quality, values = {} }: Subject): Intent[] {
   if (quality === 'gain') return [{ kind: 'adjust', quality, amount: 0.5, isImplied: true }]
-  return isTrait(quality) && TRAITS[quality].isEffect
-    ? [{ kind: 'enable', quality, values, amount: 1 }]
-    : []
-}
-
-/** Narrows what a description moves to the subject that it describes. */
-function applyToSubject({ moves, aspect }: Description, subject: Quality): Moves {
-  if (aspect) {
-    const [name, direction] = aspect
-    const aspectMoves = ASPECT_MOVES[name][subject] ?? { [name === 'speed' ? 'speed' : subject]: 1 }
-    return Object.fromEntries(
-      listMoves(aspectMoves).map(([quality, weight]) => [quality, weight * direction])
-    )
-  }
-  const toneTrait = TONE_TRAITS[subject]
-  const brightness = moves.highs ?? moves.top
-  if (toneTrait && brightness) return { [toneTrait]: Math.sign(brightness) }
-  if (!isZone(subject)) return moves
-  const isNeighbor = (quality: Quality) =>
-    isZone(quality) && Math.abs(ZONE_ORDER.indexOf(quality) - ZONE_ORDER.indexOf(subject)) <= 1
-  const nearbyMoves = listMoves(moves).filter(([quality]) => isNeighbor(quality))
-  if (nearbyMoves.length === 0) return moves
-  const largestWeight = Math.max(...nearbyMoves.map(([, weight]) => Math.abs(weight)))
-  return Object.fromEntries(
-    nearbyMoves.map(([quality, weight]) => [quality, weight / largestWeight])
-  )
-}
-
-function listMoves(moves: Moves) {
-  return Object.entries(moves) as [Quality, number][]
+  return isEffect(quality) ? [{ kind: 'enable', quality, values, amount: 0 }] : []
 }

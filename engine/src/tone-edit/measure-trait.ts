@@ -2,7 +2,7 @@ import type { BlockType } from '@tonekiln/rig/catalog/catalog'
 import type { Preset } from '@tonekiln/rig/model/preset'
 import { convertDecibelsToGain, convertGainToDecibels } from '@tonekiln/rig/numbers'
 import { computeMean, computeSum } from '@tonekiln/rig/statistics'
-import { bypassBlocks } from '@tonekiln/rig/tone/instrument-chain'
+import { bypassBlocks, listActiveBlocks } from '@tonekiln/rig/tone/instrument-chain'
 import {
   ANALYSIS_SAMPLE_RATE,
   LEVEL_STEP_FRAMES,
@@ -13,7 +13,13 @@ import { selectBands } from '../analysis/bands'
 import { computeRmsDb, convertPowerToDecibels } from '../analysis/levels'
 import { computeSpectrogramDistanceDb } from '../analysis/spectrogram'
 import type { ToneAnalyzer } from '../analysis/tone-analyzer'
-import { MODULATION_TYPES, ZONES, type MeasureName, type TraitDefinition } from './qualities'
+import {
+  MODULATION_TYPES,
+  ZONES,
+  type MeasureName,
+  type TraitDefinition,
+  type Zone,
+} from './qualities'
 
 /** An analyzer, and the playing that it renders presets with. */
 export interface EditContext {
@@ -26,6 +32,7 @@ type Measure = (preset: Preset, context: EditContext, types: BlockType[]) => Pro
 const AMBIENCE_TYPES: BlockType[] = ['delay', 'reverb']
 /** Anything lower counts as absent. */
 const FLOOR_DB = -60
+const MASKING_DB = 4
 const PROBE_FRAMES = 2 * ANALYSIS_SAMPLE_RATE
 const PROBE_AMPLITUDE = 0.07
 const TAIL_FRAMES = 4 * ANALYSIS_SAMPLE_RATE
@@ -42,8 +49,7 @@ const PROBE_SWEEP_RANGE = 37
 const MEASURES: Record<MeasureName, Measure> = {
   saturation: (preset, context) =>
     measureGainLossDb(bypassBlocks(preset, ['compressor', 'de-esser']), -60, context),
-  compression: (preset, context) =>
-    measureGainLossDb(bypassBlocks(preset, ['amp', 'drive']), -30, context),
+  compression: (preset, context) => measureGainLossDb(preset, -30, context),
 
   async noiseReduction(preset, { analyzer }) {
     const risingNoise = createProbe().map(
@@ -51,6 +57,11 @@ const MEASURES: Record<MeasureName, Measure> = {
     )
     const { powers } = await analyzer.measurePresetLevels(preset, risingNoise)
     return -computeMean(powers.map(convertPowerToDecibels))
+  },
+
+  async sibilanceReduction(preset, { analyzer }) {
+    const spectrumDb = await analyzer.measurePresetSpectrum(preset, createProbe())
+    return -computeBalanceDb(spectrumDb, 'top')
   },
 
   async width(preset, { analyzer, riff }) {
@@ -90,15 +101,10 @@ const MEASURES: Record<MeasureName, Measure> = {
     return convertGainToDecibels(computeSum(moments) / computeSum(amplitudes) || 1)
   },
 
-  async tailBrightness(preset, context, types) {
-    const channels = await renderBurst(preset, context, types)
-    const tails = channels.map((samples) => samples.subarray(HEAD_STEPS * LEVEL_STEP_FRAMES))
-    const spectrumDb = await context.analyzer.measureSpectrum(tails)
-    return (
-      computeMean(selectBands(spectrumDb, ZONES.highs.range)) -
-      computeMean(selectBands(spectrumDb, ZONES.mids.range))
-    )
-  },
+  tailBrightness: async (preset, context, types) =>
+    computeBalanceDb(await measureTailSpectrum(preset, context, types), 'highs'),
+  tailLows: async (preset, context, types) =>
+    computeBalanceDb(await measureTailSpectrum(preset, context, types), 'lows'),
 
   async effectDepth(preset, { analyzer, riff }, types) {
     const [wet] = await analyzer.renderPreset(preset, riff)
@@ -120,6 +126,21 @@ export function measureTrait(
   return MEASURES[measure](preset, context, types)
 }
 
+/** Whether the other kind of ambience is so much louder that it covers a change to this one. */
+export async function isTailMasked(
+  preset: Preset,
+  { measure, types }: TraitDefinition,
+  context: EditContext
+): Promise<boolean> {
+  const otherTypes = AMBIENCE_TYPES.filter((type) => !types.includes(type))
+  const hasBothKinds = [types, otherTypes].every(
+    (kind) => listActiveBlocks(preset, kind).length > 0
+  )
+  if (!hasBothKinds || (measure !== 'tailLevel' && measure !== 'tailLength')) return false
+  const ownDb = await MEASURES.tailLevel(preset, context, types)
+  return (await MEASURES.tailLevel(preset, context, otherTypes)) - ownDb > MASKING_DB
+}
+
 /** How much less gain the riff gets than a quiet copy of it. A linear chain scores 0. */
 async function measureGainLossDb(preset: Preset, quietDb: number, { analyzer, riff }: EditContext) {
   const isolated = bypassBlocks(preset, ['gate', 'wah', ...AMBIENCE_TYPES])
@@ -132,8 +153,24 @@ async function measureGainLossDb(preset: Preset, quietDb: number, { analyzer, ri
   return computeRmsDb(quiet.powers) - quietDb - computeRmsDb(loud.powers)
 }
 
+async function measureTailSpectrum(preset: Preset, context: EditContext, types: BlockType[]) {
+  const channels = await renderBurst(preset, context, types)
+  return context.analyzer.measureSpectrum(
+    channels.map((samples) => samples.subarray(HEAD_STEPS * LEVEL_STEP_FRAMES))
+  )
+}
+
+/** The level of `zone` relative to the mids. */
+function computeBalanceDb(spectrumDb: number[], zone: Zone): number {
+  return (
+    computeMean(selectBands(spectrumDb, ZONES[zone].range)) -
+    computeMean(selectBands(spectrumDb, ZONES.mids.range))
+  )
+}
+
+/** Amps are bypassed, since they add no tail and would take most of the render time. */
 function renderBurst(preset: Preset, { analyzer }: EditContext, types: BlockType[]) {
-  const isolated = bypassOthers(preset, [...AMBIENCE_TYPES, 'pitch'], types)
+  const isolated = bypassOthers(preset, [...AMBIENCE_TYPES, 'pitch', 'amp'], types)
   return analyzer.renderPreset(isolated, createSweep(BURST_SWEEP_RANGE), TAIL_FRAMES)
 }
 

@@ -1,17 +1,22 @@
 import { clamp } from '@tonekiln/rig/numbers'
 import { UserError } from '@tonekiln/rig/user-error'
-import { hasRole, selectTokens, splitClauses, type Clause } from './clauses'
+import { splitClauses } from './clauses'
 import type { AdjustIntent, Intent } from './intents'
 import { interpretFollowUp } from './interpret-follow-up'
 import { interpretNumbers } from './interpret-numbers'
 import { interpretWords } from './interpret-words'
+import { readPolarity } from './polarity'
+import type { Quality } from './qualities'
 import { tokenizeRequest, type Correction } from './tokenize'
+import { COMPLAINT_ROLES, DIRECTION_ROLES, hasRole, isTopic, type Token } from './tokens'
 
 export interface ParsedRequest {
   intents: Intent[]
   /** The words that led to no intent, as they were typed. */
   unknownWords: string[]
   corrections: Correction[]
+  /** The request names nothing, and asks for more or less of the one before it. */
+  isFollowUp: boolean
 }
 
 export const MAX_REQUEST_LENGTH = 300
@@ -26,35 +31,60 @@ export function parseRequest(text: string, previousIntents: Intent[] = []): Pars
     throw new UserError(`Limit: ${MAX_REQUEST_LENGTH} characters`)
   const { tokens, corrections } = tokenizeRequest(text)
   const clauses = splitClauses(tokens)
-  const clauseIntents = clauses.map(interpretClause)
+  const clauseIntents = clauses.map((clause) => interpretClause(clause, clauses.length > 1))
   const unusedTokens = clauses
-    .flatMap((clause, index) =>
-      clauseIntents[index].length === 0 && !hasRole(clause.tokens, 'unknown') ? clause.tokens : []
-    )
-    .filter((token) => hasRole([token], 'subject', 'description', 'quantity'))
+    .filter((clause, index) => clauseIntents[index].length === 0 && !hasRole(clause, 'unknown'))
+    .flat()
+    .filter((token) => isTopic(token) || token.role === 'quantity')
   const unknownTokens = tokens.filter(
     (token) => token.role === 'unknown' || unusedTokens.includes(token)
   )
+  const isFollowUp = !tokens.some(isTopic)
   return {
     intents: mergeIntents(
-      clauses.length > 0 ? clauseIntents.flat() : interpretFollowUp(tokens, previousIntents)
+      isFollowUp
+        ? interpretFollowUp(tokens, previousIntents)
+        : preferNamedQualities(clauses, clauseIntents)
     ),
     unknownWords: [...new Set(unknownTokens.map((token) => token.text))],
     corrections,
+    isFollowUp,
   }
 }
 
-function interpretClause({ tokens, polarity }: Clause): Intent[] {
+function interpretClause(tokens: Token[], hasOtherClauses: boolean): Intent[] {
+  const polarity = readPolarity(tokens, hasOtherClauses)
   if (!polarity) return []
-  const quantities = selectTokens(tokens, 'quantity')
-  const signedPolarity =
-    polarity === 'more' && quantities.some(({ value }) => value < 0) ? 'less' : polarity
-  const numberIntents = interpretNumbers(tokens, signedPolarity)
-  if (numberIntents) return numberIntents
-  // "Gain at 30%" names a value that no single control holds, and it is not a step either.
-  const hasDirection = polarity !== 'more' || hasRole(tokens, 'raise', 'up', 'description')
-  if (!hasDirection && quantities.some(({ isSigned }) => !isSigned)) return []
-  return interpretWords(tokens, signedPolarity)
+  return (
+    interpretNumbers(tokens, polarity) ??
+    (namesKnobPosition(tokens) ? [] : interpretWords(tokens, polarity))
+  )
+}
+
+/** "Gain at 30%" and "bass to 7" name a value that no single control holds, and no direction. */
+function namesKnobPosition(tokens: Token[]): boolean {
+  const hasUnsignedNumber = tokens.some((token) => token.role === 'quantity' && !token.isSigned)
+  return (
+    hasUnsignedNumber && !hasRole(tokens, ...DIRECTION_ROLES, ...COMPLAINT_ROLES, 'description')
+  )
+}
+
+/** In "a rock crunch, less distortion", the quality that is named overrides the one that is described. */
+function preferNamedQualities(clauses: Token[][], clauseIntents: Intent[][]): Intent[] {
+  const named = clauseIntents.filter((_, index) => hasRole(clauses[index], 'subject')).flat()
+  const isContradicted = ({ quality, amount }: AdjustIntent) =>
+    named.some(
+      (other) =>
+        other.kind === 'adjust' &&
+        other.quality === quality &&
+        !other.isImplied &&
+        other.amount * amount < 0
+    )
+  return clauseIntents
+    .flat()
+    .filter(
+      (intent) => named.includes(intent) || intent.kind !== 'adjust' || !isContradicted(intent)
+    )
 }
 
 /** Leaves one adjustment per quality. What was asked for overrides a limit, which overrides a side effect. */
@@ -63,11 +93,16 @@ function mergeIntents(intents: Intent[]): Intent[] {
   const requestedQualities = new Set(
     adjustments.flatMap(({ quality, isImplied }) => (isImplied ? [] : quality))
   )
-  const others = intents.filter(
-    (intent) =>
-      intent.kind !== 'adjust' &&
-      !(intent.kind === 'keep' && requestedQualities.has(intent.quality))
+  const enabledQualities = new Set<Quality>(
+    intents.flatMap((intent) => (intent.kind === 'enable' ? intent.quality : []))
   )
+  const others = intents.filter((intent) => {
+    // "A hall instead of the spring" changes the reverb, and does not turn it off.
+    if (intent.kind === 'remove') return !enabledQualities.has(intent.quality)
+    if (intent.kind === 'keep')
+      return !requestedQualities.has(intent.quality) && !enabledQualities.has(intent.quality)
+    return intent.kind !== 'adjust'
+  })
   const keptQualities = new Set(
     others.flatMap((intent) => (intent.kind === 'keep' ? intent.quality : []))
   )

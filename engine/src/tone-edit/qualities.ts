@@ -12,18 +12,21 @@ export type MeasureName =
   | 'saturation'
   | 'compression'
   | 'noiseReduction'
+  | 'sibilanceReduction'
   | 'width'
   | 'movement'
   | 'tailLevel'
   | 'tailLength'
   | 'tailBrightness'
+  | 'tailLows'
   | 'effectDepth'
 
-/** A part of the spectrum, with the amp control and the EQ band that move it. */
+/** A part of the spectrum, with the knobs and the EQ band that move it. */
 export interface ZoneDefinition {
   label: string
   range: FrequencyRange
-  ampParameterId?: string
+  /** In the order in which they are tried. Their unit is a decibel that the zone lacks. */
+  knobs: Knob[]
   shape: EqShape
   frequency: number
 }
@@ -36,6 +39,8 @@ export interface Knob {
   step?: number
   factor?: number
   max?: number
+  /** Set if the knob serves only requests for less. */
+  isOnlyLowered?: boolean
 }
 
 export interface TraitDefinition {
@@ -59,36 +64,62 @@ export const MODULATION_TYPES: BlockType[] = [
   'rotary',
 ]
 
+// A tone stack delivers less than its knobs say, so they have large steps and get a second turn.
+const AMP_BASS: Knob = { type: 'amp', parameterId: 'bass', step: 1.2 }
+const AMP_MIDDLE: Knob = { type: 'amp', parameterId: 'middle', step: 1.7 }
+const AMP_TREBLE: Knob = { type: 'amp', parameterId: 'treble', step: 1 }
+const AMP_PRESENCE: Knob = { type: 'amp', parameterId: 'presence', step: 1.3 }
+const DRIVE_TONE: Knob = { type: 'drive', parameterId: 'tone', step: 6 }
+
 /** From low to high. */
 export const ZONES = defineTable<ZoneDefinition>()({
-  sub: { label: 'Sub bass', range: [40, 63], shape: 'lowShelf', frequency: 80 },
+  sub: {
+    label: 'Sub bass',
+    range: [40, 63],
+    knobs: [{ type: 'cab', parameterId: 'lowCut', factor: 0.92 }],
+    shape: 'lowShelf',
+    frequency: 80,
+  },
   lows: {
     label: 'Lows',
     range: [80, 160],
-    ampParameterId: 'bass',
+    knobs: [AMP_BASS, AMP_BASS],
     shape: 'lowShelf',
     frequency: 180,
   },
-  lowMids: { label: 'Low mids', range: [200, 400], shape: 'bell', frequency: 300 },
+  lowMids: { label: 'Low mids', range: [200, 400], knobs: [], shape: 'bell', frequency: 300 },
   mids: {
     label: 'Mids',
     range: [500, 1000],
-    ampParameterId: 'middle',
+    knobs: [AMP_MIDDLE, AMP_MIDDLE],
     shape: 'bell',
     frequency: 750,
   },
-  upperMids: { label: 'Upper mids', range: [1250, 2500], shape: 'bell', frequency: 1800 },
+  upperMids: {
+    label: 'Upper mids',
+    range: [1250, 2500],
+    knobs: [],
+    shape: 'bell',
+    frequency: 1800,
+  },
+  presence: {
+    label: 'Presence',
+    range: [3150, 5000],
+    knobs: [AMP_PRESENCE, AMP_PRESENCE],
+    shape: 'bell',
+    frequency: 3200,
+  },
   highs: {
     label: 'Highs',
     range: [2500, 6300],
-    ampParameterId: 'treble',
+    knobs: [AMP_TREBLE, AMP_PRESENCE, AMP_PRESENCE, DRIVE_TONE],
     shape: 'highShelf',
     frequency: 2200,
   },
   top: {
     label: 'Top end',
     range: [5000, 10_000],
-    ampParameterId: 'presence',
+    knobs: [AMP_PRESENCE, AMP_PRESENCE],
     shape: 'highShelf',
     frequency: 5000,
   },
@@ -119,6 +150,12 @@ export const TRAITS = defineTable<TraitDefinition>()({
     { parameterId: 'amount', step: 18 },
     { parameterId: 'threshold', step: -6 },
     { parameterId: 'mix', step: 25 },
+    { ...AMP_GAIN, isOnlyLowered: true },
+    { ...DRIVE_GAIN, isOnlyLowered: true },
+  ]),
+  deEssing: defineEffect('De-essing', 'de-esser', 'sibilanceReduction', [
+    { parameterId: 'threshold', step: -6 },
+    { parameterId: 'range', step: -4 },
   ]),
   gate: defineEffect('Noise reduction', 'gate', 'noiseReduction', [
     { parameterId: 'threshold', step: 6, max: -30 },
@@ -127,7 +164,13 @@ export const TRAITS = defineTable<TraitDefinition>()({
     label: 'Width',
     measure: 'width',
     types: MODULATION_TYPES,
-    knobs: [{ parameterId: 'width', step: 35 }],
+    knobs: [
+      { parameterId: 'width', step: 35 },
+      { type: 'pitch', parameterId: 'blend', factor: 1.4 },
+      // Neither has a width control, so a narrower image takes less of them.
+      { ...MIX, type: 'delay', isOnlyLowered: true },
+      { ...MIX, type: 'reverb', isOnlyLowered: true },
+    ],
     source: { type: 'chorus', values: { voicing: 'spatial', width: 100, mix: 35 } },
   },
   ambience: {
@@ -149,6 +192,12 @@ export const TRAITS = defineTable<TraitDefinition>()({
       { parameterId: 'highCut', factor: 1.7 },
       { parameterId: 'damping', step: -20 },
     ],
+  },
+  reverbLows: {
+    label: 'Reverb lows',
+    measure: 'tailLows',
+    types: ['reverb'],
+    knobs: [{ parameterId: 'lowCut', factor: 0.55 }],
   },
   delay: defineEffect('Delay', 'delay', 'tailLevel', [MIX]),
   delayRepeats: defineEffect('Repeats', 'delay', 'tailLength', [
@@ -203,6 +252,10 @@ export function isZone(quality: Quality): quality is Zone {
 
 export function isTrait(quality: Quality): quality is Trait {
   return quality in TRAITS
+}
+
+export function isEffect(quality: Quality): quality is Trait {
+  return isTrait(quality) && TRAITS[quality].isEffect === true
 }
 
 /** Keeps the keys of a table literal, and gives all its entries one type. */

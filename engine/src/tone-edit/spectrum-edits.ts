@@ -13,14 +13,6 @@ const CUT_Q = 0.71
 /** A band in use is changed further only if it lies this close, in octaves. */
 const MAX_BAND_DISTANCE = 0.1
 
-export function turnAmpControl(preset: Preset, parameterId: string, changeDb: number): Preset {
-  return listActiveBlocks(preset, ['amp']).reduce(
-    (edited, { id, params }) =>
-      setParameters(edited, id, { [parameterId]: params[parameterId] + changeDb }),
-    preset
-  )
-}
-
 export function setCabinetCut(preset: Preset, { shape, frequency }: FilterChange): Preset {
   const parameter = findParameter('cab', shape)
   if (!parameter || !isValidValue(parameter, frequency)) return preset
@@ -38,7 +30,10 @@ export function changeExistingEq(preset: Preset, change: FilterChange): Preset {
     : preset
 }
 
+/** Adds no EQ while an existing one can make the change. */
 export function addEq(preset: Preset, change: FilterChange): Preset {
+  const changed = changeExistingEq(preset, change)
+  if (changed !== preset) return changed
   return insertInSignalOrder(
     preset,
     'eq',

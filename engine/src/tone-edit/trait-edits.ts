@@ -1,4 +1,9 @@
-import { getBlockDefinition, type ParameterValues } from '@tonekiln/rig/catalog/catalog'
+import {
+  getBlockDefinition,
+  type BlockType,
+  type ParameterValues,
+} from '@tonekiln/rig/catalog/catalog'
+import type { Unit } from '@tonekiln/rig/catalog/definition'
 import { resolveNamedValues, type NamedValues } from '@tonekiln/rig/catalog/named-values'
 import { listVisibleParameters } from '@tonekiln/rig/catalog/parameter-values'
 import { setBypassed, setParameterPerScene, setParameters } from '@tonekiln/rig/edits/block-edits'
@@ -13,14 +18,15 @@ import type { Knob, TraitDefinition } from './qualities'
 /** Lets a factor raise a mix or a depth from zero. */
 const MIN_SCALED_PERCENT = 8
 
-/** Turns `knob` on every active block of the trait that shows it. */
+/** Turns `knob` on every active block that shows it. `types` serves a knob that names no type. */
 export function turnKnob(
   preset: Preset,
-  trait: TraitDefinition,
   knob: Knob,
-  amount: number
+  amount: number,
+  types: BlockType[] = []
 ): Preset {
-  return listActiveBlocks(preset, knob.type ? [knob.type] : trait.types).reduce((edited, block) => {
+  if (knob.isOnlyLowered && amount > 0) return preset
+  return listActiveBlocks(preset, knob.type ? [knob.type] : types).reduce((edited, block) => {
     const value = computeKnobValue(block, knob, amount)
     return value === undefined
       ? edited
@@ -66,7 +72,14 @@ function computeKnobValue({ type, params }: Block, knob: Knob, amount: number): 
   const isRaisedFromZero = amount > 0 && ['mix', 'depth'].includes(parameterId)
   const base = isRaisedFromZero ? Math.max(current, MIN_SCALED_PERCENT) : current
   const value = factor ? base * factor ** amount : current + step * amount
-  return Math.min(Number(value.toPrecision(3)), Math.max(max, current))
+  const scale = getRoundingScale(parameter.unit, value)
+  return Math.min(Math.round(value * scale) / scale, Math.max(max, current))
+}
+
+/** Keeps values as round as a player would dial them. */
+function getRoundingScale(unit: Unit, value: number): number {
+  if (unit === 'percent' || value >= 100) return 1
+  return unit === 'decibels' ? 10 : 100
 }
 
 /** Tempo sync is never turned on or off: its first option is Off. */

@@ -51,6 +51,14 @@ describe('the sound', () => {
     )
   })
 
+  test('"a bit less treble" is audible on an amp whose Treble knob also moves the mids', async () => {
+    const original = createChainPreset([createTestBlock('amp', { voicing: 'clean' }), CABINET])
+    const { preset } = await applyRequest(original, 'a bit less treble')
+    expect(await measureBalanceDb(preset, 3000, 6000)).toBeLessThan(
+      (await measureBalanceDb(original, 3000, 6000)) - 1
+    )
+  })
+
   test('"less gain" lowers the distortion', async () => {
     const { preset } = await applyRequest(STACK, 'less gain')
     expect(await measureThirdHarmonicDb(preset)).toBeLessThan(
@@ -105,6 +113,10 @@ describe('the sound', () => {
   test.each([
     ['reverb', 'longer reverb', 'raised'],
     ['reverb', 'darker reverb', 'lowered'],
+    ['reverb', 'the reverb is too boomy', 'lowered'],
+    ['reverb', 'narrower', 'lowered'],
+    ['de-esser', 'more de-essing', 'raised'],
+    ['amp', 'more dynamics', 'lowered'],
     ['delay', 'shorter delay', 'lowered'],
     ['delay', 'darker repeats', 'lowered'],
     ['chorus', 'faster chorus', 'raised'],
@@ -120,7 +132,7 @@ describe('the sound', () => {
     ['eq', 'add fuzz', 'set'],
   ])('on a chain of one %s, "%s" is measured as %s', async (type, text, status) => {
     const { outcomes } = await applyRequest(createChainPreset([createTestBlock(type)]), text)
-    expect(outcomes).toMatchObject([{ status }])
+    expect(outcomes[0]).toMatchObject({ status })
   })
 })
 
@@ -132,9 +144,9 @@ describe('the chain', () => {
     ])
   })
 
-  test('an EQ is added behind the cabinet when the amp’s control is at its end', async () => {
+  test('an EQ is added behind the cabinet when the amp’s controls are at their maximum', async () => {
     const original = createChainPreset([
-      createTestBlock('amp', { treble: 12 }),
+      createTestBlock('amp', { treble: 12, presence: 12 }),
       CABINET,
       createTestBlock('reverb'),
     ])
@@ -143,6 +155,16 @@ describe('the chain', () => {
       'cab',
       'eq',
       'reverb',
+    ])
+  })
+
+  test.each([
+    ['add a plate', 32],
+    ['switch to a plate', 20],
+  ])('on a hall at a mix of 20, "%s" gives a mix of %d', async (text, mix) => {
+    const { preset } = await applyRequest(createChainPreset([createTestBlock('reverb')]), text)
+    expect(listBlocks(preset)).toMatchObject([
+      { params: createTestBlock('reverb', { voicing: 'plate', mix }).params },
     ])
   })
 

@@ -28,7 +28,7 @@ useAuditionStore.subscribe(({ proposal }) => {
 /** Proposes a B for `text`, or refines the B that there is. Resolves to whether it was understood. */
 export async function requestToneEdit(text: string): Promise<boolean> {
   requirePro('toneEdit', getEntitlement())
-  const parsed = parseRequest(text, useToneEditStore.getState().reports.at(-1)?.intents)
+  const parsed = parseRequest(text, getLastNamedIntents())
   const isUnderstood = parsed.intents.length > 0
   const outcomes = isUnderstood
     ? await runAnalysisTask('Trying it out', (options) => proposeEdit(parsed.intents, options))
@@ -44,6 +44,13 @@ export function rejectToneEdit(): void {
   cancelAnalysisTask()
   stopAudition()
   useToneEditStore.setState({ reports: [] })
+}
+
+/** Skips follow-ups, so that a second "too much" retreats further instead of reversing the first. */
+function getLastNamedIntents(): Intent[] | undefined {
+  const { reports } = useToneEditStore.getState()
+  return reports.filter(({ intents, isFollowUp }) => intents.length > 0 && !isFollowUp).at(-1)
+    ?.intents
 }
 
 async function proposeEdit(intents: Intent[], options: TaskOptions): Promise<Outcome[]> {

@@ -1,146 +1,167 @@
-import { defineEntries, type Aspect, type Description, type Entry, type Moves } from './terms'
+import { defineDescriptions, type DescriptionRow } from './terms'
 
-/** The words are "adjectives | nouns | verbs". Comparatives and nouns in -ness are derived. */
-type Row = [Moves, words: string, Aspect?]
-
-const NEUTRAL_ROWS: Row[] = [
-  [{ highs: -1, lows: 0.4 }, 'warm, round, creamy, buttery | warmth | warm up, round off'],
-  [{ highs: -1, top: -0.5 }, 'dark, mellow, jazzy, smoky, moody | jazz | darken'],
+const SPECTRUM_ROWS: DescriptionRow[] = [
+  [
+    { highs: -1, lowMids: 0.5, lows: 0.5 },
+    'warm, round, rounded, creamy, buttery, cozy, cosy, syrupy, pillowy | warmth, cream',
+  ],
+  [
+    { highs: -1, top: -0.5 },
+    'dark, mellow, jazzy, smoky, smokey, moody, laid back | jazz, woman tone | darken, roll back the tone, roll off the tone, roll the tone',
+  ],
   [
     { highs: -1, upperMids: -0.4 },
-    'smooth, silky, soft, sweet, gentle, velvety | | soften, sweeten',
+    'smooth, silky, sweet, velvety | silk, velvet | sweeten, smoothen',
   ],
-  [{ highs: 1 }, 'bright, brilliant, crisp, crispy, trebly, lively | brilliance, life | brighten'],
+  [{ highs: -1, upperMids: -0.4 }, 'soft, gentle | | soften', ['level', -1]],
+  [
+    { highs: 1 },
+    'bright, brilliant, crisp, crispy, trebly, toppy, lively, alive, vibrant | brilliance, life | brighten, liven, sharpen',
+  ],
   [
     { highs: 1, top: 0.8 },
-    'sparkly, sparkling, shimmering, shimmery, shiny, glassy | sparkle, shimmer, shine, glass',
+    `sparkly, shimmering, shimmery, shiny, glassy, glossy, crystalline, bell like
+    | sparkle, shimmer, shine, glass, gloss, crystal, glitter`,
   ],
-  [{ highs: 1, upperMids: 0.5 }, 'chimey, jangly, twangy, spanky | chime, jangle, twang, spank'],
-  [{ top: 1, highs: 0.6 }, 'airy, open, breathy, detailed | sheen, detail, zing'],
-  [{ upperMids: 1, highs: 0.5 }, 'biting, edgy, snappy | bite, edge, snap, attack, pick attack'],
-  [{ upperMids: 1, mids: 0.5 }, 'present, forward, cutting | | cut through, stand out'],
-  [{ upperMids: 1, lowMids: -1 }, 'clear, defined, articulate | clarity, definition, articulation'],
+  [
+    { highs: 1, upperMids: 0.5 },
+    'chimey, jangly, twangy, spanky, funky | chime, jangle, twang, spank, country, funk',
+  ],
+  [{ top: 1, highs: 0.6 }, 'airy, open, breathy, detailed | sheen, detail, zing, breath'],
+  [
+    { upperMids: 1, highs: 0.7 },
+    `biting, edgy, snappy, percussive | bite, edge, snap, attack, pop, click, sting, teeth, transient,
+    pick attack, pick noise, string noise, finger noise, fret noise`,
+  ],
+  [
+    { upperMids: 1, mids: 0.7 },
+    `present, forward | projection | cut through, cutting through, cut better, more cut, stand out, punch through,
+    poke through, come through, get through, slice through, project, be heard`,
+    ['level', 1],
+  ],
+  [
+    { upperMids: 1, lowMids: -1, highs: 0.4 },
+    `clear, defined, articulate, intelligible, distinct, precise
+    | clarity, definition, articulation, intelligibility, diction, separation, consonants | clarify, define`,
+  ],
   [
     { mids: 1, lows: -0.4 },
-    'focused, middy, throaty, vocal like, mid heavy | focus, bark, mid hump',
+    'focused, middy, midrangey, throaty, vocal like, mid heavy, mid forward | focus, bark, mid hump | more vocal',
   ],
-  [{ mids: -1 }, 'scooped, scoopy | | scoop'],
-  [{ lowMids: 1, mids: 0.4 }, 'woody, earthy, organic | wood'],
+  [{ upperMids: -1, ambience: 0.7 }, '| | sit back, push it back, push me back, tuck'],
+  [{ mids: -1 }, 'scooped, scoopy, v shaped | v shape, smiley face | scoop', ['level', -1]],
+  [{ lowMids: 1, mids: 0.4 }, 'woody, earthy, organic, chesty | wood, chest'],
   [
     { lowMids: 1, lows: 0.7 },
-    'fat, thick, full, rich, meaty | body, meat, girth | fatten, thicken',
+    `fat, phat, thick, full, rich, meaty, solid, dense, plump, full bodied
+    | body, meat, girth, substance | fatten, thicken, fill, flesh out, bulk`,
+    ['level', 1],
   ],
-  [{ lows: 1, lowMids: 0.5 }, 'beefy, chunky, bassy, weighty | weight, beef, chunk, oomph, heft'],
-  [{ lows: 1, sub: 0.5 }, 'thumpy, thumping, bass heavy, bottom heavy | thump, thud'],
+  [
+    { lows: 1, lowMids: 0.7 },
+    'beefy, chunky, bassy, weighty, ballsy, muscular | weight, beef, chunk, oomph, heft, balls, muscle, guts, foundation',
+  ],
+  [
+    { lows: 1, sub: 0.5 },
+    'thumpy, bass heavy, bottom heavy, thunderous, earth shaking | thump, thud, thunder, slam, wallop | loosen',
+  ],
   [{ lows: 1, sub: 0.8 }, 'deep | depth | deepen', ['level', 1]],
-  [{ lows: 1, upperMids: 0.5 }, 'punchy, powerful | punch, power, impact'],
-  [{ lows: -1, sub: -0.8 }, 'tight, lean, controlled | | tighten'],
-  [{ mids: -1, highs: 0.5, lows: 0.3 }, 'modern, hi fi, hifi'],
+  [{ lows: 1, highs: -1 }, 'dubby | dub, reggae, motown, flatwound, flats'],
+  [{ lows: 1, mids: 0.5, upperMids: 0.5 }, 'punchy, powerful | punch, power, impact, authority'],
+  [{ lows: -1, sub: -0.8 }, 'tight, lean, controlled, taut, firm, slim, djenty | djent | tighten'],
+  [{ mids: -1, highs: 0.5, lows: 0.3 }, 'modern, hi fi | slap tone, slap sound, slap bass'],
   [{ top: -1, mids: 0.5, lows: -0.4 }, 'vintage, retro, old school'],
-  [{ top: -1, lows: -1, mids: 1 }, 'lo fi, lofi | telephone, megaphone'],
+  [{ top: -1, lows: -1, mids: 1 }, 'lo fi | telephone, phone, megaphone, radio, walkie talkie'],
+]
+
+const DYNAMICS_ROWS: DescriptionRow[] = [
   [
     { gain: 1 },
-    'dirty, distorted, driven, overdriven, saturated, hot, hard, gainy | heat | distort, saturate',
+    `dirty, distorted, driven, overdriven, saturated, gainy, crunchy, gritty, hairy, raunchy, filthy, nasty,
+    raw, fuzzy, grungy, rough, gravelly, searing, scorching, blazing, broken up, edge of breakup
+    | heat, crunch, grit, grind, hair, filth, gravel, grunge, rock, hard rock, punk, juice, scream | distort, saturate`,
   ],
-  [{ gain: 1 }, 'crunchy, gritty, hairy, raunchy, filthy, nasty, raw, fuzzy | crunch, grit, grind'],
+  [{ gain: 1 }, 'hot, hard', ['level', 1]],
   [
     { gain: 1, upperMids: 0.5 },
-    'aggressive, angry, mean, gnarly, fierce | aggression, snarl, attitude',
+    'aggressive, angry, mean, gnarly, fierce, savage, vicious, wild, evil | aggression, snarl, attitude',
   ],
-  [{ gain: 1, mids: 0.5 }, 'growly, growling, roaring, bluesy | growl, roar'],
+  [{ gain: 1, mids: 0.5 }, 'growly, bluesy | growl, roar, grunt, blues'],
   [
     { gain: 1, lows: 0.7 },
-    'heavy, brutal, crushing, chuggy, chugging, doomy | metal, chug',
+    'heavy, brutal, crushing, doomy | metal, doom, stoner, thrash',
     ['level', 1],
   ],
-  [{ gain: -1 }, 'clean, pristine, polite, pure | headroom | clean up'],
+  [{ lows: 1, gain: 0.7 }, '| chug'],
+  [{ gain: -1 }, 'clean, pristine, polite, pure, undistorted | headroom', ['level', -1]],
   [
     { compression: 1 },
-    'compressed, squishy, consistent, sustained, singing | | compress, even out',
+    `compressed, squishy, consistent, steady, uniform | squish, sag, squeeze, glue, consistency, evenness
+    | compress, even out, even it out, even up, even the, even things out, more even, level out, level it out, level the`,
   ],
-  [{ compression: -1 }, 'dynamic, responsive, touch sensitive | dynamics'],
-  [{ ambience: 1 }, 'wet, roomy, spacious, lush | | drench, soak, drown', ['level', 1]],
-  [{ ambience: 1, reverbLength: 0.8 }, 'ambient, atmospheric, dreamy, ethereal, spacey, cavernous'],
-  [{ ambience: -1 }, 'dry, close, intimate, direct, upfront, in your face', ['level', -1]],
-  [{ delay: 1 }, 'echoey'],
-  [{ modulation: 1 }, 'swirly, watery, wobbly, liquid | swirl'],
-  [{ phaser: 1 }, 'psychedelic, trippy'],
-  [{ tremolo: 1 }, 'pulsing, throbbing, choppy'],
-  [{ width: 1 }, 'wide, broad | | widen'],
-  [{ width: -1 }, 'narrow, mono, centered, centred'],
-  [{ volume: 1 }, 'loud', ['level', 1]],
-  [{ volume: -1 }, 'quiet', ['level', -1]],
-  [{ lows: 1, lowMids: 0.6, width: 0.5 }, 'big, huge, large, massive', ['length', 1]],
-  [{ speed: 1 }, 'fast, quick', ['speed', 1]],
-  [{ speed: -1 }, 'slow | | slow down, slow it down', ['speed', -1]],
-  [{}, 'long | | lengthen, extend', ['length', 1]],
-  [{}, 'short | | shorten', ['length', -1]],
-  [{}, 'high, strong, intense, prominent, obvious', ['level', 1]],
-  [{}, 'low, subtle, faint, light', ['level', -1]],
+  [
+    { compression: 1, gain: 0.5 },
+    'sustained, singing lead | sustain | ring out, ring longer, last longer, hold longer, make it sing',
+    ['length', 1],
+  ],
+  [
+    { compression: -1 },
+    'dynamic, responsive, touch sensitive, expressive, uncompressed | dynamics, dynamic range | breathe',
+  ],
+  [{ volume: 1 }, 'loud, high, audible', ['level', 1]],
+  [{ volume: -1 }, 'quiet, low | | quieten', ['level', -1]],
 ]
 
-const FAULT_ROWS: Row[] = [
-  [{ sub: 1, lows: 0.5 }, 'rumbly, rumbling, subby | rumble'],
-  [{ lows: 1, sub: 0.7 }, 'boomy, booming, woofy, bloated, tubby | boom, woof'],
-  [{ lows: 1, lowMids: 0.4 }, 'flubby, flabby, loose, farty, sloppy | flub, flab'],
-  [{ lowMids: 1, lows: 0.6, highs: -0.4 }, 'muddy, murky, woolly, wooly, cloudy, congested | mud'],
-  [{ lowMids: 1, gain: 0.6 }, 'mushy, smeared, blurry, undefined | mush'],
-  [{ lowMids: 1, mids: 0.6 }, 'boxy | cardboard'],
-  [{ mids: 1, upperMids: 0.4 }, 'honky, honking, nasal, nasally, quacky, squawky | honk'],
-  [{ mids: -1, lowMids: -0.5 }, 'hollow, empty'],
-  [{ upperMids: 1 }, 'clanky, clangy, shouty, clacky | clank, clack'],
-  [{ upperMids: -1, mids: -0.7 }, 'buried, lost, recessed, inaudible', ['level', -1]],
-  [
-    { highs: 1, upperMids: 0.6 },
-    'harsh, abrasive, grating, strident, painful, hurts, fatiguing, metallic',
-  ],
-  [{ highs: 1, top: 0.5 }, 'shrill, piercing, sharp, brittle, spiky, screechy | ice pick, icepick'],
-  [{ highs: 1, lows: -0.5 }, 'cold, sterile, clinical, icy'],
-  [
-    { top: 1 },
-    'fizzy, fizzing, buzzy, raspy, scratchy, sizzly, sibilant | fizz, sizzle, rasp, sibilance, bees, wasps',
-  ],
-  [{ highs: -1, top: -0.6 }, 'dull, muffled, veiled, dead, lifeless, underwater, stuffy | blanket'],
-  [{ lows: -1, lowMids: -0.8 }, 'thin, anemic, anaemic, wimpy, reedy, wiry | | thin out'],
-  [{ lows: -1, highs: 0.6 }, 'tinny, plinky'],
-  [{ lows: -1, mids: -0.5 }, 'weak', ['level', -1]],
-  [{ lows: -1, lowMids: -0.6 }, 'small, tiny', ['length', -1]],
-  [{ compression: 1 }, 'squashed, squished, pumping, choked | squash'],
-  [{ gate: -1 }, 'noisy, hissy, hissing, buzzing, humming | noise, hiss, hum, buzz'],
+const EFFECT_ROWS: DescriptionRow[] = [
   [
     { ambience: 1 },
-    'washy, washed out, distant, far away, swampy, drowning, swimming | wash',
+    'wet, roomy, spacious, lush, drenched, soaked, dripping | wash | drench, soak, drown, bathe, more room, further back, further away',
     ['level', 1],
   ],
-  [{ modulation: 1 }, 'seasick, warbly', ['level', 1]],
+  [
+    { ambience: 1, reverbLength: 0.8 },
+    `ambient, atmospheric, dreamy, ethereal, spacey, spacy, cavernous, floaty, cinematic, epic, heavenly, haunting,
+    ghostly | bloom, wall of sound, shoegaze, post rock, soundscape, worship, pad`,
+  ],
+  [{ ambience: -1 }, 'dry, close, intimate, direct', ['level', -1]],
+  [{ ambience: -1, upperMids: 1 }, 'up front, in your face', ['level', 1]],
+  [{ delay: 1, reverb: 0.7 }, 'echoey, echoy'],
+  [{ modulation: 1 }, 'swirly, watery, wobbly, wavy, liquid, woozy, modulated | swirl, motion'],
+  [{ phaser: 1 }, 'psychedelic, trippy | swoosh, whoosh, sweep'],
+  [{ tremolo: 1 }, 'pulsating, choppy | pulse, throb, stutter'],
+  [{ width: 1 }, 'wide, broad, immersive, panoramic | | widen, broaden'],
+  [{ width: -1 }, 'narrow, mono, centered, centred'],
+  [
+    { lows: 1, lowMids: 0.6, width: 0.5, reverb: 0.5 },
+    'big, huge, large, massive, giant, enormous, vast',
+    ['length', 1],
+  ],
+  [{ speed: 1 }, 'fast, quick, rapid | | quicken', ['speed', 1]],
+  [{ speed: -1 }, 'slow, lazy', ['speed', -1]],
 ]
 
-export const DESCRIPTION_ENTRIES: Entry[] = [
-  ...NEUTRAL_ROWS.flatMap((row) => listEntries(row, false)),
-  ...FAULT_ROWS.flatMap((row) => listEntries(row, true)),
+/** These say nothing without a subject. */
+const ASPECT_ROWS: DescriptionRow[] = [
+  [
+    {},
+    'long, endless, infinite, forever | | lengthen, extend, stretch, prolong, linger',
+    ['length', 1],
+  ],
+  [{}, 'short, brief | | shorten, shrink', ['length', -1]],
+  [
+    {},
+    `strong, intense, prominent, obvious, noticeable, pronounced, dominant, extreme, dramatic, boosted, raised,
+    increased, pushed, cranked, lifted, hyped`,
+    ['level', 1],
+  ],
+  [
+    {},
+    'subtle, faint, light, mild, delicate, discreet, minimal, tasteful, subdued, reduced, lowered, tamed, rolled off',
+    ['level', -1],
+  ],
 ]
 
-/** The forms that are derived from the one-word adjectives. */
-export const DERIVED_ENTRIES = DESCRIPTION_ENTRIES.flatMap(([phrase, term]): Entry[] => {
-  if (term.role !== 'description' || term.form !== 'adjective' || phrase.includes(' ')) return []
-  return [
-    [getComparative(phrase), { ...term, form: 'comparative' }],
-    [`${phrase.replace(/(...)y$/, '$1i')}ness`, { ...term, form: 'noun' }],
-  ]
-})
-
-function listEntries([moves, words, aspect]: Row, isFault: boolean): Entry[] {
-  const forms: Description['form'][] = ['adjective', 'noun', 'comparative']
-  return words
-    .split('|')
-    .flatMap((phrases, index) =>
-      defineEntries(phrases, { role: 'description', moves, form: forms[index], isFault, aspect })
-    )
-    .filter(([phrase]) => phrase !== '')
-}
-
-function getComparative(adjective: string): string {
-  if (adjective.endsWith('y')) return adjective.replace(/e?y$/, 'ier')
-  if (/^[^aeiou]+[aeiou][gnt]$/.test(adjective)) return `${adjective}${adjective.at(-1)}er`
-  return adjective.replace(/e?$/, 'er')
-}
+export const DESCRIPTION_ENTRIES = defineDescriptions(
+  [...SPECTRUM_ROWS, ...DYNAMICS_ROWS, ...EFFECT_ROWS, ...ASPECT_ROWS],
+  false
+)

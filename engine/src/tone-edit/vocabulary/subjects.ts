@@ -6,43 +6,58 @@ const SUBJECT_ROWS: [Quality, phrases: string, NamedValues?][] = [
   ['sub', 'sub, subs, sub bass, sub lows'],
   [
     'lows',
-    'bass, lows, low end, lowend, bottom, bottom end, low frequencies, low strings, low notes, palm mutes',
+    'bass, lows, low end, lower end, bottom, bottom end, low frequency, low frequencies, lower frequencies, low freq',
   ],
-  ['lowMids', 'low mids, low mid, lower mids, low midrange, lower midrange'],
+  [
+    'lowMids',
+    'low mids, low mid, lower mids, lower mid, low middle, low mid range, low midrange, lower midrange',
+  ],
   ['mids', 'mids, mid, middle, midrange, mid range'],
-  ['upperMids', 'upper mids, upper mid, high mids, high mid, hi mids, upper midrange'],
+  [
+    'upperMids',
+    'upper mids, upper mid, high mids, high mid, hi mids, higher mids, upper midrange, upper mid range, high midrange',
+  ],
   [
     'highs',
-    'treble, highs, high end, highend, top, top end, high frequencies, high strings, high notes',
+    'treble, tone knob, tone control, highs, high end, hi end, upper end, top, top end, high frequency, high frequencies, higher frequencies, high freq',
   ],
-  ['top', 'presence, air, upper treble'],
-  ['volume', 'volume, level, loudness, output'],
-  ['gain', 'gain, distortion, saturation, drive, overdrive, dirt, breakup, break up, clipping'],
+  ['presence', 'presence'],
+  ['top', 'air, upper treble, upper highs, very top'],
+  ['volume', 'volume, level, loudness, output, vol, master, solo boost, lead boost, myself'],
+  [
+    'gain',
+    'gain, distortion, saturation, drive, overdrive, dirt, breakup, break up, clipping, od, dist',
+  ],
   ['drive', 'drive pedal, overdrive pedal, dirt pedal'],
-  ['drive', 'fuzz, fuzz pedal', { voicing: 'fuzz' }],
+  ['drive', 'fuzz, fuzz pedal, fuzz box, fuzz face, muff, big muff', { voicing: 'fuzz' }],
   ['drive', 'distortion pedal', { voicing: 'distortion' }],
   ['drive', 'clean boost, boost pedal, booster', { voicing: 'boost' }],
   ['drive', 'screamer, tube screamer', { voicing: 'overdrive' }],
-  ['compression', 'compression, compressor, comp, sustain'],
+  ['compression', 'compression, compressor, comp, sustainer'],
   ['compression', 'limiter', { voicing: 'limiter' }],
-  ['gate', 'gate, noise gate, gating, noise reduction'],
-  ['width', 'width, stereo, stereo width, stereo image, spread'],
-  ['ambience', 'ambience, ambiance, space, atmosphere'],
+  ['deEssing', 'de esser, de ess'],
+  ['gate', 'gate, noise gate, gating, noise reduction, noise suppressor'],
+  ['width', 'width, stereo, stereo width, stereo image, stereo field, spread'],
+  ['ambience', 'ambience, ambiance, space, atmosphere, effects, wet effects, time effects'],
   ['reverb', 'reverb, verb, reverberation'],
   ['reverb', 'room, room reverb', { voicing: 'room', decay: 0.9 }],
-  ['reverb', 'hall, arena, stadium', { voicing: 'hall', decay: 2.4 }],
-  ['reverb', 'church, cathedral, cave, cavern', { voicing: 'hall', decay: 5, mix: 30 }],
+  ['reverb', 'hall, concert hall, arena, stadium, chamber', { voicing: 'hall', decay: 2.4 }],
+  ['reverb', 'church, cathedral, cave, cavern, canyon', { voicing: 'hall', decay: 5, mix: 30 }],
   ['reverb', 'plate', { voicing: 'plate' }],
-  ['reverb', 'spring, drip', { voicing: 'spring' }],
+  ['reverb', 'spring, spring tank, drip, boing', { voicing: 'spring' }],
   ['reverb', 'surf', { voicing: 'spring', mix: 40 }],
   ['reverb', 'shimmer reverb, shimmer verb', { voicing: 'shimmer' }],
-  ['reverbLength', 'tail, decay, reverb tail, reverb decay, reverb time, reverb length'],
+  [
+    'reverbLength',
+    'tail, trail, decay, decay time, reverb size, room size, reverb tail, reverb decay, reverb time, reverb length',
+  ],
   ['delay', 'delay, echo, echoes'],
   [
     'delay',
-    'slapback, slap back, slap delay, slap echo, rockabilly',
+    'slap, slapback, slap back, slap delay, slap echo, rockabilly',
     { sync: 'off', time: 110, feedback: 8, mix: 28 },
   ],
+  ['delay', 'one repeat, single repeat, one echo, single echo', { feedback: 0 }],
   ['delay', 'tape delay, tape echo', { voicing: 'tape' }],
   ['delay', 'analog delay, analogue delay, analog echo', { voicing: 'analog' }],
   ['delay', 'digital delay', { voicing: 'digital' }],
@@ -60,34 +75,59 @@ const SUBJECT_ROWS: [Quality, phrases: string, NamedValues?][] = [
   ['delay', 'quarter triplet, quarter note triplet', { sync: 'quarterTriplet' }],
   ['delay', 'triplet, eighth triplet, eighth note triplet', { sync: 'eighthTriplet' }],
   ['delay', 'sixteenth, 16th, 1/16', { sync: 'sixteenth' }],
-  ['delayRepeats', 'repeats, delay repeats, delay feedback, echo repeats'],
+  [
+    'delayRepeats',
+    'repeat, repeats, repetitions, feedback, delay repeats, delay feedback, echo repeats',
+  ],
   ['delayTime', 'delay time, echo time'],
-  ['modulation', 'modulation, movement, wobble, warble'],
+  ['modulation', 'modulation, mod, movement, wobble, warble'],
   ['chorus', 'chorus, chorusing'],
-  ['flanger', 'flanger, flange, flanging, jet plane'],
-  ['phaser', 'phaser, phase, phasing'],
-  ['phaser', 'univibe, uni vibe', { voicing: 'vibe' }],
+  ['chorus', 'ensemble', { voicing: 'ensemble' }],
+  ['flanger', 'flanger, flange, flanging, jet, jet plane'],
+  ['phaser', 'phaser, phase, phasing, phase shifter'],
+  ['phaser', 'univibe, uni vibe, vibe pedal', { voicing: 'vibe' }],
   ['tremolo', 'tremolo, trem'],
   ['tremolo', 'harmonic tremolo', { voicing: 'harmonic' }],
+  ['tremolo', 'auto pan, auto panner', { width: 100 }],
   ['vibrato', 'vibrato'],
-  ['rotary', 'rotary, leslie, rotating speaker'],
+  ['rotary', 'rotary, leslie, rotating speaker, organ'],
   ['speed', 'speed, rate'],
   ['wah', 'wah, wah wah'],
-  ['wah', 'auto wah, autowah, envelope filter', { voicing: 'envelope' }],
+  ['wah', 'auto wah, touch wah, envelope, envelope filter, funk filter', { voicing: 'envelope' }],
   ['pitch', 'octave, octaver', { voicing: 'octave' }],
   [
     'pitch',
-    'octave down, octave below, lower octave, sub octave',
+    'octave down, octave below, octave lower, lower octave, low octave, sub octave',
     { voicing: 'octave', lowerLevel: 70, upperLevel: 0 },
   ],
   [
     'pitch',
-    'octave up, octave above, upper octave',
+    'octave up, octave above, octave higher, upper octave, high octave',
     { voicing: 'octave', lowerLevel: 0, upperLevel: 60 },
   ],
-  ['pitch', 'doubler, doubling, double tracked, double tracking, detune', { voicing: 'doubler' }],
+  [
+    'pitch',
+    'doubler, doubling, doubled, double my, double track, double tracked, detune',
+    { voicing: 'doubler' },
+  ],
 ]
 
-export const SUBJECT_ENTRIES: Entry[] = SUBJECT_ROWS.flatMap(([quality, phrases, values]) =>
-  defineEntries(phrases, { role: 'subject', quality, values })
-)
+const REGISTER_ROWS: [Quality, phrases: string][] = [
+  [
+    'lows',
+    'low string, low note, lower strings, lower notes, bass notes, low e, low b, palm mute, palm muted',
+  ],
+  [
+    'highs',
+    'high string, high note, higher strings, higher notes, top strings, high e, on top, up top',
+  ],
+]
+
+export const SUBJECT_ENTRIES: Entry[] = [
+  ...SUBJECT_ROWS.flatMap(([quality, phrases, values]) =>
+    defineEntries(phrases, { role: 'subject', quality, values })
+  ),
+  ...REGISTER_ROWS.flatMap(([quality, phrases]) =>
+    defineEntries(phrases, { role: 'subject', quality, isRegister: true })
+  ),
+]

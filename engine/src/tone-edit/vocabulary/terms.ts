@@ -12,14 +12,17 @@ export interface Subject {
   role: 'subject'
   quality: Quality
   values?: NamedValues
+  /** Notes, not frequencies: "fatter high notes" does not ask for more highs. */
+  isRegister?: boolean
 }
 
-/** A word for how something sounds, such as "warm", "warmer" or "warmth". */
+export type Form = 'adjective' | 'comparative' | 'noun' | 'verb'
+
+/** A word for how something sounds, such as "warm", "warmer", "warmth" or "darken". */
 export interface Description {
   role: 'description'
   moves: Moves
-  /** A verb counts as a comparative: "brighten" means "brighter". */
-  form: 'adjective' | 'comparative' | 'noun'
+  form: Form
   /** Naming a fault, such as "muddy", asks for less of it. */
   isFault?: boolean
   aspect?: Aspect
@@ -30,22 +33,36 @@ export type Cue =
   | 'lower'
   | 'up'
   | 'down'
+  | 'less'
   | 'remove'
+  | 'replace'
+  | 'remedy'
   | 'excess'
   | 'lack'
   | 'enough'
   | 'negation'
+  | 'denial'
   | 'without'
   | 'keep'
+  | 'praise'
   | 'change'
+  | 'adjust'
   | 'wish'
   | 'statement'
+  | 'resemblance'
+  | 'purpose'
   | 'below'
   | 'above'
   | 'lowCut'
   | 'highCut'
   | 'conjunction'
   | 'separator'
+  | 'definite'
+  | 'indefinite'
+  | 'pronoun'
+  | 'preposition'
+  | 'context'
+  | 'bystander'
   | 'filler'
 
 export interface Size {
@@ -58,7 +75,7 @@ export interface Size {
 export interface Quantity {
   role: 'quantity'
   value: number
-  unit: 'decibels' | 'hertz' | 'seconds' | 'percent'
+  unit: 'decibels' | 'hertz' | 'seconds' | 'percent' | 'none'
   /** Whether the number was typed with a plus or a minus. */
   isSigned: boolean
 }
@@ -66,7 +83,33 @@ export interface Quantity {
 export type Term = Subject | Description | Size | Quantity | { role: Cue }
 export type Entry = [phrase: string, term: Term]
 
+/** The words are "adjectives | nouns | verbs". The first of `moves` is the main one. */
+export type DescriptionRow = [moves: Moves, words: string, aspect?: Aspect]
+
 /** `phrases` is a comma-separated list. */
 export function defineEntries(phrases: string, term: Term): Entry[] {
   return phrases.split(',').map((phrase) => [phrase.trim().replace(/\s+/g, ' '), term])
+}
+
+export function defineDescriptions(rows: DescriptionRow[], isFault: boolean): Entry[] {
+  const forms: Form[] = ['adjective', 'noun', 'verb']
+  return rows
+    .flatMap(([moves, words, aspect]) =>
+      words
+        .split('|')
+        .flatMap((phrases, index) =>
+          defineEntries(phrases, {
+            role: 'description',
+            moves,
+            form: forms[index],
+            isFault,
+            aspect,
+          })
+        )
+    )
+    .filter(([phrase]) => phrase !== '')
+}
+
+export function listMoves(moves: Moves) {
+  return Object.entries(moves) as [Quality, number][]
 }

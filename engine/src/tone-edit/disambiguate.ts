@@ -1,0 +1,152 @@
+import { isZone } from './qualities'
+import {
+  hasEffect,
+  hasFault,
+  hasForm,
+  hasPhrase,
+  hasRole,
+  isBoundary,
+  isRole,
+  selectTokens,
+  splitTokens,
+  type Token,
+} from './tokens'
+import { LIGHT_ADJECTIVES, SMALL_AMOUNT } from './vocabulary/grammar'
+
+/** Gives another reading of `token` where the words `before` and `after` it call for one. */
+type Rule = (token: Token, before: Token[], after: Token[]) => Token | undefined
+
+const MIN_UNITLESS_HERTZ = 40
+
+const RULES: Rule[] = [
+  readMisspelledToo,
+  readTrailingParticle,
+  readDenial,
+  readUnitlessFrequency,
+  readZoneName,
+  readStill,
+  readAbsence,
+  readNounAsVerb,
+  readAdjective,
+]
+
+export function disambiguateTokens(tokens: Token[]): Token[] {
+  return splitTokens(tokens, isBoundary).flatMap((group) => RULES.reduce(applyRule, group))
+}
+
+function applyRule(tokens: Token[], rule: Rule): Token[] {
+  return tokens.map(
+    (token, index) => rule(token, tokens.slice(0, index), tokens.slice(index + 1)) ?? token
+  )
+}
+
+/** "To bright", but not "set it to clean" or "to thin it out". */
+function readMisspelledToo(token: Token, before: Token[], after: Token[]): Token | undefined {
+  if (token.phrase !== 'to' || !hasForm(after.slice(0, 1), 'adjective')) return undefined
+  const isPreposition = hasRole(before, 'wish', 'adjust', 'change', 'raise', 'lower', 'description')
+  return isPreposition || isObject(after[1]) ? undefined : { ...token, role: 'excess' }
+}
+
+/** "More mids too" and "turn the delay on". */
+function readTrailingParticle(token: Token, _: Token[], after: Token[]): Token | undefined {
+  if (after.some(({ role }) => role !== 'filler')) return undefined
+  if (token.phrase === 'too') return { ...token, role: 'filler' }
+  return token.phrase === 'on' ? { ...token, role: 'up' } : undefined
+}
+
+/** "The notes don't sustain" reports a lack, whereas "don't add gain" forbids a change. */
+function readDenial(token: Token, before: Token[]): Token | undefined {
+  if (token.role !== 'negation' || token.phrase === 'shouldnt') return undefined
+  const hasSubject = token.phrase === 'dont' && isRole(before.at(-1), 'context')
+  return hasSubject || hasRole(before, 'statement') ? { ...token, role: 'denial' } : undefined
+}
+
+/** "Cut 400", but not "gain at 50" or "bass to 60". */
+function readUnitlessFrequency(token: Token, before: Token[], after: Token[]): Token | undefined {
+  if (token.role !== 'quantity' || token.unit !== 'none') return undefined
+  const subjects = selectTokens([...before, ...after], 'subject')
+  const isKnobPosition = subjects.some(({ quality }) => !isZone(quality) || token.value <= 100)
+  return token.value < MIN_UNITLESS_HERTZ || isKnobPosition
+    ? undefined
+    : { ...token, unit: 'hertz' }
+}
+
+/** "More low" and "cut the high" name a zone. */
+function readZoneName(token: Token, before: Token[], after: Token[]): Token | undefined {
+  if (!hasPhrase([token], 'low', 'high') || hasRole([...before, ...after], 'subject'))
+    return undefined
+  const isNoun =
+    hasRole(before, 'raise', 'lower', 'less', 'enough') ||
+    hasPhrase(before, 'too much') ||
+    isRole(after[0], 'description')
+  const { text, phrase } = token
+  return isNoun
+    ? { role: 'subject', quality: phrase === 'low' ? 'lows' : 'highs', text, phrase }
+    : undefined
+}
+
+/** "But still clear" sets a limit, whereas "still too dark" complains. */
+function readStill(token: Token, before: Token[], after: Token[]): Token | undefined {
+  const isLimit = token.phrase === 'still' && before.length === 1 && isBoundary(before[0])
+  return isLimit && !hasFault(after) ? { ...token, role: 'keep' } : undefined
+}
+
+/** "No sustain" and "no low end at all" complain, whereas "no fizz" and "no reverb" ask. */
+function readAbsence(token: Token, before: Token[], after: Token[]): Token | undefined {
+  if (!hasPhrase([token], 'no', 'zero') || hasRole(before, 'wish')) return undefined
+  const [next] = after
+  const isVirtue =
+    next?.role === 'description' && next.form === 'noun' && !next.isFault && next.moves.gain !== 1
+  const isAbsentZone = next?.role === 'subject' && isZone(next.quality) && hasPhrase(after, 'all')
+  return isVirtue || isAbsentZone ? { ...token, role: 'lack' } : undefined
+}
+
+/** "Squash it" and "wash it out". */
+function readNounAsVerb(token: Token, before: Token[], after: Token[]): Token | undefined {
+  const isVerb =
+    token.role === 'description' && token.form === 'noun' && token.text === token.phrase
+  return isVerb && isRole(after[0], 'pronoun') && isUsedAsVerb(before, after)
+    ? { ...token, form: 'verb' }
+    : undefined
+}
+
+function readAdjective(token: Token, before: Token[], after: Token[]): Token | undefined {
+  if (token.role !== 'description' || token.form !== 'adjective') return undefined
+  const { text, phrase, isFault, aspect } = token
+  // "The boomy lows" takes the fault as given, like "the boom".
+  if (isFault && before.at(-1)?.role === 'definite') return { ...token, form: 'noun' }
+  if (before.at(-1)?.phrase === 'more') return { ...token, form: 'comparative' }
+  if (isUsedAsVerb(before, after) && !phrase.includes(' ')) return { ...token, form: 'verb' }
+  if (aspect && describesOccasion(before, after)) return { role: 'filler', text, phrase }
+  return LIGHT_ADJECTIVES.includes(phrase) && isUsedAsSize(before, after)
+    ? { role: 'size', amount: SMALL_AMOUNT, text, phrase }
+    : undefined
+}
+
+/** "Thin it out" and "can you dull the highs", but not "it's thin up top". */
+function isUsedAsVerb(before: Token[], after: Token[]): boolean {
+  const isImperative = before.every(
+    (token) => isBoundary(token) || isRole(token, 'filler') || token.phrase === 'try'
+  )
+  return isObject(after[0]) && (isImperative || before.at(-1)?.phrase === 'to')
+}
+
+/** "For fast runs" and "my quiet words" say what is played, and not how it should sound. */
+function describesOccasion(before: Token[], after: Token[]): boolean {
+  return (
+    isRole(before.at(-1), 'preposition', 'definite') && isRole(after[0], 'context', 'bystander')
+  )
+}
+
+/** "A light crunch" and "add subtle reverb" ask for a little more, not for less. */
+function isUsedAsSize(before: Token[], after: Token[]): boolean {
+  if (!isRole(after[0], 'subject', 'description')) return false
+  return hasRole(before, 'raise') || !hasEffect(after)
+}
+
+function isObject(token: Token | undefined): boolean {
+  return (
+    isRole(token, 'pronoun', 'definite', 'up', 'down') ||
+    ['out', 'off'].includes(token?.phrase ?? '')
+  )
+}

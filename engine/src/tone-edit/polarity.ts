@@ -1,0 +1,162 @@
+import {
+  DIRECTION_ROLES,
+  hasEffect,
+  hasFault,
+  hasForm,
+  hasPhrase,
+  hasRole,
+  isRole,
+  isTopic,
+  readSize,
+  selectTokens,
+  type Role,
+  type Token,
+} from './tokens'
+
+export type Polarity = 'more' | 'less' | 'remove' | 'keep'
+
+const VERB_POLARITIES: Partial<Record<Role, Polarity>> = {
+  raise: 'more',
+  lower: 'less',
+  remove: 'remove',
+  replace: 'remove',
+}
+/** After a negation, these say that there is too much now: "not so bright". */
+const DEGREE_PHRASES = [
+  'so',
+  'as',
+  'that',
+  'this',
+  'so much',
+  'so many',
+  'as much',
+  'that much',
+  'this much',
+]
+
+/** What a clause asks of its topic. Undefined if it does not say, or if an unknown word may. */
+export function readPolarity(tokens: Token[], hasOtherClauses: boolean): Polarity | undefined {
+  const polarity = readStatedPolarity(tokens, hasOtherClauses) ?? inferPolarity(tokens)
+  const isNegative = selectTokens(tokens, 'quantity').some(({ value }) => value < 0)
+  if (polarity === 'more' && isNegative) return 'less'
+  // On its own, "don't make it muddy" has no other change to limit.
+  return polarity === 'keep' && !hasOtherClauses && hasFault(tokens) ? 'less' : polarity
+}
+
+export function readStatedPolarity(
+  tokens: Token[],
+  hasOtherClauses: boolean
+): Polarity | undefined {
+  if (hasRole(tokens, 'negation', 'denial', 'without'))
+    return readNegatedPolarity(tokens, hasOtherClauses)
+  if (hasRole(tokens, 'lack')) return namesObstacle(tokens) ? 'less' : 'more'
+  if (isCutTooFar(tokens)) return 'more'
+  if (refusesChange(tokens)) return 'keep'
+  if (hasRole(tokens, 'excess', 'less')) return 'less'
+  if (hasForm(tokens, 'verb')) return 'more'
+  if (hasForm(tokens, 'comparative'))
+    return isStatement(tokens) && (hasFault(tokens) || hasPhrase(tokens, 'than')) ? 'less' : 'more'
+  if (hasRole(tokens, 'down')) return 'less'
+  if (hasRole(tokens, 'up') && !hasFault(tokens)) return 'more'
+  if (hasRole(tokens, 'keep')) return asksForLevel(tokens) ? 'more' : 'keep'
+  return readVerbPolarity(tokens)
+}
+
+/** Whether the clause reports how it sounds now. In "make it so it's warm", the wish comes first. */
+export function isStatement(tokens: Token[]): boolean {
+  const first = tokens.find((token) => isRole(token, 'wish', 'adjust', 'statement', 'resemblance'))
+  return isRole(first, 'statement', 'resemblance')
+}
+
+function readVerbPolarity(tokens: Token[]): Polarity | undefined {
+  const verbs = tokens.filter(({ role }) => role in VERB_POLARITIES)
+  const phrases = verbs.map(({ phrase }) => phrase).join(' ')
+  if (phrases === 'take off') return 'remove'
+  if (['no extra', 'no additional'].includes(phrases)) return 'keep'
+  // "I want my mids back", but not "I want to dial the mids back".
+  if (phrases === 'back' && hasRole(tokens, 'wish') && !hasRole(tokens, 'adjust')) return 'more'
+  return verbs.length > 0 ? VERB_POLARITIES[verbs[0].role] : undefined
+}
+
+function readNegatedPolarity(tokens: Token[], hasOtherClauses: boolean): Polarity | undefined {
+  if (hasRole(tokens, 'enough')) return 'more'
+  if (hasRole(tokens, 'praise')) return undefined
+  const negated = tokens.slice(
+    tokens.findIndex((token) => isRole(token, 'negation', 'denial', 'without'))
+  )
+  const isLack =
+    hasRole(tokens, 'denial') && !hasFault(tokens) && !hasRole(tokens, 'wish', 'purpose')
+  if (isLack && !hasPhrase(tokens, 'too', 'too much')) return 'more'
+  if (
+    hasRole(negated, ...DIRECTION_ROLES, 'change', 'keep') ||
+    hasForm(tokens, 'comparative', 'verb')
+  )
+    return 'keep'
+  if (hasPhrase(negated, ...DEGREE_PHRASES)) return 'less'
+  const namesSubject = hasEffect(tokens) || hasRole(tokens, 'definite') || !hasOtherClauses
+  if (hasRole(tokens, 'without') && namesSubject && !hasRole(tokens, 'description', 'excess'))
+    return 'remove'
+  // In "brighter but not harsh", the second clause sets a limit and asks for nothing.
+  return hasOtherClauses ? 'keep' : 'less'
+}
+
+/** For a clause without a word of direction. */
+function inferPolarity(tokens: Token[]): Polarity | undefined {
+  if (selectTokens(tokens, 'quantity').some(({ isSigned }) => isSigned)) return 'more'
+  if (hasRole(tokens, 'remedy')) return hasRole(tokens, 'description') ? 'less' : undefined
+  if (isStatement(tokens)) return inferStatementPolarity(tokens)
+  const isWish = hasRole(tokens, 'wish', 'adjust', 'change')
+  const asksForSome = hasRole(tokens, 'indefinite', 'size') && !hasRole(tokens, 'definite')
+  if (hasFault(tokens))
+    return isWish && (hasForm(tokens, 'adjective') || asksForSome) ? 'more' : 'less'
+  if (hasForm(tokens, 'adjective')) return !isWish && isHedged(tokens) ? 'less' : 'more'
+  if (hasRole(tokens, 'unknown')) return isWish && asksForSome ? 'more' : undefined
+  const isMention =
+    hasRole(tokens, 'definite') && !hasRole(tokens, 'indefinite', 'size', 'quantity')
+  return isMention && !isWish ? undefined : 'more'
+}
+
+function inferStatementPolarity(tokens: Token[]): Polarity | undefined {
+  if (hasRole(tokens, 'praise')) return 'keep'
+  const isComplaint =
+    hasFault(tokens) ||
+    hasForm(tokens, 'adjective') ||
+    hasRole(tokens, 'resemblance') ||
+    // An inflected subject acts as an adjective: "it's breaking up", "it sounds reverby".
+    selectTokens(tokens, 'subject').some(({ text, phrase }) => text !== phrase) ||
+    (readSize(tokens) ?? 0) > 1
+  return isComplaint ? 'less' : undefined
+}
+
+/** "A bit dark" is a complaint, but "a bit of dark reverb" is not. */
+function isHedged(tokens: Token[]): boolean {
+  const hedgeIndex = tokens.findIndex((token) => token.role === 'size' && token.isHedge)
+  return (
+    hedgeIndex >= 0 &&
+    !hasPhrase(tokens.slice(hedgeIndex + 1, hedgeIndex + 2), 'of') &&
+    !hasEffect(tokens.slice(hedgeIndex))
+  )
+}
+
+/** "I can't hear the notes through the reverb". */
+function namesObstacle(tokens: Token[]): boolean {
+  return hasPhrase(tokens.slice(0, tokens.findIndex(isTopic)), 'through', 'over', 'under')
+}
+
+/** "I don't want to lose the bass" and "don't need it any brighter". */
+function refusesChange(tokens: Token[]): boolean {
+  const namesChange = hasPhrase(tokens, 'lose', 'change', 'more') || hasForm(tokens, 'comparative')
+  return namesChange && hasPhrase(tokens, 'dont want', 'do not want', 'dont need', 'do not need')
+}
+
+/** "You cut too much bass". */
+function isCutTooFar(tokens: Token[]): boolean {
+  const index = tokens.findIndex(({ phrase }) => phrase === 'too much')
+  return isRole(tokens[index - 1], 'lower', 'remove') && tokens.some(isTopic)
+}
+
+/** "Keep the gain low" and "keep the reverb subtle" ask for a level, not for no change. */
+function asksForLevel(tokens: Token[]): boolean {
+  const last = tokens.at(-1)
+  return hasRole(tokens, 'subject') && last?.role === 'description' && last.aspect?.[1] === -1
+}
