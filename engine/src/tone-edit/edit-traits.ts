@@ -64,11 +64,17 @@ export async function enableTrait(
   context: EditContext
 ): Promise<EditStep> {
   const trait = TRAITS[intent.quality]
-  const preset = enableAtAmount(original, trait, intent)
-  // Asking for an effect that already plays asks for more of it, unless the request sets its level.
-  const wasPlaying = listActiveBlocks(original, trait.types).length > 0
-  const setsLevel = preset !== original && trait.knobs[0].parameterId in intent.values
-  if (wasPlaying && intent.amount > 0 && !setsLevel) {
+  // Asking for an effect that already plays asks for more of it, so its level must not drop.
+  const [playing] = intent.amount > 0 ? listActiveBlocks(original, trait.types) : []
+  const [{ parameterId }] = trait.knobs
+  const { [parameterId]: level, ...otherValues } = intent.values
+  const needsRaising = playing !== undefined && !(Number(level) > playing.params[parameterId])
+  const preset = enableAtAmount(
+    original,
+    trait,
+    needsRaising ? { ...intent, values: otherValues } : intent
+  )
+  if (needsRaising) {
     const raised = await adjustTrait(preset, trait, intent, context)
     if (raised.preset !== preset || preset === original) return raised
   }

@@ -29,6 +29,15 @@ export function createFullRig(firstLaneIndex = 0): Preset {
 }
 
 /** Every block gets a file of its own, so that no two share weights in the processor's cache. */
+export function generateFullRigFile(fileIndex: number) {
+  const seed = fileIndex + 1
+  if (seed % FILES_PER_LANE !== 0)
+    return { fileKind: 'capture', bytes: generateCapture('a1-standard', { seed }) } as const
+  const channels = [createNoise({ seconds: 0.5, seed })]
+  const bytes = encodeWav({ sampleRate: DEFAULT_SAMPLE_RATE, channels })
+  return { fileKind: 'impulse-response', bytes } as const
+}
+
 export async function prepareFullRigFiles(
   createTransport: CreateOfflineTransport,
   laneCount = 2
@@ -36,12 +45,7 @@ export async function prepareFullRigFiles(
   const sampleRate = DEFAULT_SAMPLE_RATE
   const resources = await Promise.all(
     Array.from({ length: laneCount * FILES_PER_LANE }, (_, index) => {
-      const seed = index + 1
-      const fileKind = seed % FILES_PER_LANE === 0 ? 'impulse-response' : 'capture'
-      const bytes =
-        fileKind === 'capture'
-          ? generateCapture('a1-standard', { seed })
-          : encodeWav({ sampleRate, channels: [createNoise({ seconds: 0.5, seed })] })
+      const { fileKind, bytes } = generateFullRigFile(index)
       return prepareResource({ fileKind, size: 1, sampleRate }, { bytes }, createTransport)
     })
   )

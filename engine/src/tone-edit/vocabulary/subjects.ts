@@ -55,7 +55,7 @@ const SUBJECT_ROWS: [Quality, phrases: string, NamedValues?][] = [
   [
     'delay',
     'slap, slapback, slap back, slap delay, slap echo, rockabilly',
-    { sync: 'off', time: 110, feedback: 8, mix: 28 },
+    { voicing: 'tape', sync: 'off', time: 110, feedback: 8, mix: 28 },
   ],
   ['delay', 'one repeat, single repeat, one echo, single echo', { feedback: 0 }],
   ['delay', 'tape delay, tape echo', { voicing: 'tape' }],
