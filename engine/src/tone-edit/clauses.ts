@@ -17,8 +17,19 @@ import {
 
 const PREDICATE_ROLES: Role[] = [...DIRECTION_ROLES, ...COMPLAINT_ROLES, 'keep']
 const OPENING_ROLES: Role[] = [
-  ...(['raise', 'lower', 'less', 'remove', 'remedy', 'excess', 'lack', 'keep'] as const),
-  ...(['wish', 'adjust', 'negation', 'denial', 'resemblance'] as const),
+  'raise',
+  'lower',
+  'less',
+  'remove',
+  'remedy',
+  'excess',
+  'lack',
+  'keep',
+  'wish',
+  'adjust',
+  'negation',
+  'denial',
+  'resemblance',
 ]
 const NEUTRAL_ROLES: Role[] = ['filler', 'definite', 'preposition', 'context', 'quantity']
 
@@ -41,6 +52,7 @@ function startsClause(token: Token, current: Token[], following: Token[]): boole
     return hasRole(following, 'description') || hasRole(current, 'replace')
   // In "the long reverb is too loud", the predicate is still to come.
   if (isRole(current.at(-1), 'statement', 'size')) return false
+  // "The notes die too fast" is one complaint.
   if (token.role === 'excess' && !hasRole(current, ...PREDICATE_ROLES) && hasForm(current, 'noun'))
     return false
   const opening = [token, ...following].find((next) => !isRole(next, 'size', 'indefinite'))
@@ -74,12 +86,11 @@ function joinFragments(groups: Token[][]): Token[][] {
 function appendFragment(clause: Token[], fragment: Token[]): Token[] {
   const hasDirection = (tokens: Token[]) => hasRole(tokens, ...DIRECTION_ROLES, ...COMPLAINT_ROLES)
   if (hasRole(fragment, 'negation', 'unknown') && !hasRole(fragment, 'enough')) return clause
-  if (
-    hasDirection(fragment) &&
+  const isOpen =
     !hasDirection(clause) &&
-    !hasForm(clause, 'adjective', 'comparative', 'verb') &&
-    !hasFault(clause)
-  )
+    !hasFault(clause) &&
+    !hasForm(clause, 'adjective', 'comparative', 'verb')
+  if (isOpen && hasDirection(fragment))
     return [...clause.filter((token) => !isRole(token, 'keep', 'praise')), ...fragment]
   return [...clause, ...fragment.filter((token) => isRole(token, 'size', 'quantity'))]
 }
@@ -88,9 +99,11 @@ function appendFragment(clause: Token[], fragment: Token[]): Token[] {
 function isAside(clause: Token[], index: number): boolean {
   const [first, second] = clause.filter((token) => !isBoundary(token) && token.role !== 'definite')
   if (first.role === 'bystander' && isRole(second, 'statement')) return true
-  const isPurpose = first.role === 'purpose' || hasPhrase([first], 'for', 'to')
   if (first.phrase === 'than') return true
-  return index > 0 && isPurpose && !hasRole(clause, ...DIRECTION_ROLES) && !hasEffect(clause)
+  const isPurpose = first.role === 'purpose' || hasPhrase([first], 'for', 'to')
+  return (
+    index > 0 && isPurpose && !hasRole(clause, 'wish', ...DIRECTION_ROLES) && !hasEffect(clause)
+  )
 }
 
 /** "Less bass and treble" and "the delay and reverb are too loud" say one thing about two topics. */
@@ -121,8 +134,11 @@ function takesNextPredicate(clause: Token[], next: Token[]): boolean {
 }
 
 function takesPreviousPredicate(clause: Token[], previous: Token[]): boolean {
-  if (!hasOnlyRoles(clause, 'subject', 'description') || hasForm(clause, 'comparative', 'verb'))
+  // In "less gain and some reverb", the amount opens a request of its own.
+  const opening = clause.slice(0, clause.findIndex(isTopic))
+  if (!hasOnlyRoles(clause, 'subject', 'description', 'size') || hasRole(opening, 'size'))
     return false
+  if (hasForm(clause, 'comparative', 'verb')) return false
   if (selectTokens(clause, 'quantity').some(({ isSigned }) => isSigned)) return false
   return hasForm(clause, 'adjective') === hasForm(previous, 'adjective')
 }

@@ -47,7 +47,8 @@ export async function adjustTrait(
   }
 
   for (const knob of trait.knobs) {
-    if (progressDb >= goalDb) break
+    // "No distortion" has no goal to stop at, so it turns every knob.
+    if (progressDb >= goalDb && amount > -REMOVAL_AMOUNT) break
     const hasMoved = await tryEdit(turnKnob(preset, knob, step, trait.types))
     if (!hasMoved) await tryEdit(turnKnob(preset, knob, LARGE_STEP_FACTOR * step, trait.types))
   }

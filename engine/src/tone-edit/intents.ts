@@ -44,3 +44,5 @@ export interface Outcome {
 
 /** The size of a step in a zone of the spectrum or in volume. */
 export const DECIBELS_PER_AMOUNT = 3
+/** For "no bass" and "no gain", which cannot be turned off. */
+export const REMOVAL_AMOUNT = 2.5

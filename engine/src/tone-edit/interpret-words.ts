@@ -1,6 +1,6 @@
 import { listSubjects } from './clause-subjects'
 import { applyToSubject } from './describe-subject'
-import type { Intent } from './intents'
+import { REMOVAL_AMOUNT, type Intent } from './intents'
 import { isStatement, type Polarity } from './polarity'
 import { isEffect } from './qualities'
 import {
@@ -14,8 +14,6 @@ import {
 } from './tokens'
 import { listMoves, type Description, type Moves, type Subject } from './vocabulary/terms'
 
-/** For "no bass" and "no gain", which cannot be turned off. */
-const REMOVAL_AMOUNT = 2.5
 /** For "get rid of the mud" and "take the edge off". */
 const DESCRIPTION_REMOVAL_AMOUNT = 1.5
 
@@ -52,10 +50,12 @@ function isFaultNoun({ isFault, form }: Description): boolean {
 
 /** A named fault is unwanted, unless the player asks for it: "more clank". */
 function getOwnPolarity(description: Description, tokens: Token[], polarity: Polarity): Polarity {
+  if (polarity !== 'more' || !description.isFault || description.form === 'verb') return polarity
+  if (hasForm(tokens, 'verb')) return 'less'
   const isRequested =
     hasRole(tokens, 'lack', 'enough') ||
-    (hasRole(tokens, 'raise', 'wish') && !hasRole(tokens, 'definite') && !hasForm(tokens, 'verb'))
-  return polarity === 'more' && isFaultNoun(description) && !isRequested ? 'less' : polarity
+    (hasRole(tokens, 'raise', 'wish') && !hasRole(tokens, 'definite'))
+  return description.form === 'noun' && !isRequested ? 'less' : 'more'
 }
 
 function interpretSubject(

@@ -95,17 +95,15 @@ export function defineDescriptions(rows: DescriptionRow[], isFault: boolean): En
   const forms: Form[] = ['adjective', 'noun', 'verb']
   return rows
     .flatMap(([moves, words, aspect]) =>
-      words
-        .split('|')
-        .flatMap((phrases, index) =>
-          defineEntries(phrases, {
-            role: 'description',
-            moves,
-            form: forms[index],
-            isFault,
-            aspect,
-          })
-        )
+      words.split('|').flatMap((phrases, index) =>
+        defineEntries(phrases, {
+          role: 'description',
+          moves,
+          form: forms[index],
+          isFault,
+          aspect,
+        })
+      )
     )
     .filter(([phrase]) => phrase !== '')
 }
