@@ -1,7 +1,7 @@
 import type { Preset } from '@tonekiln/rig/model/preset'
 import { listBlocks } from '@tonekiln/rig/model/preset-queries'
 import { bypassBlocks, listActiveBlocks } from '@tonekiln/rig/tone/instrument-chain'
-import type { AdjustIntent, EnableIntent, Outcome } from './intents'
+import { REMOVAL_AMOUNT, type AdjustIntent, type EnableIntent, type Outcome } from './intents'
 import { isTailMasked, measureTrait, type EditContext } from './measure-trait'
 import { TRAITS, type TraitDefinition } from './qualities'
 import { enableSource, turnKnob } from './trait-edits'
