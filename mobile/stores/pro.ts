@@ -25,9 +25,13 @@ export function loadProUnlock(): void {
 
 /** Follows a refund, or a purchase made elsewhere. A store that fails changes nothing. */
 export async function refreshPurchase(): Promise<void> {
-  const isPurchased = await getServices().purchases?.isPro()
-  if (isPurchased === undefined || isPurchased === useProStore.getState().isPurchased) return
-  await saveProState(isPurchased ? { isPurchased } : { isPurchased, proof: null })
+  const { purchases } = getServices()
+  if (!purchases) return
+  const isPurchased = await purchases.isPro()
+  const { isPurchased: wasPurchased, proof } = useProStore.getState()
+  // After a refund the proof stays until `refreshAccount` has released it from the account.
+  if (isPurchased !== wasPurchased) await saveProState({ isPurchased })
+  if (isPurchased && !(wasPurchased && proof)) await restorePro()
 }
 
 export async function purchasePro(): Promise<void> {
@@ -39,6 +43,10 @@ export async function restorePro(): Promise<void> {
   const proof = await requirePurchaseService().restore()
   if (!proof) throw new UserError("This store account hasn't bought Tonekiln Pro.")
   await savePurchase(proof)
+}
+
+export function discardPurchase(): Promise<void> {
+  return saveProState({ isPurchased: false, proof: null })
 }
 
 export async function setAccountUnlock(isUnlockedByAccount: boolean): Promise<void> {

@@ -29,6 +29,7 @@ export function createDevContext(dataDirectory: string, mailer = new Mailbox()):
     rateLimits: {
       loginsPerClient: NO_LIMIT,
       refreshesPerClient: NO_LIMIT,
+      notificationsPerClient: NO_LIMIT,
       codesPerAddress: NO_LIMIT,
       requestsPerAccount: NO_LIMIT,
     },

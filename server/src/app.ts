@@ -10,12 +10,14 @@ import { createRateLimiter } from './http/rate-limits'
 import { createRequestLog } from './http/request-log'
 import { createSecurityHeaders } from './http/security-headers'
 import { createWebAppRouter } from './http/web-app'
+import { createNotificationRouter } from './purchases/notification-routes'
+import { createPurchaseRouter } from './purchases/purchase-routes'
 import { UploadReceiver } from './storage/uploads'
 import { createSyncRouter } from './sync/sync-routes'
 import { createToneRouter } from './tones/tone-routes'
 
 const SIGNED_IN_PATHS = ['/me', '/backups', '/sync', '/tones']
-const API_PATHS = ['/health', '/auth', ...SIGNED_IN_PATHS]
+const API_PATHS = ['/health', '/auth', '/notifications', ...SIGNED_IN_PATHS]
 const CORS_OPTIONS = { credentials: true, exposedHeaders: 'Content-Range', maxAge: 3600 }
 
 export function createApp(context: AppContext): Express {
@@ -38,8 +40,10 @@ export function createApp(context: AppContext): Express {
 
   app.get('/health', (_request, response) => response.json({ status: 'ok' }))
   app.use('/auth', createAuthRouter(context))
+  app.use('/notifications', createNotificationRouter(context))
   app.use(SIGNED_IN_PATHS, requireAccount(context.authenticator), limitRequests)
-  app.use('/me', createAccountRouter(context))
+  app.use('/me', createAccountRouter(storage))
+  app.use('/me/purchases', createPurchaseRouter(context))
   app.use('/backups', createBackupRouter(storage, uploads))
   app.use('/sync', createSyncRouter(context, uploads))
   app.use('/tones', createToneRouter(storage))

@@ -19,7 +19,6 @@ export function SyncRow({ account }: { account: Account }) {
   const status = useSyncStatus()
 
   if (!account.isPro && isPurchased) {
-    // After a reinstall the store reports the purchase, but gives its proof only on request.
     return (
       <SettingRow label="Sync" description="This device has Pro, but your account doesn't yet.">
         <Button

@@ -1,11 +1,12 @@
 import { accountSchema, type Account } from '@tonekiln/rig/api/accounts'
+import type { PurchaseProof } from '@tonekiln/rig/api/purchases'
 import { defineSetting } from '@tonekiln/rig/model/settings'
 import isEqual from 'fast-deep-equal'
 import { create } from 'zustand'
-import { RefusalError } from '@/services/cloud/cloud-errors'
+import { isRefusal, RefusalError } from '@/services/cloud/cloud-errors'
 import type { ApiRequest } from '@/services/cloud/send-request'
 import { getServices } from '@/services/services'
-import { setAccountUnlock, useProStore } from '../pro'
+import { discardPurchase, setAccountUnlock, useProStore } from '../pro'
 import { getSetting, saveSetting, useSetting } from '../settings'
 import { DATA_OWNER } from './data-owner'
 import { enqueueCloudTask, getApiClient, useSessionStore } from './session'
@@ -52,18 +53,31 @@ export async function setToneLibraryLink(isLinked: boolean): Promise<void> {
   await updateAccount({ method: isLinked ? 'put' : 'delete', url: '/me/tone-library' })
 }
 
-/** Asks the server whose session this is, and hands it this install's purchase if it lacks Pro. */
+/** Asks the server whose session this is, and tells it of this install's purchase or refund. */
 export async function refreshAccount(): Promise<Account> {
   const account = await updateAccount({ url: '/me' })
-  const { proof } = useProStore.getState()
-  if (account.isPro || !proof) return account
+  const { proof, isPurchased } = useProStore.getState()
+  if (!proof || (isPurchased && account.isPro)) return account
   try {
+    if (!isPurchased) return await releasePurchase(account, proof)
     return await updateAccount({ method: 'post', url: '/me/purchases', data: proof })
   } catch (error) {
     if (!(error instanceof RefusalError)) throw error
     usePurchaseClaimStore.setState({ refusal: error.message })
+    if (isRefusal(error, 'purchase_revoked')) await discardPurchase()
     return account
   }
+}
+
+/**
+ * The App Store notifies the server of a refund. Google Play only stops listing the purchase on the
+ * device, as it also does after a change of store account, so the purchase can be claimed again.
+ */
+async function releasePurchase(account: Account, proof: PurchaseProof): Promise<Account> {
+  const request: ApiRequest = { method: 'post', url: '/me/purchases/release', data: proof }
+  const updatedAccount = proof.store === 'google' ? await updateAccount(request) : account
+  await discardPurchase()
+  return updatedAccount
 }
 
 async function updateAccount(request: ApiRequest): Promise<Account> {

@@ -36,7 +36,9 @@ export function startCloudScheduler(): () => void {
       useSessionStore.setState({ isOnline })
       if (isOnline) void updateCloud()
     }),
-    useProStore.subscribe(({ proof }, previous) => proof !== previous.proof && updateCloud()),
+    useProStore.subscribe(({ proof, isPurchased }, previous) => {
+      if (proof !== previous.proof || isPurchased !== previous.isPurchased) void updateCloud()
+    }),
     useSessionStore.subscribe(
       ({ isExpired }, previous) => previous.isExpired && !isExpired && updateCloud()
     ),

@@ -9,6 +9,7 @@ export const API_ERROR_STATUSES = {
   not_found: 404,
   backup_limit: 409,
   purchase_claimed: 409,
+  purchase_revoked: 409,
   too_large: 413,
   rate_limited: 429,
   internal: 500,

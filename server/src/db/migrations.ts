@@ -94,4 +94,19 @@ export const MIGRATIONS = [
     VALUES ('delete', old.row_id, old.name, old.maker, old.gear, old.architecture);
   END;
   `,
+  `
+  -- Separate from purchases, so that a revocation outlives the account that claimed the purchase.
+  CREATE TABLE purchase_statuses (
+    store TEXT NOT NULL,
+    transaction_id TEXT NOT NULL,
+    is_revoked INTEGER NOT NULL,
+    signed_at REAL NOT NULL,
+    PRIMARY KEY (store, transaction_id)
+  ) STRICT;
+
+  CREATE VIEW active_purchases AS
+  SELECT store, transaction_id, user_id
+  FROM purchases LEFT JOIN purchase_statuses USING (store, transaction_id)
+  WHERE is_revoked IS NOT 1;
+  `,
 ]

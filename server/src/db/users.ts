@@ -26,7 +26,7 @@ export function ensureUser(database: Database, email: string): string {
 export function findAccountBySession(database: Database, sessionId: string): Account | undefined {
   const row = database.getRow<AccountRow>(
     `SELECT users.id, email, is_tone_library_linked AS isToneLibraryLinked,
-       EXISTS (SELECT 1 FROM purchases WHERE user_id = users.id) AS isPro
+       EXISTS (SELECT 1 FROM active_purchases WHERE user_id = users.id) AS isPro
      FROM sessions JOIN users ON users.id = sessions.user_id
      WHERE sessions.id = ?`,
     sessionId

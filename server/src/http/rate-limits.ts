@@ -10,6 +10,7 @@ export interface RateLimit {
 export interface RateLimits {
   loginsPerClient: RateLimit
   refreshesPerClient: RateLimit
+  notificationsPerClient: RateLimit
   codesPerAddress: RateLimit
   requestsPerAccount: RateLimit
 }
@@ -19,6 +20,7 @@ const MINUTE_MS = 60_000
 export const DEFAULT_RATE_LIMITS: RateLimits = {
   loginsPerClient: { limit: 60, windowMs: 15 * MINUTE_MS },
   refreshesPerClient: { limit: 300, windowMs: MINUTE_MS },
+  notificationsPerClient: { limit: 300, windowMs: MINUTE_MS },
   codesPerAddress: { limit: 10, windowMs: 60 * MINUTE_MS },
   // A first sync makes one request for each media file.
   requestsPerAccount: { limit: 30_000, windowMs: MINUTE_MS },

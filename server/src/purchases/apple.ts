@@ -3,6 +3,7 @@ import { PRO_PRODUCT_ID } from '@tonekiln/rig/api/purchases'
 import { compactVerify, decodeProtectedHeader } from 'jose'
 import { X509Certificate } from 'node:crypto'
 import { z } from 'zod'
+import type { PurchaseStatus } from '../db/purchases'
 
 export interface AppleSettings {
   rootCertificates: X509Certificate[]
@@ -21,13 +22,14 @@ const proTransactionSchema = z.object({
   /** A restore may get a new `transactionId`; this one stays the same. */
   originalTransactionId: z.string().min(1),
   signedDate: z.number(),
-  revocationDate: z.never().optional(),
+  /** Set after a refund, and after the end of Family Sharing. */
+  revocationDate: z.number().optional(),
 })
 
 export async function verifyApplePurchase(
   signedTransaction: string,
   { rootCertificates, environment, bundleId }: AppleSettings
-): Promise<string | undefined> {
+): Promise<PurchaseStatus | undefined> {
   const signed = await readSignedTransaction(signedTransaction).catch(() => undefined)
   if (!signed) return undefined
   const { transaction, leaf, intermediate } = signed
@@ -39,7 +41,13 @@ export async function verifyApplePurchase(
     [leaf, intermediate].every((certificate) => isValidAt(certificate, transaction.signedDate)) &&
     transaction.bundleId === bundleId &&
     transaction.environment === environment
-  return isValid ? transaction.originalTransactionId : undefined
+  if (!isValid) return undefined
+  return {
+    store: 'apple',
+    transactionId: transaction.originalTransactionId,
+    isRevoked: transaction.revocationDate !== undefined,
+    signedAt: transaction.signedDate,
+  }
 }
 
 /** Rejects unless the JWS holds a Pro transaction signed by the first certificate in its header. */

@@ -1,10 +1,11 @@
-import type { PurchaseProof } from '@tonekiln/rig/api/purchases'
-import { ApiError } from '../http/errors'
+import { purchaseProofSchema, type PurchaseProof } from '@tonekiln/rig/api/purchases'
+import type { PurchaseStatus } from '../db/purchases'
+import { ApiError, parseRequest } from '../http/errors'
 import { verifyApplePurchase, type AppleSettings } from './apple'
 import { verifyGooglePurchase, type GoogleSettings } from './google'
 
-/** Returns the store's id of a completed Pro purchase, or undefined for any other proof. */
-export type PurchaseVerifier = (proof: PurchaseProof) => Promise<string | undefined>
+/** Returns the status of a paid or revoked Pro purchase, or undefined for any other proof. */
+export type PurchaseVerifier = (proof: PurchaseProof) => Promise<PurchaseStatus | undefined>
 
 export interface StoreSettings {
   apple?: AppleSettings
@@ -17,4 +18,13 @@ export function createPurchaseVerifier({ apple, google }: StoreSettings): Purcha
     if (proof.store === 'google' && google) return verifyGooglePurchase(proof, google)
     throw new ApiError('unavailable', "This server can't check purchases from your store yet.")
   }
+}
+
+export async function requireValidProof(
+  verifyPurchase: PurchaseVerifier,
+  proof: unknown
+): Promise<PurchaseStatus> {
+  const purchase = await verifyPurchase(parseRequest(purchaseProofSchema, proof))
+  if (purchase) return purchase
+  throw new ApiError('invalid_request', "The store's receipt is not valid for Tonekiln Pro.")
 }

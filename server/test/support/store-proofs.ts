@@ -27,6 +27,12 @@ export async function createAppleStore({
   )
   const x5c = [leaf, intermediate, root].map(({ certificate }) => certificate.toString('base64'))
 
+  function signPayload(payload) {
+    return new CompactSign(Buffer.from(JSON.stringify(payload)))
+      .setProtectedHeader({ alg: 'ES256', x5c })
+      .sign(leaf.keys.privateKey)
+  }
+
   async function createProof(fields = {}) {
     const transaction = {
       bundleId: APP_IDENTIFIER,
@@ -37,16 +43,19 @@ export async function createAppleStore({
       signedDate: Date.now(),
       ...fields,
     }
-    const signedTransaction = await new CompactSign(Buffer.from(JSON.stringify(transaction)))
-      .setProtectedHeader({ alg: 'ES256', x5c })
-      .sign(leaf.keys.privateKey)
-    return { store: 'apple' as const, signedTransaction }
+    return { store: 'apple' as const, signedTransaction: await signPayload(transaction) }
+  }
+
+  async function createNotification(notificationType, proof?) {
+    const data = { bundleId: APP_IDENTIFIER, signedTransactionInfo: proof?.signedTransaction }
+    return { signedPayload: await signPayload({ notificationType, version: '2.0', data }) }
   }
 
   const rootCertificates = [new X509Certificate(root.certificate.toString('pem'))]
   return {
     settings: { rootCertificates, environment: 'Production' as const, bundleId: APP_IDENTIFIER },
     createProof,
+    createNotification,
   }
 }
 
