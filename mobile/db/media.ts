@@ -1,5 +1,5 @@
-import { readChunks, type ByteSource, type Chunks } from '@tonekiln/rig/archive/byte-source'
-import { computeContentHash } from '@tonekiln/rig/content-hash'
+import type { ByteSource, Chunks } from '@tonekiln/rig/archive/byte-source'
+import { createContentHasher } from '@tonekiln/rig/content-hash'
 import { contentHashSchema } from '@tonekiln/rig/model/fields'
 import { UserError } from '@tonekiln/rig/user-error'
 import { createTaskQueue } from '@/lib/task-queue'
@@ -36,11 +36,20 @@ export function subscribeToStoredMedia(listener: (contentHash: string) => void):
 export async function storeMedia(chunks: Chunks, expectedHash?: string): Promise<StoredMedia> {
   const { files, computeSha256 } = getServices()
   const temporaryPath = createTemporaryPath()
-  await files.write(temporaryPath, chunks)
+  const hasher = createContentHasher(computeSha256)
+  let sizeBytes = 0
+
+  async function* hashChunks() {
+    for await (const chunk of chunks) {
+      sizeBytes += chunk.length
+      await hasher.addChunk(chunk)
+      yield chunk
+    }
+  }
+
+  await files.write(temporaryPath, hashChunks())
   try {
-    const source = await files.open(temporaryPath)
-    if (!source) throw new Error(`The file at temporaryPath ${temporaryPath} does not exist`)
-    const contentHash = await computeContentHash(readChunks(source), computeSha256)
+    const contentHash = await hasher.finishHash()
     if (expectedHash !== undefined && contentHash !== expectedHash) {
       throw new UserError("A file is damaged: its contents don't match its checksum.")
     }
@@ -48,7 +57,7 @@ export async function storeMedia(chunks: Chunks, expectedHash?: string): Promise
       await files.move(temporaryPath, getMediaPath(contentHash))
       reportStoredMedia(contentHash)
     }
-    return { contentHash, sizeBytes: source.size }
+    return { contentHash, sizeBytes }
   } catch (error) {
     throw convertWriteError(error)
   } finally {

@@ -42,6 +42,9 @@ interface StagedCandidate {
 
 type StagingOutcome = { file: ModelFile } | { error: unknown }
 
+/** Drawing the progress costs as much as importing a small file. */
+const PROGRESS_INTERVAL_MS = 100
+
 const enqueueImport = createTaskQueue()
 
 export const useImportStore = create<ImportState>(() => ({ results: [], isCancelled: false }))
@@ -93,15 +96,19 @@ function listCandidates(file: PickedFile): Promise<ImportCandidate[]> {
 /** Commits once a batch, because every commit redraws the library. */
 async function importCandidates(candidates: ImportCandidate[]): Promise<ImportResult[]> {
   const results: ImportResult[] = []
+  let reportTimeMs = 0
   for (const batch of splitIntoBatches(candidates)) {
     if (useImportStore.getState().isCancelled) break
     const pendingOutcomes = batch.map(stageCandidate)
     const staged: StagedCandidate[] = []
     for (const [index, { fileName }] of batch.entries()) {
       const completedCount = results.length + staged.length
-      useImportStore.setState({
-        progress: { fileName, completedCount, totalCount: candidates.length },
-      })
+      if (index === 0 || performance.now() - reportTimeMs > PROGRESS_INTERVAL_MS) {
+        reportTimeMs = performance.now()
+        useImportStore.setState({
+          progress: { fileName, completedCount, totalCount: candidates.length },
+        })
+      }
       const outcome = await pendingOutcomes[index]
       if ('error' in outcome) results.push(describeRefusal(fileName, outcome.error))
       else staged.push({ fileName, file: outcome.file })

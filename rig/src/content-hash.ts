@@ -15,16 +15,23 @@ export async function computeContentHash(
   chunks: Chunks,
   computeSha256: ComputeSha256
 ): Promise<string> {
-  const digests: Uint8Array[] = []
-  for await (const block of splitIntoBlocks(chunks)) digests.push(await computeSha256(block))
-  return bytesToHex(await computeSha256(concatBytes(...digests)))
+  const hasher = createContentHasher(computeSha256)
+  for await (const chunk of chunks) await hasher.addChunk(chunk)
+  return hasher.finishHash()
 }
 
-/** Reuses one buffer, so each block is valid only until the next one is requested. */
-async function* splitIntoBlocks(chunks: Chunks): AsyncGenerator<Uint8Array> {
+/** The incremental form of `computeContentHash`. Await each call before the next. */
+export function createContentHasher(computeSha256: ComputeSha256) {
+  const digests: Uint8Array[] = []
   let block = new Uint8Array(0)
   let blockLength = 0
-  for await (const chunk of chunks) {
+
+  async function hashBlock(): Promise<void> {
+    digests.push(await computeSha256(block.subarray(0, blockLength)))
+    blockLength = 0
+  }
+
+  async function addChunk(chunk: Uint8Array): Promise<void> {
     let offset = 0
     while (offset < chunk.length) {
       const slice = chunk.subarray(offset, offset + HASH_BLOCK_BYTES - blockLength)
@@ -32,13 +39,16 @@ async function* splitIntoBlocks(chunks: Chunks): AsyncGenerator<Uint8Array> {
       block.set(slice, blockLength)
       offset += slice.length
       blockLength += slice.length
-      if (blockLength === HASH_BLOCK_BYTES) {
-        yield block
-        blockLength = 0
-      }
+      if (blockLength === HASH_BLOCK_BYTES) await hashBlock()
     }
   }
-  if (blockLength > 0) yield block.subarray(0, blockLength)
+
+  async function finishHash(): Promise<string> {
+    if (blockLength > 0) await hashBlock()
+    return bytesToHex(await computeSha256(concatBytes(...digests)))
+  }
+
+  return { addChunk, finishHash }
 }
 
 /** Grows on demand, because a full block for each of many small files forces garbage collections. */

@@ -1,4 +1,5 @@
 import { MEGABYTE } from '../limits'
+import { runConcurrently } from '../run-concurrently'
 
 interface SizedFile {
   size: number
@@ -33,11 +34,8 @@ export async function processInBatches<File extends SizedFile>(
   files: Iterable<File>,
   processFile: (file: File) => Promise<unknown>
 ): Promise<void> {
-  for (const batch of splitIntoBatches(files)) {
-    const tasks = batch.map(processFile)
-    await Promise.allSettled(tasks)
-    await Promise.all(tasks)
-  }
+  for (const batch of splitIntoBatches(files))
+    await runConcurrently(batch, batch.length, processFile)
 }
 
 export function sumFileSizes(files: readonly SizedFile[]): number {

@@ -1,6 +1,7 @@
 import { Inflate, ZipPassThrough } from 'fflate'
 import { MEGABYTE } from '../limits'
 import { UserError } from '../user-error'
+import { createBufferedSource } from './buffered-source'
 import { collectChunks, createByteSource, readChunks, type ByteSource } from './byte-source'
 import { locatePackedData, readDirectory, type DirectoryEntry } from './zip-directory'
 
@@ -76,11 +77,12 @@ export async function listZipEntries(source: ByteSource, options: ZipOptions): P
   if (directory.reduce((total, { packedSize }) => total + packedSize, 0) > source.size) {
     throw new DamagedArchiveError(subject)
   }
+  const bufferedSource = createBufferedSource(source)
   return directory.map((entry) => ({
     name: entry.name,
     size: entry.size,
-    readChunks: () => readEntry(source, entry, subject),
-    readBytes: () => readVerifiedEntry(source, entry, subject),
+    readChunks: () => readEntry(bufferedSource, entry, subject),
+    readBytes: () => readVerifiedEntry(bufferedSource, entry, subject),
   }))
 }
 

@@ -28,7 +28,8 @@ export async function* writeZip(
       entry.push(chunk)
       if (outputBytes < MIN_CHUNK_BYTES) continue
       outputBytes = 0
-      yield collectChunks(output.splice(0))
+      const parts = output.splice(0)
+      yield parts.length === 1 ? parts[0] : collectChunks(parts)
     }
     entry.push(new Uint8Array(0), true)
   }
