@@ -10,7 +10,13 @@ export interface ReplicaRow extends RecordRow {
   pendingVersion: number
 }
 
+export interface PendingRow extends ReplicaRow {
+  /** The media file that the record owns. */
+  contentHash: string | null
+}
+
 const ROWS_PER_STATEMENT = 500
+const PENDING_ROWS_PER_QUERY = 1000
 const ROW_COLUMNS = `kind, id, updated_at AS updatedAt, edited_at AS editedAt, body,
   coalesce(pending_version, 0) AS pendingVersion`
 
@@ -18,11 +24,17 @@ export function selectReplicaRows(database: SqlDatabase): Promise<ReplicaRow[]> 
   return database.query(`SELECT ${ROW_COLUMNS} FROM records LEFT JOIN outbox USING (kind, id)`)
 }
 
-/** Leaves out damaged rows, so that they cannot replace intact copies on other devices. */
-export function selectPendingRows(database: SqlDatabase): Promise<ReplicaRow[]> {
-  return database.query(
-    `SELECT ${ROW_COLUMNS} FROM outbox JOIN records USING (kind, id)
-     WHERE body IS NULL OR json_valid(body)`
+/**
+ * The next rows after `previousKey`, in key order. Leaves out damaged rows, so that they cannot
+ * replace intact copies on other devices.
+ */
+export function selectPendingRows(database: SqlDatabase, previousKey?: RecordKey) {
+  return database.query<PendingRow>(
+    `SELECT ${ROW_COLUMNS}, body ->> 'contentHash' AS contentHash
+     FROM outbox JOIN records USING (kind, id)
+     WHERE (kind, id) > (?, ?) AND (body IS NULL OR (body GLOB '{*' AND json_valid(body)))
+     ORDER BY kind, id LIMIT ${PENDING_ROWS_PER_QUERY}`,
+    [previousKey?.kind ?? '', previousKey?.id ?? '']
   )
 }
 
@@ -36,8 +48,10 @@ export function markRowsSynced(database: SqlDatabase, rows: ReplicaRow[]): Promi
   )
 }
 
-export function markAllRowsPending(database: SqlDatabase): Promise<void> {
-  return database.run(
+/** Rows that came from another account's sync or backup now count as this install's own edits. */
+export async function markAllRowsPending(database: SqlDatabase): Promise<void> {
+  await database.run('UPDATE records SET edited_at = updated_at WHERE edited_at = 0')
+  await database.run(
     'INSERT OR IGNORE INTO outbox (kind, id) SELECT kind, id FROM records WHERE updated_at > 0'
   )
 }

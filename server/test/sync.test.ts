@@ -1,4 +1,5 @@
 import { MAX_SYNC_PAGE_CHANGES } from '@tonekiln/rig/api/sync'
+import fastCheck from 'fast-check'
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { hashContent } from '../src/storage/file-content'
@@ -6,10 +7,11 @@ import { createForm } from './support/http-client'
 import { advanceClock, startTestServer } from './support/test-server'
 
 const EMAIL = 'ada@example.com'
+const REPLICA_ID = randomUUID()
 const media = Buffer.from('loop audio')
 const contentHash = await hashContent([media])
 
-const createChange = (data: object | null = {}, id = randomUUID()) => ({
+const createChange = (data: unknown = {}, id: string = randomUUID()) => ({
   kind: 'loop',
   id,
   updatedAt: Date.now(),
@@ -42,6 +44,41 @@ test('does not send a replica its own changes', async () => {
   await push(user, [createChange()], replicaId)
   expect((await pull(user, { replicaId })).changes).toEqual([])
 })
+
+test('sends a replica its own changes up to baseRevision', async () => {
+  const user = await (await startTestServer()).signInAsPro()
+  const [replicaId, earlierChange] = [randomUUID(), createChange()]
+  await push(user, [earlierChange], replicaId)
+  const { baseRevision } = (await push(user, [createChange()], replicaId)).data
+  expect((await pull(user, { replicaId, baseRevision })).changes).toEqual([earlierChange])
+})
+
+test('returns a record that was pushed as JSON text as an object', async () => {
+  const user = await (await startTestServer()).signInAsPro()
+  const record = fastCheck.dictionary(fastCheck.string(), fastCheck.jsonValue())
+  const recordId = fastCheck.string({ unit: 'grapheme', minLength: 1, maxLength: 4 })
+  const property = fastCheck.asyncProperty(
+    record.map(JSON.stringify),
+    recordId,
+    async (json, id) => {
+      const change = createChange(json, id)
+      const { baseRevision: cursor } = (await push(user, [change], REPLICA_ID)).data
+      expect((await pull(user, { cursor })).changes).toEqual([
+        { ...change, data: JSON.parse(json) },
+      ])
+    }
+  )
+  await fastCheck.assert(property, { numRuns: 20 })
+})
+
+test.each(['', '[]', '{"name":', '{}},{"kind":"loop"'])(
+  'refuses the record text %j',
+  async (json) => {
+    const user = await (await startTestServer()).signInAsPro()
+    expect((await push(user, [createChange(), createChange(json)])).status).toBe(400)
+    expect((await pull(user)).changes).toEqual([])
+  }
+)
 
 test('splits a long pull into pages', async () => {
   const user = await (await startTestServer()).signInAsPro()

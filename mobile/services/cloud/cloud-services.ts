@@ -22,4 +22,6 @@ export interface CloudServices {
   push?: PushService
   /** Lets the web app open without a network. Absent where the app is installed. */
   installOfflineCache?: () => Promise<void>
+  /** Absent where the platform has no native compressor. */
+  compressGzip?: (text: string) => Promise<ArrayBuffer>
 }

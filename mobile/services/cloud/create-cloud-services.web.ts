@@ -7,8 +7,14 @@ export function createCloudServices(): CloudServices {
     serverUrl: location.origin,
     tokenStore: createCookieTokenStore(),
     network: networkMonitor,
+    compressGzip,
     async installOfflineCache() {
       await navigator.serviceWorker.register('/service-worker.js')
     },
   }
+}
+
+function compressGzip(text: string): Promise<ArrayBuffer> {
+  const stream = new Response(text).body?.pipeThrough(new CompressionStream('gzip'))
+  return new Response(stream).arrayBuffer()
 }

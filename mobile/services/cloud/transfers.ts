@@ -2,6 +2,7 @@ import { MEGABYTE } from '@tonekiln/rig/limits'
 import type { UploadBody } from '../storage/storage-services'
 import type { ApiClient } from './api-client'
 import { OfflineError } from './cloud-errors'
+import type { CloudServices } from './cloud-services'
 import type { ApiRequest } from './send-request'
 
 const RANGE_BYTES = 4 * MEGABYTE
@@ -42,4 +43,16 @@ export function createUploadForm(
   // React Native's FormData takes a URI descriptor where the DOM's takes a Blob.
   data.append(fileField, file as Blob)
   return { data, headers: { 'Content-Type': 'multipart/form-data' } }
+}
+
+/** The parts of a request that sends `value` as JSON, compressed if the platform can. */
+export async function createJsonBody(
+  value: object,
+  compressGzip: CloudServices['compressGzip']
+): Promise<Pick<ApiRequest, 'data' | 'headers'>> {
+  if (!compressGzip) return { data: value }
+  return {
+    data: await compressGzip(JSON.stringify(value)),
+    headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
+  }
 }

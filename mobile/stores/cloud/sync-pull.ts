@@ -1,5 +1,6 @@
 import { pullResponseSchema, type PullQuery, type SyncChange } from '@tonekiln/rig/api/sync'
 import type { RecordKind } from '@tonekiln/rig/model/records'
+import { runConcurrently } from '@tonekiln/rig/run-concurrently'
 import { listContentHashes } from '@tonekiln/rig/sync/media-references'
 import { commitAtomically, runDatabaseTask } from '@/db/client'
 import { listMissingMedia, storeMedia } from '@/db/media'
@@ -10,15 +11,22 @@ import { publishRows } from '../records'
 import { updateDataOwner, type DataOwner } from './data-owner'
 import { getApiClient } from './session'
 
+const CONCURRENT_DOWNLOADS = 4
+
 export function fetchChanges(query: PullQuery) {
   return getApiClient().fetchJson(pullResponseSchema, { url: '/sync', params: query })
 }
 
-/** Downloads each page while the one before it is being stored. */
-export async function pullChanges({ replicaId, cursor }: DataOwner): Promise<void> {
-  let page = await fetchChanges({ replicaId, cursor })
+/**
+ * Downloads each page while the one before it is being stored. Skips only what the push that began
+ * at `baseRevision` wrote. A copy of this install, such as a phone restored from a system backup, has
+ * the same `replicaId` and lacks the other changes under it.
+ */
+export async function pullChanges({ replicaId, cursor }: DataOwner, baseRevision?: number) {
+  const exclusion = baseRevision === undefined ? {} : { replicaId, baseRevision }
+  let page = await fetchChanges({ ...exclusion, cursor })
   while (page.hasMore) {
-    const nextPage = fetchChanges({ replicaId, cursor: page.cursor })
+    const nextPage = fetchChanges({ ...exclusion, cursor: page.cursor })
     // A failure surfaces at the await below, and must not count as unhandled until then.
     nextPage.catch(() => undefined)
     await storePage(page.changes, page.cursor)
@@ -30,7 +38,7 @@ export async function pullChanges({ replicaId, cursor }: DataOwner): Promise<voi
 /** Stores media before its records, and moves the cursor last. */
 async function storePage(changes: SyncChange[], cursor: number): Promise<void> {
   const contentHashes = listContentHashes(changes.map(({ data }) => data))
-  for (const contentHash of await listMissingMedia(contentHashes)) await downloadMedia(contentHash)
+  await runConcurrently(await listMissingMedia(contentHashes), CONCURRENT_DOWNLOADS, downloadMedia)
   if (changes.length > 0) await applyChanges(changes)
   await updateDataOwner({ cursor })
 }

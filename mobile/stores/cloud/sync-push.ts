@@ -5,54 +5,50 @@ import {
   pushResponseSchema,
   SYNC_PAGE_LENGTH,
   type PushRequest,
-  type SyncChange,
 } from '@tonekiln/rig/api/sync'
-import { findContentHash, listContentHashes } from '@tonekiln/rig/sync/media-references'
+import { runConcurrently } from '@tonekiln/rig/run-concurrently'
+import { listContentHashes } from '@tonekiln/rig/sync/media-references'
 import { runDatabaseTask, runTransaction } from '@/db/client'
 import { getMediaPath, openMedia } from '@/db/media'
-import { markRowsSynced, selectPendingRows, type ReplicaRow } from '@/db/replica'
-import { createUploadForm } from '@/services/cloud/transfers'
+import { markRowsSynced, selectPendingRows, type PendingRow } from '@/db/replica'
+import { createJsonBody, createUploadForm } from '@/services/cloud/transfers'
 import { getServices } from '@/services/services'
 import type { DataOwner } from './data-owner'
 import { getApiClient } from './session'
 
-type PendingChange = ReplicaRow & Pick<SyncChange, 'data'>
+/** The device reads and encodes one page while the server stores another. */
+const CONCURRENT_PAGES = 2
 
-/** Sends media before the records that own it. Records without media do not wait for uploads. */
-export async function pushChanges(owner: DataOwner): Promise<void> {
-  const rows = await runDatabaseTask(selectPendingRows)
-  const changes = rows.map((row) => ({ ...row, data: JSON.parse(row.body ?? 'null') }))
-  await pushPlainChanges(
-    owner,
-    changes.filter(({ data }) => !findContentHash(data))
-  )
-  for (const page of splitIntoPages(changes.filter(({ data }) => findContentHash(data)))) {
-    await uploadMissingMedia(listContentHashes(page.map(({ data }) => data)))
-    await sendPage(owner, page)
-    await markPageSynced(page)
+/** Resolves to the lowest `baseRevision` of the pushed pages, or undefined if there were none. */
+export async function pushChanges(owner: DataOwner): Promise<number | undefined> {
+  const baseRevisions: number[] = []
+  await runConcurrently(readPendingPages(), CONCURRENT_PAGES, async (page) => {
+    await uploadMissingMedia(listContentHashes(page.filter(({ contentHash }) => contentHash)))
+    baseRevisions.push((await sendPage(owner, page)).baseRevision)
+    await runTransaction((database) => markRowsSynced(database, page))
+  })
+  return baseRevisions.length > 0 ? Math.min(...baseRevisions) : undefined
+}
+
+/** Yields the records that own media last, so that the others do not wait for uploads. */
+async function* readPendingPages(): AsyncGenerator<PendingRow[]> {
+  const mediaOwners: PendingRow[] = []
+  let rows = await runDatabaseTask(selectPendingRows)
+  while (rows.length > 0) {
+    mediaOwners.push(...rows.filter(({ contentHash }) => contentHash))
+    yield* splitIntoPages(rows.filter(({ contentHash }) => !contentHash))
+    const lastRow = rows.at(-1)
+    rows = await runDatabaseTask((database) => selectPendingRows(database, lastRow))
   }
+  yield* splitIntoPages(mediaOwners)
 }
 
-/** Sends each page while the one before it is being marked. */
-async function pushPlainChanges(owner: DataOwner, changes: PendingChange[]): Promise<void> {
-  let previousMarking = Promise.resolve()
-  for (const page of splitIntoPages(changes)) {
-    await Promise.all([previousMarking, sendPage(owner, page)])
-    previousMarking = markPageSynced(page)
-  }
-  await previousMarking
-}
-
-function markPageSynced(page: PendingChange[]): Promise<void> {
-  return runTransaction((database) => markRowsSynced(database, page))
-}
-
-function* splitIntoPages(changes: PendingChange[]): Generator<PendingChange[]> {
-  let page: PendingChange[] = []
+function* splitIntoPages(rows: PendingRow[]): Generator<PendingRow[]> {
+  let page: PendingRow[] = []
   let pageLength = 0
-  for (const change of changes) {
-    page.push(change)
-    pageLength += change.body?.length ?? 0
+  for (const row of rows) {
+    page.push(row)
+    pageLength += row.body?.length ?? 0
     if (page.length === MAX_SYNC_PAGE_CHANGES || pageLength > SYNC_PAGE_LENGTH) {
       yield page
       page = []
@@ -62,13 +58,21 @@ function* splitIntoPages(changes: PendingChange[]): Generator<PendingChange[]> {
   if (page.length > 0) yield page
 }
 
-async function sendPage({ replicaId, cursor }: DataOwner, page: PendingChange[]): Promise<void> {
-  const changes = page.map(({ body, pendingVersion, ...change }) => change)
-  const data: PushRequest = { replicaId, cursor, sentAt: Date.now(), changes }
-  await getApiClient().fetchJson(pushResponseSchema, { method: 'put', url: '/sync', data })
+async function sendPage({ replicaId, cursor }: DataOwner, page: PendingRow[]) {
+  const changes = page.map(({ kind, id, updatedAt, editedAt, body }) => ({
+    kind,
+    id,
+    updatedAt,
+    editedAt,
+    data: body,
+  }))
+  const push: PushRequest = { replicaId, cursor, sentAt: Date.now(), changes }
+  const body = await createJsonBody(push, getServices().compressGzip)
+  return getApiClient().fetchJson(pushResponseSchema, { method: 'put', url: '/sync', ...body })
 }
 
 async function uploadMissingMedia(contentHashes: string[]): Promise<void> {
+  if (contentHashes.length === 0) return
   const missingMedia = await getApiClient().fetchJson(mediaListSchema, {
     method: 'post',
     url: '/sync/media/missing',

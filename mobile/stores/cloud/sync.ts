@@ -40,14 +40,12 @@ export async function syncRecords(owner: DataOwner): Promise<void> {
 
 /** Pushes first: the cursor has to tell the server what the device knew when it made its edits. */
 async function exchangeChanges(owner: DataOwner): Promise<void> {
-  try {
-    await pushChanges(owner)
-  } catch (error) {
+  const baseRevision = await pushChanges(owner).catch(async (error: unknown) => {
     // Full cloud storage must not cut this device off from the changes of the others.
     if (isRefusal(error, 'too_large')) await pullChanges(owner)
     throw error
-  }
-  await pullChanges(owner)
+  })
+  await pullChanges(owner, baseRevision)
 }
 
 /**

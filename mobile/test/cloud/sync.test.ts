@@ -1,5 +1,6 @@
 import { MAX_SYNC_PAGE_CHANGES } from '@tonekiln/rig/api/sync'
 import { createDefaultPreset, createPreset } from '@tonekiln/rig/model/defaults'
+import Database from 'better-sqlite3'
 import fastCheck from 'fast-check'
 import { randomUUID } from 'node:crypto'
 import { describe, expect, onTestFinished, test, vi } from 'vitest'
@@ -9,6 +10,7 @@ import { restoreBackup } from '@/stores/cloud/restore'
 import { applyEdit, savePreset, useEditorStore } from '@/stores/editor'
 import { deleteRecord, getRecord, listRecords, saveRecord, updateRecords } from '@/stores/records'
 import { startTestServer } from '../../../server/test/support/test-server'
+import { createNodeDatabase } from '../support/node-storage-services'
 import {
   createBackup,
   EMAIL,
@@ -64,6 +66,29 @@ test('an edit made during a push is sent by the next sync', async () => {
   })
   await syncInTurn(second, second, first)
   expect(listNames('preset')).toEqual(['Default', 'During'])
+})
+
+test('a copy of an install gets the changes that the original synced afterwards', async () => {
+  const server = await startTestServer()
+  const [, original] = await startTwoDevices(server)
+  const copiedConnection = new Database(original.connection.serialize())
+  await savePresetNamed('Original')
+  await syncNow()
+  const copy = await startTestDevice(server, {
+    openDatabase: async () => createNodeDatabase(copiedConnection),
+  })
+  await savePresetNamed('Copy')
+  await copy.signIn()
+  expect(listNames('preset')).toEqual(['Copy', 'Default', 'Original'])
+})
+
+test.each(['{"name":', '5'])('the damaged row %j does not stop the others', async (body) => {
+  const [first, second] = await startTwoDevices(await startTestServer())
+  const { id } = await savePresetNamed('Damaged')
+  await savePresetNamed('Intact')
+  second.connection.prepare('UPDATE records SET body = ? WHERE id = ?').run(body, id)
+  await syncInTurn(second, first)
+  expect(listNames('preset')).toEqual(['Default', 'Intact'])
 })
 
 test('a restore reaches the other device instead of being reverted', async () => {

@@ -16,17 +16,24 @@ const syncChangeSchema = z.object({
   data: z.looseObject({}).nullable(),
 })
 
+const revisionSchema = z.coerce.number().int().nonnegative()
+
 const replicaShape = {
   /** Names one install's copy of one account's data. */
   replicaId: idSchema,
   /** The highest revision that the replica has pulled. */
-  cursor: z.coerce.number().int().nonnegative().default(0),
+  cursor: revisionSchema.default(0),
 }
 
-/** `id` narrows the pull to one record. */
 export const pullQuerySchema = z
-  .object({ ...replicaShape, id: syncChangeSchema.shape.id })
-  .partial({ replicaId: true, id: true })
+  .object({
+    ...replicaShape,
+    /** The pull leaves out what `replicaId` wrote after this revision. */
+    baseRevision: revisionSchema,
+    /** Narrows the pull to one record. */
+    id: syncChangeSchema.shape.id,
+  })
+  .partial({ replicaId: true, baseRevision: true, id: true })
 
 export const pullResponseSchema = z.object({
   changes: z.array(syncChangeSchema),
@@ -37,6 +44,8 @@ export const pullResponseSchema = z.object({
 const pushedChangeSchema = syncChangeSchema.extend({
   /** The device's clock at the edit, if not `updatedAt`. 0 never replaces a stored record. */
   editedAt: timestampSchema.optional(),
+  /** A string is the record as JSON, which spares both sides a page of nested objects. */
+  data: z.union([z.string(), syncChangeSchema.shape.data]),
 })
 
 export const pushRequestSchema = z.object({
@@ -46,12 +55,18 @@ export const pushRequestSchema = z.object({
   changes: z.array(pushedChangeSchema).max(MAX_SYNC_PAGE_CHANGES),
 })
 
-export const pushResponseSchema = z.object({ acceptedCount: z.int() })
+export const pushResponseSchema = z.object({
+  acceptedCount: z.int(),
+  /** The accepted changes have the revisions after this one. */
+  baseRevision: z.int(),
+})
 
 export const mediaListSchema = z.object({
   contentHashes: z.array(contentHashSchema).max(MAX_SYNC_PAGE_CHANGES),
 })
 
 export type SyncChange = z.infer<typeof syncChangeSchema>
+export type PushedChange = z.infer<typeof pushedChangeSchema>
 export type PullQuery = z.infer<typeof pullQuerySchema>
 export type PushRequest = z.infer<typeof pushRequestSchema>
+export type PushResponse = z.infer<typeof pushResponseSchema>

@@ -8,6 +8,8 @@ export class Database {
 
   constructor(path: string) {
     this.connection = new Sqlite(path)
+    // A default page of 4 KiB holds one or two presets. This applies only to a new database.
+    this.connection.pragma('page_size = 16384')
     this.connection.pragma('journal_mode = WAL')
     // Files are deleted after a commit, so a commit has to survive a power cut.
     this.connection.pragma('synchronous = FULL')

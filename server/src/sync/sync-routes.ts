@@ -7,7 +7,9 @@ import {
 } from '@tonekiln/rig/api/sync'
 import { contentHashSchema } from '@tonekiln/rig/model/fields'
 import { requirePro } from '@tonekiln/rig/pro'
+import compression from 'compression'
 import express, { Router } from 'express'
+import { constants } from 'node:zlib'
 import { getAccount } from '../accounts/require-account'
 import type { AppContext } from '../app-context'
 import { hasMedia, offerMedia } from '../db/sync-media'
@@ -16,6 +18,12 @@ import { ApiError, parseRequest } from '../http/errors'
 import { sendStoredFile } from '../http/send-stored-file'
 import type { UploadReceiver } from '../storage/uploads'
 import { SyncWriter } from './sync-writer'
+
+/** Records are repetitive, so the fastest levels already make a page several times smaller. */
+const compressResponse = compression({
+  level: constants.Z_BEST_SPEED,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+})
 
 export function createSyncRouter(
   { storage, syncQuotaBytes }: AppContext,
@@ -29,7 +37,7 @@ export function createSyncRouter(
       requirePro('sync', getAccount(response))
       next()
     })
-    .get('/', (request, response) => {
+    .get('/', compressResponse, (request, response) => {
       const query = parseRequest(pullQuerySchema, request.query)
       const { serializedChanges, cursor, hasMore } = listChanges(
         database,
@@ -42,7 +50,7 @@ export function createSyncRouter(
     })
     .put('/', express.json({ limit: MAX_SYNC_REQUEST_BYTES }), (request, response) => {
       const push = parseRequest(pushRequestSchema, request.body)
-      response.json({ acceptedCount: writer.storeChanges(getAccount(response).id, push) })
+      response.json(writer.storeChanges(getAccount(response).id, push))
     })
     .post('/media/missing', express.json({ limit: '256kb' }), (request, response) => {
       const { contentHashes } = parseRequest(mediaListSchema, request.body)

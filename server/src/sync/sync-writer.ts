@@ -1,4 +1,4 @@
-import type { PushRequest } from '@tonekiln/rig/api/sync'
+import type { PushRequest, PushResponse } from '@tonekiln/rig/api/sync'
 import { MEGABYTE } from '@tonekiln/rig/limits'
 import { createReadStream, rmSync } from 'node:fs'
 import { deleteUnreferencedMedia, insertMedia, sumMediaBytes } from '../db/sync-media'
@@ -18,19 +18,18 @@ export class SyncWriter {
     private readonly mediaQuotaBytes = DEFAULT_MEDIA_QUOTA_BYTES
   ) {}
 
-  /** Returns the number of changes that won. */
-  storeChanges(userId: string, push: PushRequest): number {
+  storeChanges(userId: string, push: PushRequest): PushResponse {
     const { database } = this.storage
-    const { acceptedCount, releasedHashes } = database.runTransaction(() => {
-      const acceptedCount = mergeChanges(database, userId, push)
+    const { result, releasedHashes } = database.runTransaction(() => {
+      const result = mergeChanges(database, userId, push)
       checkQuota(sumRecordBytes(database, userId), this.mediaQuotaBytes * RECORD_QUOTA_RATIO)
-      return { acceptedCount, releasedHashes: deleteUnreferencedMedia(database, userId) }
+      return { result, releasedHashes: deleteUnreferencedMedia(database, userId) }
     })
     // Synchronous, so that a new upload of the same content cannot land in between.
     for (const contentHash of releasedHashes) {
       rmSync(this.storage.getMediaPath(userId, contentHash), { force: true })
     }
-    return acceptedCount
+    return result
   }
 
   async storeMedia(userId: string, contentHash: string, upload: Upload): Promise<void> {
