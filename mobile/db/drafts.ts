@@ -18,3 +18,8 @@ export function writeDraft(database: SqlDatabase, draft: Preset): Promise<void> 
 export function deleteDraft(database: SqlDatabase, presetId: string): Promise<void> {
   return database.run('DELETE FROM drafts WHERE preset_id = ?', [presetId])
 }
+
+export async function replaceAllDrafts(database: SqlDatabase, drafts: Preset[]): Promise<void> {
+  await database.run('DELETE FROM drafts')
+  for (const draft of drafts) await writeDraft(database, draft)
+}

@@ -12,6 +12,8 @@ import { parseStoredJson } from './stored-json'
 export interface RecordWrite extends RecordKey {
   /** null deletes the record and leaves a tombstone. */
   record: RecordOf<RecordKind> | null
+  /** Whether `record` was parsed from JSON by its schema, so that its row would parse to it again. */
+  isParsed?: boolean
 }
 
 export interface RecordRow extends RecordKey {

@@ -9,6 +9,7 @@ const parseCache = new WeakMap<RecordRow, RecordOf<RecordKind> | undefined>()
  */
 export class RecordMap<Kind extends RecordKind> {
   private records?: RecordOf<Kind>[]
+  private unvalidatedIds?: string[]
 
   constructor(private readonly rows: ReadonlyMap<string, RecordRow> = new Map()) {}
 
@@ -33,6 +34,11 @@ export class RecordMap<Kind extends RecordKind> {
     return parseCache.get(row) as RecordOf<Kind> | undefined
   }
 
+  /** The stored JSON, also of a row that fails validation. */
+  getBody(id: string): string | null {
+    return this.rows.get(id)?.body ?? null
+  }
+
   has(id: string): boolean {
     return this.get(id) !== undefined
   }
@@ -47,9 +53,11 @@ export class RecordMap<Kind extends RecordKind> {
   /** Returns whether every row is validated before `performance.now()` passes `deadlineMs`. */
   validateUntil(deadlineMs: number): boolean {
     if (this.records) return true
-    for (const row of this.rows.values()) {
-      if (parseCache.has(row)) continue
-      this.get(row.id)
+    const ids = (this.unvalidatedIds ??= [...this.rows.values()]
+      .filter((row) => !parseCache.has(row))
+      .map(({ id }) => id))
+    for (let id = ids.pop(); id !== undefined; id = ids.pop()) {
+      this.get(id)
       if (performance.now() > deadlineMs) return false
     }
     return true
@@ -72,6 +80,11 @@ export class RecordMap<Kind extends RecordKind> {
     const removedRows = [...this.rows.values()].filter(({ id }) => !ids.has(id))
     return this.applyRows([...allRows, ...removedRows.map((row) => ({ ...row, body: null }))])
   }
+}
+
+/** Spares `row` its validation. `record` is the validated value that `row.body` was made from. */
+export function cacheValidatedRecord(row: RecordRow, record: RecordOf<RecordKind>): void {
+  parseCache.set(row, { ...record, updatedAt: row.updatedAt })
 }
 
 function isCurrentRow(rows: ReadonlyMap<string, RecordRow>, row: RecordRow): boolean {

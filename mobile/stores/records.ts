@@ -8,7 +8,8 @@ import {
 import { create } from 'zustand'
 import { commitAtomically, runDatabaseTask } from '@/db/client'
 import { selectRecordRows, writeRecords, type RecordRow, type RecordWrite } from '@/db/records'
-import { RecordMap } from './record-map'
+import type { SqlDatabase } from '@/services/storage/storage-services'
+import { cacheValidatedRecord, RecordMap } from './record-map'
 
 type RecordMaps = { [Kind in RecordKind]: RecordMap<Kind> }
 type AnyRecord = RecordOf<RecordKind>
@@ -73,11 +74,14 @@ export function updateRecords<Result>(fillBatch: (batch: RecordBatch) => Result)
         writes.push({ kind, id: record.id, record: validateRecord(kind, record) }),
       remove: (kind, id) => writes.push({ kind, id, record: null }),
     })
-    if (writes.length === 0) return result
-    publishRows(await commitAtomically(database, () => writeRecords(database, writes)))
-    for (const listener of localChangeListeners) listener()
+    await commitWrites(database, writes)
     return result
   })
+}
+
+/** As `updateRecords` without the validation, for records that were stored before. */
+export function restoreRecords(writes: RecordWrite[]): Promise<void> {
+  return runDatabaseTask((database) => commitWrites(database, writes))
 }
 
 export function saveRecord<Kind extends RecordKind>(kind: Kind, record: RecordOf<Kind>) {
@@ -114,7 +118,21 @@ export function publishRows(rows: RecordRow[]): void {
  * Uses no timer if one slice suffices.
  */
 export async function validateRecordsInBackground(): Promise<void> {
-  while (!validateSlice()) await new Promise((resolve) => setTimeout(resolve, 0))
+  while (!validateSlice()) {
+    await new Promise((resolve) => setTimeout(resolve, 0))
+    // Waits for queued database work: a slice would delay each of its many round trips.
+    await runDatabaseTask(async () => undefined)
+  }
+}
+
+async function commitWrites(database: SqlDatabase, writes: RecordWrite[]): Promise<void> {
+  if (writes.length === 0) return
+  const rows = await commitAtomically(database, () => writeRecords(database, writes))
+  for (const [index, { record, isParsed }] of writes.entries()) {
+    if (record && isParsed) cacheValidatedRecord(rows[index], record)
+  }
+  publishRows(rows)
+  for (const listener of localChangeListeners) listener()
 }
 
 /** Returns whether every record is now validated. */

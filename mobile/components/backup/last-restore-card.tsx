@@ -47,8 +47,11 @@ async function confirmUndo(): Promise<void> {
     isDestructive: true,
   })
   if (!isConfirmed) return
-  await undoRestore()
-  showToast('Restore undone', { tone: 'success' })
+  const hasKeptNewerWork = await undoRestore()
+  const message = hasKeptNewerWork
+    ? 'Restore undone. Undo again to get your newer work back.'
+    : 'Restore undone'
+  showToast(message, { tone: 'success' })
 }
 
 async function confirmDiscard(): Promise<void> {

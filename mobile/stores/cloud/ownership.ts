@@ -3,6 +3,7 @@ import type { CloudBackup } from '@tonekiln/rig/api/backups'
 import { RECORD_KINDS } from '@tonekiln/rig/model/records'
 import { create } from 'zustand'
 import { runDatabaseTask, runTransaction } from '@/db/client'
+import { replaceAllDrafts } from '@/db/drafts'
 import { writeInstallSetting } from '@/db/install-settings'
 import { insertDefaultRecords } from '@/db/records'
 import {
@@ -23,7 +24,7 @@ import { runActivity } from './activity'
 import { readCloudBackup, unpackBackup } from './backup-archives'
 import { fetchBackups } from './backups'
 import { createDataOwner, DATA_OWNER, updateDataOwner, type DataOwner } from './data-owner'
-import { commitWithSnapshot, type Replica } from './restore-snapshot'
+import { commitWithSnapshot, discardSnapshot, type Replica } from './restore-snapshot'
 import { enqueueCloudTask } from './session'
 import { fetchChanges } from './sync-pull'
 
@@ -54,21 +55,32 @@ export function replaceLocalData(): Promise<void> {
       const account = await refreshAccount()
       const newestBackup = (await fetchBackups()).at(0)
       const cloudRows = newestBackup ? await downloadRows(newestBackup) : []
-      const rows = await runDatabaseTask(selectReplicaRows)
-      const drafts = [...getDrafts().values()]
-      await commitWithSnapshot(
-        { type: 'replica', rows, drafts, owner: getSetting(DATA_OWNER) },
-        () => adoptRows(account, cloudRows)
-      )
+      await commitWithSnapshot(await readReplica(), () => adoptRows(account, cloudRows))
     })
   )
 }
 
-/** Rows and owner change in one transaction, so that no crash leaves data under another account. */
-export async function replaceReplica({ rows, drafts, owner }: Replica): Promise<void> {
+/** Resolves to whether there was work since the replacement, which then is the new snapshot. */
+export async function undoReplacement(replica: Replica): Promise<boolean> {
+  const current = await readReplica()
+  const hasNewerWork =
+    current.drafts.length > 0 || current.rows.some(({ editedAt }) => editedAt > 0)
+  if (hasNewerWork) await commitWithSnapshot(current, () => replaceReplica(replica))
+  else await replaceReplica(replica).then(discardSnapshot)
+  return hasNewerWork
+}
+
+async function readReplica(): Promise<Replica & { type: 'replica' }> {
+  const rows = await runDatabaseTask(selectReplicaRows)
+  return { type: 'replica', rows, drafts: [...getDrafts().values()], owner: getSetting(DATA_OWNER) }
+}
+
+/** All changes in one transaction, so that no crash leaves data under another account. */
+async function replaceReplica({ rows, drafts, owner }: Replica): Promise<void> {
   await runTransaction(async (database) => {
     await replaceAllRows(database, rows)
     await insertDefaultRecords(database)
+    await replaceAllDrafts(database, drafts)
     await writeInstallSetting(database, DATA_OWNER.key, owner)
   })
   await reloadRecords()

@@ -2,12 +2,14 @@ import type { CloudBackup } from '@tonekiln/rig/api/backups'
 import { BackupReader } from '@tonekiln/rig/backup/backup-reader'
 import { listItemKinds, type BackupItem } from '@tonekiln/rig/backup/items'
 import type { RecordKind } from '@tonekiln/rig/model/records'
+import { formatRecordKey, type RecordKey } from '@/db/outbox'
 import type { RecordWrite } from '@/db/records'
+import { parseStoredJson } from '@/db/stored-json'
 import { getServices } from '@/services/services'
-import { getRecord, listRecords, updateRecords } from '../records'
+import { getRecords, listRecords, restoreRecords } from '../records'
 import { runActivity } from './activity'
 import { readCloudBackup, unpackBackup, type UnpackedRecord } from './backup-archives'
-import { replaceReplica } from './ownership'
+import { undoReplacement } from './ownership'
 import { commitWithSnapshot, discardSnapshot, readSnapshot } from './restore-snapshot'
 import { enqueueCloudTask } from './session'
 
@@ -35,42 +37,42 @@ export function restoreBackup(source: RestoreSource, items: BackupItem[]): Promi
       const restored = await (source instanceof BackupReader
         ? unpackKinds(source)
         : readCloudBackup(source, unpackKinds))
-      const writes = [...restored, ...listRemovals(kinds, restored)]
-      const inverseWrites = writes.map(({ kind, id }) => ({
-        kind,
-        id,
-        record: getRecord(kind, id) ?? null,
-      }))
-      await commitWithSnapshot({ type: 'edits', writes: inverseWrites }, () => applyWrites(writes))
+      const writes = [
+        ...restored.map((write) => ({ ...write, isParsed: true })),
+        ...listRemovals(kinds, restored),
+      ]
+      const inverseWrites = writes.map(createInverseWrite)
+      await commitWithSnapshot({ type: 'edits', writes: inverseWrites }, () =>
+        restoreRecords(writes)
+      )
     })
   )
 }
 
-export function undoRestore(): Promise<void> {
+/** Resolves to whether the undo set newer work aside, which a second undo brings back. */
+export function undoRestore(): Promise<boolean> {
   return runActivity(() =>
     enqueueCloudTask(async () => {
       const snapshot = await readSnapshot()
-      if (snapshot.type === 'edits') await applyWrites(snapshot.writes)
-      else await replaceReplica(snapshot)
+      if (snapshot.type === 'replica') return undoReplacement(snapshot)
+      await restoreRecords(snapshot.writes)
       await discardSnapshot()
+      return false
     })
   )
 }
 
 function listRemovals(kinds: RecordKind[], restored: UnpackedRecord[]): RecordWrite[] {
-  const restoredKeys = new Set(restored.map(({ kind, id }) => `${kind}/${id}`))
+  const restoredKeys = new Set(restored.map(formatRecordKey))
   return kinds.flatMap((kind) =>
     listRecords(kind)
-      .filter(({ id }) => !restoredKeys.has(`${kind}/${id}`))
+      .filter(({ id }) => !restoredKeys.has(formatRecordKey({ kind, id })))
       .map(({ id }) => ({ kind, id, record: null }))
   )
 }
 
-function applyWrites(writes: RecordWrite[]): Promise<void> {
-  return updateRecords((batch) => {
-    for (const { kind, id, record } of writes) {
-      if (record) batch.put(kind, record)
-      else batch.remove(kind, id)
-    }
-  })
+/** Uses the stored JSON, so that undo also brings back a record that only a newer version reads. */
+function createInverseWrite({ kind, id }: RecordKey): RecordWrite {
+  const record = parseStoredJson(getRecords(kind).getBody(id) ?? 'null') ?? null
+  return { kind, id, record: record as RecordWrite['record'] }
 }

@@ -1,4 +1,5 @@
 import { create } from 'zustand'
+import { OfflineError } from '@/services/cloud/cloud-errors'
 import { getServices } from '@/services/services'
 import { useProStore } from '../pro'
 import { subscribeToLocalChanges } from '../records'
@@ -25,7 +26,7 @@ export const useCloudUpdateStore = create<{ error?: unknown }>(() => ({}))
 export function startCloudScheduler(): () => void {
   const { network } = getServices()
   let editTimer: ReturnType<typeof setTimeout> | undefined
-  const pollTimer = setInterval(updateCloud, POLL_INTERVAL_MS)
+  const pollTimer = setInterval(pollCloud, POLL_INTERVAL_MS)
   const backupTimer = setInterval(checkDailyBackup, BACKUP_CHECK_INTERVAL_MS)
   const unsubscribers = [
     subscribeToLocalChanges(() => {
@@ -74,6 +75,13 @@ export function updateCloud(): Promise<void> {
 export function checkDailyBackup(): Promise<void> {
   isBackupCheckDue = true
   return updateCloud()
+}
+
+/** A refused automatic restore is not polled, since each attempt downloads the whole backup. */
+function pollCloud(): void {
+  const { error } = useCloudUpdateStore.getState()
+  const isRestoreRefused = error && !(error instanceof OfflineError) && !getSetting(DATA_OWNER)
+  if (!isRestoreRefused) void updateCloud()
 }
 
 async function runUpdate(): Promise<void> {

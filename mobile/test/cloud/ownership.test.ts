@@ -1,11 +1,13 @@
 import { MEGABYTE } from '@tonekiln/rig/limits'
+import { createDefaultPreset } from '@tonekiln/rig/model/defaults'
 import { randomBytes } from 'node:crypto'
-import { describe, expect, test } from 'vitest'
+import { describe, expect, onTestFinished, test, vi } from 'vitest'
 import { readMedia } from '@/db/media'
 import { signOut } from '@/stores/cloud/account'
 import { keepLocalData, replaceLocalData, useOwnershipStore } from '@/stores/cloud/ownership'
 import { undoRestore } from '@/stores/cloud/restore'
-import { checkDailyBackup } from '@/stores/cloud/scheduler'
+import { checkDailyBackup, startCloudScheduler } from '@/stores/cloud/scheduler'
+import { enqueueCloudTask } from '@/stores/cloud/session'
 import { applyEdit, openPreset, useEditorStore } from '@/stores/editor'
 import { findWorkingPreset, listOrderedPresets } from '@/stores/preset-queries'
 import { deleteRecord, saveRecord } from '@/stores/records'
@@ -45,6 +47,19 @@ describe('sign-in on an untouched install', () => {
     await (await startTestDevice(server)).signIn()
     expect(readAllRecords()).toEqual(expected)
     expect(bytes.equals(await readMedia(contentHash))).toBe(true)
+  })
+
+  test('does not download a backup again at each poll after it was refused', async () => {
+    const { server } = await startWithBackup()
+    const device = await startTestDevice(server)
+    const write = vi.spyOn(device.services.files, 'write').mockRejectedValue(new Error('Disk full'))
+    await expect(device.signIn()).rejects.toThrow('Disk full')
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] })
+    onTestFinished(() => void vi.useRealTimers())
+    onTestFinished(startCloudScheduler())
+    await enqueueCloudTask(async () => write.mockClear())
+    vi.advanceTimersByTime(5 * 60_000)
+    await enqueueCloudTask(async () => expect(write).not.toHaveBeenCalled())
   })
 
   test('does not revert edits and deletes synced after the backup', async () => {
@@ -136,6 +151,36 @@ describe('sign-in to another account', () => {
     await replaceLocalData()
     await undoRestore()
     expect(findWorkingPreset(preset.id).tempoBpm).toBe(90)
+  })
+
+  test('keeps the work done since that replacement for a second undo', async () => {
+    await switchAccount()
+    await replaceLocalData()
+    await savePresetNamed('Newer')
+    await undoRestore()
+    await undoRestore()
+    expect(listNames('preset')).toEqual(['Default', 'Newer'])
+  })
+
+  test("keeps a default preset from the first account's sync beside the second's", async () => {
+    const server = await startTestServer()
+    for (const email of [EMAIL, OTHER_EMAIL]) {
+      await server.signInAsPro(email)
+      const origin = await startTestDevice(server)
+      await saveRecord('preset', {
+        ...createDefaultPreset(),
+        name: email,
+        tempoBpm: email === EMAIL ? 80 : 90,
+      })
+      await origin.signIn(email)
+    }
+    const device = await startTestDevice(server)
+    await device.signIn(EMAIL)
+    await signOut()
+    await device.signIn(OTHER_EMAIL)
+    await keepLocalData()
+    await syncNow()
+    expect(listNames('preset')).toEqual([EMAIL, OTHER_EMAIL])
   })
 
   test('can undo that replacement without touching the account', async () => {

@@ -1,4 +1,5 @@
 import { BACKUP_ITEMS } from '@tonekiln/rig/backup/items'
+import { DEFAULT_PRESET_ID } from '@tonekiln/rig/model/defaults'
 import { FX_LOOP, GLOBAL_BPM } from '@tonekiln/rig/model/settings'
 import { describe, expect, test } from 'vitest'
 import { listMediaHashes, readMedia, releaseMedia } from '@/db/media'
@@ -6,6 +7,7 @@ import { exportBackupFile } from '@/stores/cloud/backups'
 import { pickBackupFile, restoreBackup, undoRestore } from '@/stores/cloud/restore'
 import { LAST_RESTORE } from '@/stores/cloud/restore-snapshot'
 import { getEntitlement } from '@/stores/pro'
+import { getRecords } from '@/stores/records'
 import { getSetting, saveSetting } from '@/stores/settings'
 import { createArchive, createInvalidArchives } from '../../../rig/test/support/backup-fixtures'
 import {
@@ -106,6 +108,18 @@ describe('undoing a restore', () => {
     await releaseMedia(localFile.contentHash)
     await undoRestore()
     expect(await readMedia(localFile.contentHash)).toBeDefined()
+  })
+
+  test('brings back a record that only a newer version reads', async () => {
+    const { device, restoreFile } = await startWithBackupFile()
+    const body = JSON.stringify({ id: DEFAULT_PRESET_ID, futureField: true })
+    device.connection
+      .prepare('UPDATE records SET body = ? WHERE id = ?')
+      .run(body, DEFAULT_PRESET_ID)
+    await device.restart()
+    await restoreFile()
+    await undoRestore()
+    expect(getRecords('preset').getBody(DEFAULT_PRESET_ID)).toBe(body)
   })
 
   test('keeps presets made since the restore', async () => {
