@@ -59,7 +59,13 @@ add_executable(tonekiln-editor ${editor_sources})
 tonekiln_use_core(tonekiln-editor)
 target_link_libraries(tonekiln-editor PRIVATE tonekiln_view)
 
+file(GLOB rack_sources CONFIGURE_DEPENDS rack/*.cpp)
+add_executable(tonekiln-rack ${rack_sources})
+tonekiln_use_core(tonekiln-rack)
+target_link_libraries(tonekiln-rack PRIVATE tonekiln_hosting)
+
 add_subdirectory(plugin)
 add_subdirectory(hosting)
 add_subdirectory(test)
 add_subdirectory(test/hosting)
+include(notices.cmake)

@@ -3,6 +3,7 @@
 #include "app/topics.h"
 #include "core/file-descriptor.h"
 #include "core/library.h"
+#include "core/program-directory.h"
 #include "hosting/topics.h"
 #include "tonekiln-session.h"
 #include "view/alert.h"

@@ -5,8 +5,9 @@
 
 namespace tonekiln {
 
-/** The editor process inherits its end of the plug-in's socket pair as this descriptor. */
-constexpr int EDITOR_SOCKET_DESCRIPTOR = 3;
+/** What a child process of the plug-in inherits. */
+constexpr int PARENT_SOCKET_DESCRIPTOR = 3;
+constexpr int SHARED_MEMORY_DESCRIPTOR = PARENT_SOCKET_DESCRIPTOR + 1;
 
 /** Both block, and throw once the peer has gone. Neither raises `SIGPIPE`. */
 void send_message(const FileDescriptor& socket, const Message& message);

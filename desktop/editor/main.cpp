@@ -27,7 +27,7 @@ gboolean quit_on_hangup(gint, GIOCondition, gpointer) {
 }
 
 void run_editor(unsigned long parent_id) {
-  const FileDescriptor socket(EDITOR_SOCKET_DESCRIPTOR);
+  const FileDescriptor socket(PARENT_SOCKET_DESCRIPTOR);
   // WebKit's own processes would otherwise keep the socket open after a crash of this one.
   check_system_call(fcntl(socket.get(), F_SETFD, FD_CLOEXEC), "The plug-in's socket");
   g_unix_fd_add(socket.get(), G_IO_HUP, quit_on_hangup, nullptr);

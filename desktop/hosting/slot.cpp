@@ -33,10 +33,15 @@ void Slot::show_window() {
     gtk_window_set_resizable(GTK_WINDOW(window.get()), false);
     view_ = effect_->create_view(GTK_WINDOW(window.get()));
     window_ = std::move(window);
-    g_signal_connect_swapped(window_.get(), "delete-event", G_CALLBACK(close_window), this);
+    g_signal_connect_swapped(window_.get(), "delete-event", G_CALLBACK(handle_close_request), this);
     gtk_widget_show_all(window_.get());
   }
   gtk_window_present(GTK_WINDOW(window_.get()));
+}
+
+void Slot::close_window() {
+  view_.reset();
+  window_.reset();
 }
 
 void Slot::process_audio(void* slot, float* left, float* right, uint32_t frame_count) {
@@ -49,9 +54,8 @@ void Slot::set_control(void* context, uint32_t control_index, float value) {
   if (index != NO_PARAMETER) slot.effect_->set_value(index, value);
 }
 
-gboolean Slot::close_window(Slot* slot) {
-  slot->view_.reset();
-  slot->window_.reset();
+gboolean Slot::handle_close_request(Slot* slot) {
+  slot->close_window();
   return GDK_EVENT_STOP;
 }
 

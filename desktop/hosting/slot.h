@@ -26,13 +26,14 @@ class Slot {
   bool has_window() const;
   bool is_window_open() const { return window_ != nullptr; }
   void show_window();
+  void close_window();
 
  private:
   static constexpr int NO_PARAMETER = -1;
 
   static void process_audio(void* slot, float* left, float* right, uint32_t frame_count);
   static void set_control(void* slot, uint32_t control_index, float value);
-  static gboolean close_window(Slot* slot);
+  static gboolean handle_close_request(Slot* slot);
   int find_parameter_index(const Json& parameter_id) const;
 
   const std::unique_ptr<Effect> effect_;

@@ -81,6 +81,11 @@ class Plugins {
     return {};
   }
 
+  Message close_window(const Message& request) {
+    get_slot(request).close_window();
+    return {};
+  }
+
   Message get_window_state(const Message& request) {
     const Instance* instance = find_instance(request);
     return {{{"isOpen", instance && instance->slot->is_window_open()}}};
@@ -131,6 +136,7 @@ void add_hosting_topics(Bridge& bridge, const std::filesystem::path& scanner_pat
                        {"setParameter", bind_method(plugins, &Plugins::set_parameter)},
                        {"assignControls", bind_method(plugins, &Plugins::assign_controls)},
                        {"showWindow", bind_method(plugins, &Plugins::show_window)},
+                       {"closeWindow", bind_method(plugins, &Plugins::close_window)},
                        {"getWindowState", bind_method(plugins, &Plugins::get_window_state)},
                    });
 }

@@ -10,7 +10,7 @@ namespace tonekiln {
 /** Returns once the slot's previous insert is no longer in use. */
 using SetStreamInsert = std::function<void(uint32_t slot_index, const TonekilnInsert*)>;
 
-/** Adds `catalog` and `plugins`, which mobile/services/desktop/plugin-host.ts calls. */
+/** Adds `catalog` and `plugins`, which engine/src/hosting/desktop-host.ts calls. */
 void add_hosting_topics(Bridge& bridge, const std::filesystem::path& scanner_path,
                         SetStreamInsert set_insert);
 

@@ -3,7 +3,7 @@ find_path(DPF_DIRECTORY distrho/DistrhoPlugin.hpp PATH_SUFFIXES share/dpf REQUIR
 find_path(QUICKJS_DIRECTORY quickjs.h PATH_SUFFIXES quickjs REQUIRED)
 find_library(QUICKJS_LIBRARY libquickjs.a PATH_SUFFIXES quickjs REQUIRED)
 
-file(GLOB_RECURSE plugin_sources CONFIGURE_DEPENDS *.cpp)
+file(GLOB plugin_sources CONFIGURE_DEPENDS *.cpp dpf/*.cpp)
 add_library(tonekiln_plugin STATIC ${plugin_sources})
 tonekiln_use_core(tonekiln_plugin)
 target_include_directories(tonekiln_plugin PUBLIC dpf)
@@ -29,6 +29,12 @@ endfunction()
 add_plugin_format(clap Tonekiln .clap)
 add_plugin_format(lv2 Tonekiln.lv2 .so)
 add_plugin_format(vst3 Tonekiln.vst3/Contents/${CMAKE_SYSTEM_PROCESSOR}-linux .so)
+
+# vst3/entry.cpp is the entry point, and calls DPF's under this name.
+set_source_files_properties(${DPF_DIRECTORY}/distrho/DistrhoPluginMain.cpp PROPERTIES
+                            COMPILE_DEFINITIONS GetPluginFactory=get_dpf_factory)
+file(GLOB vst3_sources CONFIGURE_DEPENDS vst3/*.cpp)
+target_sources(tonekiln_vst3 PRIVATE ${vst3_sources})
 
 add_executable(lv2_ttl_generator ${DPF_DIRECTORY}/utils/lv2-ttl-generator/lv2_ttl_generator.c)
 target_link_libraries(lv2_ttl_generator PRIVATE ${CMAKE_DL_LIBS})

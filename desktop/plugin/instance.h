@@ -1,6 +1,8 @@
 #pragma once
 
 #include "plugin/control-thread.h"
+#include "plugin/engine-processor.h"
+#include "rack/shared-block.h"
 
 namespace tonekiln {
 
@@ -10,8 +12,11 @@ struct Instance {
 
   const std::filesystem::path resource_directory;
   HostParameters parameters;
-  EngineProcessor processor{parameters};
-  ControlThread control{resource_directory / "runtime.js", parameters, processor};
+  InsertRack inserts{RACK_BLOCK_FRAMES};
+  /** Wakes the control thread. */
+  Semaphore control_signal;
+  EngineProcessor processor{parameters, inserts, control_signal};
+  ControlThread control{*this};
 };
 
 }  // namespace tonekiln

@@ -5,12 +5,14 @@ import {
   type InstanceUpdate,
 } from '@tonekiln/engine/daw/editor-protocol'
 import { encodeHostValue, getMacroPosition } from '@tonekiln/engine/daw/macros'
+import { createReply, type RemoteReply } from '@tonekiln/engine/daw/remote-caller'
 import { decodePacket, encodeCommand, encodeFields } from '@tonekiln/engine/packets'
 import { HostParameter } from '@tonekiln/engine/protocol/automation'
 import { MidiCommand, MidiEvent, MonitorMode } from '@tonekiln/engine/protocol/midi'
 import { OutputEvent } from '@tonekiln/engine/protocol/output'
 import { TunerCommand, TunerEvent } from '@tonekiln/engine/protocol/tuner'
 import { parsePreset, type Preset } from '@tonekiln/rig/model/preset'
+import { createPluginCallHandler, releaseEditorPlugins } from './editor-plugins'
 import { callNative } from './native'
 import type { PluginInstance } from './plugin-instance'
 import { readHostNumber, readToneSettings } from './project'
@@ -36,12 +38,17 @@ export class EditorSession {
   private readonly changes: InstanceChange[] = []
   private readonly events: Uint8Array[] = []
   private readonly faultMessages = new Set<string>()
+  private readonly pluginReplies: RemoteReply[] = []
+  private readonly pluginFailures: InstanceUpdate['pluginFailures'] = []
+  private readonly handlePluginCall: ReturnType<typeof createPluginCallHandler>
   private readonly subscriptions: (() => void)[]
 
   constructor(private readonly instance: PluginInstance) {
+    this.handlePluginCall = createPluginCallHandler(instance)
     this.subscriptions = [
       instance.events.subscribe('change', (change) => this.queueChange(change)),
       instance.events.subscribe('faultMessage', (message) => this.faultMessages.add(message)),
+      instance.events.subscribe('pluginFailure', (failure) => this.pluginFailures.push(failure)),
     ]
     instance.project.announcePreset()
     callNative('control.requestMeters', { isRequested: true })
@@ -56,12 +63,18 @@ export class EditorSession {
     project.applyMacros()
     player?.client.setSpectrumSource(update.spectrumSource)
     player?.client.connection.send(selectMessages(commands, EDITOR_COMMANDS))
+    for (const { callId, name, request } of update.pluginCalls) {
+      const result = this.handlePluginCall(name, request)
+      void createReply(callId, result).then((reply) => this.pluginReplies.push(reply))
+    }
     const faultMessages = [...this.faultMessages]
     this.faultMessages.clear()
     return {
       changes: this.changes.splice(0),
       faultMessages,
       presetError: this.instance.unreadableState?.message ?? player?.presetError,
+      pluginReplies: this.pluginReplies.splice(0),
+      pluginFailures: this.pluginFailures.splice(0),
       bytes: encodeFields(this.events.splice(0)),
     }
   }
@@ -74,6 +87,7 @@ export class EditorSession {
   /** Leaves nothing muted or captured by a screen that is no longer there. */
   close(): void {
     for (const unsubscribe of this.subscriptions) unsubscribe()
+    releaseEditorPlugins(this.instance)
     callNative('control.requestMeters', { isRequested: false })
     this.instance.player?.client.setSpectrumSource(undefined)
     this.instance.player?.client.connection.send([

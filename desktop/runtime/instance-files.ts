@@ -1,6 +1,7 @@
 import type { ModelFile } from '@tonekiln/rig/model/library'
 import type { Preset } from '@tonekiln/rig/model/preset'
 import { listContentHashes } from '@tonekiln/rig/model/preset-queries'
+import { UserError } from '@tonekiln/rig/user-error'
 import { fromByteArray, toByteArray } from 'base64-js'
 import { readLibraryFile } from './library'
 import type { PluginState } from './state'
@@ -34,8 +35,7 @@ export class InstanceFiles {
   readFile(contentHash: string): { details: ModelFile; bytes: Uint8Array } | undefined {
     const file = this.findFile(contentHash)
     if (!file) return undefined
-    const { record, content } = file
-    return { details: record, bytes: typeof content === 'string' ? toByteArray(content) : content }
+    return { details: file.record, bytes: decodeContent(file) }
   }
 
   encodeFiles(): PluginState['files'] {
@@ -48,6 +48,15 @@ export class InstanceFiles {
   private findFile(contentHash: string): HeldFile | undefined {
     return this.files.find(({ record }) => record.contentHash === contentHash)
   }
+}
+
+function decodeContent({ record, content }: HeldFile): Uint8Array {
+  if (typeof content !== 'string') return content
+  // The WAV reader would play an IR that has lost its end.
+  if (content.length !== 4 * Math.ceil(record.sizeBytes / 3)) {
+    throw new UserError("The project's copy of it is damaged.")
+  }
+  return toByteArray(content)
 }
 
 function copyFromLibrary(contentHash: string): HeldFile | undefined {

@@ -6,12 +6,17 @@ import { EditorSession } from './editor-session'
 import { publishLiveEvents } from './live-transport'
 import { callNative, logError } from './native'
 import { PluginInstance } from './plugin-instance'
+import { receiveRackReply } from './rack-process'
+import { runTimer } from './timers'
 
 type EditorCall = {
   [Name in keyof EditorMethods]: { name: Name; request: EditorMethods[Name]['request'] }
 }[keyof EditorMethods]
 
 type Method = (request: never, bytes: Uint8Array) => unknown
+
+/** SQLite has no notification of another process's commit. */
+const LIBRARY_POLL_INTERVAL_MS = 1000
 
 const instance = new PluginInstance()
 let editor: EditorSession | undefined
@@ -22,13 +27,17 @@ const METHODS: Record<string, Method> = {
   setState: ({ text }: { text: string }) => instance.setState(text),
   followHostProgram: () => instance.followHostProgram(),
   waitUntilLoaded: () => instance.player?.waitUntilLoaded(),
-  refresh: ({ hasTrapped }: { hasTrapped: boolean }) => instance.refresh(hasTrapped),
+  restartEngine: () => instance.restartEngine(),
+  handleRackExit: () => instance.handleRackExit(),
+  receiveRackReply,
+  runTimer,
   receiveEvents,
   callEditorMethod,
   detachEditor,
 }
 
 Object.assign(globalThis, { handleCall })
+setTimeout(pollLibrary, LIBRARY_POLL_INTERVAL_MS)
 
 async function handleCall(callId: number, name: string, json: string, buffer: ArrayBuffer) {
   try {
@@ -39,6 +48,11 @@ async function handleCall(callId: number, name: string, json: string, buffer: Ar
     logError(error)
     callNative('control.finishCall', { callId, reply: { error: String(error) } })
   }
+}
+
+function pollLibrary(): Promise<void> {
+  setTimeout(pollLibrary, LIBRARY_POLL_INTERVAL_MS)
+  return instance.checkLibrary()
 }
 
 function receiveEvents(_request: object, packet: Uint8Array): void {

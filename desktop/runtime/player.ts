@@ -1,27 +1,35 @@
 import { EngineClient } from '@tonekiln/engine/client/engine-client'
+import { readStatus, type EngineStatus } from '@tonekiln/engine/client/telemetry'
 import type { ResourceRequest } from '@tonekiln/engine/compiler/compile-preset'
 import { encodeMacroTargets } from '@tonekiln/engine/daw/macros'
+import { PluginRack } from '@tonekiln/engine/hosting/plugin-rack'
+import { listPluginRequests, type PluginRequest } from '@tonekiln/engine/hosting/plugin-requests'
+import { PluginStatuses } from '@tonekiln/engine/hosting/plugin-statuses'
 import { encodeGlobalMappings } from '@tonekiln/engine/midi/compile-mappings'
 import { sendProgramTable, subscribeToProgramRequests } from '@tonekiln/engine/midi/program-table'
 import { encodeCommand } from '@tonekiln/engine/packets'
 import { prepareResource } from '@tonekiln/engine/prepare-resource'
 import { AutomationCommand } from '@tonekiln/engine/protocol/automation'
+import { GraphEvent } from '@tonekiln/engine/protocol/graph'
 import type { EngineTransport } from '@tonekiln/engine/transport'
 import { UserError } from '@tonekiln/rig/user-error'
 import { readRecords } from './library'
 import { callNative, logError } from './native'
 import type { ProgramRequest } from './programs'
 import type { Project } from './project'
+import { getRackHost } from './rack-process'
 import { createTaskTransport } from './task-transport'
 
 /** Keeps one engine playing a project. A new sample rate takes a new engine, and a new player. */
 export class Player {
   readonly client: EngineClient
+  readonly pluginStatuses = new PluginStatuses()
   /** Why the last load failed, in the player's words. */
   presetError?: string
   /** Undefined while the instance passes audio through. */
   private project?: Project
   private readonly runningLoads = new Set<Promise<void>>()
+  private readonly rack = this.createRack()
 
   constructor(private readonly transport: EngineTransport) {
     this.client = new EngineClient(transport, (request) => this.loadResource(request))
@@ -29,8 +37,11 @@ export class Player {
     this.client.on('selection', (selection) => {
       this.project?.openKeptPreset(selection.presetId)
       this.project?.applyChange({ kind: 'scene', ...selection })
-      this.trackLoad((project) => this.finishLoad(project))
+      this.trackLoad(() => this.finishLoad())
     })
+    this.client.connection.subscribe(GraphEvent.Status, (reader) =>
+      this.followSettledStatus(readStatus(reader))
+    )
     subscribeToProgramRequests(this.client, {
       onProgram: (request) => this.answerRequest(request),
       onPresetStep: (direction) => this.answerRequest({ direction }),
@@ -40,7 +51,10 @@ export class Player {
 
   setProject(project: Project | undefined): void {
     this.project = project
-    if (!project) return void callNative('host.setStatus', { isEnabled: false, latencyFrames: 0 })
+    if (!project) {
+      callNative('host.setStatus', { isEnabled: false, latencyFrames: 0 })
+      return void this.rack.updateSlots()
+    }
     this.client.connection.send([
       encodeCommand(AutomationCommand.RestoreHostScene, project.state.hostScene),
     ])
@@ -76,9 +90,40 @@ export class Player {
     while (this.runningLoads.size > 0) await Promise.all(this.runningLoads)
   }
 
-  /** A block that fades out keeps its latency for a while, so this also runs on a timer. */
-  refreshLatency(): void {
-    if (this.runningLoads.size === 0) void this.reportLatency()
+  listPluginRequests(): PluginRequest[] {
+    return this.project?.listPresets().flatMap(listPluginRequests) ?? []
+  }
+
+  retryPlugin(key: string): void {
+    this.pluginStatuses.clearStatuses((otherKey) => otherKey === key)
+    this.trackLoad(() => this.rack.updateSlots())
+  }
+
+  /** Returns their keys. */
+  failRunningPlugins(error: Error): string[] {
+    const keys = this.pluginStatuses.listRunningPlugins().map(({ key }) => key)
+    for (const key of keys) this.pluginStatuses.setStatus(key, { kind: 'failed', error })
+    this.trackLoad(() => this.rack.updateSlots())
+    return keys
+  }
+
+  dispose(): void {
+    this.rack.dispose()
+  }
+
+  private createRack(): PluginRack {
+    return new PluginRack(this.pluginStatuses, {
+      listRequests: () => this.listPluginRequests(),
+      startInstance: ({ plugin }, slotIndex) => {
+        const { bufferFrames } = callNative('rack.getFormat', {})
+        const { sampleRate } = this.transport
+        return getRackHost().loadPlugin(plugin.id, slotIndex, { sampleRate, bufferFrames })
+      },
+      connectSlots: async (pluginSlots) => {
+        await this.client.setSettings({ pluginSlots })
+        await this.followLoadedRig()
+      },
+    })
   }
 
   private answerRequest(request: ProgramRequest): void {
@@ -90,18 +135,30 @@ export class Player {
     project.applyMacros()
     await this.client.setPreset(project.state.preset)
     this.presetError = undefined
-    await this.finishLoad(project)
+    await this.finishLoad()
   }
 
-  private async finishLoad({ state: { preset, macroTargets } }: Project): Promise<void> {
+  private async finishLoad(): Promise<void> {
+    await this.followLoadedRig()
+    await this.rack.updateSlots()
+  }
+
+  private async followLoadedRig(): Promise<void> {
+    if (!this.project) return
+    const { preset, macroTargets } = this.project.state
     const rig = this.client.getLoadedRig(preset.id)
     this.client.connection.send([encodeMacroTargets(preset, macroTargets, rig)])
-    await this.reportLatency()
+    this.reportStatus(await this.client.getStatus())
   }
 
-  private async reportLatency(): Promise<void> {
-    if (!this.project) return
-    const { hasActivePreset, latencyFrames } = await this.client.getStatus()
+  /** plugin/engine-processor.cpp asks for a status once the fades after a change have ended. */
+  private followSettledStatus(status: EngineStatus): void {
+    if (this.runningLoads.size > 0) return
+    this.reportStatus(status)
+    void this.rack.refreshLatencies()
+  }
+
+  private reportStatus({ hasActivePreset, latencyFrames }: EngineStatus): void {
     if (this.project) callNative('host.setStatus', { isEnabled: hasActivePreset, latencyFrames })
   }
 

@@ -8,11 +8,13 @@ import { readLibraryVersion, readSetting } from './library'
 import { createLiveTransport } from './live-transport'
 import { Player } from './player'
 import { createInitialState, createState, Project, readHostNumber } from './project'
+import { RACK_EXIT_ERROR, stopRackProcess } from './rack-process'
 import { parseState, type PluginState } from './state'
 
 interface InstanceEvents {
   change: InstanceChange
   faultMessage: string
+  pluginFailure: { key: string; message: string }
 }
 
 const MAX_ENGINE_RESTARTS = 3
@@ -37,6 +39,7 @@ export class PluginInstance {
   async startEngine(sampleRate: number): Promise<void> {
     const player = new Player(createLiveTransport(sampleRate))
     player.client.on('fault', ({ message }) => this.events.publish('faultMessage', message))
+    this.player?.dispose()
     this.player = player
     this.sampleRate = sampleRate
     await this.updatePlayer()
@@ -67,10 +70,7 @@ export class PluginInstance {
     this.player?.loadProject()
   }
 
-  /** Called every second. */
-  async refresh(hasTrapped: boolean): Promise<void> {
-    if (hasTrapped) return this.restartEngine()
-    this.player?.refreshLatency()
+  async checkLibrary(): Promise<void> {
     const libraryVersion = readLibraryVersion()
     if (libraryVersion === this.libraryVersion) return
     this.libraryVersion = libraryVersion
@@ -80,19 +80,26 @@ export class PluginInstance {
     this.followLibrary()
   }
 
+  async restartEngine(): Promise<void> {
+    if (this.restartCount === MAX_ENGINE_RESTARTS) return
+    this.restartCount++
+    this.events.publish('faultMessage', 'The sound engine stopped and was restarted.')
+    await this.startEngine(this.sampleRate)
+  }
+
+  handleRackExit(): void {
+    stopRackProcess()
+    for (const key of this.player?.failRunningPlugins(RACK_EXIT_ERROR) ?? []) {
+      this.events.publish('pluginFailure', { key, message: RACK_EXIT_ERROR.message })
+    }
+  }
+
   private followLibrary(): void {
     const { project, player } = this
     player?.followLibrary()
     if (!project.files.hasMissingFiles && project.state.programs.length === 0) return
     project.files.holdFilesOf(project.listPresets())
     player?.loadProject()
-  }
-
-  private async restartEngine(): Promise<void> {
-    if (this.restartCount === MAX_ENGINE_RESTARTS) return
-    this.restartCount++
-    this.events.publish('faultMessage', 'The sound engine stopped and was restarted.')
-    await this.startEngine(this.sampleRate)
   }
 
   private async updatePlayer(): Promise<void> {

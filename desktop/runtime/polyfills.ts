@@ -1,6 +1,7 @@
-// The two web APIs that `rig` and `engine` use and QuickJS lacks.
+// The web APIs that `rig` and `engine` use and QuickJS lacks.
 
-import { getExactBuffer } from './native'
+import { getExactBuffer, logError } from './native'
+import { startTimer } from './timers'
 
 /** Defined by plugin/script-runtime.cpp. */
 declare function decodeUtf8(buffer: ArrayBufferLike): string
@@ -17,4 +18,9 @@ function getRandomValues(bytes: Uint8Array): Uint8Array {
   return bytes
 }
 
-Object.assign(globalThis, { TextDecoder, crypto: { getRandomValues } })
+Object.assign(globalThis, {
+  TextDecoder,
+  console: { warn: (...values: unknown[]) => logError(values.join(' ')) },
+  crypto: { getRandomValues },
+  setTimeout: startTimer,
+})

@@ -11,6 +11,8 @@ export const MAX_KEPT_PROGRAMS = 8
 const FORMAT = 'tonekiln-plugin-state'
 const VERSION = 1
 const SUBJECT = "This project's Tonekiln data"
+/** Far above any real state. The schema takes about a kilobyte to report each invalid item. */
+const MAX_ARRAY_ITEMS = 10_000
 
 const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int().positive() })
 
@@ -48,6 +50,7 @@ export function parseState(text: string): PluginState {
       'This project was saved by a newer Tonekiln. Update the plug-in to play it.'
     )
   }
+  if (countArrayItems(data) > MAX_ARRAY_ITEMS) throw new UserError(`${SUBJECT} is damaged.`)
   return parseExternalData(stateSchema, data, SUBJECT)
 }
 
@@ -57,4 +60,16 @@ function parseJson(text: string): unknown {
   } catch (cause) {
     throw new UserError(`${SUBJECT} is damaged.`, { cause })
   }
+}
+
+function countArrayItems(data: unknown): number {
+  const pendingValues = [data]
+  let itemCount = 0
+  while (pendingValues.length > 0) {
+    const value = pendingValues.pop()
+    if (typeof value !== 'object' || value === null) continue
+    if (Array.isArray(value)) itemCount += value.length
+    for (const child of Object.values(value)) pendingValues.push(child)
+  }
+  return itemCount
 }

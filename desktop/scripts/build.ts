@@ -1,13 +1,25 @@
 import { runCommand } from '@tonekiln/engine/node/command-line'
 import { execFileSync } from 'node:child_process'
 import { cpSync, existsSync, rmSync, writeFileSync } from 'node:fs'
-import { join } from 'node:path'
+import { basename, join } from 'node:path'
 import { bundleRuntime } from './bundle-runtime'
-import { BUILD_DIRECTORY, DESKTOP_DIRECTORY, DIST_DIRECTORY, RESOURCE_DIRECTORIES } from './layout'
+import {
+  BUILD_DIRECTORY,
+  DESKTOP_DIRECTORY,
+  DIST_DIRECTORY,
+  NOTICES_FILE_NAME,
+  RESOURCE_DIRECTORIES,
+} from './layout'
+import { collectThirdPartyNotices } from './third-party-notices'
 
 const CMAKE_TIMEOUT_MS = 1_200_000
 const MOBILE_DIRECTORY = join(DESKTOP_DIRECTORY, '../mobile')
 const WEB_DIRECTORY = join(MOBILE_DIRECTORY, 'dist')
+const PLUGIN_PROGRAM_PATHS = [
+  join(BUILD_DIRECTORY, 'tonekiln-editor'),
+  join(BUILD_DIRECTORY, 'tonekiln-rack'),
+  join(DIST_DIRECTORY, 'app/tonekiln-scanner'),
+]
 
 await runCommand(buildDesktop)
 
@@ -15,27 +27,26 @@ function buildDesktop(): void {
   if (!existsSync(WEB_DIRECTORY)) throw new Error(`${WEB_DIRECTORY} is missing. Run npm run build.`)
   runCmake(['--preset', 'host', '--log-level=WARNING'])
   runCmake(['--build', BUILD_DIRECTORY])
-  addAppResources(join(DIST_DIRECTORY, 'app'))
+  const notices = collectThirdPartyNotices()
+  for (const directory of ['app', ...Object.values(RESOURCE_DIRECTORIES)]) {
+    addSharedResources(join(DIST_DIRECTORY, directory), notices)
+  }
+  cpSync(join(MOBILE_DIRECTORY, 'assets/icon.png'), join(DIST_DIRECTORY, 'app/icon.png'))
   const script = bundleRuntime()
   for (const directory of Object.values(RESOURCE_DIRECTORIES)) {
     addPluginResources(join(DIST_DIRECTORY, directory), script)
   }
 }
 
-function addAppResources(directory: string): void {
-  addSharedResources(directory)
-  cpSync(join(MOBILE_DIRECTORY, 'assets/icon.png'), join(directory, 'icon.png'))
-}
-
 function addPluginResources(directory: string, script: string): void {
-  addSharedResources(directory)
-  cpSync(join(BUILD_DIRECTORY, 'tonekiln-editor'), join(directory, 'tonekiln-editor'))
+  for (const path of PLUGIN_PROGRAM_PATHS) cpSync(path, join(directory, basename(path)))
   writeFileSync(join(directory, 'runtime.js'), script)
 }
 
-function addSharedResources(directory: string): void {
+function addSharedResources(directory: string, notices: string): void {
   rmSync(join(directory, 'web'), { recursive: true, force: true })
   cpSync(WEB_DIRECTORY, join(directory, 'web'), { recursive: true })
+  writeFileSync(join(directory, NOTICES_FILE_NAME), notices)
 }
 
 function runCmake(cmakeArguments: string[]): void {

@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url'
 export const DESKTOP_DIRECTORY = fileURLToPath(new URL('..', import.meta.url))
 export const BUILD_DIRECTORY = join(DESKTOP_DIRECTORY, 'build')
 export const DIST_DIRECTORY = join(DESKTOP_DIRECTORY, 'dist')
+export const NOTICES_FILE_NAME = 'THIRD-PARTY-NOTICES.txt'
 
 /** Where each plug-in binary looks for its script and editor, relative to `DIST_DIRECTORY`. */
 export const RESOURCE_DIRECTORIES = {

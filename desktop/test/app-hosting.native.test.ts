@@ -8,6 +8,7 @@ import { startDesktopApp, type DesktopApp } from './support/desktop-app'
 import { installTestPlugins } from './support/hosting-driver'
 import { WAIT_OPTIONS } from './support/jack'
 import { writeLibrary } from './support/library'
+import { createHostedBlock } from './support/presets'
 import { createSandbox } from './support/sandbox'
 
 const FORMATS = [
@@ -34,8 +35,7 @@ beforeAll(async () => {
 afterAll(sandbox.dispose)
 
 function createCompressorBlock(idPrefix) {
-  const plugin = { id: `${idPrefix}ZamComp`, name: 'ZamComp', controls: [] }
-  return createTestBlock('hosted-plugin', {}, { plugin })
+  return createHostedBlock(`${idPrefix}ZamComp`)
 }
 
 function createSeriesPreset({ name, idPrefix }) {

@@ -1,15 +1,13 @@
-import { cpSync, readFileSync, utimesSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 import { measureErrorToSignalDecibels } from '../../engine/test/support/measurements'
-import { DIST_DIRECTORY, RESOURCE_DIRECTORIES } from '../scripts/layout'
+import { createTestBlock } from '../../engine/test/support/presets'
+import { runArdour } from './support/ardour'
 import { createAmpRig, writeLibrary } from './support/library'
+import { createGainPreset } from './support/presets'
 import { readFirstChannel, renderReference } from './support/reference-render'
 import { createSandbox } from './support/sandbox'
 import { createTestSandbox } from './support/test-sandbox'
-
-const ARDOUR_DIRECTORY = '/usr/lib/ardour7'
-const SCRIPT_DIRECTORY = join(import.meta.dirname, 'ardour')
 
 describe.each(['LV2', 'VST3'])('the %s in Ardour', (format) => {
   const sandbox = createSandbox()
@@ -19,6 +17,8 @@ describe.each(['LV2', 'VST3'])('the %s in Ardour', (format) => {
 
   beforeAll(async () => {
     const rig = await createAmpRig()
+    // It follows CC 11, which a VST3 host stores and restores as a parameter.
+    rig.presets[0].paths[0].blocks.push(createTestBlock('volume'))
     await writeLibrary(sandbox, rig)
     results = await runArdour(sandbox, format, `create_project("${projectDirectory}", "${format}")`)
     expected = await renderReference(sandbox, rig, readFirstChannel(results.dry))
@@ -46,31 +46,13 @@ describe.each(['LV2', 'VST3'])('the %s in Ardour', (format) => {
   })
 })
 
-/** `ardour7-lua` has no GUI, and so never checks for announcements. */
-async function runArdour(sandbox, format, call) {
-  const { home, environment, runProgram } = sandbox
-  if (format === 'VST3') await installVst3(sandbox)
-  else environment.LV2_PATH = join(DIST_DIRECTORY, 'lv2')
-  cpSync(
-    join(SCRIPT_DIRECTORY, 'guitar-source.lua'),
-    join(home, '.config/ardour7/scripts/source.lua')
+test('the VST3 follows a program change with its editor never opened, and ignores aftertouch', async () => {
+  const sandbox = createTestSandbox()
+  await writeLibrary(sandbox, { presets: [0, -20, -12].map((level) => createGainPreset(level)) })
+  const { wet } = await runArdour(
+    sandbox,
+    'VST3',
+    `select_program("${sandbox.home}/song", "Preset 2")`
   )
-  writeFileSync(join(home, 'run.lua'), readFileSync(join(SCRIPT_DIRECTORY, 'session.lua')) + call)
-  const output = await runProgram('ardour7-lua', 'run.lua')
-  const lines = [...output.matchAll(/^result (\w+) (.*)$/gm)]
-  if (lines.length === 0) throw new Error(`Ardour printed no result:\n${output}`)
-  return Object.fromEntries(lines.map(([, name, value]) => [name, value]))
-}
-
-async function installVst3({ home, runProgram }) {
-  cpSync(join(DIST_DIRECTORY, 'vst3'), join(home, '.vst3'), { recursive: true })
-  // Ardour ignores a scan that is not at least a second newer than the binary.
-  utimesSync(join(home, `.${RESOURCE_DIRECTORIES.vst3}`, '../Tonekiln.so'), 0, 0)
-  const scanner = join(ARDOUR_DIRECTORY, 'ardour-vst3-scanner')
-  await runProgram(
-    'env',
-    `LD_LIBRARY_PATH=${ARDOUR_DIRECTORY}`,
-    scanner,
-    join(home, '.vst3/Tonekiln.vst3')
-  )
-}
+  expect(readFirstChannel(wet).at(-1)).toBeCloseTo(0.01, 4)
+})

@@ -1,6 +1,6 @@
 import { machine } from 'node:os'
 import { HostParameter } from '@tonekiln/engine/protocol/automation'
-import { beforeAll, expect, test } from 'vitest'
+import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 import { findPeakIndex, measureErrorToSignalDecibels } from '../../engine/test/support/measurements'
 import { createChainPreset, createTestBlock } from '../../engine/test/support/presets'
 import { createImpulse, createPluckedNote } from '../../engine/test/support/signals'
@@ -14,6 +14,7 @@ import {
 } from './support/presets'
 import { findDescendant, readResidentMegabytes } from './support/processes'
 import { renderReference } from './support/reference-render'
+import { createSandbox } from './support/sandbox'
 import { CLAP_PATH } from './support/scripted-host'
 import { createTestSandbox } from './support/test-sandbox'
 
@@ -100,6 +101,38 @@ test.each([
   const { host } = await startPlugin({ presets: [createGainPreset(0), createGainPreset(-9)] })
   await measureGain(host, event)
   await expect.poll(() => measureGain(host), { timeout: 60_000 }).toBeCloseTo(-9, 1)
+})
+
+describe('the audio thread, while a Program Change loads a large preset in real time', () => {
+  const sandbox = createSandbox()
+  let host
+  let countViolations
+
+  beforeAll(async () => {
+    const library = { ...rig, presets: [createGainPreset(0), ...rig.presets] }
+    host = (await startPlugin(library, undefined, sandbox)).host
+    await host.process(NOTE.subarray(0, 128))
+    const events = [{ frame: 1000, midi: [0xc0, 1] }]
+    const passes = [await host.process(NOTE, { events, isRealTime: true })]
+    while (measureErrorToSignalDecibels(passes.at(-1).output, NOTE) < -3) {
+      passes.push(await host.process(NOTE, { isRealTime: true }))
+    }
+    countViolations = (name) => passes.reduce((total, pass) => total + pass.violations[name], 0)
+  })
+  afterAll(sandbox.dispose)
+
+  test('allocates nothing', () => expect(countViolations('allocationCount')).toBe(0))
+
+  test('takes no lock', () => expect(countViolations('lockCount')).toBe(0))
+
+  // The preset fills about a thousand pages. The kernel causes a few faults by moving pages.
+  test('finds its memory committed', () =>
+    expect(countViolations('pageFaultCount')).toBeLessThan(20))
+
+  test('is watched by a probe that detects all three', async () => {
+    await host.addInstance()
+    expect(Math.min(...Object.values(await host.activate()))).toBeGreaterThan(0)
+  })
 })
 
 test('keeps instances apart', async () => {

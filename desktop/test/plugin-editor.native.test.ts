@@ -1,7 +1,9 @@
 import { afterAll, beforeAll, expect, test } from 'vitest'
+import { createChainPreset, createTestBlock } from '../../engine/test/support/presets'
+import { installTestPlugins } from './support/hosting-driver'
 import { startJack, WAIT_OPTIONS } from './support/jack'
 import { createAmpRig, queryLibrary, writeLibrary } from './support/library'
-import { createGainPreset } from './support/presets'
+import { createGainPreset, createMakeupPreset, MAKEUP_DECIBELS } from './support/presets'
 import { findDescendant } from './support/processes'
 import { createSandbox } from './support/sandbox'
 import { connectToView, installWithProbe, startDisplay } from './support/view'
@@ -13,10 +15,15 @@ let host
 
 beforeAll(async () => {
   const { presets, files } = await createAmpRig()
+  presets.push(
+    createMakeupPreset(),
+    createChainPreset([createTestBlock('fx-loop')], { name: 'Pedals' })
+  )
   await writeLibrary(sandbox, { presets: [createGainPreset(-3), ...presets], files })
   jack = await startJack(sandbox)
   await startDisplay(sandbox)
-  sandbox.environment.LV2_PATH = installWithProbe(sandbox, 'lv2', 'Tonekiln.lv2/resources/web')
+  installTestPlugins(sandbox, ['ZamComp'])
+  sandbox.environment.LV2_PATH = `${installWithProbe(sandbox, 'lv2')}:${sandbox.environment.LV2_PATH}`
   host = sandbox.startProgram(
     'stdbuf',
     '-oL',
@@ -71,6 +78,22 @@ test('the Preset Browser opens a preset of the library', async () => {
   await view.click(/^Amp Model, Plexi 68/)
   await expect.poll(measureGain, WAIT_OPTIONS).not.toBeCloseTo(previousGain, 0)
   await view.saveScreenshot('plugin-editor')
+})
+
+test('the FX Loop says that it does not work in a DAW', async () => {
+  await view.click(/^Browse presets/)
+  await view.click('Pedals')
+  await view.waitForText('Not in a DAW')
+})
+
+test('a hosted plug-in that crashes is shown as failed, and plays again on request', async () => {
+  await view.click(/^Browse presets/)
+  await view.click('Hosted')
+  await view.click(/^Hosted Plug-in, ZamComp/)
+  await view.waitForElement('Open plug-in')
+  process.kill(findDescendant(host, 'tonekiln-rack'), 'SIGKILL')
+  await view.click('Try again')
+  await expect.poll(measureGain, WAIT_OPTIONS).toBeCloseTo(MAKEUP_DECIBELS, 1)
 })
 
 test("the editor follows the size of the host's window", async () => {

@@ -3,6 +3,7 @@ import { join } from 'node:path'
 import { HostParameter } from '@tonekiln/engine/protocol/automation'
 import { describe, expect, test } from 'vitest'
 import { measureErrorToSignalDecibels } from '../../engine/test/support/measurements'
+import { parseState } from '../runtime/state'
 import { WAIT_OPTIONS } from './support/jack'
 import { createAmpRig, writeLibrary } from './support/library'
 import { measureGain, measureGainAt, startPlugin, TONE } from './support/plugin'
@@ -90,6 +91,11 @@ test('moves the control of a macro by automation', async () => {
     -15,
     1
   )
+})
+
+test('saves a readable state after a parameter value that is out of range', async () => {
+  const { host } = await startPlugin({}, HOST_STATE_V1.replace('scene\x002', 'scene\x002147483647'))
+  expect(parseState(readStateText(await host.saveState())).hostScene).toBe(8)
 })
 
 test('keeps names outside ASCII', async () => {

@@ -1,6 +1,7 @@
 #include "view/web-view.h"
 
 #include "core/library.h"
+#include "core/program-directory.h"
 #include "view/app-scheme.h"
 #include "view/downloads.h"
 #include "view/object-handle.h"
@@ -89,8 +90,6 @@ void schedule_reload(WebKitWebView* view) {
 }
 
 }  // namespace
-
-fs::path get_program_directory() { return fs::read_symlink("/proc/self/exe").parent_path(); }
 
 void add_web_view(GtkWindow* window, Bridge& bridge, const char* role) {
   const fs::path library_directory = create_library_directory();

@@ -2,14 +2,9 @@
 
 #include <gtk/gtk.h>
 
-#include <filesystem>
-
 #include "core/bridge.h"
 
 namespace tonekiln {
-
-/** The directory of this executable, which also holds the web build in `web/`. */
-std::filesystem::path get_program_directory();
 
 /**
  * Fills `window` with the web build, and adds the topics that every view needs to `bridge`, which

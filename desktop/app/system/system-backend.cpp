@@ -1,13 +1,11 @@
-#include <RtMidi.h>
-
 #include <algorithm>
 
+#include "app/system/system-midi.h"
 #include "app/system/system-stream.h"
 
 namespace tonekiln {
 namespace {
 
-const std::string ID_PREFIX = "system:";
 constexpr RtMidi::Api SYSTEM_MIDI_API = RtMidi::LINUX_ALSA;
 constexpr unsigned int MAX_CHANNEL_COUNT = TONEKILN_FIRST_AUXILIARY_CHANNEL;
 constexpr unsigned int STEREO_CHANNEL_COUNT = 2;
@@ -20,7 +18,7 @@ struct AudioDevice {
 bool is_system_mixer(const RtAudio::DeviceInfo& info) { return info.name == "default"; }
 
 Device describe_device(const RtAudio::DeviceInfo& info) {
-  return {ID_PREFIX + info.name, is_system_mixer(info) ? "System sound" : info.name};
+  return {SYSTEM_ID_PREFIX + info.name, is_system_mixer(info) ? "System sound" : info.name};
 }
 
 /** The system's mixer accepts any number of channels, and would fold an FX send into the speakers.
@@ -33,41 +31,11 @@ RtAudio::StreamParameters create_parameters(const AudioDevice& device, unsigned 
   return parameters;
 }
 
-/** RtMidi appends ALSA's client and port numbers, which change when a device reconnects. */
-std::string remove_port_numbers(const std::string& name) { return name.substr(0, name.rfind(' ')); }
-
-class SystemMidiInput : public MidiInput {
- public:
-  SystemMidiInput(const std::string& id, int32_t source_index) : source_index_(source_index) {
-    const auto handle_message = [](double, std::vector<unsigned char>* bytes, void* context) {
-      const auto& input = *static_cast<SystemMidiInput*>(context);
-      forward_bytes(input.source_index_, bytes->data(), bytes->size());
-    };
-    midi_.setCallback(handle_message, this);
-    midi_.ignoreTypes(/*midiSysex=*/true, /*midiTime=*/false, /*midiSense=*/true);
-    for (unsigned int index = 0; index < midi_.getPortCount(); index++) {
-      if (ID_PREFIX + midi_.getPortName(index) == id) midi_.openPort(index, "in");
-    }
-    if (!midi_.isPortOpen()) throw std::runtime_error("There is no device with id " + id);
-  }
-
- private:
-  const int32_t source_index_;
-  RtMidiIn midi_{SYSTEM_MIDI_API, "Tonekiln"};
-};
-
 class SystemBackend : public DeviceBackend {
  public:
-  SystemBackend() {
-    audio_.showWarnings(false);
-    try {
-      midi_.emplace(SYSTEM_MIDI_API, "Tonekiln monitor");
-    } catch (const RtMidiError&) {
-      // Without the kernel's sequencer there are no MIDI devices, and audio still works.
-    }
-  }
+  SystemBackend() { audio_.showWarnings(false); }
 
-  std::string_view get_id_prefix() const override { return ID_PREFIX; }
+  std::string_view get_id_prefix() const override { return SYSTEM_ID_PREFIX; }
 
   void append_devices(DeviceList& devices, bool is_idle) override {
     const bool had_busy_devices = audio_devices_.size() < probed_count_;
@@ -76,10 +44,7 @@ class SystemBackend : public DeviceBackend {
       if (info.inputChannels > 0) devices.inputs.push_back(describe_device(info));
       if (info.outputChannels > 0) devices.outputs.push_back(describe_device(info));
     }
-    for (unsigned int index = 0; midi_ && index < midi_->getPortCount(); index++) {
-      const std::string name = midi_->getPortName(index);
-      devices.midi_inputs.push_back({ID_PREFIX + name, remove_port_numbers(name)});
-    }
+    for (const Device& input : midi_.list_inputs()) devices.midi_inputs.push_back(input);
   }
 
   std::unique_ptr<DeviceStream> open_stream(const StreamRequest& request) override {
@@ -97,7 +62,7 @@ class SystemBackend : public DeviceBackend {
   }
 
   std::unique_ptr<MidiInput> open_midi_input(const std::string& id, int32_t source_index) override {
-    return std::make_unique<SystemMidiInput>(id, source_index);
+    return midi_.open_input(id, source_index);
   }
 
  private:
@@ -112,20 +77,20 @@ class SystemBackend : public DeviceBackend {
   }
 
   bool is_in_use(const AudioDevice& device) const {
-    const std::string id = ID_PREFIX + device.info.name;
+    const std::string id = SYSTEM_ID_PREFIX + device.info.name;
     const bool is_requested = id == last_request_.input_id || id == last_request_.output_id;
     return is_requested && SystemStream::is_open();
   }
 
   const AudioDevice& get_device(const std::string& id) const {
     for (const AudioDevice& device : audio_devices_) {
-      if (ID_PREFIX + device.info.name == id) return device;
+      if (SYSTEM_ID_PREFIX + device.info.name == id) return device;
     }
     throw std::runtime_error("The device with id " + id + " is absent or busy");
   }
 
   RtAudio audio_{SYSTEM_AUDIO_API};
-  std::optional<RtMidiIn> midi_;
+  SystemMidi midi_{SYSTEM_MIDI_API};
   std::vector<AudioDevice> audio_devices_;
   unsigned int probed_count_ = 0;
   StreamRequest last_request_{};

@@ -7,6 +7,7 @@
 #include <cstdio>
 
 #include "hosting/effect.h"
+#include "hosting/nested-hosting.h"
 
 namespace tonekiln {
 namespace {
@@ -35,6 +36,7 @@ int main(int argument_count, char** arguments) try {
   using namespace tonekiln;
   if (argument_count != 4) throw std::invalid_argument("Expected FORMAT, PATH and IDENTIFIER");
   alarm(TIMEOUT_SECONDS);
+  forbid_nested_hosting();
   // Plug-ins print to standard output too.
   const int result_descriptor = fcntl(STDOUT_FILENO, F_DUPFD_CLOEXEC, 0);
   dup2(STDERR_FILENO, STDOUT_FILENO);

@@ -17,8 +17,6 @@ class TonekilnPlugin : public DISTRHO::Plugin {
   std::shared_ptr<Instance> get_instance() const { return instance_; }
 
  private:
-  static constexpr size_t MAX_MIDI_EVENTS = 512;
-
   const char* getLabel() const override { return DISTRHO_PLUGIN_NAME; }
   const char* getDescription() const override { return "Amp modeler and multi-effects rig"; }
   const char* getMaker() const override { return DISTRHO_PLUGIN_BRAND; }
@@ -47,9 +45,10 @@ class TonekilnPlugin : public DISTRHO::Plugin {
   void run(const float** inputs, float** outputs, uint32_t frame_count,
            const DISTRHO::MidiEvent* events, uint32_t event_count) override;
   std::span<const TimedMidi> select_midi(std::span<const DISTRHO::MidiEvent> events);
-  void wait_during_bounce(uint32_t frame_count);
+  void wait_until_loaded();
 
   const std::shared_ptr<Instance> instance_;
+  const bool is_vst3_;
   uint32_t active_sample_rate_ = 0;
 
   /** What the host gets if the script cannot answer, so that saving never loses a preset. */
@@ -57,7 +56,7 @@ class TonekilnPlugin : public DISTRHO::Plugin {
   mutable std::mutex state_mutex_;
 
   /** The audio thread's own. */
-  std::array<TimedMidi, MAX_MIDI_EVENTS> midi_;
+  std::array<TimedMidi, MAX_MIDI_EVENTS> midi_{};
   BounceDetector bounce_detector_;
   float last_program_ = 0;
   bool may_be_loading_ = false;

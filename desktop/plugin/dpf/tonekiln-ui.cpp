@@ -8,8 +8,6 @@
 namespace tonekiln {
 namespace {
 
-using Clock = std::chrono::steady_clock;
-
 constexpr FrameSize MINIMUM_SIZE{420, 480};
 constexpr int MAX_EDITOR_STARTS = 4;
 /** A host records automation between the start and the end of a gesture. */

@@ -8,6 +8,7 @@
 #include "clap-instance.h"
 #include "core/message.h"
 #include "plugin/engine-handle.h"
+#include "real-time-probe.h"
 
 namespace tonekiln {
 namespace {
@@ -15,6 +16,12 @@ namespace {
 std::string read_file(const std::string& path) {
   std::ifstream file(path, std::ios::binary);
   return {std::istreambuf_iterator<char>(file), {}};
+}
+
+double read_seconds(clockid_t clock) {
+  timespec time;
+  clock_gettime(clock, &time);
+  return time.tv_sec + time.tv_nsec * 1e-9;
 }
 
 ClapEvent create_event(const Json& event, uint32_t frame) {
@@ -34,7 +41,7 @@ class ScriptedHost {
   Json handle_request(const Json& request) {
     const std::string action = request.at("action");
     if (action == "addInstance") instances_.emplace_back(request.at("path"));
-    if (action == "activate") instances_.back().activate(request.at("sampleRate"));
+    if (action == "activate") return activate_instance(request.at("sampleRate"));
     if (action == "loadState") instances_.back().load_state(read_file("state"));
     if (action == "saveState") std::ofstream("state") << instances_.back().save_state();
     if (action == "getLatency") return instances_.back().get_latency_frames();
@@ -43,6 +50,16 @@ class ScriptedHost {
   }
 
  private:
+  RealTimeViolations activate_instance(double sample_rate) {
+    RealTimeViolations violations;
+    sample_rate_ = sample_rate;
+    {
+      const RealTimeProbe probe(violations);
+      instances_.back().activate(sample_rate);
+    }
+    return violations;
+  }
+
   /** The baseline of the benchmark. It takes the place of the plug-in from then on. */
   void start_bare_engine(const Json& request) {
     engine_ = create_offline_engine(request.at("sampleRate"));
@@ -51,7 +68,7 @@ class ScriptedHost {
     }
   }
 
-  /** Replaces the mono file "audio" by the left output. Returns the CPU seconds of all threads. */
+  /** Replaces the mono file "audio" by the left output. */
   Json process_audio(const Json& request) {
     std::string left = read_file("audio");
     std::string right = left;
@@ -60,7 +77,11 @@ class ScriptedHost {
     const double tempo = request.at("tempo");
     const Json& timeline = request.at("events");
     auto next_event = timeline.begin();
-    const std::clock_t start_time = std::clock();
+    const bool is_real_time = request.at("isRealTime");
+    const std::chrono::duration<double> block_duration(block_size / sample_rate_);
+    RealTimeViolations violations;
+    const double process_start = read_seconds(CLOCK_PROCESS_CPUTIME_ID);
+    const double thread_start = read_seconds(CLOCK_THREAD_CPUTIME_ID);
     for (uint32_t start = 0; start < frame_count; start += block_size) {
       const uint32_t end = std::min(start + block_size, frame_count);
       std::vector<ClapEvent> events;
@@ -70,11 +91,19 @@ class ScriptedHost {
       }
       float* channels[] = {reinterpret_cast<float*>(left.data()) + start,
                            reinterpret_cast<float*>(right.data()) + start};
+      std::optional<RealTimeProbe> probe;
+      if (is_real_time) {
+        std::this_thread::sleep_for(block_duration);
+        probe.emplace(violations);
+      }
       process_block(channels, end - start, events, tempo);
     }
-    const double seconds = static_cast<double>(std::clock() - start_time) / CLOCKS_PER_SEC;
+    const double thread_seconds = read_seconds(CLOCK_THREAD_CPUTIME_ID) - thread_start;
+    const double process_seconds = read_seconds(CLOCK_PROCESS_CPUTIME_ID) - process_start;
     std::ofstream("audio") << left;
-    return seconds;
+    return {{"audioThreadSeconds", thread_seconds},
+            {"otherThreadSeconds", process_seconds - thread_seconds},
+            {"violations", violations}};
   }
 
   void process_block(float** channels, uint32_t frame_count, std::vector<ClapEvent>& events,
@@ -86,6 +115,7 @@ class ScriptedHost {
 
   std::list<ClapInstance> instances_;
   EngineHandle engine_;
+  double sample_rate_ = 48000;
 };
 
 }  // namespace

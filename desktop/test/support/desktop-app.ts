@@ -8,7 +8,7 @@ export type DesktopApp = Awaited<ReturnType<typeof startDesktopApp>>
 /** Starts the app on its own display and JACK server, and takes it through onboarding. */
 export async function startDesktopApp(sandbox: Sandbox) {
   const [jack] = await Promise.all([startJack(sandbox), startDisplay(sandbox)])
-  const programPath = join(installWithProbe(sandbox, 'app', 'web'), 'tonekiln')
+  const programPath = join(installWithProbe(sandbox, 'app'), 'tonekiln')
   const program = sandbox.startProgram(programPath)
   const view = connectToView(sandbox, 'tonekiln')
   for (const label of ['Allow audio', 'Continue', 'Start playing']) await view.click(label)

@@ -1,18 +1,17 @@
 import { cpSync, mkdirSync, symlinkSync } from 'node:fs'
 import { join } from 'node:path'
-import { createInterface } from 'node:readline'
 import { BUILD_DIRECTORY, DIST_DIRECTORY } from '../../scripts/layout'
+import { openRequestChannel } from './request-channel'
 import type { Sandbox } from './sandbox'
 
-const REPLY_PREFIX = 'reply '
 const FORMAT = { sampleRate: 48_000, bufferFrames: 128 }
 
 /** Limits the scan to a few LV2 bundles, and adds a CLAP that crashes to the system's own. */
 export function installTestPlugins({ home, environment }: Sandbox, bundleNames: string[]): void {
-  environment.LV2_PATH = join(home, 'lv2')
+  environment.LV2_PATH = join(home, '.lv2')
   mkdirSync(environment.LV2_PATH)
   for (const name of bundleNames)
-    symlinkSync(`/usr/lib/lv2/${name}.lv2`, join(home, `lv2/${name}.lv2`))
+    symlinkSync(`/usr/lib/lv2/${name}.lv2`, join(home, `.lv2/${name}.lv2`))
   cpSync(join(BUILD_DIRECTORY, 'test/hosting/Crasher.clap'), join(home, '.clap/Crasher.clap'))
 }
 
@@ -22,16 +21,7 @@ export function startHostingDriver({ startProgram }: Sandbox) {
     join(BUILD_DIRECTORY, 'test/hosting/hosting-driver'),
     join(DIST_DIRECTORY, 'app/tonekiln-scanner')
   )
-  const lines = createInterface(program.child.stdout)[Symbol.asyncIterator]()
-
-  async function sendRequest(action: string, fields = {}) {
-    program.child.stdin.write(`${JSON.stringify({ action, ...fields })}\n`)
-    for (let line = await lines.next(); !line.done; line = await lines.next()) {
-      if (line.value.startsWith(REPLY_PREFIX))
-        return JSON.parse(line.value.slice(REPLY_PREFIX.length))
-    }
-    throw new Error(`The driver exited during ${action}:\n${program.getOutput()}`)
-  }
+  const sendRequest = openRequestChannel(program)
 
   async function loadPlugin(pluginId: string) {
     const { instance } = await sendRequest('plugins.load', { pluginId, slotIndex: 0, ...FORMAT })

@@ -47,7 +47,8 @@ export async function startJack({ home, startProgram, runProgram }: Sandbox) {
     /** Returns a function that sends one message from a new MIDI port. */
     startFootController() {
       const { child } = startProgram(join(BUILD_DIRECTORY, 'test/foot-controller'))
-      return (bytes: number[]) => child.stdin.write(Uint8Array.from(bytes))
+      return (bytes: number[]) =>
+        child.stdin.write(Uint8Array.of(bytes.length, ...bytes, 0, 0).subarray(0, 4))
     },
   }
 }

@@ -9,8 +9,11 @@ export const TONE = createSine(1000, { seconds: 1, amplitude: 0.1 })
 const WINDOW_FRAMES = 480
 
 /** One active instance on a new computer. Without `library`, the app has never run there. */
-export async function startPlugin(library?: LibraryContents, state?: string) {
-  const sandbox = createTestSandbox()
+export async function startPlugin(
+  library?: LibraryContents,
+  state?: string,
+  sandbox = createTestSandbox()
+) {
   if (library) await writeLibrary(sandbox, library)
   const host = startScriptedHost(sandbox)
   await host.addInstance()

@@ -15,11 +15,6 @@ export function readResidentMegabytes(processId: number): number {
   return Number(status.match(/VmRSS:\s+(\d+)/)?.[1]) / 1024
 }
 
-export function readCpuSeconds(processId: number): number {
-  const nanoseconds = readThreadFiles(processId, 'schedstat').map((text) => parseInt(text))
-  return nanoseconds.reduce((total, value) => total + value) / 1e9
-}
-
 function readThreadFiles(processId: number, name: string): string[] {
   const directory = `/proc/${processId}/task`
   return readdirSync(directory).flatMap((threadId) => {

@@ -1,33 +1,29 @@
 import { readFileSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
-import { createInterface } from 'node:readline'
 import { BUILD_DIRECTORY, DIST_DIRECTORY } from '../../scripts/layout'
+import { openRequestChannel } from './request-channel'
 import type { Sandbox } from './sandbox'
 
 export type ScriptedHost = ReturnType<typeof startScriptedHost>
 type TimedEvent = { frame: number } & ({ midi: number[] } | { parameter: number; value: number })
 
-export const CLAP_PATH = join(DIST_DIRECTORY, 'clap/Tonekiln/Tonekiln.clap')
+interface ProcessUsage {
+  audioThreadSeconds: number
+  otherThreadSeconds: number
+  violations: { allocationCount: number; lockCount: number; pageFaultCount: number }
+}
 
-const REPLY_PREFIX = 'reply '
+export const CLAP_PATH = join(DIST_DIRECTORY, 'clap/Tonekiln/Tonekiln.clap')
 
 /** Starts scripted-host/main.cpp. Each method acts on the instance that was added last. */
 export function startScriptedHost({ home, startProgram }: Sandbox) {
   const program = startProgram(join(BUILD_DIRECTORY, 'test/scripted-host'))
-  const lines = createInterface(program.child.stdout)[Symbol.asyncIterator]()
-
-  async function sendRequest(action: string, fields = {}) {
-    program.child.stdin.write(`${JSON.stringify({ action, ...fields })}\n`)
-    for (let line = await lines.next(); !line.done; line = await lines.next()) {
-      if (line.value.startsWith(REPLY_PREFIX))
-        return JSON.parse(line.value.slice(REPLY_PREFIX.length))
-    }
-    throw new Error(`The host exited during ${action}:\n${program.getOutput()}`)
-  }
+  const sendRequest = openRequestChannel(program)
 
   return {
     program,
     addInstance: (path = CLAP_PATH) => sendRequest('addInstance', { path }),
+    /** Resolves with the real-time violations of the call, which shows that they are detected. */
     activate: (sampleRate = 48_000) => sendRequest('activate', { sampleRate }),
     getLatency: (): Promise<number> => sendRequest('getLatency'),
     startBareEngine: (packets: Uint8Array[], sampleRate = 48_000) =>
@@ -44,14 +40,20 @@ export function startScriptedHost({ home, startProgram }: Sandbox) {
       await sendRequest('loadState')
     },
 
+    /** With `isRealTime`, it waits between blocks as a device would, and counts `violations`. */
     async process(
       input: Float32Array,
-      { blockSize = 128, tempo = 0, events = [] as TimedEvent[] } = {}
+      { blockSize = 128, tempo = 0, events = [] as TimedEvent[], isRealTime = false } = {}
     ) {
       writeFileSync(join(home, 'audio'), input)
-      const cpuSeconds: number = await sendRequest('process', { blockSize, tempo, events })
+      const usage: ProcessUsage = await sendRequest('process', {
+        blockSize,
+        tempo,
+        events,
+        isRealTime,
+      })
       return {
-        cpuSeconds,
+        ...usage,
         output: new Float32Array(new Uint8Array(readFileSync(join(home, 'audio'))).buffer),
       }
     },

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { cpSync, mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { expect, vi } from 'vitest'
-import { BUILD_DIRECTORY, DIST_DIRECTORY } from '../../scripts/layout'
+import { BUILD_DIRECTORY, DIST_DIRECTORY, RESOURCE_DIRECTORIES } from '../../scripts/layout'
 import { WAIT_OPTIONS } from './jack'
 import { getLibraryDirectory } from './library'
 import type { Sandbox } from './sandbox'
@@ -31,11 +31,12 @@ export async function startDisplay({ environment, startProgram, runProgram }: Sa
 }
 
 /** Copies a directory of `dist/` into the sandbox, and adds page-probe.js to its web build. */
-export function installWithProbe({ home }: Sandbox, distPath: string, webPath: string): string {
-  const directory = join(home, distPath)
-  const indexPath = join(directory, webPath, 'index.html')
-  cpSync(join(DIST_DIRECTORY, distPath), directory, { recursive: true })
-  cpSync(join(import.meta.dirname, 'page-probe.js'), join(directory, webPath, 'page-probe.js'))
+export function installWithProbe({ home }: Sandbox, product: string): string {
+  const directory = join(home, product)
+  const webDirectory = join(home, RESOURCE_DIRECTORIES[product] ?? product, 'web')
+  const indexPath = join(webDirectory, 'index.html')
+  cpSync(join(DIST_DIRECTORY, product), directory, { recursive: true })
+  cpSync(join(import.meta.dirname, 'page-probe.js'), join(webDirectory, 'page-probe.js'))
   const probeTag = '<script type="module" src="/page-probe.js"></script>'
   writeFileSync(indexPath, readFileSync(indexPath, 'utf8').replace('</head>', `${probeTag}</head>`))
   return directory

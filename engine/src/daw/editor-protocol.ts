@@ -3,10 +3,13 @@
 
 import { selectScene } from '@tonekiln/rig/edits/scene-edits'
 import { applyControlChange, type ControlChange } from '@tonekiln/rig/midi/control-change'
+import type { PluginParameter } from '@tonekiln/rig/model/hosted-plugin'
 import type { ModelFile } from '@tonekiln/rig/model/library'
 import type { Preset } from '@tonekiln/rig/model/preset'
 import type { SpectrumSource } from '../client/engine-client'
+import type { PluginList, PluginSnapshot } from '../hosting/plugin-instance'
 import type { MacroTargets } from './macros'
+import type { RemoteCall, RemoteReply } from './remote-caller'
 
 /** Made by MIDI, by automation, or by the host loading a state. */
 export type InstanceChange =
@@ -19,6 +22,8 @@ export interface EditorUpdate {
   preset?: Preset
   macroTargets?: MacroTargets
   spectrumSource?: SpectrumSource
+  /** To `HostedPluginMethods`. They can be slow, so a later exchange brings each reply. */
+  pluginCalls: RemoteCall[]
 }
 
 export interface InstanceUpdate {
@@ -26,6 +31,25 @@ export interface InstanceUpdate {
   faultMessages: string[]
   /** Why the instance is not playing the preset. */
   presetError?: string
+  pluginReplies: RemoteReply[]
+  /** Of hosted plug-ins that were running. */
+  pluginFailures: { key: string; message: string }[]
+}
+
+/** `key` is that of a block's `PluginRequest`. */
+export interface HostedPluginMethods {
+  listPlugins: { request: object; reply: PluginList }
+  rescanPlugins: { request: object; reply: object }
+  /** Waits until the instance has loaded the plug-in, and retries one that is not running. */
+  attachPlugin: {
+    request: { key: string }
+    reply: { plugin: { parameters: PluginParameter[]; hasWindow: boolean } | null }
+  }
+  readSnapshot: { request: { key: string }; reply: PluginSnapshot }
+  setParameter: { request: { key: string; parameterId: string; value: number }; reply: object }
+  /** Replies when the window has closed. */
+  showWindow: { request: { key: string }; reply: object }
+  closeWindow: { request: { key: string }; reply: object }
 }
 
 export interface EditorMethods {

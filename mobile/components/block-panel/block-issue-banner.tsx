@@ -36,6 +36,14 @@ export function BlockIssueBanner({ block, params, picker }: BlockIssueBannerProp
           description="The FX Loop needs 2 inputs and 4 outputs. Your sound passes through."
         />
       )
+    case 'in-daw':
+      return (
+        <Banner
+          tone="warning"
+          title="The FX Loop works only in the app"
+          description="Your sound passes through. To reach your pedals here, use your DAW's hardware insert."
+        />
+      )
     case 'no-file':
       return (
         <Banner

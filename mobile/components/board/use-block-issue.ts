@@ -1,6 +1,7 @@
 import { getBlockDefinition, type ParameterValues } from '@tonekiln/rig/catalog/catalog'
 import type { Block } from '@tonekiln/rig/model/preset'
 import { usesFile } from '@tonekiln/rig/model/preset-queries'
+import { isDawEditor } from '@/lib/is-daw-editor'
 import { useHasFxLoopChannels } from '@/stores/audio'
 import { useLibraryFile } from '@/stores/library-queries'
 import { usePluginStatus } from '@/stores/plugins/plugin-status'
@@ -12,6 +13,7 @@ export type BlockIssue = keyof typeof BLOCK_ISSUE_LABELS
 export const BLOCK_ISSUE_LABELS = {
   locked: 'Needs Pro',
   'no-channels': 'No channels',
+  'in-daw': 'Not in a DAW',
   'no-file': 'No file',
   'missing-file': 'Missing',
   'no-plugin': 'No plug-in',
@@ -27,6 +29,7 @@ export function useBlockIssue(block: Block, params: ParameterValues): BlockIssue
   const isFileMissing = useIsMediaMissing(file?.contentHash) || !file
   const pluginStatus = usePluginStatus(block)
   if (getBlockDefinition(block.type).proFeature && !isPro) return 'locked'
+  if (block.type === 'fx-loop' && isDawEditor()) return 'in-daw'
   if (block.type === 'fx-loop' && !hasFxLoopChannels) return 'no-channels'
   if (usesFile(block, params) && isFileMissing) return block.file ? 'missing-file' : 'no-file'
   if (block.type === 'hosted-plugin' && !block.plugin) return 'no-plugin'

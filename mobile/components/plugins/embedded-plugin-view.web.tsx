@@ -1,7 +1,7 @@
+import type { RunningPlugin } from '@tonekiln/engine/hosting/running-plugin'
 import { useEffect, useRef, useState } from 'react'
 import { Banner } from '@/components/ui/banner'
 import { watchPlugin } from '@/stores/plugins/plugin-watch'
-import type { RunningPlugin } from '@/stores/plugins/running-plugin'
 
 const FRAME_STYLE = { display: 'grid', justifyContent: 'safe center', overflow: 'auto' }
 

@@ -1,5 +1,6 @@
 import type { Block } from '@tonekiln/rig/model/preset'
 import { Banner } from '@/components/ui/banner'
+import { describeError } from '@/lib/run-action'
 import { getServices } from '@/services/services'
 import { retryPlugins, usePluginStatus } from '@/stores/plugins/plugin-status'
 
@@ -9,8 +10,8 @@ export function PluginIssueBanner({ block }: { block: Block }) {
     return (
       <Banner
         tone="warning"
-        title={`"${block.plugin?.name}" couldn't start`}
-        description={status.message}
+        title={`"${block.plugin?.name}" isn't playing`}
+        description={describeError(status.error)}
         action={{ label: 'Try again', onPress: retryPlugins }}
       />
     )

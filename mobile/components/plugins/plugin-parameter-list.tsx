@@ -1,3 +1,4 @@
+import type { RunningPlugin } from '@tonekiln/engine/hosting/running-plugin'
 import type { PluginParameter } from '@tonekiln/rig/model/hosted-plugin'
 import { findBlock, getActiveScene, resolveBlockState } from '@tonekiln/rig/model/preset-queries'
 import { findControlId } from '@tonekiln/rig/plugins/plugin-edits'
@@ -11,7 +12,6 @@ import { adjustParameters } from '@/stores/chain-actions'
 import { finishContinuousEdit, useEditorStore } from '@/stores/editor'
 import { pinParameter, unpinParameter } from '@/stores/plugins/plugin-actions'
 import { watchPlugin } from '@/stores/plugins/plugin-watch'
-import type { RunningPlugin } from '@/stores/plugins/running-plugin'
 import { PluginParameterRow } from './plugin-parameter-row'
 
 const MAX_PARAMETERS_WITHOUT_SEARCH = 12

@@ -1,4 +1,4 @@
-import type { PluginDescription } from '@/services/plugins/plugin-host'
+import type { PluginDescription } from '@tonekiln/engine/hosting/plugin-instance'
 import { getServices } from '@/services/services'
 import { confirmAction } from '@/stores/dialogs'
 import { installPlugins, uninstallPlugin } from '@/stores/plugins/plugin-list'

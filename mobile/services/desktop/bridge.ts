@@ -17,20 +17,28 @@ export function findDesktopShell(): DesktopShell | undefined {
   return (globalThis as { tonekilnShell?: DesktopShell }).tonekilnShell
 }
 
-/** Returns the function that calls a topic of desktop/core/bridge.h. Concurrent calls have no order. */
+/** Returns the typed caller of one topic. */
 export function connectTopic<Methods extends Record<keyof Methods, BridgeMethod>>(topic: string) {
-  return async function callMethod<Name extends keyof Methods & string>(
+  return <Name extends keyof Methods & string>(
     name: Name,
     request: Methods[Name]['request'],
-    bytes: Uint8Array = new Uint8Array()
-  ): Promise<Methods[Name]['reply'] & { bytes: Uint8Array }> {
-    const json = new TextEncoder().encode(JSON.stringify(request))
-    const body = encodeFields([json.byteLength, json, bytes]) as BufferSource
-    const response = await fetch(`/bridge/${topic}.${name}`, { method: 'POST', body })
-    const reader = new PayloadReader(new Uint8Array(await response.arrayBuffer()))
-    const reply = JSON.parse(new TextDecoder().decode(reader.readBytes(reader.readI32())))
-    if ('error' in reply) throw new Error(`${topic}.${name} failed: ${reply.error}`)
-    // The copy starts at offset 0, which typed-array views of it need.
-    return { ...reply, bytes: reader.readBytes().slice() }
-  }
+    bytes?: Uint8Array
+  ) =>
+    callBridge<Methods[Name]['reply'] & { bytes: Uint8Array }>(`${topic}.${name}`, request, bytes)
+}
+
+/** Calls `topic.method` of desktop/core/bridge.h. Concurrent calls have no order. */
+export async function callBridge<Reply>(
+  name: string,
+  request: object,
+  bytes: Uint8Array = new Uint8Array()
+): Promise<Reply> {
+  const json = new TextEncoder().encode(JSON.stringify(request))
+  const body = encodeFields([json.byteLength, json, bytes]) as BufferSource
+  const response = await fetch(`/bridge/${name}`, { method: 'POST', body })
+  const reader = new PayloadReader(new Uint8Array(await response.arrayBuffer()))
+  const reply = JSON.parse(new TextDecoder().decode(reader.readBytes(reader.readI32())))
+  if ('error' in reply) throw new Error(`${name} failed: ${reply.error}`)
+  // The copy starts at offset 0, which typed-array views of it need.
+  return { ...reply, bytes: reader.readBytes().slice() }
 }

@@ -3,6 +3,7 @@ import { audioDevices } from './audio-devices'
 import { findDesktopShell } from './bridge'
 import { hasOtherWriters, openDatabase } from './database'
 import { fileStore } from './file-store'
+import { instancePluginHost } from './instance-plugins'
 import { createKeyringTokenStore } from './keyring-token-store'
 import { midiService } from './midi'
 import { pluginHost } from './plugin-host'
@@ -21,6 +22,6 @@ export function createDesktopServices(): Partial<Services> {
     installOfflineCache: undefined,
     ...(shell.role === 'app'
       ? { audioDevices, midi: midiService, plugins: pluginHost }
-      : { callPluginInstance, plugins: null }),
+      : { callPluginInstance, plugins: instancePluginHost }),
   }
 }

@@ -1,7 +1,14 @@
 import { applyInstanceChange, type InstanceChange } from '@tonekiln/engine/daw/editor-protocol'
+import { listPluginRequests } from '@tonekiln/engine/hosting/plugin-requests'
 import type { ModelFile } from '@tonekiln/rig/model/library'
+import { UserError } from '@tonekiln/rig/user-error'
 import { formatCount } from '@/lib/format-count'
 import { describeError, reportError } from '@/lib/run-action'
+import {
+  attachInstancePlugin,
+  receivePluginReplies,
+  takePluginCalls,
+} from '@/services/desktop/instance-plugins'
 import type { DawServices } from '@/services/desktop/plugin-instance'
 import { setPresetError, useAudioStore } from '../audio'
 import { getOpenPreset } from '../chain-actions'
@@ -10,6 +17,8 @@ import { bindToEngine, setEngineClient } from '../engine'
 import { bindTuner } from '../engine-bindings/tuner-binding'
 import { importLibraryFile } from '../library'
 import { findLibraryFile } from '../library-queries'
+import { pluginStatuses } from '../plugins/plugin-status'
+import { startRack } from '../plugins/start-rack'
 import { showToast } from '../toasts'
 import { useMacroStore } from './macros'
 import { MonitorClient, RelayTransport } from './monitor-client'
@@ -30,12 +39,17 @@ export async function linkToInstance(callInstance: CallInstance): Promise<void> 
       preset: preset === agreed.preset ? undefined : preset,
       macroTargets: macroTargets === agreed.macroTargets ? undefined : macroTargets,
       spectrumSource: client.requestedSpectrumSource,
+      pluginCalls: takePluginCalls(),
     }
     agreed = { preset, macroTargets }
     const reply = await callInstance('exchangeUpdates', update, transport.takeCommands())
     for (const change of reply.changes) followChange(change)
     for (const message of reply.faultMessages) showToast(message, { tone: 'error' })
     setPresetError(reply.presetError)
+    for (const { key, message } of reply.pluginFailures) {
+      pluginStatuses.setStatus(key, { kind: 'failed', error: new UserError(message) })
+    }
+    receivePluginReplies(reply.pluginReplies)
     transport.publishEvents(reply.bytes)
   }
 
@@ -64,6 +78,11 @@ export async function linkToInstance(callInstance: CallInstance): Promise<void> 
   await exchangeUpdates()
   setEngineClient(client)
   bindToEngine(bindTuner)
+  startRack({
+    listRequests: () => listPluginRequests(getOpenPreset()),
+    startInstance: ({ key }) => attachInstancePlugin(key),
+    connectSlots: async () => undefined,
+  })
   useAudioStore.setState({ status: 'running', isMuted: false })
   scheduleExchange()
 }

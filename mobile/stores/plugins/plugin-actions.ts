@@ -1,3 +1,5 @@
+import type { PluginDescription } from '@tonekiln/engine/hosting/plugin-instance'
+import type { RunningPlugin } from '@tonekiln/engine/hosting/running-plugin'
 import { MAX_NAME_LENGTH } from '@tonekiln/rig/limits'
 import type { PluginParameter } from '@tonekiln/rig/model/hosted-plugin'
 import {
@@ -7,11 +9,9 @@ import {
   setPluginState,
 } from '@tonekiln/rig/plugins/plugin-edits'
 import { requirePro } from '@tonekiln/rig/pro'
-import type { PluginDescription } from '@/services/plugins/plugin-host'
 import { applyEdit } from '../editor'
 import { getEntitlement } from '../pro'
 import { watchPlugin } from './plugin-watch'
-import type { RunningPlugin } from './running-plugin'
 
 // Each action is for a block of the open preset.
 

@@ -1,12 +1,12 @@
+import type { PluginDescription, PluginList } from '@tonekiln/engine/hosting/plugin-instance'
 import { requirePro } from '@tonekiln/rig/pro'
 import { create } from 'zustand'
 import { describeError } from '@/lib/run-action'
 import { createTaskQueue } from '@/lib/task-queue'
-import type { PluginDescription, PluginList } from '@/services/plugins/plugin-host'
 import { getServices } from '@/services/services'
 import type { PickedFile } from '@/services/storage/storage-services'
 import { getEntitlement } from '../pro'
-import { clearPluginStatuses, retryPlugins } from './plugin-status'
+import { pluginStatuses, retryPlugins } from './plugin-status'
 
 interface PluginListState extends PluginList {
   isLoading: boolean
@@ -44,7 +44,7 @@ export async function uninstallPlugin(pluginId: string): Promise<void> {
 }
 
 function restartPlugin(pluginId: string): void {
-  clearPluginStatuses((key) => key.endsWith(`/${pluginId}`))
+  pluginStatuses.clearStatuses((key) => key.endsWith(`/${pluginId}`))
 }
 
 function changePluginList<Result>(change: () => Promise<Result>): Promise<Result> {

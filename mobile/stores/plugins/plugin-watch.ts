@@ -1,15 +1,16 @@
+import type { PluginSnapshot } from '@tonekiln/engine/hosting/plugin-instance'
+import { listPluginRequests } from '@tonekiln/engine/hosting/plugin-requests'
+import type { RunningPlugin } from '@tonekiln/engine/hosting/running-plugin'
 import type { Preset } from '@tonekiln/rig/model/preset'
 import { capturePluginEdit } from '@tonekiln/rig/plugins/plugin-capture'
 import { getPlugin } from '@tonekiln/rig/plugins/plugin-edits'
 import { reportError } from '@/lib/run-action'
 import { createTaskQueue } from '@/lib/task-queue'
-import type { PluginSnapshot } from '@/services/plugins/plugin-host'
 import { getOpenPreset } from '../chain-actions'
 import { commitDrafts, setDraft } from '../drafts'
 import { applyContinuousEdit, finishContinuousEdit, useEditorStore } from '../editor'
-import { findLatestPreset, listPluginRequests } from './plugin-requests'
-import { findRunningPlugin } from './plugin-status'
-import type { RunningPlugin } from './running-plugin'
+import { findLatestPreset } from './latest-preset'
+import { pluginStatuses } from './plugin-status'
 
 /** No plug-in format reports every change of state, so an open interface is polled. */
 const POLL_INTERVAL_MS = 200
@@ -21,7 +22,7 @@ export function watchPlugin(
   onSnapshot?: (snapshot: PluginSnapshot) => void
 ): () => void {
   const enqueueTask = createTaskQueue()
-  const isRunning = () => findRunningPlugin(running.key) === running
+  const isRunning = () => pluginStatuses.findRunningPlugin(running.key) === running
   let isWatching = true
   let timer: ReturnType<typeof setTimeout> | undefined
 

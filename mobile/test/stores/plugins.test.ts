@@ -1,3 +1,4 @@
+import { getPluginKey } from '@tonekiln/engine/hosting/plugin-requests'
 import { PLUGIN_SLOT_COUNT } from '@tonekiln/engine/protocol/hosting'
 import { createBlock, DEFAULT_BANK_ID } from '@tonekiln/rig/model/defaults'
 import { listBlocks } from '@tonekiln/rig/model/preset-queries'
@@ -11,8 +12,7 @@ import { getOpenPreset } from '@/stores/chain-actions'
 import { applyEdit, openPreset, savePreset, undoEdit, useEditorStore } from '@/stores/editor'
 import { choosePlugin } from '@/stores/plugins/plugin-actions'
 import { rescanPlugins } from '@/stores/plugins/plugin-list'
-import { getPluginKey } from '@/stores/plugins/plugin-requests'
-import { findRunningPlugin, getPluginStatus } from '@/stores/plugins/plugin-status'
+import { pluginStatuses } from '@/stores/plugins/plugin-status'
 import { watchPlugin } from '@/stores/plugins/plugin-watch'
 import { findWorkingPreset } from '@/stores/preset-queries'
 import { addPreset } from '@/stores/presets'
@@ -44,7 +44,7 @@ function getKey(block = getFirstBlock()) {
 }
 
 function waitForPlugin(key = getKey()) {
-  return vi.waitUntil(() => findRunningPlugin(key), POLLING)
+  return vi.waitUntil(() => pluginStatuses.findRunningPlugin(key), POLLING)
 }
 
 async function openInterface() {
@@ -98,7 +98,7 @@ describe('an instance', () => {
     const next = await addPreset(createChainPreset([createPluginBlock()]), DEFAULT_BANK_ID)
     const preloaded = await waitForPlugin(getPluginKey(next.id, getFirstBlock(next)))
     openPreset(next.id)
-    expect(findRunningPlugin(getKey())).toBe(preloaded)
+    expect(pluginStatuses.findRunningPlugin(getKey())).toBe(preloaded)
   })
 
   test('of a preloaded preset gives its slot to the open preset', async () => {
@@ -116,7 +116,7 @@ describe('an instance', () => {
     const block = createPluginBlock()
     await startHosting(createPluginBlock(FAILING_PLUGIN), block)
     await waitForPlugin(getKey(block))
-    expect(getPluginStatus(getKey())?.kind).toBe('failed')
+    expect(pluginStatuses.getStatus(getKey())?.kind).toBe('failed')
   })
 })
 
@@ -125,14 +125,14 @@ describe('a missing plug-in', () => {
 
   test('keeps its state through a save', async () => {
     await startHosting(block)
-    await expect.poll(() => getPluginStatus(getKey())?.kind, POLLING).toBe('missing')
+    await expect.poll(() => pluginStatuses.getStatus(getKey())?.kind, POLLING).toBe('missing')
     await savePreset()
     expect(getFirstBlock(getRecord('preset', getOpenPreset().id))).toEqual(block)
   })
 
   test('starts once a scan finds it', async () => {
     const host = await startHosting(block)
-    await vi.waitUntil(() => getPluginStatus(getKey()), POLLING)
+    await vi.waitUntil(() => pluginStatuses.getStatus(getKey()), POLLING)
     host.installed.add(block.plugin.id)
     await rescanPlugins()
     expect((await waitForPlugin()).instance.values.bypass).toBe(1)

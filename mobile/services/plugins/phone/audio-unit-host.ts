@@ -1,6 +1,7 @@
+import type { PluginInstance } from '@tonekiln/engine/hosting/plugin-instance'
 import type { NativePlugin, TonekilnPluginsModule } from '@/modules/tonekiln-audio'
 import { explainFailure } from '../../explain-failure'
-import type { PluginHost, PluginInstance } from '../plugin-host'
+import type { PluginHost } from '../plugin-host'
 
 export function createAudioUnitHost(pluginsModule: TonekilnPluginsModule): PluginHost {
   return {

@@ -1,9 +1,9 @@
+import type { PluginInstance, PluginSnapshot } from '@tonekiln/engine/hosting/plugin-instance'
 import { subscribeToPluginControls } from '@tonekiln/engine/hosting/plugin-controls'
 import type { PluginParameter } from '@tonekiln/rig/model/hosted-plugin'
 import { clamp } from '@tonekiln/rig/numbers'
 import type { WamNode, WamParameterInfo, WebAudioModule } from '@webaudiomodules/api'
 import type { EngineNode } from '../../audio/web/engine-node'
-import type { PluginInstance, PluginSnapshot } from '../plugin-host'
 import { connectSlot, LOOP_LATENCY_FRAMES } from './connect-slot'
 
 /** Every module built on the SDK's ParamMgr reports these frames, though its audio has no delay. */

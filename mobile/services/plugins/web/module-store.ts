@@ -1,6 +1,6 @@
+import type { PluginDescription } from '@tonekiln/engine/hosting/plugin-instance'
 import type { ZipEntry } from '@tonekiln/rig/archive/zip-reader'
 import { createId } from '@tonekiln/rig/model/fields'
-import type { PluginDescription } from '../plugin-host'
 
 /** `path` leads from the root of its archive to the module's `index.js`. */
 export type ArchivedModule = PluginDescription & { path: string }

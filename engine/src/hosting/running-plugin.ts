@@ -1,10 +1,10 @@
-import type { PluginSlot } from '@tonekiln/engine/hosting/plugin-slots'
 import { CONTROL_IDS } from '@tonekiln/rig/catalog/blocks/hosted-plugin'
 import type { HostedPlugin, PluginParameter } from '@tonekiln/rig/model/hosted-plugin'
 import { listUsableParameters, type PluginReading } from '@tonekiln/rig/plugins/plugin-capture'
 import isEqual from 'fast-deep-equal'
-import type { PluginInstance, PluginSnapshot } from '@/services/plugins/plugin-host'
+import type { PluginInstance, PluginSnapshot } from './plugin-instance'
 import type { PluginRequest } from './plugin-requests'
+import type { PluginSlot } from './plugin-slots'
 
 /** One instance, and the version of its block that it plays. */
 export class RunningPlugin {
@@ -16,6 +16,8 @@ export class RunningPlugin {
   appliedPlugin?: HostedPlugin
   /** What the next capture is compared with. */
   lastReading?: PluginReading
+  /** Read by an editor in another process. Restoring it would undo the player's newer changes. */
+  sharedState?: string
   private latencyFrames = 0
 
   constructor(
@@ -40,7 +42,9 @@ export class RunningPlugin {
   /** The block's controls are set last, because the state holds older values for them. */
   async applyRequest({ plugin, blockValues }: PluginRequest): Promise<void> {
     const { state, controls } = plugin
-    const isNewState = state !== undefined && state !== this.appliedPlugin?.state
+    const isNewState =
+      state !== undefined && state !== this.appliedPlugin?.state && state !== this.sharedState
+    this.sharedState = undefined
     this.appliedPlugin = undefined
     this.lastReading = undefined
     await this.instance.assignControls(controls.map((parameter) => parameter?.id ?? null))

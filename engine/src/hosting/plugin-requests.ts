@@ -2,8 +2,6 @@ import type { ParameterValues } from '@tonekiln/rig/catalog/catalog'
 import type { HostedPlugin } from '@tonekiln/rig/model/hosted-plugin'
 import type { Block, Preset } from '@tonekiln/rig/model/preset'
 import { getActiveScene, listBlocks, resolveBlockState } from '@tonekiln/rig/model/preset-queries'
-import { getOpenPreset } from '../chain-actions'
-import { findWorkingPreset } from '../preset-queries'
 
 /** What one Hosted Plug-in block asks of the host. */
 export interface PluginRequest {
@@ -33,10 +31,4 @@ export function listPluginRequests(preset: Preset): PluginRequest[] {
       blockValues,
     }
   })
-}
-
-/** Unlike a draft, the open preset also holds its scene selection and pedal positions. */
-export function findLatestPreset(presetId: string): Preset | undefined {
-  const openPreset = getOpenPreset()
-  return openPreset.id === presetId ? openPreset : findWorkingPreset(presetId)
 }
