@@ -7,7 +7,7 @@ import { getRackHost, stopRackProcess } from './rack-process'
 type Methods = {
   [Name in keyof HostedPluginMethods]: (
     request: HostedPluginMethods[Name]['request']
-  ) => Promise<HostedPluginMethods[Name]['reply'] | void>
+  ) => Promise<HostedPluginMethods[Name]['reply']>
 }
 
 /** Returns the function that answers one editor's calls to `HostedPluginMethods`. */

@@ -39,17 +39,17 @@ export interface InstanceUpdate {
 /** `key` is that of a block's `PluginRequest`. */
 export interface HostedPluginMethods {
   listPlugins: { request: object; reply: PluginList }
-  rescanPlugins: { request: object; reply: object }
+  rescanPlugins: { request: object; reply: unknown }
   /** Waits until the instance has loaded the plug-in, and retries one that is not running. */
   attachPlugin: {
     request: { key: string }
     reply: { plugin: { parameters: PluginParameter[]; hasWindow: boolean } | null }
   }
   readSnapshot: { request: { key: string }; reply: PluginSnapshot }
-  setParameter: { request: { key: string; parameterId: string; value: number }; reply: object }
+  setParameter: { request: { key: string; parameterId: string; value: number }; reply: unknown }
   /** Replies when the window has closed. */
-  showWindow: { request: { key: string }; reply: object }
-  closeWindow: { request: { key: string }; reply: object }
+  showWindow: { request: { key: string }; reply: unknown }
+  closeWindow: { request: { key: string }; reply: unknown }
 }
 
 export interface EditorMethods {
