@@ -6,6 +6,7 @@ export function hasFinePointer(): boolean {
 }
 
 export function isShiftKeyDown(): boolean {
+  'worklet'
   return false
 }
 

@@ -1,16 +1,16 @@
 import { useState } from 'react'
 import { useStableCallback } from './use-stable-callback'
 
-/** Limits `callback` to one call a frame, since pointers can report faster than screens draw. */
-export function useFrameThrottle<Value>(callback: (value: Value) => void) {
+/** Limits `callback` to one call in `frameInterval` frames, since pointers outpace screens. */
+export function useFrameThrottle<Value>(callback: (value: Value) => void, frameInterval = 1) {
   const stableCallback = useStableCallback(callback)
-  const [throttle] = useState(() => createFrameThrottle(stableCallback))
+  const [throttle] = useState(() => createFrameThrottle(stableCallback, frameInterval))
   return throttle
 }
 
-/** The first value of a frame is delivered at once, and the last of the rest with the next frame. */
-export function createFrameThrottle<Value>(callback: (value: Value) => void) {
-  let isThrottled = false
+/** The first value of an interval is delivered at once, and the last of the rest at its end. */
+export function createFrameThrottle<Value>(callback: (value: Value) => void, frameInterval = 1) {
+  let remainingFrameCount = 0
   let pending: { value: Value } | undefined
 
   function flush(): void {
@@ -19,15 +19,21 @@ export function createFrameThrottle<Value>(callback: (value: Value) => void) {
     if (delivery) callback(delivery.value)
   }
 
-  function handleFrame(): void {
-    isThrottled = pending !== undefined
-    if (isThrottled) requestAnimationFrame(handleFrame)
+  function startInterval(): void {
+    remainingFrameCount = frameInterval
+    requestAnimationFrame(handleFrame)
     flush()
+  }
+
+  function handleFrame(): void {
+    remainingFrameCount--
+    if (remainingFrameCount > 0) requestAnimationFrame(handleFrame)
+    else if (pending) startInterval()
   }
 
   function push(value: Value): void {
     pending = { value }
-    if (!isThrottled) handleFrame()
+    if (remainingFrameCount === 0) startInterval()
   }
 
   return { push, flush }

@@ -21,11 +21,19 @@ test('a flushed value is not delivered again', () => {
   expect(delivered).toEqual([1, 2])
 })
 
-function pushValues(values) {
+test('a value waits for frameInterval frames', () => {
+  const { delivered, runFrame } = pushValues([1, 2], 2)
+  runFrame()
+  expect(delivered).toEqual([1])
+  runFrame()
+  expect(delivered).toEqual([1, 2])
+})
+
+function pushValues(values, frameInterval = 1) {
   const frameCallbacks = []
   vi.stubGlobal('requestAnimationFrame', (callback) => frameCallbacks.push(callback))
   const delivered = []
-  const throttle = createFrameThrottle((value) => delivered.push(value))
+  const throttle = createFrameThrottle((value) => delivered.push(value), frameInterval)
   for (const value of values) throttle.push(value)
   return {
     throttle,

@@ -116,15 +116,7 @@ function ParameterInput(props: ParameterControlProps & { knobSize: number }) {
       />
     )
   }
-  return (
-    <Knob
-      {...rangeProps}
-      parameter={parameter}
-      size={props.knobSize}
-      hasCaption={false}
-      className="min-w-0"
-    />
-  )
+  return <Knob {...rangeProps} parameter={parameter} size={props.knobSize} />
 }
 
 function commitValue({ onChange, onChangeEnd }: ParameterControlProps, value: number | undefined) {

@@ -1,14 +1,13 @@
 import { useFocusEffect } from 'expo-router'
 import { memo, useCallback } from 'react'
 import { StyleSheet } from 'react-native'
-import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated'
-import Svg, { Path } from 'react-native-svg'
+import { useSharedValue } from 'react-native-reanimated'
+import Svg from 'react-native-svg'
+import { AnimatedPath } from '@/components/ui/animated-path'
 import type { Size } from '@/lib/use-layout'
 import { subscribeToSpectrum } from '@/stores/telemetry'
 import { useColors } from '@/theme/theme-scope'
 import { createSpectrumPath } from './eq-geometry'
-
-const AnimatedPath = Animated.createAnimatedComponent(Path)
 
 /** Draws the engine's spectrum through a shared value, so a new frame renders no component. */
 export const SpectrumAnalyzer = memo(function SpectrumAnalyzer({
@@ -19,7 +18,6 @@ export const SpectrumAnalyzer = memo(function SpectrumAnalyzer({
   size: Size
 }) {
   const outline = useSharedValue('M0 0')
-  const animatedProps = useAnimatedProps(() => ({ d: outline.get() }))
   useFocusEffect(
     useCallback(
       () =>
@@ -30,7 +28,7 @@ export const SpectrumAnalyzer = memo(function SpectrumAnalyzer({
 
   return (
     <Svg aria-hidden {...size} style={StyleSheet.absoluteFill} testID="spectrum">
-      <AnimatedPath animatedProps={animatedProps} fill={useColors().primary} fillOpacity={0.28} />
+      <AnimatedPath outline={outline} fill={useColors().primary} fillOpacity={0.28} />
     </Svg>
   )
 })

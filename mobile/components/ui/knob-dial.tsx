@@ -1,36 +1,40 @@
 import { memo } from 'react'
+import { useDerivedValue, type SharedValue } from 'react-native-reanimated'
 import Svg, { Circle, G, Path } from 'react-native-svg'
 import { useColors, useScheme } from '@/theme/theme-scope'
 import type { ColorName } from '@/theme/tokens'
+import { AnimatedPath } from './animated-path'
+import { createArcPath, createPointerPath } from './knob-geometry'
 
 interface KnobDialProps {
   /** From 0 to 1. */
-  position: number
+  position: SharedValue<number>
   /** The position that the arc starts from. */
   originPosition: number
   color: ColorName
   size: number
 }
 
-const SWEEP_RADIANS = 1.5 * Math.PI
-const ARC_RADIUS = 29.5
 const TRACK_PATH = createArcPath(0, 1)
 
-export function KnobDial({ position, originPosition, color, size }: KnobDialProps) {
+export const KnobDial = memo(function KnobDial({
+  position,
+  originPosition,
+  color,
+  size,
+}: KnobDialProps) {
   const colors = useColors()
   const pointerColor = useScheme() === 'dark' ? colors.foreground : colors.card
+  const arc = useDerivedValue(() => createArcPath(originPosition, position.get()))
+  const pointer = useDerivedValue(() => createPointerPath(position.get()))
   return (
     <Svg width={size} height={size} viewBox="-32 -32 64 64" fill="none" strokeLinecap="round">
       <DialBackground />
-      <Path d={createArcPath(originPosition, position)} stroke={colors[color]} strokeWidth={3.5} />
-      <Path
-        d={`M${formatPoint(position, 8)}L${formatPoint(position, 19.5)}`}
-        stroke={pointerColor}
-        strokeWidth={2.75}
-      />
+      <AnimatedPath outline={arc} stroke={colors[color]} strokeWidth={3.5} />
+      <AnimatedPath outline={pointer} stroke={pointerColor} strokeWidth={2.75} />
     </Svg>
   )
-}
+})
 
 const DialBackground = memo(function DialBackground() {
   const colors = useColors()
@@ -44,16 +48,3 @@ const DialBackground = memo(function DialBackground() {
     </G>
   )
 })
-
-function createArcPath(firstPosition: number, secondPosition: number): string {
-  const start = Math.min(firstPosition, secondPosition)
-  const end = Math.max(firstPosition, secondPosition)
-  const largeArcFlag = Number((end - start) * SWEEP_RADIANS > Math.PI)
-  const arc = `A${ARC_RADIUS} ${ARC_RADIUS} 0 ${largeArcFlag} 1 ${formatPoint(end, ARC_RADIUS)}`
-  return `M${formatPoint(start, ARC_RADIUS)}${arc}`
-}
-
-function formatPoint(position: number, radius: number): string {
-  const angle = (position - 0.5) * SWEEP_RADIANS
-  return `${(radius * Math.sin(angle)).toFixed(2)} ${(-radius * Math.cos(angle)).toFixed(2)}`
-}

@@ -4,16 +4,14 @@ import {
   getParameterName,
   normalizeValue,
 } from '@tonekiln/rig/catalog/parameter-values'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { formatValue } from '@/lib/format-value'
-import { mergeClasses } from '@/lib/merge-classes'
 import { stepParameterValue } from '@/lib/parameter-input'
 import type { ColorName } from '@/theme/tokens'
 import { getAdjustableProps } from './adjustable'
 import { KnobDial } from './knob-dial'
 import { promptForParameterValue } from './parameter-prompt'
-import { Text } from './text'
 import { useKnobGesture } from './use-knob-gesture'
 
 interface KnobProps {
@@ -23,24 +21,17 @@ interface KnobProps {
   /** Called once after a drag, a key press, a typed value or a reset, with the final value. */
   onChangeEnd?: (value: number) => void
   color?: ColorName
-  size?: number
-  /** False leaves out the label and the value under the dial. */
-  hasCaption?: boolean
-  disabled?: boolean
-  className?: string
+  size: number
 }
 
-/** Drag vertically to turn, double-tap to reset, and press the caption or Enter to type. */
+/** Drag vertically to turn, double-tap to reset, and press Enter to type. */
 export function Knob({
   parameter,
   value,
   onChange,
   onChangeEnd,
   color = 'primary',
-  size = 64,
-  hasCaption = true,
-  disabled = false,
-  className,
+  size,
 }: KnobProps) {
   const { min, max, unit, defaultValue } = parameter
   const name = getParameterName(parameter)
@@ -57,9 +48,8 @@ export function Knob({
     if (typedValue !== undefined) commitValue(typedValue)
   }
 
-  const gesture = useKnobGesture({
+  const { gesture, dialPosition } = useKnobGesture({
     position,
-    isEnabled: !disabled,
     onMove: (nextPosition) => onChange(denormalizeValue(parameter, nextPosition)),
     onRelease: (lastPosition) => onChangeEnd?.(denormalizeValue(parameter, lastPosition)),
     onDoubleTap: resetValue,
@@ -70,36 +60,21 @@ export function Knob({
     min,
     max,
     valueText,
-    disabled,
     getSteppedValue: (stepCount) => stepParameterValue(parameter, value, stepCount),
     onCommit: commitValue,
     extraBindings: { enter: typeValue, delete: resetValue, backspace: resetValue },
   })
 
   return (
-    <View
-      className={mergeClasses('min-w-[84px] items-center', disabled && 'opacity-40', className)}>
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} className="cursor-ns-resize rounded-full" {...adjustableProps}>
-          <KnobDial
-            position={position}
-            originPosition={min < 0 && max > 0 ? normalizeValue(parameter, 0) : 0}
-            color={color}
-            size={size}
-          />
-        </View>
-      </GestureDetector>
-      {hasCaption && (
-        <Pressable
-          role="button"
-          aria-label={`Type a value for ${name}`}
-          disabled={disabled}
-          onPress={typeValue}
-          className="min-h-11 items-center justify-center self-stretch rounded-lg hover:bg-foreground/5 active:bg-foreground/10">
-          <Text variant="label">{parameter.label}</Text>
-          <Text variant="reading">{valueText}</Text>
-        </Pressable>
-      )}
-    </View>
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} className="cursor-ns-resize rounded-full" {...adjustableProps}>
+        <KnobDial
+          position={dialPosition}
+          originPosition={min < 0 && max > 0 ? normalizeValue(parameter, 0) : 0}
+          color={color}
+          size={size}
+        />
+      </View>
+    </GestureDetector>
   )
 }

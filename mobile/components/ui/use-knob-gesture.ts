@@ -1,21 +1,16 @@
-import { clamp } from '@tonekiln/rig/numbers'
-import { useMemo, useRef } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { Gesture } from 'react-native-gesture-handler'
+import { clamp, useSharedValue } from 'react-native-reanimated'
+import { scheduleOnRN } from 'react-native-worklets'
 import { isShiftKeyDown } from '@/lib/pointer'
 import { useFrameThrottle } from '@/lib/use-frame-throttle'
 import { useStableCallback } from '@/lib/use-stable-callback'
 
 interface KnobGestureOptions {
   position: number
-  isEnabled: boolean
   onMove: (position: number) => void
   onRelease: (position: number) => void
   onDoubleTap: () => void
-}
-
-interface DragChange {
-  changeY: number
-  translationX: number
 }
 
 const FULL_SWEEP_DISTANCE = 200
@@ -23,42 +18,47 @@ const ACTIVATION_DISTANCE = 2
 /** Dragging this far to either side is the touch equivalent of holding Shift. */
 const FINE_DRAG_OFFSET = 80
 const FINE_DRAG_FACTOR = 0.15
+/** Each `onMove` edits, compiles and renders the preset, which is too much for every frame. */
+const MOVE_FRAME_INTERVAL = 2
 
+/**
+ * `dialPosition` follows the finger on the UI thread, however busy the JavaScript thread is. It
+ * ignores `position` during a drag, whose rounding to a step would discard slow movement.
+ */
 export function useKnobGesture(options: KnobGestureOptions) {
-  const { position, isEnabled, onMove, onRelease, onDoubleTap } = options
-  // Not derived from the value, whose rounding to a step would discard slow movement.
-  const dragPositionRef = useRef(position)
-  const moveThrottle = useFrameThrottle(onMove)
+  const { position, onMove, onRelease, onDoubleTap } = options
+  const dialPosition = useSharedValue(position)
+  const [isDragging, setIsDragging] = useState(false)
+  const { push: pushMove, flush: flushMove } = useFrameThrottle(onMove, MOVE_FRAME_INTERVAL)
 
-  const startDrag = useStableCallback(() => {
-    dragPositionRef.current = position
-  })
-  const continueDrag = useStableCallback(({ changeY, translationX }: DragChange) => {
-    if (changeY === 0) return
-    const isFine = isShiftKeyDown() || Math.abs(translationX) > FINE_DRAG_OFFSET
-    const offset = (-changeY / FULL_SWEEP_DISTANCE) * (isFine ? FINE_DRAG_FACTOR : 1)
-    dragPositionRef.current = clamp(dragPositionRef.current + offset, 0, 1)
-    moveThrottle.push(dragPositionRef.current)
-  })
-  const endDrag = useStableCallback(() => {
-    moveThrottle.flush()
-    onRelease(dragPositionRef.current)
+  useEffect(() => {
+    if (!isDragging) dialPosition.set(position)
+  }, [dialPosition, isDragging, position])
+
+  const endDrag = useStableCallback((lastPosition: number) => {
+    flushMove()
+    onRelease(lastPosition)
+    setIsDragging(false)
   })
   const handleDoubleTap = useStableCallback(onDoubleTap)
 
-  return useMemo(() => {
+  const gesture = useMemo(() => {
     const drag = Gesture.Pan()
-      .runOnJS(true)
-      .enabled(isEnabled)
       .minDistance(ACTIVATION_DISTANCE)
-      .onStart(startDrag)
-      .onChange(continueDrag)
-      .onEnd(endDrag)
+      .onStart(() => scheduleOnRN(setIsDragging, true))
+      .onChange(({ changeY, translationX }) => {
+        if (changeY === 0) return
+        const isFine = isShiftKeyDown() || Math.abs(translationX) > FINE_DRAG_OFFSET
+        const offset = (-changeY / FULL_SWEEP_DISTANCE) * (isFine ? FINE_DRAG_FACTOR : 1)
+        dialPosition.set(clamp(dialPosition.get() + offset, 0, 1))
+        scheduleOnRN(pushMove, dialPosition.get())
+      })
+      .onEnd(() => scheduleOnRN(endDrag, dialPosition.get()))
     const doubleTap = Gesture.Tap()
-      .runOnJS(true)
-      .enabled(isEnabled)
       .numberOfTaps(2)
-      .onStart(handleDoubleTap)
+      .onStart(() => scheduleOnRN(handleDoubleTap))
     return Gesture.Race(drag, doubleTap)
-  }, [isEnabled, startDrag, continueDrag, endDrag, handleDoubleTap])
+  }, [dialPosition, pushMove, endDrag, handleDoubleTap])
+
+  return { gesture, dialPosition }
 }
