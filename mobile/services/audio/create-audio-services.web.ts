@@ -6,10 +6,13 @@ import {
   requestPermission,
   subscribeToDeviceChanges,
 } from './web/devices'
+import { loadEngineModule } from './web/engine-files'
 import { openStream } from './web/open-stream'
 import { createWorkerJobRunner } from './web/worker-job-runner'
 
 export function createAudioServices(): AudioServices {
+  // Compiles while the database opens. Opening a stream retries, and reports a failure.
+  loadEngineModule().catch(() => undefined)
   return {
     audioDevices: {
       getPermission,
