@@ -2,9 +2,10 @@ import { encodeWav } from '@tonekiln/engine/audio-file/encode-wav'
 import { strToU8, zipSync } from 'fflate'
 import { generateCapture } from '../engine/test/support/captures'
 import { createNoise } from '../engine/test/support/signals'
-import { submitPrompt } from './support/chain-editor'
+import { getPedal, submitPrompt } from './support/chain-editor'
 import { expect, test } from './support/fixtures'
 import { chooseRowAction, confirmDialog, getRowMenu, importLibraryFiles } from './support/library'
+import { openTab } from './support/midi'
 
 const CAPTURE = generateCapture('a1-feather', {
   metadata: { modeled_by: 'Ada', gear_model: 'Kiln Fifty' },
@@ -33,18 +34,20 @@ test('a pack imports with a report, and its files survive a reload', async ({ pa
 })
 
 test('a dropped file is imported', async ({ page }) => {
-  const dataTransfer = await page.evaluateHandle(
-    (bytes) => {
-      const transfer = new DataTransfer()
-      transfer.items.add(new File([Uint8Array.from(bytes)], 'Cab.wav'))
-      return transfer
-    },
-    [...generateImpulseResponse(0.02)]
-  )
-  await page.dispatchEvent('body', 'dragover', { dataTransfer })
-  await expect(page.getByText('Drop to import')).toBeVisible()
-  await page.dispatchEvent('body', 'drop', { dataTransfer })
+  await dropImpulseResponse(page, 'Cab.wav')
   await expect(getRowMenu(page, 'Cab')).toBeVisible()
+})
+
+test('a file dropped on the chain gets a block, which follows its new name', async ({ page }) => {
+  await openTab(page, 'Chain')
+  await expect(page.getByRole('heading', { name: 'Build your tone' })).toBeVisible()
+  await dropImpulseResponse(page, 'Cab.wav')
+  await expect(getPedal(page, 'IR Cab, Cab')).toBeVisible()
+  await openTab(page, 'Library')
+  await chooseRowAction(page, 'Cab', 'Rename')
+  await submitPrompt(page, 'Greenback')
+  await openTab(page, 'Chain')
+  await expect(getPedal(page, 'IR Cab, Greenback')).toBeVisible()
 })
 
 test.describe('with a capture and an IR', () => {
@@ -74,7 +77,7 @@ test.describe('with a capture and an IR', () => {
     await chooseRowAction(page, 'Amp', 'Play in the chain')
     await page.getByRole('tab', { name: 'Library' }).click()
     await chooseRowAction(page, 'Amp', 'Delete')
-    const dialog = page.getByRole('dialog', { name: '"Amp" is in use' })
+    const dialog = page.getByRole('dialog', { name: 'This file is in use' })
     await expect(dialog.getByRole('button', { name: 'Default' })).toBeVisible()
   })
 
@@ -89,3 +92,17 @@ test.describe('with a capture and an IR', () => {
     await expect(page.getByRole('button', { name: 'Options for' })).toHaveCount(2)
   })
 })
+
+async function dropImpulseResponse(page, name) {
+  const dataTransfer = await page.evaluateHandle(
+    ([fileName, bytes]) => {
+      const transfer = new DataTransfer()
+      transfer.items.add(new File([Uint8Array.from(bytes)], fileName))
+      return transfer
+    },
+    [name, [...generateImpulseResponse(0.02)]]
+  )
+  await page.dispatchEvent('body', 'dragover', { dataTransfer })
+  await expect(page.getByText('Drop to import')).toBeVisible()
+  await page.dispatchEvent('body', 'drop', { dataTransfer })
+}

@@ -22,6 +22,16 @@ test('a stomp tile bypasses its block', async ({ app, page }) => {
   await expect.poll(() => app.measureOutputTone()).toBeCloseTo(MICROPHONE_DECIBELS, 0)
 })
 
+test('a tile acts on touch, before it is released', async ({ app, page }) => {
+  await app.open()
+  await page.getByRole('button', { name: 'Pick a preset' }).click()
+  await page.getByRole('dialog').getByRole('button', { name: 'Glass Clean' }).click()
+  await openTab(page, 'Live')
+  await page.getByRole('button', { name: /^Scene 2/ }).hover()
+  await page.mouse.down()
+  await expect(page.getByRole('button', { name: /^Scene 2/, pressed: true })).toBeVisible()
+})
+
 test('a dragged tile takes its new position and its number key', async ({ app, page }) => {
   await app.open()
   await addBlock(page, 'Drive')
@@ -90,4 +100,9 @@ test('a setlist is built, reordered, checked and played by foot', async ({ app, 
   await pedal.sendControlChange(111)
   await expect(page.getByText('2/2 · Friday')).toBeVisible()
   await expect(getHeading(page, 'Default')).toBeVisible()
+
+  await page.getByRole('button', { name: 'Choose a song' }).click()
+  await page.getByRole('button', { name: /^1 Glass Clean/ }).click()
+  await page.getByRole('button', { name: 'Go to Live' }).click()
+  await expect(page.getByText('1/2 · Friday')).toBeVisible()
 })

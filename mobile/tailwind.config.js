@@ -1,5 +1,5 @@
 /* global __dirname */
-const { COLORS, FONT_FAMILIES, WIDE_LAYOUT_WIDTH } = require('./theme/tokens')
+const { COLORS, FONT_FAMILIES, NARROW_LAYOUT_WIDTH, WIDE_LAYOUT_WIDTH } = require('./theme/tokens')
 
 const colors = Object.fromEntries(
   Object.keys(COLORS.light).map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`])
@@ -15,6 +15,9 @@ module.exports = {
   future: { hoverOnlyWhenSupported: true },
   theme: {
     colors: { transparent: 'transparent', ...colors },
-    extend: { fontFamily: FONT_FAMILIES, screens: { wide: `${WIDE_LAYOUT_WIDTH}px` } },
+    extend: {
+      fontFamily: FONT_FAMILIES,
+      screens: { narrow: { max: `${NARROW_LAYOUT_WIDTH}px` }, wide: `${WIDE_LAYOUT_WIDTH}px` },
+    },
   },
 }

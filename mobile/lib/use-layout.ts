@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native'
-import { WIDE_LAYOUT_WIDTH } from '@/theme/tokens'
+import { NARROW_LAYOUT_WIDTH, WIDE_LAYOUT_WIDTH } from '@/theme/tokens'
 
 export interface Size {
   width: number
@@ -11,6 +11,10 @@ const SHORT_LAYOUT_HEIGHT = 560
 
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= WIDE_LAYOUT_WIDTH
+}
+
+export function useIsNarrow(): boolean {
+  return useWindowDimensions().width <= NARROW_LAYOUT_WIDTH
 }
 
 /** True on a phone in landscape. */

@@ -75,6 +75,8 @@ export const FONT_FAMILIES = {
 
 /** The window width, in points, from which the tab bar becomes a side rail. */
 export const WIDE_LAYOUT_WIDTH = 700
+/** The widest of the small phones. */
+export const NARROW_LAYOUT_WIDTH = 375
 
 /** The red, green and blue channels of a `#RRGGBB` colour, from 0 to 255. */
 export function parseColorChannels(color: string): number[] {

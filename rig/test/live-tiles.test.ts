@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
 import { addScene } from '../src/edits/scene-edits'
-import { listTiles, LIVE_LAYOUTS, moveTile } from '../src/live/tiles'
+import { findHiddenScene, listTiles, LIVE_LAYOUTS, moveTile } from '../src/live/tiles'
 import { createBlock, createPreset } from '../src/model/defaults'
 import { moveItem } from '../src/move-item'
 
@@ -16,6 +16,18 @@ describe('Live tiles', () => {
       ...new Array(8 - shownCount).fill('stomp'),
     ])
   })
+
+  test.each([
+    ['scene', 6, undefined],
+    ['hybrid', 6, 'Scene 6'],
+    ['stomp', 2, 'Scene 2'],
+    ['stomp', 1, undefined],
+  ])(
+    'in the %s layout, the last of %d scenes is hidden as %s',
+    (layout, sceneCount, expectedName) => {
+      expect(findHiddenScene(createLargePreset(sceneCount), layout)?.name).toBe(expectedName)
+    }
+  )
 
   test('pedals come before the amp and the cab', () => {
     const preset = createPreset()

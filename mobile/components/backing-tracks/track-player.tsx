@@ -41,7 +41,7 @@ export function TrackPlayer({ track }: TrackProps) {
   return (
     <Card className="gap-2">
       <View className="flex-row items-center gap-3">
-        <Text variant="heading" numberOfLines={2} className="flex-1">
+        <Text variant="heading" numberOfLines={2} className="min-w-0 flex-1">
           {track.name}
         </Text>
         <ElapsedTime />
@@ -57,13 +57,13 @@ export function TrackPlayer({ track }: TrackProps) {
           <Button
             variant="secondary"
             label="Loop from here"
-            className="flex-1 px-2"
+            className="shrink grow px-2"
             onPress={() => runTrackEdit((current) => setLoopStart(current, getPlayheadSeconds()))}
           />
           <Button
             variant="secondary"
             label="Loop to here"
-            className="flex-1 px-2"
+            className="shrink grow px-2"
             onPress={() => runTrackEdit((current) => setLoopEnd(current, getPlayheadSeconds()))}
           />
         </View>

@@ -10,6 +10,7 @@ import { findBlock, getActiveScene, resolveBlockState } from '@tonekiln/rig/mode
 import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { useShallow } from 'zustand/react/shallow'
 import { BlockSwatch } from '@/components/board/block-icon'
+import { useBlockState } from '@/components/board/use-block-state'
 import { EqEditor } from '@/components/eq/eq-editor'
 import { PluginControls } from '@/components/plugins/plugin-controls'
 import { adjustParameters } from '@/stores/chain-actions'
@@ -33,7 +34,10 @@ interface BlockControlsProps {
 /** From this window width the MIDI buttons fit in the header. */
 const WIDE_HEADER_WIDTH = 1000
 
-/** Subscribes to no parameter value, so that a drag renders only `BlockControls`. */
+/**
+ * Subscribes to no parameter value, so that a drag renders only `BlockControls`. Another `blockId`
+ * remounts only the controls, which ends a drag in progress.
+ */
 export function BlockPanel({ blockId, placement }: { blockId: string; placement: PanelPlacement }) {
   const summary = useEditorStore(useShallow(({ preset }) => summarizeBlock(preset, blockId)))
   const windowWidth = useWindowDimensions().width
@@ -61,10 +65,11 @@ export function BlockPanel({ blockId, placement }: { blockId: string; placement:
       <View className={isDocked ? 'flex-1 flex-row' : 'shrink'}>
         {hasSources && isDocked && (
           <View className="w-[30%] min-w-[300px] max-w-[380px] border-r border-border pl-4 pr-3">
-            <SourceList {...picker} />
+            <SourceList key={blockType} {...picker} />
           </View>
         )}
         <ScrollView
+          key={blockId}
           className={isDocked ? 'flex-1' : ''}
           contentContainerClassName="grow justify-center gap-3 px-4 pb-2 pt-1.5">
           <BlockControls picker={picker} hasStepper={hasSources && !isDocked} isLarge={isDocked} />
@@ -77,11 +82,10 @@ export function BlockPanel({ blockId, placement }: { blockId: string; placement:
 
 function BlockControls({ picker, hasStepper, isLarge }: BlockControlsProps) {
   const { blockId } = picker
-  const block = useEditorStore(({ preset }) => findBlock(preset, blockId))
-  const scene = useEditorStore(({ preset }) => getActiveScene(preset))
-  if (!block) return null
+  const state = useBlockState(blockId)
+  if (!state) return null
 
-  const { params } = resolveBlockState(block, scene)
+  const { block, params } = state
   return (
     <>
       <BlockIssueBanner block={block} params={params} picker={picker} />

@@ -67,8 +67,8 @@ export function PanelFrame({
               'flex-row items-center gap-1 pl-4 pr-2',
               placement === 'docked' ? 'py-3' : 'pb-1 pt-2'
             )}>
-            {swatch}
-            <View className="ml-2 flex-1">
+            <View className="mr-2 narrow:hidden">{swatch}</View>
+            <View className="flex-1">
               <Text variant="heading" numberOfLines={1}>
                 {title}
               </Text>

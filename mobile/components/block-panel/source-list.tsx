@@ -1,28 +1,26 @@
 import { getBlockDefinition } from '@tonekiln/rig/catalog/catalog'
-import FileMusic from 'lucide-react-native/icons/file-music'
 import Import from 'lucide-react-native/icons/import'
-import { memo, useRef, useState } from 'react'
+import { memo, useEffect, useRef, useState } from 'react'
 import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native'
-import { formatFileCredit, formatFileSummary } from '@/components/library/file-text'
 import { ImportStatus } from '@/components/library/import-status'
 import { Button } from '@/components/ui/button'
-import { ListRow } from '@/components/ui/list-row'
 import { SearchField } from '@/components/ui/search-field'
 import { Text } from '@/components/ui/text'
 import { runAction } from '@/lib/run-action'
+import { useStableCallback } from '@/lib/use-stable-callback'
 import { useImportStore } from '@/stores/library-import'
 import {
   auditionSource,
   FILE_NOUNS,
   getSourceKey,
   importSource,
-  isFileSource,
   useBlockSources,
   type BlockSource,
   type SourcePickerProps,
 } from './block-sources'
+import { SourceRow } from './source-row'
 
-const ROW_HEIGHT = 60
+const ROW_HEIGHT = 62
 
 /** A block's library files and built-in voicings. Pressing a row auditions it. */
 export const SourceList = memo(function SourceList(picker: SourcePickerProps) {
@@ -32,25 +30,20 @@ export const SourceList = memo(function SourceList(picker: SourcePickerProps) {
   const listRef = useRef<FlatList<BlockSource>>(null)
   const rowHeight = ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale)
 
-  const scrollToSelection = () => {
+  const scrollToSelection = useStableCallback(() => {
     const index = sources.findIndex((source) => getSourceKey(source) === picker.selectedKey)
     listRef.current?.scrollToOffset({ offset: Math.max(0, index - 2) * rowHeight, animated: false })
-  }
+  })
+  useEffect(() => scrollToSelection(), [picker.blockId, scrollToSelection])
+  const selectSource = useStableCallback((source: BlockSource) => auditionSource(picker, source))
 
   const renderSource = (source: BlockSource) => (
-    <View style={{ height: rowHeight }}>
-      <ListRow
-        title={source.name}
-        detail={
-          <Text variant="muted" numberOfLines={1}>
-            {describeSource(source)}
-          </Text>
-        }
-        icon={isFileSource(source) ? FileMusic : undefined}
-        isSelected={getSourceKey(source) === picker.selectedKey}
-        onPress={() => auditionSource(picker, source)}
-      />
-    </View>
+    <SourceRow
+      source={source}
+      height={rowHeight}
+      isSelected={getSourceKey(source) === picker.selectedKey}
+      onSelect={selectSource}
+    />
   )
 
   return (
@@ -89,6 +82,7 @@ export const SourceList = memo(function SourceList(picker: SourcePickerProps) {
         })}
         onContentSizeChange={scrollToSelection}
         keyboardShouldPersistTaps="handled"
+        initialNumToRender={5}
         windowSize={5}
         contentContainerClassName="pb-3"
         ListEmptyComponent={
@@ -112,9 +106,4 @@ export function SourceImportStatus() {
       <ImportStatus />
     </ScrollView>
   )
-}
-
-function describeSource(source: BlockSource): string | undefined {
-  if (!isFileSource(source)) return source.description
-  return [formatFileSummary(source), formatFileCredit(source)].filter(Boolean).join(' · ')
 }

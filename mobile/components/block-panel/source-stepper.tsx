@@ -49,7 +49,7 @@ export const SourceStepper = memo(function SourceStepper(picker: SourcePickerPro
           onPress={() => setIsBrowsing(true)}
           className="flex-1 select-none flex-row items-center justify-center gap-2 rounded-lg px-2 hover:bg-foreground/5 active:bg-foreground/10">
           <Icon as={List} size={16} color="muted-foreground" />
-          <Text variant="strong" numberOfLines={1} className="shrink">
+          <Text variant="strong" numberOfLines={2} className="min-w-0 shrink leading-[18px]">
             {selectedName}
           </Text>
         </Pressable>

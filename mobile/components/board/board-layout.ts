@@ -126,7 +126,7 @@ function placePath(layout: BoardLayout, path: Path) {
     const location = { path: path.label, section, index }
     const nextBlock = sections[section].at(index)
     const isPathEnd = !nextBlock && (!sections.fork || section === 'after')
-    const key = `${path.label}-${section}-${nextBlock?.id ?? 'end'}`
+    const key = `${path.label}-${section}-${nextBlock ? index : 'end'}`
     layout.nodes.push({ kind: 'slot', key, location, nextBlock, isPathEnd, x, y, width: NODE_SIZE })
   }
 

@@ -8,7 +8,8 @@ import { Pedal, type PedalProps } from './pedal'
 interface DraggablePedalProps extends PedalProps, Point {
   /** Set while this pedal is being dragged. */
   dragOffset?: Point
-  onDragMove: (blockId: string, translation: Point) => void
+  onDragStart: (blockId: string) => void
+  onDragMove: (translation: Point) => void
   onDragEnd: (isDropped: boolean) => void
 }
 
@@ -17,19 +18,19 @@ const MOUSE_ACTIVATION_DISTANCE = 6
 const TOUCH_ACTIVATION_MS = 250
 
 export const DraggablePedal = memo(function DraggablePedal(props: DraggablePedalProps) {
-  const { x, y, dragOffset, onDragMove, onDragEnd, ...pedalProps } = props
+  const { x, y, dragOffset, onDragStart, onDragMove, onDragEnd, ...pedalProps } = props
   const { blockId } = props
 
   const gesture = useMemo(() => {
     const pan = Gesture.Pan()
       .runOnJS(true)
-      .onStart(() => onDragMove(blockId, { x: 0, y: 0 }))
-      .onUpdate((event) => onDragMove(blockId, { x: event.translationX, y: event.translationY }))
+      .onStart(() => onDragStart(blockId))
+      .onUpdate((event) => onDragMove({ x: event.translationX, y: event.translationY }))
       .onEnd((_event, isCompleted) => onDragEnd(isCompleted))
     return hasFinePointer()
       ? pan.minDistance(MOUSE_ACTIVATION_DISTANCE)
       : pan.activateAfterLongPress(TOUCH_ACTIVATION_MS)
-  }, [blockId, onDragMove, onDragEnd])
+  }, [blockId, onDragStart, onDragMove, onDragEnd])
 
   const dragStyle = dragOffset && {
     zIndex: 1,

@@ -1,11 +1,8 @@
 import { listVisibleParameters, normalizeValue } from '@tonekiln/rig/catalog/parameter-values'
-import type { Preset } from '@tonekiln/rig/model/preset'
-import { findBlock, getActiveScene, resolveBlockState } from '@tonekiln/rig/model/preset-queries'
 import { resolveBlockDefinition } from '@tonekiln/rig/plugins/block-definition'
 import { memo } from 'react'
 import { Circle, G, Path } from 'react-native-svg'
-import { useShallow } from 'zustand/react/shallow'
-import { useEditorStore } from '@/stores/editor'
+import { useBlockState, type ActiveBlockState } from './use-block-state'
 
 interface KnobColors {
   capColor: string
@@ -23,9 +20,8 @@ const KNOB_SWEEP_DEGREES = 270
 /** As many of the block's knobs as fit. They are the only part of a pedal that a drag renders. */
 export function FaceKnobs({ blockId, faceWidth, ...colors }: FaceKnobsProps) {
   const maxKnobCount = Math.floor(faceWidth / KNOB_SPACING)
-  const angles = useEditorStore(
-    useShallow(({ preset }) => listKnobAngles(preset, blockId).slice(0, maxKnobCount))
-  )
+  const state = useBlockState(blockId)
+  const angles = state ? listKnobAngles(state).slice(0, maxKnobCount) : []
   const firstX = (faceWidth - (angles.length - 1) * KNOB_SPACING) / 2
   return angles.map((angle, index) => (
     <FaceKnob key={index} x={firstX + index * KNOB_SPACING} angle={angle} {...colors} />
@@ -41,10 +37,7 @@ const FaceKnob = memo(function FaceKnob(props: KnobColors & { x: number; angle: 
   )
 })
 
-function listKnobAngles(preset: Preset, blockId: string): number[] {
-  const block = findBlock(preset, blockId)
-  if (!block) return []
-  const { params } = resolveBlockState(block, getActiveScene(preset))
+function listKnobAngles({ block, params }: ActiveBlockState): number[] {
   return listVisibleParameters(resolveBlockDefinition(block), params)
     .filter(({ kind }) => kind === 'range')
     .map((parameter) => normalizeValue(parameter, params[parameter.id]))

@@ -1,18 +1,10 @@
 import type { BlockDefinition } from '@tonekiln/rig/catalog/definition'
-import type { Block, Preset } from '@tonekiln/rig/model/preset'
-import {
-  findBlock,
-  getActiveScene,
-  getBlock,
-  getBlockSubtitle,
-  resolveBlockState,
-} from '@tonekiln/rig/model/preset-queries'
+import { getBlock } from '@tonekiln/rig/model/preset-queries'
 import { resolveBlockDefinition } from '@tonekiln/rig/plugins/block-definition'
 import Lock from 'lucide-react-native/icons/lock'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { memo } from 'react'
 import { Pressable, View } from 'react-native'
-import { useShallow } from 'zustand/react/shallow'
 import { listBlockMenuItems } from '@/components/block-panel/block-menu'
 import { SceneMark } from '@/components/block-panel/scene-mark'
 import { Icon } from '@/components/ui/icon'
@@ -21,11 +13,12 @@ import { getContextMenuProps } from '@/lib/pointer'
 import { getOpenPreset, toggleBypass } from '@/stores/chain-actions'
 import { setSelection } from '@/stores/chain-selection'
 import { showActionMenu } from '@/stores/dialogs'
-import { useEditorStore } from '@/stores/editor'
 import { getPedalWidth, type BoardMetrics } from './board-layout'
 import { NodeCaption } from './node-caption'
 import { PedalFace } from './pedal-face'
-import { BLOCK_ISSUE_LABELS, useBlockIssue, type BlockIssue } from './use-block-issue'
+import type { BlockIssue } from './use-block-issue'
+import { useBlockState, type ActiveBlockState } from './use-block-state'
+import { useBlockSubtitle } from './use-block-subtitle'
 
 export interface PedalProps {
   blockId: string
@@ -43,17 +36,14 @@ interface PedalBodyProps extends PedalProps {
 }
 
 export const Pedal = memo(function Pedal(props: PedalProps) {
-  const block = useEditorStore(({ preset }) => findBlock(preset, props.blockId))
-  return block && <BlockPedal block={block} {...props} />
+  const state = useBlockState(props.blockId)
+  return state && <BlockPedal state={state} {...props} />
 })
 
 /** Reduces the block to what the body shows, which does not change while a knob turns. */
-function BlockPedal({ block, ...pedalProps }: PedalProps & { block: Block }) {
-  const resolveState = (preset: Preset) => resolveBlockState(block, getActiveScene(preset))
-  const params = useEditorStore(useShallow(({ preset }) => resolveState(preset).params))
-  const bypassed = useEditorStore(({ preset }) => resolveState(preset).bypassed)
-  const override = useEditorStore(({ preset }) => getActiveScene(preset).overrides[block.id])
-  const issue = useBlockIssue(block, params)
+function BlockPedal({ state, ...pedalProps }: PedalProps & { state: ActiveBlockState }) {
+  const { block, override, bypassed } = state
+  const { issue, subtitle } = useBlockSubtitle(state)
   const hasSceneValues =
     override !== undefined &&
     (override.bypassed !== undefined || Object.keys(override.params).length > 0)
@@ -64,7 +54,7 @@ function BlockPedal({ block, ...pedalProps }: PedalProps & { block: Block }) {
       width={getPedalWidth(block)}
       bypassed={bypassed}
       hasSceneValues={hasSceneValues}
-      subtitle={issue ? BLOCK_ISSUE_LABELS[issue] : getBlockSubtitle(block, params)}
+      subtitle={subtitle}
       issue={issue}
     />
   )

@@ -1,5 +1,6 @@
 import { getBlockDefinition } from '@tonekiln/rig/catalog/catalog'
-import type { Path } from '@tonekiln/rig/model/preset'
+import type { Block, Path } from '@tonekiln/rig/model/preset'
+import { useIsFocused } from 'expo-router'
 import { useEffect, useEffectEvent, useMemo } from 'react'
 import { ScrollView, View } from 'react-native'
 import { isDawEditor } from '@/lib/is-daw-editor'
@@ -27,6 +28,7 @@ import { usePedalDrag } from './use-pedal-drag'
 const COMPACT_BOARD_WIDTH = 600
 /** Wide enough to show the slot after a selected last pedal. */
 const REVEAL_MARGIN = 64
+const SELECTION_OUTLINE_WIDTH = 4
 const SECTION_NAMES = {
   before: 'before the split',
   lane1: 'to lane 1',
@@ -57,11 +59,15 @@ function BoardContent({ viewport }: { viewport: Size }) {
   const revealSelection = useEffectEvent(() => {
     const node = layout.nodes.find(({ key }) => key === selectionId)
     if (!node) return
-    const halfHeight = pedalHeight / 2 + CAPTION_HEIGHT
+    const top = node.y - pedalHeight / 2
     scrollX.revealRange(node.x - REVEAL_MARGIN, node.x + node.width + REVEAL_MARGIN)
-    scrollY.revealRange(node.y - halfHeight, node.y + halfHeight)
+    scrollY.revealRange(top - SELECTION_OUTLINE_WIDTH, top + pedalHeight + CAPTION_HEIGHT)
   })
-  useEffect(() => revealSelection(), [selectionId, viewport])
+  // A browser cannot scroll a screen that the Preset Browser covers.
+  const isFocused = useIsFocused()
+  useEffect(() => {
+    if (isFocused) revealSelection()
+  }, [isFocused, selectionId, viewport])
 
   const renderNode = (node: BoardNode) => {
     const { key, x, y } = node
@@ -104,7 +110,7 @@ function BoardContent({ viewport }: { viewport: Size }) {
       case 'pedal':
         return (
           <DraggablePedal
-            key={key}
+            key={getPedalKey(paths, node.block)}
             {...frame}
             {...dragHandlers}
             blockId={node.block.id}
@@ -147,6 +153,14 @@ function fitLayout(paths: readonly Path[], viewport: Size): BoardLayout {
   const fitsViewport = ({ width, height }: Size) =>
     width <= viewport.width && height <= viewport.height
   return layouts.find(fitsViewport) ?? layouts[layouts.length - 1]
+}
+
+/** Not the block's id, so that a preset change redraws only the pedals that differ in type. */
+function getPedalKey(paths: readonly Path[], block: Block): string {
+  const blocksOfType = paths.flatMap(({ blocks }) =>
+    blocks.filter(({ type }) => type === block.type)
+  )
+  return `${block.type}-${blocksOfType.indexOf(block)}`
 }
 
 function getSlotLabel({ location, nextBlock, isPathEnd }: BoardNode & { kind: 'slot' }): string {

@@ -32,12 +32,13 @@ export function usePedalDrag(layout: BoardLayout, scrollX: ScrollAxis, scrollY: 
   const measureDrag = () =>
     gestureRef.current && resolveDrag(layout, gestureRef.current, getScroll())
 
-  const onDragMove = useStableCallback((blockId: string, translation: Point) => {
-    gestureRef.current = {
-      blockId,
-      translation,
-      startScroll: gestureRef.current?.startScroll ?? getScroll(),
-    }
+  const onDragStart = useStableCallback((blockId: string) => {
+    gestureRef.current = { blockId, translation: { x: 0, y: 0 }, startScroll: getScroll() }
+    setDrag(measureDrag())
+  })
+
+  const onDragMove = useStableCallback((translation: Point) => {
+    if (gestureRef.current) gestureRef.current.translation = translation
     setDrag(measureDrag())
   })
 
@@ -65,7 +66,7 @@ export function usePedalDrag(layout: BoardLayout, scrollX: ScrollAxis, scrollY: 
     setDrag(measureDrag())
   })
 
-  return { drag, onDragMove, onDragEnd }
+  return { drag, onDragStart, onDragMove, onDragEnd }
 }
 
 function resolveDrag(

@@ -6,6 +6,7 @@ import { BlockPanel } from '@/components/block-panel/block-panel'
 import type { PanelPlacement } from '@/components/block-panel/panel-frame'
 import { PathPanel } from '@/components/block-panel/path-panel'
 import { Pedalboard } from '@/components/board/pedalboard'
+import { DropTarget } from '@/components/library/drop-target'
 import { MappingDialog } from '@/components/midi/mapping-dialog'
 import { Banner } from '@/components/ui/banner'
 import { IconButton } from '@/components/ui/icon-button'
@@ -16,6 +17,7 @@ import { closeAllDialogs } from '@/stores/dialogs'
 import { useEditorStore } from '@/stores/editor'
 import { setTunerOpen } from '@/stores/tuner'
 import { BlockPicker } from './block-picker'
+import { playDroppedFiles } from './dropped-files'
 import { EditorHeader } from './editor-header'
 import { EmptyChain } from './empty-chain'
 import { SceneBar } from './scene-bar'
@@ -48,7 +50,7 @@ export function ChainEditor() {
             {!hasMetersInHeader && <StatusStrip />}
             <View className="flex-row items-center gap-1">
               <SceneBar isCompact={isCompact} />
-              <TempoButton />
+              <TempoButton isCompact={isCompact} />
               <IconButton icon={Gauge} label="Tuner" onPress={() => setTunerOpen(true)} />
             </View>
             {draftError !== undefined && (
@@ -62,6 +64,10 @@ export function ChainEditor() {
           <View className="flex-1 overflow-hidden">
             <Pedalboard />
             {placement !== 'side' && <SelectionPanel placement={placement} />}
+            <DropTarget
+              description="A capture or an IR joins your library and plays here."
+              onDrop={playDroppedFiles}
+            />
           </View>
         </View>
         {placement === 'side' && <SelectionPanel placement={placement} />}
@@ -78,7 +84,7 @@ function SelectionPanel({ placement }: { placement: PanelPlacement }) {
   if (!selectionId) return isEmpty && <EmptyChain placement={placement} />
   if (isPathLabel(selectionId))
     return <PathPanel key={selectionId} label={selectionId} placement={placement} />
-  return <BlockPanel key={selectionId} blockId={selectionId} placement={placement} />
+  return <BlockPanel blockId={selectionId} placement={placement} />
 }
 
 function usePanelPlacement(): PanelPlacement {

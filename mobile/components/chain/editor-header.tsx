@@ -68,7 +68,7 @@ function PresetButton({ isCompact }: { isCompact: boolean }) {
       role="button"
       aria-label={`Browse presets. Open now: ${name}${isDirty ? ', edited' : ''}`}
       onPress={() => router.navigate('/presets')}
-      className="min-h-11 shrink select-none rounded-lg px-2 pt-1 hover:bg-foreground/5 active:bg-foreground/10">
+      className="min-h-11 shrink select-none rounded-lg px-2 pt-1 hover:bg-foreground/5 active:bg-foreground/10 narrow:pr-0">
       <View className="flex-row gap-2">
         <Text variant="label" numberOfLines={1} className="shrink">
           {bankName}
@@ -83,7 +83,10 @@ function PresetButton({ isCompact }: { isCompact: boolean }) {
         <Text
           variant="title"
           numberOfLines={1}
-          className={mergeClasses('shrink', isCompact && 'text-[21px] leading-[28px]')}>
+          className={mergeClasses(
+            'shrink',
+            isCompact && 'text-[21px] leading-[28px] narrow:text-[17px]'
+          )}>
           {name}
         </Text>
         <Icon as={ChevronDown} size={18} color="muted-foreground" />

@@ -6,8 +6,10 @@ import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { mergeClasses } from '@/lib/merge-classes'
 import { insertAmpAndCab } from '@/stores/chain-actions'
+import { useRecords } from '@/stores/records'
 
 export function EmptyChain({ placement }: { placement: PanelPlacement }) {
+  const hasOtherPresets = useRecords('preset').rowCount > 1
   return (
     <View className={mergeClasses('border-border bg-card', PLACEMENT_CLASSES[placement])}>
       <ScrollView contentContainerClassName="grow">
@@ -19,7 +21,7 @@ export function EmptyChain({ placement }: { placement: PanelPlacement }) {
           <Button
             variant="secondary"
             label="Pick a preset"
-            onPress={() => router.navigate('/presets')}
+            onPress={() => router.navigate(hasOtherPresets ? '/presets' : '/presets?dialog=new')}
           />
         </EmptyState>
       </ScrollView>

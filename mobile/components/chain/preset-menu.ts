@@ -1,6 +1,7 @@
 import { defineGain } from '@tonekiln/rig/catalog/definition'
 import { editPreset } from '@tonekiln/rig/edits/edit-preset'
 import { MAX_TRIM_DB } from '@tonekiln/rig/limits'
+import { createUniqueName } from '@tonekiln/rig/presets/preset-names'
 import { PRO_FEATURES } from '@tonekiln/rig/pro'
 import { router } from 'expo-router'
 import CopyPlus from 'lucide-react-native/icons/copy-plus'
@@ -16,6 +17,7 @@ import { isDawEditor } from '@/lib/is-daw-editor'
 import { getOpenPreset } from '@/stores/chain-actions'
 import { promptForName, showActionMenu, type MenuItem } from '@/stores/dialogs'
 import { applyEdit, revertPreset, savePresetAs, undoEdit, useEditorStore } from '@/stores/editor'
+import { getBankContents } from '@/stores/preset-queries'
 
 const PRESET_LEVEL = defineGain('trimDb', 'Preset level', -MAX_TRIM_DB, MAX_TRIM_DB)
 const TONE_TOOLS = [
@@ -53,9 +55,10 @@ export function listPresetMenuItems(): MenuItem[] {
 }
 
 export async function promptSaveAs(): Promise<void> {
+  const preset = getOpenPreset()
   const name = await promptForName({
     title: 'Save as a new preset',
-    initialValue: getOpenPreset().name,
+    initialValue: createUniqueName(preset.name, getBankContents(preset.bankId).presets),
   })
   if (name) await savePresetAs(name)
 }

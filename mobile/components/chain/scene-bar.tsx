@@ -1,5 +1,7 @@
 import { addScene } from '@tonekiln/rig/edits/scene-edits'
 import { MAX_SCENES } from '@tonekiln/rig/limits'
+import { clamp } from '@tonekiln/rig/numbers'
+import { useIsFocused } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
 import { useEffect, useRef, type Ref } from 'react'
 import { Pressable, ScrollView, View } from 'react-native'
@@ -33,15 +35,17 @@ export function SceneBar({ isCompact }: { isCompact: boolean }) {
   const activeScene = useEditorStore(({ preset }) => preset.activeScene)
   const [viewport, handleLayout] = useMeasuredSize()
   const [{ revealRange }, scrollProps] = useScrollAxis('x', viewport.width, Infinity)
+  const isFocused = useIsFocused()
   const groupRef = useRef<View>(null)
   const activeButtonRef = useRef<View>(null)
 
   useEffect(() => {
-    if (!groupRef.current || viewport.width === 0) return
-    activeButtonRef.current?.measureLayout(groupRef.current, (x, _y, width) =>
-      revealRange(x - REVEAL_MARGIN, x + width + REVEAL_MARGIN)
-    )
-  }, [activeScene, names, viewport, revealRange])
+    if (!isFocused || !groupRef.current || viewport.width === 0) return
+    activeButtonRef.current?.measureLayout(groupRef.current, (x, _y, width) => {
+      const margin = clamp((viewport.width - width) / 2, 0, REVEAL_MARGIN)
+      revealRange(x - margin, x + width + margin)
+    })
+  }, [isFocused, activeScene, names, viewport, revealRange])
 
   return (
     <View className="flex-1 flex-row items-center">

@@ -1,10 +1,12 @@
 import { copyScene, removeScene, renameScene } from '@tonekiln/rig/edits/scene-edits'
 import Copy from 'lucide-react-native/icons/copy'
+import Flag from 'lucide-react-native/icons/flag'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Trash from 'lucide-react-native/icons/trash'
 import { getOpenPreset } from '@/stores/chain-actions'
 import { promptForName, showActionMenu, type MenuItem } from '@/stores/dialogs'
-import { applyEdit } from '@/stores/editor'
+import { applyEdit, savePreset } from '@/stores/editor'
+import { showToast } from '@/stores/toasts'
 
 export function listSceneMenuItems(): MenuItem[] {
   const { activeScene, scenes } = getOpenPreset()
@@ -16,6 +18,13 @@ export function listSceneMenuItems(): MenuItem[] {
       icon: Copy,
       disabled: isOnlyScene,
       onSelect: () => showCopyDestinations(activeScene),
+    },
+    {
+      label: 'Start on this scene',
+      description: 'Saves the preset, which then opens here.',
+      icon: Flag,
+      disabled: isOnlyScene,
+      onSelect: saveOpeningScene,
     },
     {
       label: 'Delete scene',
@@ -31,6 +40,12 @@ async function promptSceneName(sceneIndex: number): Promise<void> {
   const initialValue = getOpenPreset().scenes[sceneIndex - 1].name
   const name = await promptForName({ title: 'Rename scene', initialValue, confirmLabel: 'Rename' })
   if (name) applyEdit('Rename scene', (preset) => renameScene(preset, sceneIndex, name))
+}
+
+async function saveOpeningScene(): Promise<void> {
+  const { activeScene } = getOpenPreset()
+  await savePreset()
+  showToast(`This preset now opens on scene ${activeScene}.`, { tone: 'success' })
 }
 
 function showCopyDestinations(sourceIndex: number): void {

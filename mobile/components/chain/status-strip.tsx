@@ -3,15 +3,20 @@ import { MuteButton } from '@/components/audio/mute-button'
 import { LevelMeter } from '@/components/meters/level-meter'
 import { LoadMeter } from '@/components/meters/load-meter'
 import { mergeClasses } from '@/lib/merge-classes'
+import { useIsNarrow } from '@/lib/use-layout'
+import { useAudioStore } from '@/stores/audio'
 
 export function StatusStrip({ className }: { className?: string }) {
+  const isMuted = useAudioStore((state) => state.isMuted)
+  // While muted, the mute button has a label, which would leave the level meters no room.
+  const hasLoadMeter = !(useIsNarrow() && isMuted)
   return (
     <View className={mergeClasses('flex-row items-center gap-2', className)}>
       <View className="flex-1">
         <LevelMeter label="Input" shortLabel="In" source="input" />
         <LevelMeter label="Output" shortLabel="Out" source="output" />
       </View>
-      <LoadMeter />
+      {hasLoadMeter && <LoadMeter />}
       <MuteButton />
     </View>
   )

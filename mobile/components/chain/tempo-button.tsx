@@ -1,10 +1,11 @@
 import { Pressable } from 'react-native'
 import { Text } from '@/components/ui/text'
+import { mergeClasses } from '@/lib/merge-classes'
 import { runAction } from '@/lib/run-action'
 import { useTempoBpm } from '@/stores/tempo'
 import { formatTempo, promptTempo } from './tempo-prompt'
 
-export function TempoButton() {
+export function TempoButton({ isCompact }: { isCompact: boolean }) {
   const tempoBpm = useTempoBpm()
   const tempoText = formatTempo(tempoBpm)
 
@@ -13,7 +14,10 @@ export function TempoButton() {
       role="button"
       aria-label={`Tempo: ${tempoText} BPM`}
       onPress={() => runAction(() => promptTempo(tempoBpm))}
-      className="min-h-11 select-none flex-row items-center gap-1.5 rounded-lg border border-border px-2.5 hover:bg-foreground/5 active:bg-foreground/10">
+      className={mergeClasses(
+        'min-h-11 min-w-11 select-none items-center justify-center rounded-lg border border-border hover:bg-foreground/5 active:bg-foreground/10',
+        isCompact ? 'px-1.5' : 'flex-row gap-1.5 px-2.5'
+      )}>
       <Text variant="reading" className="text-[15px]">
         {tempoText}
       </Text>

@@ -32,6 +32,7 @@ export function FileBrowser() {
   const hasFiles = useRecords('modelFile').size > 0
   const isWide = useIsWide()
   const isImporting = useImportStore(({ progress }) => progress !== undefined)
+  const EmptyList = hasFiles ? NoMatches : ImportPrompt
 
   return (
     <View className="flex-1 gap-3">
@@ -57,7 +58,7 @@ export function FileBrowser() {
         data={files}
         renderItem={({ item }) => <FileRow file={item} onOpenDialog={setDialog} />}
         ListHeaderComponent={<ImportStatus className="pb-3" />}
-        ListEmptyComponent={hasFiles ? NoMatches : ImportPrompt}
+        ListEmptyComponent={isImporting ? null : EmptyList}
       />
       {dialog && <FileDialog {...dialog} onClose={() => setDialog(undefined)} />}
     </View>

@@ -26,6 +26,8 @@ export interface FileDialogRequest {
 type FileDialogProps = FileDialogRequest & { onClose: () => void }
 
 const MAX_LISTED_PRESETS = 50
+/** A longer name may be cut off in the dialog's title, so the body repeats it. */
+const MAX_TITLE_LENGTH = 44
 
 export function FileDialog(props: FileDialogProps) {
   return props.kind === 'details' ? <DetailsDialog {...props} /> : <InUseDialog {...props} />
@@ -42,6 +44,7 @@ function DetailsDialog(props: FileDialogProps) {
     <Dialog
       isOpen
       title={file.name}
+      description={file.name.length > MAX_TITLE_LENGTH ? file.name : undefined}
       footer={<Button icon={Cable} label="Play in the chain" onPress={closeAndPlay} />}
       onClose={onClose}>
       <View className="gap-2">
@@ -62,8 +65,8 @@ function InUseDialog(props: FileDialogProps) {
   return (
     <Dialog
       isOpen
-      title={`"${props.file.name}" is in use`}
-      description="To delete it, first remove it from these presets and save them."
+      title="This file is in use"
+      description={`To delete "${props.file.name}", first remove it from these presets and save them.`}
       onClose={props.onClose}>
       <UsingPresets {...props} />
     </Dialog>

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text'
 import { listPresetsUsingFile } from '@/stores/library-queries'
 import { confirmFileDeletion, playFile, promptFileRename } from './file-actions'
 import type { FileDialogRequest } from './file-dialog'
-import { formatFileCredit, formatFileSummary } from './file-text'
+import { describeFile } from './file-text'
 
 interface FileRowProps {
   file: ModelFile
@@ -28,9 +28,10 @@ export const FileRow = memo(function FileRow({ file, onOpenDialog }: FileRowProp
   return (
     <ListRow
       title={name}
+      titleLineCount={2}
       detail={
         <Text variant="muted" numberOfLines={1}>
-          {[formatFileSummary(file), formatFileCredit(file)].filter(Boolean).join(' · ')}
+          {describeFile(file)}
         </Text>
       }
       leading={<BlockSwatch definition={getFileBlockDefinition(file)} />}

@@ -4,11 +4,12 @@ export function formatSampleRate(sampleRate: number): string {
   return `${sampleRate / 1000} kHz`
 }
 
-export function formatFileSummary({ architecture, sampleRate }: FileDetails): string {
-  return `${architecture} · ${formatSampleRate(sampleRate)}`
+export function describeFile(file: FileDetails): string {
+  const facts = [file.architecture, formatSampleRate(file.sampleRate), formatFileCredit(file)]
+  return facts.filter(Boolean).join(' · ')
 }
 
-export function formatFileCredit({ gear, maker }: FileDetails): string | undefined {
+function formatFileCredit({ gear, maker }: FileDetails): string | undefined {
   if (!maker) return gear
   return gear ? `${gear}, by ${maker}` : `By ${maker}`
 }

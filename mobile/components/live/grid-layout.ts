@@ -17,8 +17,8 @@ export interface Point {
 const GAP = 10
 /** Fewer tiles than this keep the size that they would have among this many. */
 const MIN_CELL_COUNT = 4
-const MIN_TILE_WIDTH = 140
-const MIN_TILE_HEIGHT = 84
+const MIN_TILE_WIDTH = 138
+const MIN_TILE_HEIGHT = 58
 const IDEAL_ASPECT_RATIO = 1.3
 
 /** The grid with the largest tiles. It is taller than `size` only if they would be too small. */

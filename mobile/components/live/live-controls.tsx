@@ -30,7 +30,7 @@ export function LiveControls({ className }: { className: string }) {
         icon={Gauge}
         label="Tuner"
         variant="secondary"
-        className="flex-1 rounded-2xl"
+        className="flex-1 rounded-2xl px-2"
         onPress={() => setTunerOpen(true)}
       />
     </View>
@@ -47,7 +47,7 @@ function TapButton() {
       aria-label={`${isClocked ? 'MIDI clock' : 'Tap tempo'}: ${Math.round(tempoBpm)} BPM`}
       disabled={isClocked}
       {...tapProps}
-      className={mergeClasses(buttonVariants({ variant: 'secondary' }), 'flex-1 rounded-2xl')}>
+      className={mergeClasses(buttonVariants({ variant: 'secondary' }), 'flex-1 rounded-2xl px-2')}>
       <Text variant="reading" allowFontScaling={false} className="text-[28px] leading-[36px]">
         {Math.round(tempoBpm)}
       </Text>
@@ -69,7 +69,7 @@ function TrackButton() {
       label={isPlaying ? 'Pause backing track' : 'Play backing track'}
       variant={isPlaying ? 'primary' : 'secondary'}
       isFilled
-      className="h-auto min-h-11 w-auto min-w-16 rounded-2xl"
+      className="h-auto min-h-11 w-auto flex-1 rounded-2xl narrow:max-w-14"
       onPress={() => runAction(() => performAction(PracticeAction.ToggleBackingTrack))}
     />
   )

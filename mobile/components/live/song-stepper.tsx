@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import { View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { useShallow } from 'zustand/react/shallow'
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
@@ -14,9 +14,17 @@ import {
   stepSong,
   usePlayingSetlist,
 } from '@/stores/setlists/playback'
+import { SongTitle } from './song-title'
+
+interface SongStepperProps {
+  isCompact?: boolean
+  /** Shown first, for an active scene that has no tile. */
+  sceneName?: string
+  onOpenList?: () => void
+}
 
 /** What plays now, between the buttons for the previous and the next song or preset. */
-export function SongStepper({ isCompact = false }: { isCompact?: boolean }) {
+export function SongStepper({ isCompact = false, sceneName, onOpenList }: SongStepperProps) {
   const { title, location, presetName, noun } = useNowPlaying()
   const nextSong = findAdjacentSong(1)
   const endText = noun === 'song' ? 'Last song' : undefined
@@ -41,19 +49,9 @@ export function SongStepper({ isCompact = false }: { isCompact?: boolean }) {
             'text-center',
             !isCompact && 'wide:text-[15px] wide:leading-[20px]'
           )}>
-          {location}
+          {sceneName ? `${sceneName} · ${location}` : location}
         </Text>
-        <Text
-          variant="title"
-          numberOfLines={1}
-          className={mergeClasses(
-            'text-center',
-            isCompact
-              ? 'text-[22px] leading-[28px]'
-              : 'text-[30px] leading-[40px] wide:text-[56px] wide:leading-[68px]'
-          )}>
-          {title}
-        </Text>
+        <SongTitle title={title} isCompact={isCompact} />
         {!isCompact && (
           <Text
             variant="muted"
@@ -61,6 +59,14 @@ export function SongStepper({ isCompact = false }: { isCompact?: boolean }) {
             className="min-h-5 text-center wide:text-[19px] wide:leading-[24px]">
             {details.filter(Boolean).join(' · ')}
           </Text>
+        )}
+        {onOpenList && (
+          <Pressable
+            role="button"
+            aria-label={`Choose a ${noun}`}
+            onPress={onOpenList}
+            className="absolute inset-0 rounded-lg hover:bg-foreground/5 active:bg-foreground/10"
+          />
         )}
       </View>
       <IconButton

@@ -17,7 +17,7 @@ export interface TileContent {
   /** The small lettering, such as "Scene 2". */
   caption: string
   title: string
-  subtitle?: string
+  hasSubtitle?: boolean
   blockType?: BlockType
   color: ColorName
   isOn: boolean
@@ -53,7 +53,7 @@ function describeTile(preset: Preset, tile: Tile): TileContent {
     id,
     caption: `Stomp ${number}`,
     title: getBlockName(preset, block),
-    subtitle: getBlockSubtitle(block, params),
+    hasSubtitle: getBlockSubtitle(block, params) !== undefined,
     blockType: block.type,
     color: getBlockDefinition(block.type).category,
     isOn: !bypassed,

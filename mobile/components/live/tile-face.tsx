@@ -2,6 +2,8 @@ import { getBlockDefinition } from '@tonekiln/rig/catalog/catalog'
 import { clamp } from '@tonekiln/rig/numbers'
 import { View } from 'react-native'
 import { BlockIcon } from '@/components/board/block-icon'
+import { useBlockState, type ActiveBlockState } from '@/components/board/use-block-state'
+import { useBlockSubtitle } from '@/components/board/use-block-subtitle'
 import { Text } from '@/components/ui/text'
 import { useColors } from '@/theme/theme-scope'
 import type { GridLayout } from './grid-layout'
@@ -19,7 +21,7 @@ export function TileFace({ tile, grid }: { tile: TileContent; grid: GridLayout }
   const colors = useColors()
   const padding = clamp(Math.min(grid.tileHeight, grid.tileWidth) * 0.08, 8, 20)
   const isLarge = grid.tileHeight >= LARGE_TILE_HEIGHT
-  const canWrap = isLarge && !tile.subtitle
+  const canWrap = isLarge && !tile.hasSubtitle
   const titleParts = canWrap ? tile.title.split(' ') : [tile.title]
   const fontSize = getTitleSize(titleParts, grid.tileWidth - padding * 2, grid.tileHeight)
   const smallSize = clamp(Math.min(grid.tileHeight, grid.tileWidth) * 0.07, 12, 18)
@@ -32,7 +34,8 @@ export function TileFace({ tile, grid }: { tile: TileContent; grid: GridLayout }
   return (
     <View
       style={{
-        padding,
+        paddingHorizontal: padding,
+        paddingVertical: Math.min(padding, grid.tileHeight * 0.08),
         backgroundColor: colors[isOn ? tile.color : 'card'],
         borderColor: colors[isOn || blockType ? tile.color : 'input'],
       }}
@@ -68,18 +71,27 @@ export function TileFace({ tile, grid }: { tile: TileContent; grid: GridLayout }
           className="font-semibold">
           {tile.title}
         </Text>
-        {isLarge && tile.subtitle !== undefined && (
+        {isLarge && tile.hasSubtitle && (
           <Text
             allowFontScaling={false}
             numberOfLines={1}
             style={[smallStyle, { fontSize: smallSize * 1.1 }]}
             className="font-medium">
-            {tile.subtitle}
+            <TileSubtitle blockId={tile.id} />
           </Text>
         )}
       </View>
     </View>
   )
+}
+
+function TileSubtitle({ blockId }: { blockId: string }) {
+  const state = useBlockState(blockId)
+  return state && <BlockSubtitle state={state} />
+}
+
+function BlockSubtitle({ state }: { state: ActiveBlockState }) {
+  return useBlockSubtitle(state).subtitle
 }
 
 /** As large as lets the longest of `parts` fit on one line. */

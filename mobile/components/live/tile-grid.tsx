@@ -3,19 +3,19 @@ import { moveItem } from '@tonekiln/rig/move-item'
 import { router } from 'expo-router'
 import LayoutGrid from 'lucide-react-native/icons/layout-grid'
 import { useState } from 'react'
-import { Pressable, ScrollView, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { useMeasuredSize } from '@/lib/use-layout'
-import { pressTile } from '@/stores/live'
-import { computeGridLayout, getTileOrigin, type GridLayout } from './grid-layout'
+import { computeGridLayout, type GridLayout } from './grid-layout'
 import { MovableTile, type TileDrag } from './movable-tile'
-import { getTileLabel, useTileContents, type TileContent } from './tile-content'
-import { TileFace } from './tile-face'
+import { PressableTile } from './pressable-tile'
+import { useTileContents, type TileContent } from './tile-content'
 
 interface TilesProps {
   tiles: TileContent[]
   grid: GridLayout
+  isScrollable: boolean
 }
 
 export function TileGrid({ layout, isArranging }: { layout: LiveLayout; isArranging: boolean }) {
@@ -40,30 +40,18 @@ export function TileGrid({ layout, isArranging }: { layout: LiveLayout; isArrang
       )}
       {tiles.length > 0 && size.width > 0 && (
         <View role="group" aria-label="Tiles" style={{ height: grid.height }}>
-          <Tiles tiles={tiles} grid={grid} />
+          <Tiles tiles={tiles} grid={grid} isScrollable={grid.height > size.height} />
         </View>
       )}
     </ScrollView>
   )
 }
 
-function PressableTiles({ tiles, grid }: TilesProps) {
-  return tiles.map((tile, index) => {
-    const { x: left, y: top } = getTileOrigin(grid, index)
-    return (
-      <Pressable
-        key={tile.id}
-        role="button"
-        aria-label={getTileLabel(tile)}
-        aria-pressed={tile.isOn}
-        accessibilityState={{ selected: tile.isOn }}
-        onPress={() => pressTile(index)}
-        style={{ left, top, width: grid.tileWidth, height: grid.tileHeight }}
-        className="absolute rounded-2xl active:opacity-75">
-        <TileFace tile={tile} grid={grid} />
-      </Pressable>
-    )
-  })
+/** Keyed by index, so that a preset change updates the mounted tiles. */
+function PressableTiles({ tiles, ...tileProps }: TilesProps) {
+  return tiles.map((tile, index) => (
+    <PressableTile key={index} tile={tile} index={index} {...tileProps} />
+  ))
 }
 
 function MovableTiles({ tiles, grid }: TilesProps) {

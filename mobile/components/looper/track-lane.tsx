@@ -3,7 +3,7 @@ import { LOOP_MIXES, type LoopMix } from '@tonekiln/rig/practice/practice-settin
 import Footprints from 'lucide-react-native/icons/footprints'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import VolumeX from 'lucide-react-native/icons/volume-x'
-import { Pressable, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 import { LevelSlider } from '@/components/practice/level-slider'
 import { runPracticeAction } from '@/components/practice/run-practice-action'
 import { Card } from '@/components/ui/card'
@@ -21,12 +21,16 @@ import { LoopButtons, LoopSaveBanner } from './loop-buttons'
 import { LoopDisplay } from './loop-display'
 import { LoopSwitch } from './loop-switch'
 
+/** From this window width the word "Track" fits beside the five buttons. */
+const FULL_TITLE_WINDOW_WIDTH = 350
+
 export function TrackLane({ trackIndex, hasMixer }: { trackIndex: number; hasMixer: boolean }) {
   const name = `track ${trackIndex + 1}`
   const title = `Track ${trackIndex + 1}`
   const isSelected = usePracticeStatus(
     ({ selectedTrackIndex }) => selectedTrackIndex === trackIndex
   )
+  const hasShortTitle = useWindowDimensions().width < FULL_TITLE_WINDOW_WIDTH
   const mix = useSetting(LOOP_MIXES)[trackIndex]
   const changeMix = (changes: Partial<LoopMix>) => runAction(() => setLoopMix(trackIndex, changes))
 
@@ -35,7 +39,7 @@ export function TrackLane({ trackIndex, hasMixer }: { trackIndex: number; hasMix
       role="group"
       aria-label={title}
       className={mergeClasses(
-        'flex-row flex-wrap gap-x-4 gap-y-1 px-3 pb-1 pt-3',
+        'flex-row flex-wrap gap-x-4 gap-y-1 px-3 pb-1 pt-3 narrow:px-2',
         isSelected && 'border-primary'
       )}>
       <View className="shrink grow-[8] basis-80 flex-row items-center gap-3 wide:pb-2">
@@ -49,8 +53,8 @@ export function TrackLane({ trackIndex, hasMixer }: { trackIndex: number; hasMix
             aria-label={`Give ${name} the foot switch`}
             aria-pressed={isSelected}
             onPress={() => runPracticeAction(PracticeAction.SelectLoop, trackIndex)}
-            className="min-h-11 grow select-none flex-row items-center gap-1.5 rounded-lg active:opacity-70">
-            <Text variant="strong">{title}</Text>
+            className="min-h-11 min-w-11 grow select-none flex-row items-center gap-1.5 rounded-lg active:opacity-70">
+            <Text variant="strong">{hasShortTitle ? trackIndex + 1 : title}</Text>
             {isSelected && <Icon as={Footprints} size={16} color="primary" />}
           </Pressable>
           <IconButton

@@ -8,7 +8,7 @@ import { PRO_FEATURE_DETAILS } from '@/components/pro/pro-features'
 import { Button } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
 import { useKeyboardShortcuts } from '@/lib/use-keyboard-shortcuts'
-import { useIsWide } from '@/lib/use-layout'
+import { useIsShort, useIsWide } from '@/lib/use-layout'
 import { DrumsCard } from './drums-card'
 import { MetronomeCard } from './metronome-card'
 import { RhythmSwitch } from './rhythm-switches'
@@ -26,6 +26,9 @@ const PRO_LINKS = [
 export function PracticeScreen() {
   const isWide = useIsWide()
   const hasColumns = useWindowDimensions().width >= COLUMN_LAYOUT_WIDTH
+  // A phone in landscape shows only the first row, which must be the switches.
+  const isShort = useIsShort()
+  const hasHeaderLinks = hasColumns || (isWide && isShort)
   useKeyboardShortcuts({
     l: () => runPracticeAction(PracticeAction.PressLoopSwitch, 0),
     d: () => runPracticeAction(PracticeAction.ToggleDrums),
@@ -40,11 +43,11 @@ export function PracticeScreen() {
       variant="secondary"
       icon={PRO_FEATURE_DETAILS[feature].icon}
       label={label}
-      className={hasColumns ? undefined : 'shrink grow px-2'}
+      className={hasHeaderLinks ? undefined : 'shrink grow px-2'}
       onPress={() => router.navigate(path)}
     />
   ))
-  const switchSize = isWide ? 88 : 60
+  const switchSize = isWide && !isShort ? 88 : 60
   const switches = (
     <View className="flex-row gap-2 wide:gap-4">
       <LoopSwitch trackIndex={0} name="loop" title="Looper" size={switchSize} />
@@ -58,16 +61,17 @@ export function PracticeScreen() {
       title="Practice"
       width="full"
       // The switches act on touch, so on a phone they stay out of the area that a thumb scrolls.
-      footer={!isWide && switches}
+      footer={!isWide && !isShort && switches}
       actions={
         <>
-          {hasColumns && links}
+          {hasHeaderLinks && links}
           <MuteButton />
         </>
       }>
-      {!hasColumns && <View className="flex-row gap-2">{links}</View>}
+      {isShort && switches}
+      {!hasHeaderLinks && <View className="flex-row gap-2">{links}</View>}
       <TempoPanel />
-      {isWide && switches}
+      {isWide && !isShort && switches}
       <View className={hasColumns ? 'flex-row gap-4' : 'gap-4'}>
         {Object.entries(CARDS).map(([name, PracticeCard]) => (
           <View key={name} className={hasColumns ? 'flex-1' : undefined}>

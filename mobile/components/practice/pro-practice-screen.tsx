@@ -3,20 +3,21 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { MuteButton } from '@/components/audio/mute-button'
 import { ProGate } from '@/components/pro/pro-gate'
-import { Screen } from '@/components/ui/screen'
+import { Screen, type ScreenProps } from '@/components/ui/screen'
 import { useIsPro } from '@/stores/pro'
 
-interface ProPracticeScreenProps {
+interface ProPracticeScreenProps extends Pick<ScreenProps, 'footer' | 'scrollResetKey'> {
   feature: ProFeature
   main: ReactNode
   /** Beside `main` where there is room, and under it otherwise. */
   side?: ReactNode
 }
 
-export function ProPracticeScreen({ feature, main, side }: ProPracticeScreenProps) {
+export function ProPracticeScreen({ feature, main, side, ...screenProps }: ProPracticeScreenProps) {
   return (
     <Screen
       title={PRO_FEATURES[feature]}
+      {...screenProps}
       hasBackButton
       width="full"
       actions={useIsPro() && <MuteButton />}>

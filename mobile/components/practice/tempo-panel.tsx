@@ -60,7 +60,7 @@ export function TempoPanel() {
             <Text
               variant="reading"
               allowFontScaling={false}
-              className="text-[52px] leading-[60px] tracking-tighter">
+              className="text-[52px] leading-[60px] tracking-tighter narrow:text-[42px]">
               {formatTempo(tempoBpm)}
             </Text>
             <Text variant="label">{SOURCE_CAPTIONS[source]}</Text>

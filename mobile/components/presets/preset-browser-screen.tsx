@@ -1,4 +1,5 @@
 import { searchPresets } from '@tonekiln/rig/presets/preset-search'
+import { useLocalSearchParams } from 'expo-router'
 import FileDown from 'lucide-react-native/icons/file-down'
 import Plus from 'lucide-react-native/icons/plus'
 import { useMemo, useState } from 'react'
@@ -10,7 +11,7 @@ import { IconButton } from '@/components/ui/icon-button'
 import { Screen } from '@/components/ui/screen'
 import { SearchField } from '@/components/ui/search-field'
 import { runAction } from '@/lib/run-action'
-import { useIsWide } from '@/lib/use-layout'
+import { useIsNarrow, useIsWide } from '@/lib/use-layout'
 import { useStableCallback } from '@/lib/use-stable-callback'
 import { useEditorStore } from '@/stores/editor'
 import { useBankContents } from '@/stores/preset-queries'
@@ -20,13 +21,16 @@ import { importPresetFiles, pickAndImportPresets } from './preset-actions'
 import { NoFavorites, NoMatches, NoPresets } from './preset-empty-states'
 import { BankPresetList, PresetList } from './preset-list'
 
+/** `/presets?dialog=new` opens on the starting points. */
 export function PresetBrowserScreen() {
+  const { dialog } = useLocalSearchParams<{ dialog?: string }>()
   const groups = useBankContents()
   const [query, setQuery] = useState('')
   const [bankId, setBankId] = useState(() => useEditorStore.getState().preset.bankId)
   const [showsFavorites, setShowsFavorites] = useState(false)
-  const [isCreating, setIsCreating] = useState(false)
+  const [isCreating, setIsCreating] = useState(dialog === 'new')
   const isWide = useIsWide()
+  const isNarrow = useIsNarrow()
 
   const allPresets = useMemo(() => groups.flatMap(({ presets }) => presets), [groups])
   const favorites = useMemo(() => allPresets.filter(({ favorite }) => favorite), [allPresets])
@@ -52,6 +56,7 @@ export function PresetBrowserScreen() {
 
   const BankNavigation = isWide ? BankSidebar : BankBar
   const ImportButton = isWide ? Button : IconButton
+  const NewButton = isNarrow ? IconButton : Button
   return (
     <Screen
       title="Presets"
@@ -65,7 +70,12 @@ export function PresetBrowserScreen() {
             label="Import preset"
             onPress={() => runAction(() => pickAndImportPresets(bank.id))}
           />
-          <Button icon={Plus} label="New preset" onPress={() => setIsCreating(true)} />
+          <NewButton
+            variant="primary"
+            icon={Plus}
+            label="New preset"
+            onPress={() => setIsCreating(true)}
+          />
         </>
       }>
       <UnreadableNotice kind="preset" noun="preset" />

@@ -30,7 +30,7 @@ export function GigCheckButton({ setlist }: { setlist: Setlist }) {
         icon={ClipboardCheck}
         label="Gig check"
         variant="secondary"
-        className="grow"
+        className="grow px-2"
         onPress={startRun}
       />
       <Dialog

@@ -57,7 +57,7 @@ export function SetlistScreen({ setlist }: { setlist: Setlist }) {
             <Button
               icon={Gauge}
               label="Level presets"
-              className="grow"
+              className="grow px-2"
               variant="secondary"
               onPress={() =>
                 router.navigate({ pathname: '/levelling', params: { setlistId: setlist.id } })

@@ -12,7 +12,8 @@ import { runAction } from '@/lib/run-action'
 import { promptForValue, showActionMenu } from '@/stores/dialogs'
 import { listRecords, useRecord } from '@/stores/records'
 import { getSongTitle, playSong } from '@/stores/setlists/playback'
-import { removeSong, updateSong } from '@/stores/setlists/setlists'
+import { insertSong, removeSong, updateSong } from '@/stores/setlists/setlists'
+import { showToast } from '@/stores/toasts'
 
 interface SongRowProps {
   setlist: Setlist
@@ -39,7 +40,7 @@ export function SongRow({ setlist, index, isPlaying, onChangePreset }: SongRowPr
       label: 'Remove',
       icon: Trash,
       isDestructive: true,
-      onSelect: () => removeSong(setlist.id, item.id),
+      onSelect: () => removeWithUndo(setlist, index),
     },
   ]
 
@@ -67,6 +68,14 @@ export function SongRow({ setlist, index, isPlaying, onChangePreset }: SongRowPr
       }
     />
   )
+}
+
+async function removeWithUndo(setlist: Setlist, index: number): Promise<void> {
+  const item = setlist.items[index]
+  await removeSong(setlist.id, item.id)
+  showToast(`Removed "${getSongTitle(item)}"`, {
+    action: { label: 'Undo', onPress: () => insertSong(setlist.id, item, index) },
+  })
 }
 
 async function promptTitle(setlist: Setlist, item: SetlistItem): Promise<void> {

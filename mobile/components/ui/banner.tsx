@@ -57,7 +57,12 @@ export function Banner(props: BannerProps) {
           {description !== undefined && <Text variant="muted">{description}</Text>}
         </View>
         {action && (
-          <Button variant="secondary" label={action.label} onPress={() => action.onPress()} />
+          <Button
+            variant="secondary"
+            className="my-0.5"
+            label={action.label}
+            onPress={() => action.onPress()}
+          />
         )}
       </View>
       {onDismiss && (

@@ -71,7 +71,7 @@ function DialogSurface(props: DialogProps) {
             isWide ? 'rounded-2xl border' : 'rounded-t-2xl border-t'
           )}>
           <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
-            <Text variant="heading" numberOfLines={2} className="flex-1">
+            <Text variant="heading" numberOfLines={2} className="min-w-0 flex-1">
               {title}
             </Text>
             <IconButton icon={X} label="Close" color="muted-foreground" onPress={() => onClose()} />

@@ -8,6 +8,7 @@ import { Text } from './text'
 
 interface ListRowProps {
   title: string
+  titleLineCount?: 1 | 2
   subtitle?: string
   /** Rendered under the title and the subtitle. */
   detail?: ReactNode
@@ -30,7 +31,7 @@ export function ListRow(props: ListRowProps) {
       {leading}
       {icon && <Icon as={icon} color={isSelected ? 'primary' : 'muted-foreground'} />}
       <View className="flex-1">
-        <Text numberOfLines={1} className="font-medium">
+        <Text numberOfLines={props.titleLineCount ?? 1} className="font-medium">
           {title}
         </Text>
         {subtitle !== undefined && (

@@ -1,6 +1,6 @@
 import { router } from 'expo-router'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
-import { useRef, type ReactNode } from 'react'
+import { useEffect, useRef, type ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { mergeClasses } from '@/lib/merge-classes'
 import { IconButton } from './icon-button'
@@ -8,7 +8,7 @@ import { SafeArea } from './safe-area'
 import { Text } from './text'
 import { EdgeScrollerContext, useEdgeScroller } from './use-edge-scroller'
 
-interface ScreenProps {
+export interface ScreenProps {
   title: string
   subtitle?: string
   hasBackButton?: boolean
@@ -16,9 +16,13 @@ interface ScreenProps {
   footer?: ReactNode
   /** False for a screen that brings its own list. */
   isScrollable?: boolean
+  /** The body returns to its top when this changes. */
+  scrollResetKey?: string
   width?: keyof typeof WIDTH_CLASSES
   children?: ReactNode
 }
+
+type ScrollingBodyProps = Pick<ScreenProps, 'scrollResetKey' | 'children'> & { className: string }
 
 const WIDTH_CLASSES = { narrow: 'max-w-[520px]', regular: 'max-w-[840px]', full: '' }
 
@@ -29,6 +33,7 @@ export function Screen({
   actions,
   footer,
   isScrollable = true,
+  scrollResetKey,
   width = 'regular',
   children,
 }: ScreenProps) {
@@ -37,12 +42,18 @@ export function Screen({
     <SafeArea>
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         <View
-          className={mergeClasses(columnClasses, 'min-h-[68px] flex-row items-center gap-2 py-2')}>
+          className={mergeClasses(
+            columnClasses,
+            'min-h-[68px] flex-row flex-wrap content-center items-center justify-end gap-2 py-2'
+          )}>
           {hasBackButton && (
             <IconButton icon={ArrowLeft} label="Back" className="-ml-2" onPress={goBack} />
           )}
-          <View className="flex-1">
-            <Text variant="title" numberOfLines={2}>
+          <View className="shrink grow basis-20">
+            <Text
+              variant="title"
+              numberOfLines={2}
+              className="narrow:text-[21px] narrow:leading-[28px]">
               {title}
             </Text>
             {subtitle !== undefined && <Text variant="muted">{subtitle}</Text>}
@@ -50,7 +61,9 @@ export function Screen({
           {actions}
         </View>
         {isScrollable ? (
-          <ScrollingBody className={mergeClasses(columnClasses, 'grow gap-4 pb-6 pt-1')}>
+          <ScrollingBody
+            scrollResetKey={scrollResetKey}
+            className={mergeClasses(columnClasses, 'grow gap-4 pb-6 pt-1')}>
             {children}
           </ScrollingBody>
         ) : (
@@ -72,11 +85,14 @@ export function goBack(): void {
   else router.replace('/')
 }
 
-function ScrollingBody({ className, children }: { className: string; children: ReactNode }) {
+function ScrollingBody({ scrollResetKey, className, children }: ScrollingBodyProps) {
   const scrollViewRef = useRef<ScrollView>(null)
   const { scroller, viewportRef, scrollProps } = useEdgeScroller((y) =>
     scrollViewRef.current?.scrollTo({ y, animated: false })
   )
+  useEffect(() => {
+    if (scrollResetKey !== undefined) scrollViewRef.current?.scrollTo({ y: 0 })
+  }, [scrollResetKey])
   return (
     <View ref={viewportRef} collapsable={false} className="flex-1">
       <ScrollView

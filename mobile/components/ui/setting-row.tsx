@@ -18,7 +18,11 @@ export function SettingRow({ label, description, children, className }: SettingR
         'min-h-11 flex-row flex-wrap content-center items-center gap-x-4 gap-y-2',
         className
       )}>
-      <View className="shrink grow basis-40">
+      <View
+        className={mergeClasses(
+          'shrink grow',
+          description === undefined ? 'basis-24' : 'basis-40'
+        )}>
         <Text className="font-medium">{label}</Text>
         {description !== undefined && <Text variant="muted">{description}</Text>}
       </View>

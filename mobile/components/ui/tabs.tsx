@@ -29,7 +29,7 @@ export function Tabs<Value extends string>({
             key={tab.value}
             value={tab.value}
             className={mergeClasses(
-              '-mb-px min-h-11 select-none justify-center border-b-2 px-3 active:opacity-70',
+              '-mb-px min-h-11 select-none justify-center border-b-2 px-3 active:opacity-70 narrow:px-2',
               tab.value === value ? 'border-primary' : 'border-transparent'
             )}>
             <Text

@@ -5,6 +5,7 @@ import { runAction } from '@/lib/run-action'
 import { useIsWide } from '@/lib/use-layout'
 import { dismissToast, useToastStore, type Toast } from '@/stores/toasts'
 import { Banner } from './banner'
+import { useHasModal } from './modal'
 import { SlideIn } from './slide-in'
 
 const SHORT_TIMEOUT_MS = 4000
@@ -26,9 +27,12 @@ const styles = StyleSheet.create({
 
 export function ToastHost() {
   const toasts = useToastStore((state) => state.toasts)
-  const bottom = useSafeAreaInsets().bottom + (useIsWide() ? WINDOW_MARGIN : TAB_BAR_CLEARANCE)
+  const insets = useSafeAreaInsets()
+  const bottom = insets.bottom + (useIsWide() ? WINDOW_MARGIN : TAB_BAR_CLEARANCE)
+  // A dialog has its buttons at the bottom.
+  const position = useHasModal() ? { top: insets.top + WINDOW_MARGIN } : { bottom }
   return (
-    <View style={[styles.stack, { bottom }]}>
+    <View style={[styles.stack, position]}>
       {toasts.map((toast) => (
         <ToastCard key={toast.id} toast={toast} />
       ))}

@@ -7,7 +7,8 @@ import type { SharedValue } from 'react-native-reanimated'
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
 import { formatDuration } from '@/lib/format-duration'
-import { useMeasuredSize } from '@/lib/use-layout'
+import { mergeClasses } from '@/lib/merge-classes'
+import { useIsShort, useMeasuredSize } from '@/lib/use-layout'
 import { useColors } from '@/theme/theme-scope'
 import { Playhead } from './playhead'
 import { TimeHandle } from './time-handle'
@@ -48,6 +49,7 @@ export function WaveformEditor(props: WaveformEditorProps) {
   const { markers = [], playheadSeconds, onRegionChange, onMarkerMove, onChangeEnd } = props
   const colors = useColors()
   const [size, handleLayout] = useMeasuredSize()
+  const heightClasses = useIsShort() ? 'h-20' : 'h-28 wide:h-44'
   const { view, gesture, zoomAtPlayhead } = useWaveformView({ ...props, width: size.width })
   const handleProps = { view, viewWidth: size.width, onChangeEnd }
   const getX = (seconds: number) => clamp(getViewFraction(view, seconds), -0.1, 1.1) * size.width
@@ -72,7 +74,10 @@ export function WaveformEditor(props: WaveformEditorProps) {
         <View
           collapsable={false}
           onLayout={handleLayout}
-          className="h-28 cursor-pointer justify-center overflow-hidden rounded-sm bg-muted wide:h-44">
+          className={mergeClasses(
+            'cursor-pointer justify-center overflow-hidden rounded-sm bg-muted',
+            heightClasses
+          )}>
           {region && (
             <View
               className="absolute inset-y-0 border-x-2 border-primary bg-primary/15"

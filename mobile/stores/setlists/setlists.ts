@@ -22,7 +22,7 @@ export function saveSetlistName(setlistId: string, name: string): Promise<void> 
 }
 
 export function addSong(setlistId: string, presetId: string): Promise<void> {
-  return updateItems(setlistId, (items) => [...items, { id: createId(), presetId }])
+  return insertSong(setlistId, { id: createId(), presetId }, Infinity)
 }
 
 export function updateSong(
@@ -41,6 +41,10 @@ export function moveSong(setlistId: string, fromIndex: number, toIndex: number):
 
 export function removeSong(setlistId: string, itemId: string): Promise<void> {
   return updateItems(setlistId, (items) => items.filter(({ id }) => id !== itemId))
+}
+
+export function insertSong(setlistId: string, item: SetlistItem, index: number): Promise<void> {
+  return updateItems(setlistId, (items) => [...items.slice(0, index), item, ...items.slice(index)])
 }
 
 function updateItems(setlistId: string, edit: ItemsEdit): Promise<void> {

@@ -17,7 +17,14 @@ import {
   startSetlist,
   stepSong,
 } from '@/stores/setlists/playback'
-import { addSetlist, addSong, moveSong, updateSong } from '@/stores/setlists/setlists'
+import {
+  addSetlist,
+  addSong,
+  insertSong,
+  moveSong,
+  removeSong,
+  updateSong,
+} from '@/stores/setlists/setlists'
 
 const NEXT_SONG = [CONTROL_CHANGE, 111, 127]
 
@@ -68,6 +75,13 @@ describe('a setlist', () => {
     expect(useTrackSelection.getState().selectedId).toBe(backingTrackId)
     await stepSong(1)
     expect(useTrackSelection.getState().selectedId).toBeUndefined()
+  })
+
+  test('gets a removed song back at its index', async () => {
+    const { setlist } = await startGig()
+    await removeSong(setlist.id, setlist.items[1].id)
+    await insertSong(setlist.id, setlist.items[1], 1)
+    expect(getRecord('setlist', setlist.id).items).toEqual(setlist.items)
   })
 
   test('goes on after a restart', async () => {

@@ -9,7 +9,7 @@ import { editPreset } from './edit-preset'
 /** Appends a copy of the active scene and selects it. */
 export function addScene(preset: Preset): Preset {
   return editPreset(preset, (draft) => {
-    const name = `Scene ${preset.scenes.length + 1}`
+    const name = getDefaultName(preset.scenes.length + 1)
     draft.scenes.push({ id: createId(), name, overrides: getActiveScene(preset).overrides })
     draft.activeScene = draft.scenes.length
   })
@@ -29,11 +29,20 @@ export function copyScene(preset: Preset, sourceIndex: number, destinationIndex:
   })
 }
 
+/** Later scenes that still have their default names are renumbered. */
 export function removeScene(preset: Preset, sceneIndex: number): Preset {
   if (preset.scenes.length === 1) throw new UserError('A preset keeps at least one scene.')
   return editPreset(preset, (draft) => {
     const [removed] = draft.scenes.splice(sceneIndex - 1, 1)
+    for (const [offset, scene] of draft.scenes.slice(sceneIndex - 1).entries()) {
+      const newIndex = sceneIndex + offset
+      if (scene.name === getDefaultName(newIndex + 1)) scene.name = getDefaultName(newIndex)
+    }
     draft.tileOrder = draft.tileOrder.filter((id) => id !== removed.id)
     if (draft.activeScene >= sceneIndex) draft.activeScene = Math.max(1, draft.activeScene - 1)
   })
+}
+
+function getDefaultName(sceneIndex: number): string {
+  return `Scene ${sceneIndex}`
 }

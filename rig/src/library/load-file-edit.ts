@@ -5,7 +5,7 @@ import { createBlock } from '../model/defaults'
 import { createFileReference, type ModelFile } from '../model/library'
 import { getPathLayout, type BlockLocation } from '../model/path-layout'
 import type { Block, Preset } from '../model/preset'
-import { getPath, listBlocks } from '../model/preset-queries'
+import { findBlock, getPath, listBlocks } from '../model/preset-queries'
 
 export function getFileBlockDefinition({ kind }: ModelFile) {
   return getBlockDefinition(kind === 'ir' ? 'cab' : 'amp')
@@ -19,6 +19,13 @@ export function loadFileIntoPreset(preset: Preset, file: ModelFile): Preset {
   const block = createBlock(type)
   const withBlock = addBlock(preset, block, findInsertLocation(preset), { isPro: false })
   return setBlockFile(withBlock, block.id, createFileReference(file))
+}
+
+/** As `loadFileIntoPreset`, but prefers the block `blockId` if it exists and can play `file`. */
+export function loadFileIntoBlock(preset: Preset, file: ModelFile, blockId = ''): Preset {
+  return findBlock(preset, blockId)?.type === getFileBlockDefinition(file).type
+    ? setBlockFile(preset, blockId, createFileReference(file))
+    : loadFileIntoPreset(preset, file)
 }
 
 /** Before the first cab, delay or reverb in the last section of path A. */

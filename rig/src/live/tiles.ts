@@ -1,7 +1,7 @@
 import { editPreset } from '../edits/edit-preset'
 import { isRoutingBlock } from '../model/path-layout'
 import type { Block, Preset, Scene } from '../model/preset'
-import { listBlocks } from '../model/preset-queries'
+import { getActiveScene, listBlocks } from '../model/preset-queries'
 import { moveItem } from '../move-item'
 
 export const LIVE_LAYOUTS = ['scene', 'stomp', 'hybrid'] as const
@@ -25,6 +25,13 @@ export function listTiles(preset: Preset, layout: LiveLayout): Tile[] {
   const scenes = filterKind('scene').slice(0, HYBRID_SCENE_COUNT)
   const shownTiles = [...scenes, ...filterKind('stomp')].slice(0, HYBRID_TILE_COUNT)
   return tiles.filter((tile) => shownTiles.includes(tile))
+}
+
+/** The active scene, if the preset has others and `layout` gives it no tile. */
+export function findHiddenScene(preset: Preset, layout: LiveLayout): Scene | undefined {
+  if (preset.scenes.length === 1) return undefined
+  const scene = getActiveScene(preset)
+  return listTiles(preset, layout).some(({ id }) => id === scene.id) ? undefined : scene
 }
 
 export function moveTile(preset: Preset, layout: LiveLayout, fromIndex: number, toIndex: number) {

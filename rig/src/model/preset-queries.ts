@@ -14,7 +14,7 @@ export function getPath(preset: Preset, label: PathLabel): Path {
 }
 
 export function listBlocks(preset: Preset): Block[] {
-  return preset.paths.flatMap((path) => path.blocks)
+  return [...preset.paths[0].blocks, ...preset.paths[1].blocks]
 }
 
 export function findBlock(preset: Preset, blockId: string): Block | undefined {
@@ -44,7 +44,7 @@ export function getActiveScene(preset: Preset): Scene {
 }
 
 /** What the block sounds like in `scene`, with a value for every parameter. */
-export function resolveBlockState(block: Block, scene: Scene): BlockState {
+export function resolveBlockState(block: Block, scene: Pick<Scene, 'overrides'>): BlockState {
   const override = scene.overrides[block.id]
   return {
     bypassed: override?.bypassed ?? block.bypassed,
@@ -61,10 +61,17 @@ export function usesFile(block: Block, params: ParameterValues): boolean {
   return getBlockDefinition(block.type).fileKind !== undefined && !params[VOICING_PARAMETER_ID]
 }
 
-/** The name of the plug-in, file or voicing that the block plays, if it has one. */
-export function getBlockSubtitle(block: Block, params: ParameterValues): string | undefined {
+/**
+ * The name of the plug-in, file or voicing that the block plays, if it has one. `fileName` defaults
+ * to the name that the file had when the block got it.
+ */
+export function getBlockSubtitle(
+  block: Block,
+  params: ParameterValues,
+  fileName = block.file?.name
+): string | undefined {
   if (block.plugin) return block.plugin.name
-  if (usesFile(block, params)) return block.file?.name
+  if (usesFile(block, params)) return fileName
   return findSelectedOption(getBlockDefinition(block.type), params, VOICING_PARAMETER_ID)?.label
 }
 

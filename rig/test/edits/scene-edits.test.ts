@@ -13,6 +13,12 @@ test('a shared parameter changes in every scene', () => {
   expect(listPositions(setParameters(twoScenes, blockId, { position: 40 }))).toEqual([40, 40])
 })
 
+test('removing a scene renumbers the default names after it, and no other name', () => {
+  const fourScenes = renameScene(addScene(addScene(twoScenes)), 3, 'Solo')
+  const names = removeScene(fourScenes, 2).scenes.map(({ name }) => name)
+  expect(names).toEqual(['Scene 1', 'Solo', 'Scene 3'])
+})
+
 test('a per-scene parameter changes in the active scene only', () => {
   expect(listPositions(quietSecondScene)).toEqual([100, 40])
 })
