@@ -46,7 +46,7 @@ function startsClause(token: Token, current: Token[], following: Token[]): boole
   const isComplete = current.some(isTopic) && hasRole(current, ...PREDICATE_ROLES, 'description')
   if (!isComplete || !following.some(isTopic))
     return startsParticleClause(token, current, following)
-  if (token.role === 'purpose') return true
+  if (isRole(token, 'purpose', 'condition')) return true
   if (hasPhrase([token], 'for', 'to'))
     return hasRole(following, 'description') || hasRole(current, 'replace')
   // In "the long reverb is too loud", the predicate is still to come.
@@ -99,7 +99,7 @@ function isAside(clause: Token[], index: number): boolean {
   const [first, second] = clause.filter((token) => !isBoundary(token) && token.role !== 'definite')
   if (first.role === 'bystander' && isRole(second, 'statement')) return true
   if (first.phrase === 'than') return true
-  const isPurpose = first.role === 'purpose' || hasPhrase([first], 'for', 'to')
+  const isPurpose = isRole(first, 'purpose', 'condition') || hasPhrase([first], 'for', 'to')
   return (
     index > 0 && isPurpose && !hasRole(clause, 'wish', ...DIRECTION_ROLES) && !hasEffect(clause)
   )

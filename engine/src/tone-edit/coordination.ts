@@ -12,6 +12,7 @@ import {
   type Token,
 } from './tokens'
 
+const AMOUNT_ROLES: Role[] = ['size', 'indefinite']
 const NEUTRAL_ROLES: Role[] = ['filler', 'definite', 'preposition', 'context', 'quantity']
 
 /** "Less bass and treble" and "the delay and reverb are too loud" say one thing about two topics. */
@@ -44,7 +45,10 @@ function takesNextPredicate(clause: Token[], next: Token[]): boolean {
 function takesPreviousPredicate(clause: Token[], previous: Token[]): boolean {
   // In "less gain and some reverb", the amount opens a request of its own.
   const opening = clause.slice(0, clause.findIndex(isTopic))
-  if (!hasOnlyRoles(clause, 'subject', 'description', 'size') || hasRole(opening, 'size'))
+  if (
+    !hasOnlyRoles(clause, 'subject', 'description', ...AMOUNT_ROLES) ||
+    hasRole(opening, ...AMOUNT_ROLES)
+  )
     return false
   if (hasForm(clause, 'comparative', 'verb')) return false
   if (selectTokens(clause, 'quantity').some(({ isSigned }) => isSigned)) return false

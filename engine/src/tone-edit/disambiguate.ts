@@ -78,7 +78,7 @@ function readZoneName(token: Token, before: Token[], after: Token[]): Token | un
   const isNoun =
     hasRole(before, 'raise', 'lower', 'less', 'enough') ||
     hasPhrase(before, 'too much') ||
-    isRole(after[0], 'description')
+    isRole(after[0], 'description', 'raise')
   const { text, phrase } = token
   return isNoun
     ? { role: 'subject', quality: phrase === 'low' ? 'lows' : 'highs', text, phrase }

@@ -75,8 +75,9 @@ export async function editSpectrum(
     }
   }
 
-  for (const goal of goals) await pursueGoal(goal, goal.controls)
-  for (const goal of goals) await pursueGoal(goal, goal.finalControls)
+  const sortedGoals = sortGoals(goals)
+  for (const goal of sortedGoals) await pursueGoal(goal, goal.controls)
+  for (const goal of sortedGoals) await pursueGoal(goal, goal.finalControls)
   const outcomes = goals.flatMap((goal) =>
     describeGoal(goal, measureChange(current.spectrumDb, goal))
   )
@@ -84,18 +85,20 @@ export async function editSpectrum(
 }
 
 /** Side effects come first and limits last, so that later goals correct what earlier ones disturb. */
-function listGoals(intents: Intent[]): Goal[] {
+function sortGoals(goals: Goal[]): Goal[] {
   const getRank = ({ isImplied, changeDb }: Goal) => Number(!isImplied) + Number(changeDb === 0)
-  return intents
-    .flatMap((intent) => {
-      if (intent.kind === 'filter') return createFilterGoal(intent)
-      if (!isZone(intent.quality)) return []
-      const zone = ZONES[intent.quality]
-      return intent.kind === 'adjust'
-        ? createZoneGoal(zone, intent.amount * DECIBELS_PER_AMOUNT, intent.isImplied)
-        : createZoneGoal(zone, 0)
-    })
-    .sort((first, second) => getRank(first) - getRank(second))
+  return [...goals].sort((first, second) => getRank(first) - getRank(second))
+}
+
+function listGoals(intents: Intent[]): Goal[] {
+  return intents.flatMap((intent) => {
+    if (intent.kind === 'filter') return createFilterGoal(intent)
+    if (!isZone(intent.quality)) return []
+    const zone = ZONES[intent.quality]
+    return intent.kind === 'adjust'
+      ? createZoneGoal(zone, intent.amount * DECIBELS_PER_AMOUNT, intent.isImplied)
+      : createZoneGoal(zone, 0)
+  })
 }
 
 /**

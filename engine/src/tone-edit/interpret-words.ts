@@ -83,6 +83,9 @@ function interpretMoves(moves: Moves, polarity: Polarity, size: number): Intent[
   return listMoves(moves).flatMap(([quality, weight]): Intent[] => {
     const isImplied = Math.abs(weight) < 1
     if (polarity === 'keep') return isImplied ? [] : [{ kind: 'keep', quality }]
+    // "Completely dry" asks for none of the effect.
+    if (polarity === 'more' && weight * size < -REMOVAL_AMOUNT && !isImplied && isEffect(quality))
+      return [{ kind: 'remove', quality }]
     const amount = weight * size * (polarity === 'more' ? 1 : -1)
     return [{ kind: 'adjust', quality, amount, isImplied }]
   })

@@ -7,7 +7,7 @@ import { interpretWords } from './interpret-words'
 import { mergeIntents } from './merge-intents'
 import { readPolarity } from './polarity'
 import { tokenizeRequest, type Correction } from './tokenize'
-import { COMPLAINT_ROLES, DIRECTION_ROLES, hasRole, isTopic, type Token } from './tokens'
+import { COMPLAINT_ROLES, DIRECTION_ROLES, hasPhrase, hasRole, isTopic, type Token } from './tokens'
 
 export interface ParsedRequest {
   intents: Intent[]
@@ -59,11 +59,13 @@ function interpretClause(tokens: Token[], hasOtherClauses: boolean): Intent[] {
   )
 }
 
-/** "Gain at 30%" and "bass to 7" name a value that no single control holds, and no direction. */
+/** "Gain at 30%" and "bass to 7" name a value that no single control holds, and no direction. "3 dB of bass" has one. */
 function namesKnobPosition(tokens: Token[]): boolean {
   const hasUnsignedNumber = tokens.some((token) => token.role === 'quantity' && !token.isSigned)
   return (
-    hasUnsignedNumber && !hasRole(tokens, ...DIRECTION_ROLES, ...COMPLAINT_ROLES, 'description')
+    hasUnsignedNumber &&
+    !hasPhrase(tokens, 'of') &&
+    !hasRole(tokens, ...DIRECTION_ROLES, ...COMPLAINT_ROLES, 'description')
   )
 }
 

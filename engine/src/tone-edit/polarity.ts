@@ -64,7 +64,9 @@ export function readStatedPolarity(
 
 /** Whether the clause reports how it sounds now. In "make it so it's warm", the wish comes first. */
 export function isStatement(tokens: Token[]): boolean {
-  const first = tokens.find((token) => isRole(token, 'wish', 'adjust', 'statement', 'resemblance'))
+  const first = tokens.find((token) =>
+    isRole(token, 'wish', 'adjust', 'purpose', 'statement', 'resemblance')
+  )
   return isRole(first, 'statement', 'resemblance')
 }
 
@@ -105,7 +107,7 @@ function inferPolarity(tokens: Token[]): Polarity | undefined {
   if (selectTokens(tokens, 'quantity').some(({ isSigned }) => isSigned)) return 'more'
   if (hasRole(tokens, 'remedy')) return hasRole(tokens, 'description') ? 'less' : undefined
   if (isStatement(tokens)) return inferStatementPolarity(tokens)
-  const isWish = hasRole(tokens, 'wish', 'adjust', 'change')
+  const isWish = hasRole(tokens, 'wish', 'adjust', 'change', 'purpose')
   const asksForSome = hasRole(tokens, 'indefinite', 'size') && !hasRole(tokens, 'definite')
   if (hasFault(tokens))
     return isWish && (hasForm(tokens, 'adjective') || asksForSome) ? 'more' : 'less'

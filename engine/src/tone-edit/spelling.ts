@@ -20,7 +20,7 @@ const MIN_TWO_EDIT_LENGTH = 9
 const MIN_RARE_TARGET_LENGTH = 8
 const MIN_TRANSPOSED_LENGTH = 4
 const MIN_STEM_LENGTH = 3
-const GRAMMAR_SUFFIXES = ['s', 'es', 'ing']
+const GRAMMAR_SUFFIXES = ['s', 'es', 'ing', 'in']
 
 const KNOWN_WORDS = new Set([...LEXICON.keys()].flatMap((phrase) => phrase.split(' ')))
 const GRAMMAR_WORDS = new Set(GRAMMAR_ENTRIES.map(([phrase]) => phrase))

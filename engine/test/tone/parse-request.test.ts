@@ -60,6 +60,8 @@ describe('sentences', () => {
     ["love the delay but it's too loud", '-delay'],
     ['swap the delay for reverb', 'remove:delay +reverb'],
     ['a hall instead of the spring', 'enable:reverb'],
+    ['do something so it sounds wide', '+width'],
+    ['cut the bass and the treble a little', '-lows -highs'],
     ['a rock crunch, less distortion', '-gain'],
   ])('the clauses of "%s" read as "%s"', (text, expected) => {
     expect(summarizeRequest(text)).toBe(expected)
@@ -95,6 +97,8 @@ describe('sentences', () => {
     ['thin it out', '-lows -lowMids'],
     ['tone down the distortion', '-gain'],
     ['slow the tremolo down', '-speed'],
+    ['tighten up flabby bass', '-lows'],
+    ['bone dry', 'remove:ambience'],
     ['to bright', '-highs'],
     ['add a light overdrive', '+gain'],
     ['add distortion to the bass', '+gain'],
@@ -119,6 +123,7 @@ describe('sentences', () => {
     ['cut 400', { shape: 'bell', frequency: 400 }],
     ['boost 2-4k', { frequency: 2800 }],
     ['take three decibels off the bass', { quality: 'lows', amount: -1 }],
+    ['a solo boost of 3 dB', { quality: 'volume', amount: 1 }],
     ['down 6 dB', { quality: 'volume', amount: -2 }],
     ['tremolo at 6 Hz', { quality: 'tremolo', values: { rate: 6 } }],
     ['add a delay, 300 ms, 30% mix', { values: { time: 300, mix: 30 } }],

@@ -20,7 +20,7 @@ const SPECTRUM_ROWS: DescriptionRow[] = [
   ],
   [
     { highs: 1, top: 0.8 },
-    `sparkly, shimmering, shimmery, shiny, glassy, glossy, crystalline, bell like
+    `sparkly, shimmering, shimmery, shiny, glassy, glossy, crystalline, bell like, piano like
     | sparkle, shimmer, shine, glass, gloss, crystal, glitter`,
   ],
   [
@@ -46,10 +46,14 @@ const SPECTRUM_ROWS: DescriptionRow[] = [
   ],
   [
     { mids: 1, lows: -0.4 },
-    'focused, middy, midrangey, throaty, vocal like, mid heavy, mid forward | focus, bark, mid hump | more vocal',
+    'focused, middy, midrangey, throaty, vocal like, mid heavy, mid forward | focus, bark, burp, throat, mid hump | more vocal, unscoop',
   ],
   [{ upperMids: -1, ambience: 0.7 }, '| | sit back, push it back, push me back, tuck'],
-  [{ mids: -1 }, 'scooped, scoopy, v shaped | v shape, smiley face | scoop', ['level', -1]],
+  [
+    { mids: -1 },
+    'scooped, scoopy, v shaped | v shape, smile, smiley, smiley face | scoop',
+    ['level', -1],
+  ],
   [{ lowMids: 1, mids: 0.4 }, 'woody, earthy, organic, chesty | wood, chest'],
   [
     { lowMids: 1, lows: 0.7 },
@@ -97,7 +101,7 @@ const DYNAMICS_ROWS: DescriptionRow[] = [
   [
     { compression: 1 },
     `compressed, squishy, consistent, steady, uniform | squish, sag, squeeze, glue, consistency, evenness
-    | compress, even out, even it out, even up, even the, even things out, more even, level out, level it out, level the`,
+    | compress, even out, even it out, even them out, even up, even the, even things out, more even, level out, level it out, level the`,
   ],
   [
     { compression: 1, gain: 0.5 },

@@ -29,7 +29,7 @@ const FAULT_ROWS: DescriptionRow[] = [
   [{ lowMids: 1, mids: 0.6 }, 'boxy, boxed in, cupped | cardboard, box, bucket, barrel'],
   [
     { mids: 1, upperMids: 0.4 },
-    'honky, nasal, nasally, quacky, squawky, pinched | honk, squawk, nose, have a cold, cocked wah',
+    'honky, nasal, nasally, quacky, squawky, pinched | honk, quack, squawk, nose, have a cold, cocked wah',
   ],
   [{ mids: -1, lowMids: -0.5 }, 'hollow, empty, sucked out', ['level', -1]],
   [
@@ -57,7 +57,7 @@ const FAULT_ROWS: DescriptionRow[] = [
   [
     { top: 1, highs: 0.5 },
     `fizzy, buzzy, raspy, scratchy, sizzly, fizzly, grainy, spitty, splashy, frizzy
-    | fizz, fizzle, sizzle, rasp, bees, wasp, hornet, mosquito, buzzsaw, bacon`,
+    | fizz, fizzle, sizzle, rasp, scratch, bees, wasp, hornet, mosquito, buzzsaw, bacon`,
   ],
   [{ top: 1, deEssing: -0.9 }, 'sibilant, essy | sibilance, esses, s sounds, ss'],
   [

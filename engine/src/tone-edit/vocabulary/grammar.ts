@@ -49,8 +49,8 @@ const CUE_PHRASES: Record<Cue, string> = {
     gets, getting, got, goes, went, became, becomes, being, still, makes, comes across, the room is`,
   resemblance: `sounds like, sounding like, i sound like, feels like, its like, sounds a bit like,
     sounds kinda like, sounds as if, sounds as though`,
-  purpose:
-    'so it, so its, so that, so i, so im, so they, so the, so my, when, whenever, until, if, than',
+  purpose: 'so it, so its, so that, so i, so im, so they, so the, so my, until',
+  condition: 'when, whenever, if, than',
   below: 'below, under, beneath',
   above: 'above, beyond, over, past',
   lowCut: 'low cut, high pass, hi pass, lo cut, hpf, rumble filter',
@@ -108,7 +108,7 @@ const SIZE_ROWS: [amount: number, phrases: string, isHedge?: boolean][] = [
   ],
   [
     SMALL_AMOUNT,
-    'slightly, slight, gently, subtly, lightly, mildly, a notch, dash, pinch, splash of, dab',
+    'slightly, slight, gently, subtly, lightly, mildly, a notch, dash, pinch, splash of, dab, on the edge of, on the verge of',
   ],
   [0.8, 'some, few, couple, moderate, moderately'],
   [1, 'rather, pretty, quite, fairly, awfully, terribly', true],

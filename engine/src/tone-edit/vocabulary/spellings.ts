@@ -59,6 +59,7 @@ export const SUFFIXES: [suffix: string, form?: Form][] = [
   ['s'],
   ['es'],
   ['ing', 'adjective'],
+  ['in', 'adjective'],
   ['ed', 'adjective'],
   ['y', 'adjective'],
   ['ey', 'adjective'],

@@ -107,7 +107,7 @@ const SUBJECT_ROWS: [Quality, phrases: string, NamedValues?][] = [
   ],
   [
     'pitch',
-    'doubler, doubling, doubled, double my, double track, double tracked, detune',
+    'doubler, doubling, doubled, double my, double it, double me, two guitars, double track, double tracked, detune',
     { voicing: 'doubler' },
   ],
 ]

@@ -51,6 +51,7 @@ export type Cue =
   | 'statement'
   | 'resemblance'
   | 'purpose'
+  | 'condition'
   | 'below'
   | 'above'
   | 'lowCut'
