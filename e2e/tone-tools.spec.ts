@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 import { encodeWav } from '../engine/src/audio-file/encode-wav'
 import { createTestBlock } from '../engine/test/support/presets'
-import { createSilence, DEFAULT_SAMPLE_RATE } from '../engine/test/support/signals'
+import { createSilence, createSine, DEFAULT_SAMPLE_RATE } from '../engine/test/support/signals'
 import { CLIPPER_CAPTURES, getGuitarPhrase, recordCapture } from '../engine/test/support/tone'
 import { chooseMenuItem, getPedal, measureDistortionDb, submitPrompt } from './support/chain-editor'
 import { getButton } from './support/cloud'
@@ -11,6 +11,9 @@ import { addStarterPreset, openTab } from './support/midi'
 import { listClippedElements, listSeriousAxeFindings } from './support/screen-checks'
 
 const DISTORTED_DB = -30
+const AUDIBLE_DB = -25
+/** Between two harmonics of the microphone's tone. */
+const RECORDING_HERTZ = 1000
 
 async function openToneMatchWithRecording(page: Page, samples: Float32Array) {
   await openTab(page, 'Library')
@@ -48,6 +51,19 @@ test('Tone Match finds the capture of a recording and applies it', async ({ page
   await expect(getPedal(page, 'Amp Model')).toBeVisible()
   await getButton(page, 'Undo Tone Match').click()
   await expect(getButton(page, 'Saved')).toBeVisible()
+})
+
+test('Tone Match plays the recording before and after comparing', async ({ page, app }) => {
+  const measureRecordingDb = () => app.measureOutputTone(RECORDING_HERTZ)
+  await app.open({ isPro: true, isSoundOn: true })
+  await openToneMatchWithRecording(page, createSine(RECORDING_HERTZ, { seconds: 4 }))
+  await getButton(page, 'Play Selection').click()
+  await expect.poll(measureRecordingDb).toBeGreaterThan(AUDIBLE_DB)
+
+  await getButton(page, 'Compare 3 captures').click()
+  await expect.poll(measureRecordingDb).toBeLessThan(AUDIBLE_DB)
+  await getButton(page, 'Play Recording').click()
+  await expect.poll(measureRecordingDb).toBeGreaterThan(AUDIBLE_DB)
 })
 
 test('Tone Match explains a silent recording', async ({ page, app }) => {

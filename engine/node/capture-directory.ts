@@ -12,24 +12,30 @@ import { createOfflineTransport } from './offline-transport'
 export const JOB_CONTEXT: JobContext = { createOfflineTransport, reportProgress: () => undefined }
 
 /** Leaves out the `._` files that macOS writes beside each file on other file systems. */
-const CAPTURE_NAME_PATTERN = /^(?!\._).*\.nam$/i
+const FILE_NAME_PATTERN = /^(?!\._).*\.(nam|wav)$/i
 
-/** The .nam files in and below `directory`, as a library for `matchTone`. */
+/** The .nam and .wav files in and below `directory`, as a library for `matchTone`. */
 export async function openCaptureDirectory(directory: string) {
   const paths = new Map<FileReference, string>()
   for (const path of (await readdir(directory, { recursive: true })).sort()) {
-    if (!CAPTURE_NAME_PATTERN.test(basename(path))) continue
+    if (!FILE_NAME_PATTERN.test(basename(path))) continue
     if ((await stat(join(directory, path))).isFile()) paths.set(createReference(path), path)
   }
   const getRelativePath = (file: FileReference) => paths.get(file) ?? file.name
+  const listFiles = (extension: string) =>
+    [...paths.keys()].filter((file) => getRelativePath(file).toLowerCase().endsWith(extension))
   const services: MatchServices = {
     runJob: (name, input) => executeJob(name, input, JOB_CONTEXT),
-    readCapture: async (file) => ({
-      bytes: await readFile(join(directory, getRelativePath(file))),
-    }),
-    getProfiles: (_file, compute) => compute(),
+    readFile: async (file) => ({ bytes: await readFile(join(directory, getRelativePath(file))) }),
+    openProfileCache: async () => (_file, compute) => compute(),
+    getCabinetResponse: (_file, compute) => compute(),
   }
-  return { captures: [...paths.keys()], services, getRelativePath }
+  return {
+    captures: listFiles('.nam'),
+    impulseResponses: listFiles('.wav'),
+    services,
+    getRelativePath,
+  }
 }
 
 /** The hash only has to tell the files apart, so it is taken of the path. */

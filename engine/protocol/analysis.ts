@@ -4,6 +4,8 @@ export const MAX_ANALYSIS_FRAMES = 40 * ANALYSIS_SAMPLE_RATE
 
 /** The third-octave bands from 40 Hz to 12.5 kHz. */
 export const BAND_COUNT = 26
+/** A fine spectrum divides each band into this many sub-bands. */
+export const SUB_BANDS_PER_BAND = 3
 /** 50 ms */
 export const LEVEL_STEP_FRAMES = 2400
 
@@ -21,14 +23,22 @@ export const WINDOW_FRAMES = 2048
 export const WINDOW_HOP_FRAMES = 1024
 /** The octaves from 125 Hz to 8 kHz. */
 export const OCTAVE_COUNT = 6
+/** A span is this many neighbouring octaves, and one starts at each octave that allows it. */
+export const SPAN_OCTAVES = 3
+export const SPAN_COUNT = OCTAVE_COUNT - SPAN_OCTAVES + 1
 
-/** Offsets into the measurements of one window. The first four have a value for each octave. */
+/** Offsets into the measurements of one window. */
 export enum WindowField {
+  /** These four have a value for each octave. */
   LevelDb = 0,
   FlatnessDb = 6,
   FluxDb = 12,
   KurtosisDb = 18,
-  BroadbandKurtosisDb = 24,
+  /** These three have a value for each span. */
+  AsymmetryReal = 24,
+  AsymmetryImaginary = 28,
+  EnvelopeKurtosisDb = 32,
+  BroadbandKurtosisDb = 36,
   Skewness,
   MaxAutocorrelation,
   MinAutocorrelation,

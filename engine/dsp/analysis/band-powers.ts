@@ -6,13 +6,13 @@ const TRANSFORM_FRAMES = 16384
 /** Squared Hann windows add up to a constant at this hop, so every frame counts equally. */
 const HOP_FRAMES = TRANSFORM_FRAMES / 4
 
-/** The mean square of `samples` in each third-octave band. */
-export function measureBandPowers(samples: StaticArray<f32>): StaticArray<f32> {
+/** The mean square of `samples` in each of `divisionCount` parts of each third-octave band. */
+export function measureBandPowers(samples: StaticArray<f32>, divisionCount: i32): StaticArray<f32> {
   const binPowers = measureBinPowers(samples)
-  const bandPowers = new StaticArray<f32>(BAND_COUNT)
-  for (let band = 0; band < BAND_COUNT; band++) {
-    const lowEdge = getLowEdge(band)
-    const highEdge = getLowEdge(band + 1)
+  const bandPowers = new StaticArray<f32>(BAND_COUNT * divisionCount)
+  for (let band = 0; band < bandPowers.length; band++) {
+    const lowEdge = getLowEdge(f64(band) / divisionCount)
+    const highEdge = getLowEdge(f64(band + 1) / divisionCount)
     for (let bin = i32(lowEdge); bin <= i32(highEdge); bin++) {
       const overlap = min(f32(bin + 1), highEdge) - max(f32(bin), lowEdge)
       bandPowers[band] += binPowers[bin] * overlap
@@ -35,6 +35,6 @@ function measureBinPowers(samples: StaticArray<f32>): StaticArray<f32> {
 }
 
 /** On a scale where bin n spans n to n + 1. */
-function getLowEdge(band: i32): f32 {
-  return f32((getBandHertz(f64(band) - 0.5) * TRANSFORM_FRAMES) / ANALYSIS_SAMPLE_RATE + 0.5)
+function getLowEdge(band: f64): f32 {
+  return f32((getBandHertz(band - 0.5) * TRANSFORM_FRAMES) / ANALYSIS_SAMPLE_RATE + 0.5)
 }

@@ -1,21 +1,29 @@
-import { ANALYSIS_SAMPLE_RATE, BAND_COUNT, getBandHertz } from '../../protocol/analysis'
+import { WINDOW_HOP_FRAMES } from '../../protocol/analysis'
 import { RealFft, getImaginaryIndex, getRealIndex } from '../primitives/fft'
-import { clamp, interpolateLinear } from '../primitives/math'
-import { MIN_POWER } from './windowed-transform'
+import { clamp } from '../primitives/math'
+import { MIN_POWER, WindowedTransform, getBinPower } from './windowed-transform'
+
+/** 12 kHz. The filter is flat from here on, where lossy files have nothing. */
+const LAST_BIN = 512
+/** Smoothing spans a third of an octave, but at most 120 Hz, to follow a cabinet's notches. */
+const SMOOTHING_FRACTION: f32 = 0.23
+const MIN_SMOOTHING_BINS: f32 = 1.5
+const MAX_SMOOTHING_BINS = 5
 
 /**
- * The spectrum of the minimum-phase filter that makes `bandPowers` flat. Equalizers and cabinets
- * are close to minimum phase, so it undoes their effect on the waveform as well as on the spectrum.
+ * The spectrum of the minimum-phase filter that makes the mean spectrum of `samples` flat. EQs and
+ * cabinets are close to minimum phase, so it also undoes their effect on the waveform.
  */
 export function designWhiteningFilter(
-  bandPowers: StaticArray<f32>,
-  fft: RealFft
+  samples: StaticArray<f32>,
+  transform: WindowedTransform
 ): StaticArray<f32> {
+  const fft = transform.fft
   const nyquistBin = fft.size >> 1
+  const magnitudes = measureMeanMagnitudes(samples, transform)
   const spectrum = fft.createSpectrum()
   for (let bin = 0; bin <= nyquistBin; bin++) {
-    const hertz = (f64(max(bin, 1)) * ANALYSIS_SAMPLE_RATE) / fft.size
-    spectrum[getRealIndex(bin)] = interpolateLogDensity(bandPowers, hertz) * -0.5
+    spectrum[getRealIndex(bin)] = -Mathf.log(smoothMagnitude(magnitudes, min(bin, LAST_BIN)))
   }
   addMinimumPhase(spectrum, fft)
   for (let bin = 0; bin <= nyquistBin; bin++) {
@@ -38,17 +46,34 @@ function addMinimumPhase(logSpectrum: StaticArray<f32>, fft: RealFft): void {
   fft.forward(cepstrum, logSpectrum)
 }
 
-function interpolateLogDensity(bandPowers: StaticArray<f32>, hertz: f64): f32 {
-  const position = clamp(f32(10 * Math.log10(hertz / getBandHertz(0))), 0, f32(BAND_COUNT - 1))
-  const band = min(i32(position), BAND_COUNT - 2)
-  const fraction = position - f32(band)
-  return interpolateLinear(
-    getLogDensity(bandPowers, band),
-    getLogDensity(bandPowers, band + 1),
-    fraction
-  )
+function measureMeanMagnitudes(
+  samples: StaticArray<f32>,
+  transform: WindowedTransform
+): StaticArray<f32> {
+  const magnitudes = new StaticArray<f32>(LAST_BIN + MAX_SMOOTHING_BINS + 1)
+  const weight = f32(WINDOW_HOP_FRAMES) / f32(samples.length)
+  for (let start = 0; start + transform.fft.size <= samples.length; start += WINDOW_HOP_FRAMES) {
+    transform.transformWindow(samples, start)
+    for (let bin = 0; bin < magnitudes.length; bin++) {
+      magnitudes[bin] += weight * Mathf.sqrt(getBinPower(transform.spectrum, bin) + MIN_POWER)
+    }
+  }
+  return magnitudes
 }
 
-function getLogDensity(bandPowers: StaticArray<f32>, band: i32): f32 {
-  return Mathf.log(bandPowers[band] / f32(getBandHertz(band)) + MIN_POWER)
+/** A triangular average around `centreBin`. */
+function smoothMagnitude(magnitudes: StaticArray<f32>, centreBin: i32): f32 {
+  const radius = clamp(
+    f32(centreBin) * SMOOTHING_FRACTION,
+    MIN_SMOOTHING_BINS,
+    f32(MAX_SMOOTHING_BINS)
+  )
+  let sum: f32 = 0
+  let weightSum: f32 = 0
+  for (let bin = max(0, centreBin - i32(radius)); bin <= centreBin + i32(radius); bin++) {
+    const weight = f32(1) - f32(abs(bin - centreBin)) / radius
+    sum += weight * magnitudes[bin]
+    weightSum += weight
+  }
+  return sum / weightSum
 }

@@ -1,11 +1,13 @@
 import {
   ANALYSIS_SAMPLE_RATE,
   OCTAVE_COUNT,
+  SPAN_COUNT,
+  SPAN_OCTAVES,
   WINDOW_FRAMES,
   WindowField,
 } from '../../protocol/analysis'
 import { getImaginaryIndex, getRealIndex, getSpectrumLength } from '../primitives/fft'
-import { measureBandPowers } from './band-powers'
+import { AnalyticMoments } from './analytic-moments'
 import { designWhiteningFilter } from './whitening-filter'
 import {
   MIN_POWER,
@@ -26,6 +28,7 @@ export class WindowAnalyzer {
   readonly fields: StaticArray<f32> = new StaticArray<f32>(WindowField.Count)
   private transform: WindowedTransform
   private whiteningFilter: StaticArray<f32>
+  private moments: AnalyticMoments
   private previousLevelsDb: StaticArray<f32> = new StaticArray<f32>(WINDOW_FRAMES >> 1)
   private partialSpectrum: StaticArray<f32> = new StaticArray<f32>(getSpectrumLength(WINDOW_FRAMES))
   private waveform: StaticArray<f32> = new StaticArray<f32>(WINDOW_FRAMES)
@@ -33,7 +36,8 @@ export class WindowAnalyzer {
   constructor(private samples: StaticArray<f32>) {
     const transform = new WindowedTransform(WINDOW_FRAMES)
     this.transform = transform
-    this.whiteningFilter = designWhiteningFilter(measureBandPowers(samples), transform.fft)
+    this.whiteningFilter = designWhiteningFilter(samples, transform)
+    this.moments = new AnalyticMoments(transform.fft)
   }
 
   analyzeWindow(startFrame: i32): void {
@@ -50,6 +54,7 @@ export class WindowAnalyzer {
       )
     }
     for (let octave = 0; octave < OCTAVE_COUNT; octave++) this.measureOctave(octave)
+    for (let span = 0; span < SPAN_COUNT; span++) this.measureSpan(span)
     this.synthesizeWaveform(lowBin, highBin)
     this.fields[WindowField.BroadbandKurtosisDb] = measureKurtosisDb(this.waveform)
     this.fields[WindowField.Skewness] = measureSkewness(this.waveform)
@@ -77,6 +82,18 @@ export class WindowAnalyzer {
     this.fields[WindowField.FlatnessDb + octave] = levelSumDb / binCount - octaveLevelDb
     this.fields[WindowField.FluxDb + octave] = changeSumDb / binCount
     this.fields[WindowField.KurtosisDb + octave] = measureKurtosisDb(this.waveform)
+  }
+
+  private measureSpan(span: i32): void {
+    const moments = this.moments
+    moments.measureBins(
+      this.transform.spectrum,
+      getOctaveBin(span),
+      getOctaveBin(span + SPAN_OCTAVES)
+    )
+    this.fields[WindowField.AsymmetryReal + span] = moments.skewnessReal
+    this.fields[WindowField.AsymmetryImaginary + span] = moments.skewnessImaginary
+    this.fields[WindowField.EnvelopeKurtosisDb + span] = convertPowerToDecibels(moments.kurtosis)
   }
 
   private synthesizeWaveform(lowBin: i32, highBin: i32): void {

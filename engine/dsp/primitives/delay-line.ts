@@ -125,7 +125,7 @@ export function createDelayLine(maxMilliseconds: f32): DelayLine {
 }
 
 /** Interpolates from `start` to `end`, whose outer neighbours are `before` and `after`. */
-function interpolateCubic(
+export function interpolateCubic(
   before: v128,
   start: v128,
   end: v128,

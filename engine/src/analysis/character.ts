@@ -6,15 +6,16 @@ import {
   removeMean,
   subtractValues,
 } from '@tonekiln/rig/statistics'
-import { OCTAVE_COUNT, WindowField } from '../../protocol/analysis'
+import { OCTAVE_COUNT, SPAN_COUNT, WindowField } from '../../protocol/analysis'
 import { selectBands } from './bands'
-import { computeRmsDb } from './levels'
+import { computeRmsDb, convertDecibelsToPower } from './levels'
 import type { ToneAnalyzer } from './tone-analyzer'
 
 /** Windows further below the loud ones are pauses. */
 const ACTIVE_RANGE_DB = 25
 /** Keeps the logarithm of a level range finite for a steady tone. */
 const MIN_RANGE_DB = 0.3
+const MIN_ASYMMETRY = 0.001
 
 export async function measureCharacter(
   analyzer: ToneAnalyzer,
@@ -30,7 +31,7 @@ export async function measureCharacter(
  * Statistics of a sound's compression, harmonic density and saturation, followed by its spectrum.
  * `npm run evaluate -- CORPUS_DIR fit` must be run again after any change to the list.
  */
-export function describeCharacter(allWindows: number[][], spectrumDb: number[]): number[] {
+function describeCharacter(allWindows: number[][], spectrumDb: number[]): number[] {
   const windows = removePauses(allWindows)
   const octaveLevelsDb = getOctaves(windows, WindowField.LevelDb)
   const levelsDb = combineOctaveLevels(windows)
@@ -47,7 +48,23 @@ export function describeCharacter(allWindows: number[][], spectrumDb: number[]):
     computeStandardDeviation(windows[WindowField.Skewness]),
     computeMean(windows[WindowField.MaxAutocorrelation]),
     computeMean(windows[WindowField.MinAutocorrelation]),
+    ...octaveLevelsDb.map((values) => computeMean(subtractValues(values, levelsDb))),
+    ...Array.from({ length: SPAN_COUNT }, (_, span) => describeSpan(windows, span)).flat(),
     ...removeMean(selectBands(spectrumDb)),
+  ]
+}
+
+/** How uneven the clipping is, how steadily it leans one way, and how peaky the envelope is. */
+function describeSpan(windows: number[][], span: number): number[] {
+  const reals = windows[WindowField.AsymmetryReal + span]
+  const imaginaries = windows[WindowField.AsymmetryImaginary + span]
+  const magnitudes = reals.map(
+    (real, index) => Math.hypot(real, imaginaries[index]) + MIN_ASYMMETRY
+  )
+  return [
+    computeMean(magnitudes.map(Math.log)),
+    Math.hypot(computeMean(reals), computeMean(imaginaries)) / computeMean(magnitudes),
+    computeMedian(windows[WindowField.EnvelopeKurtosisDb + span]),
   ]
 }
 
@@ -64,7 +81,7 @@ function getOctaves(windows: number[][], field: WindowField): number[][] {
 function combineOctaveLevels(windows: number[][]): number[] {
   const octaves = getOctaves(windows, WindowField.LevelDb)
   return octaves[0].map((_, index) =>
-    computeRmsDb(octaves.map((levelsDb) => 10 ** (levelsDb[index] / 10)))
+    computeRmsDb(octaves.map((levelsDb) => convertDecibelsToPower(levelsDb[index])))
   )
 }
 

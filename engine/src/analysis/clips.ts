@@ -51,7 +51,7 @@ export async function prepareClip(
     if (audibleSteps.length * LEVEL_STEP_SECONDS < MIN_AUDIBLE_SECONDS) {
       throw new UserError(`This ${role} is silent, or nearly. ${ADVICE[role]}`)
     }
-    return { samples, excerptStartFrame: findExcerptStartFrame(powers) }
+    return { samples, excerptStartFrame: findFullestStartFrame(powers, EXCERPT_FRAMES) }
   })
 }
 
@@ -67,6 +67,16 @@ export function getExcerpt({ samples, excerptStartFrame }: Clip): Float32Array {
   return samples.slice(excerptStartFrame, excerptStartFrame + EXCERPT_FRAMES)
 }
 
+/** Summing amplitudes rather than powers favours continuous playing over one loud hit. */
+export function findFullestStartFrame(powers: number[], frameCount: number): number {
+  const stepCount = frameCount / LEVEL_STEP_FRAMES
+  const amplitudes = powers.map(Math.sqrt)
+  const sums = Array.from({ length: Math.max(1, powers.length - stepCount + 1) }, (_, start) =>
+    computeSum(amplitudes.slice(start, start + stepCount))
+  )
+  return sums.indexOf(Math.max(...sums)) * LEVEL_STEP_FRAMES
+}
+
 /** A sum would blend the two takes of a double-tracked part, which reads as more distortion. */
 async function findLoudestChannel(analyzer: ToneAnalyzer, channels: Float32Array[]) {
   const levelsDb: number[] = []
@@ -74,14 +84,4 @@ async function findLoudestChannel(analyzer: ToneAnalyzer, channels: Float32Array
     levelsDb.push(computeRmsDb((await analyzer.measureLevels([samples])).powers))
   }
   return channels[levelsDb.indexOf(Math.max(...levelsDb))]
-}
-
-/** Summing amplitudes rather than powers favours continuous playing over one loud hit. */
-function findExcerptStartFrame(powers: number[]): number {
-  const stepCount = EXCERPT_FRAMES / LEVEL_STEP_FRAMES
-  const amplitudes = powers.map(Math.sqrt)
-  const sums = Array.from({ length: Math.max(1, powers.length - stepCount + 1) }, (_, start) =>
-    computeSum(amplitudes.slice(start, start + stepCount))
-  )
-  return sums.indexOf(Math.max(...sums)) * LEVEL_STEP_FRAMES
 }

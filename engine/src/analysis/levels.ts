@@ -12,6 +12,8 @@ export interface Levels {
 export const LEVEL_STEP_SECONDS = LEVEL_STEP_FRAMES / ANALYSIS_SAMPLE_RATE
 
 const MIN_POWER = 1e-18
+/** A step with less than this share of the loudest step's power is a pause. */
+const MIN_PLAYING_POWER_RATIO = 0.001
 
 // The constants of ITU-R BS.1770.
 const BLOCK_STEPS = Math.round(0.4 / LEVEL_STEP_SECONDS)
@@ -26,8 +28,18 @@ export function convertPowerToDecibels(power: number): number {
   return 10 * Math.log10(power + MIN_POWER)
 }
 
+export function convertDecibelsToPower(decibels: number): number {
+  return 10 ** (decibels / 10)
+}
+
 export function computeRmsDb(powers: readonly number[]): number {
   return convertPowerToDecibels(computeMean(powers))
+}
+
+/** The RMS level without the pauses. */
+export function computePlayingLevelDb({ powers }: Levels): number {
+  const minPower = Math.max(...powers) * MIN_PLAYING_POWER_RATIO
+  return computeRmsDb(powers.filter((power) => power >= minPower))
 }
 
 /** The gated, integrated loudness of ITU-R BS.1770, or undefined for silence. */

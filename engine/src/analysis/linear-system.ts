@@ -1,3 +1,5 @@
+import { computeDotProduct } from '@tonekiln/rig/statistics'
+
 /** Solves `matrix` · x = `vector` by Gauss-Jordan elimination. `matrix` must be positive definite. */
 export function solveLinearSystem(
   matrix: readonly number[][],
@@ -13,4 +15,8 @@ export function solveLinearSystem(
     }
   }
   return rows.map((row, index) => row[size] / row[index])
+}
+
+export function multiplyMatrix(matrix: readonly number[][], vector: readonly number[]): number[] {
+  return matrix.map((row) => computeDotProduct(row, vector))
 }

@@ -12,6 +12,7 @@ import { encodeFields, type CommandField } from '../packets'
 import { renderAligned } from '../render-preset'
 import { runTask } from '../tasks'
 import type { OfflineTransport } from '../transport'
+import { combineSubBands } from './bands'
 import { convertPowerToDecibels, type Levels } from './levels'
 
 /** What a render needs besides the preset. */
@@ -74,6 +75,11 @@ export class ToneAnalyzer {
 
   /** The level of each third-octave band, in dBFS. */
   async measureSpectrum(channels: Float32Array[]): Promise<number[]> {
+    return combineSubBands(await this.measureFineSpectrum(channels))
+  }
+
+  /** The level of each sub-band, in dBFS. */
+  async measureFineSpectrum(channels: Float32Array[]): Promise<number[]> {
     const channelPowers: Float32Array[] = []
     for (const samples of channels)
       channelPowers.push(await this.runFloatTask('measure-bands', fadeEnds(samples)))

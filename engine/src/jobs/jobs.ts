@@ -6,7 +6,8 @@ import { measureLoad } from '../measure-load'
 import { prepareResource, type PreparationRequest, type SourceFile } from '../prepare-resource'
 import { editTone } from '../tone-edit/edit-tone'
 import { analyzeTarget } from '../tone-match/analyze-target'
-import { fitCandidate } from '../tone-match/fit-candidate'
+import { measureBuiltInCabinets, measureImpulseResponse } from '../tone-match/cabinets'
+import { fitCabinet, fitEqualizers } from '../tone-match/fit-candidate'
 import { profileCapture } from '../tone-match/profile-capture'
 import type { JobContext } from './job-context'
 
@@ -28,7 +29,10 @@ const JOBS = {
   measureScenes,
   analyzeTarget,
   profileCapture,
-  fitCandidate,
+  measureBuiltInCabinets,
+  measureImpulseResponse,
+  fitCabinet,
+  fitEqualizers,
   editTone,
 } satisfies Record<string, (input: never, context: JobContext) => unknown>
 

@@ -1,14 +1,32 @@
+import { clamp } from '@tonekiln/rig/numbers'
 import { ANALYSIS_SAMPLE_RATE } from '../../protocol/analysis'
-import { getExcerpt, type Clip } from '../analysis/clips'
+import { findFullestStartFrame, getExcerpt, type Clip } from '../analysis/clips'
+import { computePlayingLevelDb } from '../analysis/levels'
 import { runAnalysis, type ToneAnalyzer } from '../analysis/tone-analyzer'
 import type { JobContext } from '../jobs/job-context'
-import { measureCoordinates, type TargetProfile } from './tone-profile'
+import { PROBE_FRAMES, renderStandardProbe, TYPICAL_PLAYING_DB } from './probe'
+import { measureCoordinates, type Fingerprint } from './tone-profile'
 
 export interface Target {
-  profile: TargetProfile
-  spectrumDb: number[]
-  /** The part of the riff whose sound is equalized to `spectrumDb`. */
-  riffRange: [startFrame: number, endFrame: number]
+  /** Whether the recording holds the same performance as the riff, which makes the ranking exact. */
+  isSameTake: boolean
+  fingerprint: Fingerprint
+  /** What every capture plays to be compared with `fingerprint`. */
+  probe: Float32Array
+  /** The input gain at which the riff drives an amp as hard as `probe` stands for. */
+  inputOffsetDb: number
+  /** The parts of the riff and of the recording whose spectra are to be equal. */
+  riffSamples: Float32Array
+  recordingSamples: Float32Array
+  fineSpectrumDb: number[]
+  levelDb: number
+}
+
+/** Frames of the riff. */
+interface Alignment {
+  recordingStartFrame: number
+  /** A part that the recording is known to hold. */
+  matchedRange: [startFrame: number, endFrame: number]
 }
 
 /**
@@ -16,48 +34,102 @@ export interface Target {
  * takes stay under 0.19 and the same take scores 0.26 or more.
  */
 const MIN_SAME_TAKE_SCORE = 0.22
-/** How much of the excerpt the recording must hold for a comparison window by window. */
+/** How much of an excerpt the other signal must hold for a comparison window by window. */
 const MIN_OVERLAP_FRACTION = 0.9
+const INPUT_OFFSET_STEP_DB = 3
+const MAX_INPUT_OFFSET_DB = 12
 
 export function analyzeTarget(
   { recording, riff }: { recording: Clip; riff: Clip },
   context: JobContext
 ): Promise<Target> {
   return runAnalysis({}, context, async (analyzer) => {
-    const excerpt = getExcerpt(riff)
-    const startFrame = await findExcerpt(analyzer, recording.samples, excerpt)
-    if (startFrame === undefined) {
-      return {
-        profile: { coordinates: await measureCoordinates(analyzer, recording.samples) },
-        spectrumDb: await analyzer.measureSpectrum([recording.samples]),
-        riffRange: [0, riff.samples.length],
-      }
-    }
-    const aligned = new Float32Array(excerpt.length)
-    aligned.set(
-      recording.samples.subarray(Math.max(0, startFrame), startFrame + excerpt.length),
-      Math.max(0, -startFrame)
-    )
-    const riffOffset = startFrame - riff.excerptStartFrame
-    const sharedPart = recording.samples.subarray(
-      Math.max(0, riffOffset),
-      riffOffset + riff.samples.length
-    )
+    const alignment = await alignTakes(analyzer, recording, riff)
+    const comparison = alignment
+      ? await prepareSameTake(analyzer, recording.samples, riff.samples, alignment)
+      : await prepareOtherTake(analyzer, recording.samples, riff.samples, context)
+    const channels = [comparison.recordingSamples]
     return {
-      profile: { spectrogram: await analyzer.computeSpectrogram(aligned) },
-      spectrumDb: await analyzer.measureSpectrum([sharedPart]),
-      riffRange: [Math.max(0, -riffOffset), recording.samples.length - riffOffset],
+      ...comparison,
+      isSameTake: alignment !== undefined,
+      fineSpectrumDb: await analyzer.measureFineSpectrum(channels),
+      levelDb: computePlayingLevelDb(await analyzer.measureLevels(channels)),
     }
   })
 }
 
-/** The frame at which the recording plays the very take of `excerpt`, as a re-amped track does. */
-async function findExcerpt(analyzer: ToneAnalyzer, recording: Float32Array, excerpt: Float32Array) {
-  const { startFrame, correlation } = await analyzer.alignSignals(recording, excerpt)
-  const score = correlation * Math.sqrt((recording.length + excerpt.length) / ANALYSIS_SAMPLE_RATE)
-  const overlapFrames =
-    Math.min(recording.length, startFrame + excerpt.length) - Math.max(0, startFrame)
-  return score >= MIN_SAME_TAKE_SCORE && overlapFrames >= MIN_OVERLAP_FRACTION * excerpt.length
-    ? startFrame
-    : undefined
+async function prepareSameTake(
+  analyzer: ToneAnalyzer,
+  recording: Float32Array,
+  riff: Float32Array,
+  { recordingStartFrame, matchedRange }: Alignment
+) {
+  const sliceRecording = (startFrame: number, endFrame: number) =>
+    recording.slice(startFrame - recordingStartFrame, endFrame - recordingStartFrame)
+  const { powers } = await analyzer.measureLevels([riff.subarray(...matchedRange)])
+  const probeStart = matchedRange[0] + findFullestStartFrame(powers, PROBE_FRAMES)
+  const probeEnd = Math.min(probeStart + PROBE_FRAMES, matchedRange[1])
+  const sharedStart = Math.max(0, recordingStartFrame)
+  const sharedEnd = Math.min(riff.length, recordingStartFrame + recording.length)
+  const spectrogram = await analyzer.computeSpectrogram(sliceRecording(probeStart, probeEnd))
+  return {
+    fingerprint: { spectrogram },
+    probe: riff.slice(probeStart, probeEnd),
+    inputOffsetDb: 0,
+    riffSamples: riff.slice(sharedStart, sharedEnd),
+    recordingSamples: sliceRecording(sharedStart, sharedEnd),
+  }
+}
+
+async function prepareOtherTake(
+  analyzer: ToneAnalyzer,
+  recording: Float32Array,
+  riff: Float32Array,
+  context: JobContext
+) {
+  const shortfallDb =
+    TYPICAL_PLAYING_DB - computePlayingLevelDb(await analyzer.measureLevels([riff]))
+  const offsetDb = shortfallDb - (shortfallDb % INPUT_OFFSET_STEP_DB)
+  return {
+    fingerprint: { coordinates: await measureCoordinates(analyzer, recording) },
+    probe: await renderStandardProbe(context),
+    inputOffsetDb: clamp(offsetDb, -MAX_INPUT_OFFSET_DB, MAX_INPUT_OFFSET_DB),
+    riffSamples: riff,
+    recordingSamples: recording,
+  }
+}
+
+/** Finds the very take of the riff in the recording, as in a re-amped track. Either may be longer. */
+async function alignTakes(
+  analyzer: ToneAnalyzer,
+  recording: Clip,
+  riff: Clip
+): Promise<Alignment | undefined> {
+  const inRecording = await findExcerpt(analyzer, recording.samples, riff)
+  if (inRecording) {
+    const { clipStartFrame, startFrame, endFrame } = inRecording
+    return {
+      recordingStartFrame: -clipStartFrame,
+      matchedRange: [startFrame - clipStartFrame, endFrame - clipStartFrame],
+    }
+  }
+  const inRiff = await findExcerpt(analyzer, riff.samples, recording)
+  return (
+    inRiff && {
+      recordingStartFrame: inRiff.clipStartFrame,
+      matchedRange: [inRiff.startFrame, inRiff.endFrame],
+    }
+  )
+}
+
+/** The frames of `signal` at which `clip` starts, and between which its excerpt lies. */
+async function findExcerpt(analyzer: ToneAnalyzer, signal: Float32Array, clip: Clip) {
+  const excerpt = getExcerpt(clip)
+  const match = await analyzer.alignSignals(signal, excerpt)
+  const seconds = (signal.length + excerpt.length) / ANALYSIS_SAMPLE_RATE
+  const startFrame = Math.max(0, match.startFrame)
+  const endFrame = Math.min(signal.length, match.startFrame + excerpt.length)
+  if (match.correlation * Math.sqrt(seconds) < MIN_SAME_TAKE_SCORE) return undefined
+  if (endFrame - startFrame < MIN_OVERLAP_FRACTION * excerpt.length) return undefined
+  return { clipStartFrame: match.startFrame - clip.excerptStartFrame, startFrame, endFrame }
 }

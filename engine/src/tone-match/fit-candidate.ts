@@ -1,112 +1,106 @@
-import { findParameter } from '@tonekiln/rig/catalog/catalog'
-import { VOICING_PARAMETER_ID, type ChoiceParameter } from '@tonekiln/rig/catalog/definition'
 import { writeEqBands, type EqBand } from '@tonekiln/rig/eq/bands'
 import { createBlock } from '@tonekiln/rig/model/defaults'
 import type { Block } from '@tonekiln/rig/model/preset'
-import { computeMedian, subtractValues } from '@tonekiln/rig/statistics'
-import type { MatchedTone } from '@tonekiln/rig/tone/apply-match'
+import { subtractValues } from '@tonekiln/rig/statistics'
+import type { MatchedCabinet } from '@tonekiln/rig/tone/apply-match'
 import { createSerialPreset } from '@tonekiln/rig/tone/instrument-chain'
-import { computeSpectrumErrorDb, selectBands } from '../analysis/bands'
-import type { ToneAnalyzer } from '../analysis/tone-analyzer'
+import { combineSubBands, computeSpectrumErrorDb } from '../analysis/bands'
+import { computePlayingLevelDb } from '../analysis/levels'
+import { runAnalysis } from '../analysis/tone-analyzer'
 import type { JobContext } from '../jobs/job-context'
-import { computeCurveDb, fitEq, refineEq } from './fit-eq'
-import { analyzeCapture, type CaptureRequest } from './profile-capture'
+import type { SourceFile } from '../prepare-resource'
+import { chooseCabinet, type CabinetOption } from './cabinets'
+import { fitEq, fitEqPair } from './fit-eq'
+import { planSpectrumDb } from './plan-spectrum'
+import { analyzeCapture, prepareResources, type CaptureRequest } from './profile-capture'
 
-export interface FitRequest extends CaptureRequest {
+export interface CabinetFitRequest extends CaptureRequest {
   inputDb: number
+  targetFineDb: number[]
+  cabinets: CabinetOption[]
+}
+
+export interface EqualizerFitRequest {
+  dryRiff: Float32Array
+  ampOutput: Float32Array
+  cabinet?: MatchedCabinet
+  /** The data of a cabinet's file. */
+  cabinetSource?: SourceFile
   targetDb: number[]
   isSameTake: boolean
 }
 
-export interface FittedTone extends MatchedTone {
-  cabinetLabel?: string
-  /** Measured on a render of the capture, the cabinet and the EQ. */
+export interface EqualizerFit {
+  equalizers: EqBand[][]
+  /** The riff through the capture, the cabinet and the EQs. The other fields are measured on it. */
+  channels: Float32Array[]
+  levelDb: number
   spectrumDb: number[]
   spectrumErrorDb: number
 }
 
-const CABINET_OPTIONS = (findParameter('cab', VOICING_PARAMETER_ID) as ChoiceParameter).options
-/** Late enough to pass the fade-in of `measureSpectrum`. */
-const IMPULSE = new Float32Array(2048).fill(1, -1)
-const IMPULSE_RESPONSE_FRAMES = 8192
-/** For another take, more could be filling in notes that the riff lacks, and boom on them later. */
-const MAX_BOOST_DB = 15
+/** A larger RMS error after one EQ is worth a second block in the player's chain. */
+const MAX_SINGLE_EQ_ERROR_DB = 1.25
+const MIN_SECOND_EQ_IMPROVEMENT_DB = 0.2
+/** For one EQ, and for two. See `planSpectrumDb`. */
+const NOTE_TOLERANCES_DB = [1, 0.6]
 
-/** Picks the cabinet that leaves the least to equalize, and fits the EQ to the rest. */
-export function fitCandidate(request: FitRequest, context: JobContext): Promise<FittedTone> {
-  const { file, inputDb, targetDb } = request
+/** Plays the request's input through its capture, and picks the cabinet to follow it. */
+export function fitCabinet(request: CabinetFitRequest, context: JobContext) {
   return analyzeCapture(request, context, async (analyzer, renderCapture) => {
-    const ampOutput = await renderCapture(inputDb)
-    context.reportProgress(0.5)
-    const cabinetVoicing = await chooseCabinet(
-      analyzer,
-      subtractValues(targetDb, await analyzer.measureSpectrum([ampOutput]))
+    const ampOutput = await renderCapture(request.inputDb)
+    const neededDb = subtractValues(
+      request.targetFineDb,
+      await analyzer.measureFineSpectrum([ampOutput])
     )
-    const cabinetOutput = await renderBlocks(analyzer, listCabinetBlocks(cabinetVoicing), ampOutput)
-    const measureWithEq = async (bands: EqBand[]) =>
-      analyzer.measureSpectrum([
-        await renderBlocks(analyzer, [createBlock('eq', writeEqBands(bands))], cabinetOutput),
-      ])
-
-    const firstBands = fitEq(
-      computeNeededCurveDb([], request, await analyzer.measureSpectrum([cabinetOutput]))
-    )
-    // A band's energy is not all at its centre, so a render shows an error that the fit could not.
-    const eqBands = refineEq(
-      firstBands,
-      computeNeededCurveDb(firstBands, request, await measureWithEq(firstBands))
-    )
-    const spectrumDb = await measureWithEq(eqBands)
-    const cabinetLabel =
-      cabinetVoicing === undefined ? undefined : CABINET_OPTIONS[cabinetVoicing].label
-    const spectrumErrorDb = computeSpectrumErrorDb(targetDb, spectrumDb)
-    return { file, inputDb, cabinetVoicing, cabinetLabel, eqBands, spectrumDb, spectrumErrorDb }
+    const { cabinet, cabinetLabel } = chooseCabinet(request.cabinets, neededDb)
+    return { ampOutput, cabinet, cabinetLabel }
   })
 }
 
-function computeNeededCurveDb(
-  bands: EqBand[],
-  { targetDb, isSameTake }: FitRequest,
-  measuredDb: number[]
-): number[] {
-  const curveDb = subtractValues(
-    computeCurveDb(bands),
-    selectBands(subtractValues(measuredDb, targetDb))
-  )
-  if (isSameTake) return curveDb
-  const ceilingDb = computeMedian(curveDb) + MAX_BOOST_DB
-  return curveDb.map((levelDb) => Math.min(levelDb, ceilingDb))
+/** Fits an EQ to a render, and if a render with it is still too far off, a second EQ to that. */
+export async function fitEqualizers(
+  { dryRiff, ampOutput, cabinet, cabinetSource, targetDb, isSameTake }: EqualizerFitRequest,
+  context: JobContext
+): Promise<EqualizerFit> {
+  const cabinetBlocks = cabinet ? [createCabinetBlock(cabinet)] : []
+  const file = cabinetBlocks.at(0)?.file
+  const resources =
+    file && cabinetSource
+      ? await prepareResources('impulse-response', file, cabinetSource, context)
+      : {}
+
+  return runAnalysis({ resources }, context, async (analyzer) => {
+    async function renderWith(equalizers: EqBand[][]) {
+      const eqBlocks = equalizers.map((bands) => createBlock('eq', writeEqBands(bands)))
+      const preset = createSerialPreset([...cabinetBlocks, ...eqBlocks])
+      const channels = await analyzer.renderPreset(preset, ampOutput)
+      const fineDb = await analyzer.measureFineSpectrum(channels)
+      const spectrumDb = combineSubBands(fineDb)
+      const spectrumErrorDb = computeSpectrumErrorDb(targetDb, spectrumDb)
+      return { equalizers, channels, fineDb, spectrumDb, spectrumErrorDb }
+    }
+
+    const bare = await renderWith([])
+    const dryRiffDb = await analyzer.measureSpectrum([dryRiff])
+    const plan = { recordingDb: targetDb, renderDb: bare.spectrumDb, dryRiffDb, isSameTake }
+    const [singleProblem, pairProblem] = NOTE_TOLERANCES_DB.map((toleranceDb) => ({
+      inputDb: bare.fineDb,
+      targetDb: planSpectrumDb(plan, toleranceDb),
+    }))
+    const firstBands = fitEq(singleProblem)
+    let fit = await renderWith([firstBands])
+    if (fit.spectrumErrorDb > MAX_SINGLE_EQ_ERROR_DB) {
+      const pairFit = await renderWith(fitEqPair(firstBands, pairProblem))
+      if (fit.spectrumErrorDb - pairFit.spectrumErrorDb >= MIN_SECOND_EQ_IMPROVEMENT_DB)
+        fit = pairFit
+    }
+    return { ...fit, levelDb: computePlayingLevelDb(await analyzer.measureLevels(fit.channels)) }
+  })
 }
 
-async function chooseCabinet(analyzer: ToneAnalyzer, neededResponseDb: number[]) {
-  // Voicing 0 plays a file, so its index stands for no cabinet here.
-  const voicings = CABINET_OPTIONS.map((_, index) => (index === 0 ? undefined : index))
-  const spectraDb: number[][] = []
-  for (const voicing of voicings) {
-    const response = await renderBlocks(
-      analyzer,
-      listCabinetBlocks(voicing),
-      IMPULSE,
-      IMPULSE_RESPONSE_FRAMES
-    )
-    spectraDb.push(await analyzer.measureSpectrum([response]))
-  }
-  const errorsDb = spectraDb.map((spectrumDb) =>
-    computeSpectrumErrorDb(neededResponseDb, subtractValues(spectrumDb, spectraDb[0]))
-  )
-  return voicings[errorsDb.indexOf(Math.min(...errorsDb))]
-}
-
-function listCabinetBlocks(voicing: number | undefined): Block[] {
-  return voicing === undefined ? [] : [createBlock('cab', { voicing })]
-}
-
-async function renderBlocks(
-  analyzer: ToneAnalyzer,
-  blocks: Block[],
-  input: Float32Array,
-  frameCount?: number
-) {
-  const [samples] = await analyzer.renderPreset(createSerialPreset(blocks), input, frameCount)
-  return samples
+function createCabinetBlock(cabinet: MatchedCabinet): Block {
+  return 'file' in cabinet
+    ? { ...createBlock('cab', { voicing: 0 }), file: cabinet.file }
+    : createBlock('cab', { voicing: cabinet.voicing })
 }

@@ -1,10 +1,12 @@
 import { BAND_FREQUENCIES, selectBands } from '@tonekiln/engine/analysis/bands'
-import { computeCurveDb } from '@tonekiln/engine/tone-match/fit-eq'
 import type { Candidate } from '@tonekiln/engine/tone-match/match-tone'
+import { computeEqResponseDb } from '@tonekiln/rig/eq/response'
 import { removeMean } from '@tonekiln/rig/statistics'
-import { View } from 'react-native'
+import { ActivityIndicator, View } from 'react-native'
 import { LineChart } from 'react-native-chart-kit/v2'
+import { Text } from '@/components/ui/text'
 import { useIsWide, useMeasuredSize } from '@/lib/use-layout'
+import { useIsAnalyzing } from '@/stores/tone/analysis-task'
 import { useColors } from '@/theme/theme-scope'
 import { FONT_FAMILIES } from '@/theme/tokens'
 
@@ -12,30 +14,27 @@ import { FONT_FAMILIES } from '@/theme/tokens'
 const DECADE_STEPS = [1, 1.25, 1.6, 2, 2.5, 3.15, 4, 5, 6.3, 8]
 const BAND_LABELS = selectBands(BAND_FREQUENCIES).map(formatBand)
 
-/** The recording's spectrum, the candidate's, and the EQ that takes it there. */
-export function MatchChart({ targetDb, candidate }: { targetDb: number[]; candidate: Candidate }) {
+/** The recording's spectrum, the candidate's, and the EQ that takes it there, once it is fitted. */
+export function MatchChart({ targetDb, candidate }: { targetDb: number[]; candidate?: Candidate }) {
   const colors = useColors()
   const [{ width }, handleLayout] = useMeasuredSize()
   const height = useIsWide() ? 300 : 220
-  const curves = [
-    selectBands(targetDb),
-    selectBands(candidate.spectrumDb),
-    computeCurveDb(candidate.eqBands),
-  ]
-  const [recording, result, eq] = curves.map(removeMean)
-  const rows = BAND_LABELS.map((band, index) => ({
-    band,
-    recording: recording[index],
-    result: result[index],
-    eq: eq[index],
-  }))
+  const isAnalyzing = useIsAnalyzing()
 
   return (
-    <View onLayout={handleLayout} style={{ height }}>
-      {width > 0 && (
+    <View onLayout={handleLayout} style={{ height }} className="justify-center">
+      {!candidate && isAnalyzing && (
+        <ActivityIndicator aria-label="Fitting" color={colors.primary} />
+      )}
+      {!candidate && !isAnalyzing && (
+        <Text variant="muted" className="text-center">
+          Tap a capture to hear it and see its curve.
+        </Text>
+      )}
+      {candidate && width > 0 && (
         <LineChart
           accessibilityLabel="Level in decibels from 80 Hz to 8 kHz of the recording, the result and its EQ"
-          data={rows}
+          data={listRows(targetDb, candidate)}
           xKey="band"
           series={[
             {
@@ -75,6 +74,19 @@ export function MatchChart({ targetDb, candidate }: { targetDb: number[]; candid
       )}
     </View>
   )
+}
+
+function listRows(targetDb: number[], { spectrumDb, equalizers }: Candidate) {
+  const eqDb = BAND_FREQUENCIES.map((hertz) => computeEqResponseDb(equalizers.flat(), hertz))
+  const [recording, result, eq] = [targetDb, spectrumDb, eqDb].map((curveDb) =>
+    removeMean(selectBands(curveDb))
+  )
+  return BAND_LABELS.map((band, index) => ({
+    band,
+    recording: recording[index],
+    result: result[index],
+    eq: eq[index],
+  }))
 }
 
 function formatBand(centreHertz: number): string {

@@ -54,7 +54,7 @@ function MatchSetup({ captureCount }: { captureCount: number }) {
   return (
     <>
       <RecordingCard />
-      <RiffCard description="Every capture is tried with it. For the best match, play the same part as the recording." />
+      <RiffCard description="The cabinet and EQ are fitted to it. For the best match, play the same part as the recording." />
     </>
   )
 }

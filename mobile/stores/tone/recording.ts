@@ -9,6 +9,7 @@ import { getServices } from '@/services/services'
 import type { PickedFile } from '@/services/storage/storage-services'
 import { decodeAudioFile, readAudioFile } from '../audio-files'
 import { runAnalysisTask } from './analysis-task'
+import { playPreview, stopPreview, usePreviewStore } from './preview'
 
 export interface Recording {
   id: string
@@ -21,6 +22,8 @@ export interface Recording {
 
 const DEFAULT_REGION_SECONDS = 15
 const PEAK_COUNT = 1500
+/** -9 dBFS, at which a mastered song is about as loud as a capture. */
+const PREVIEW_PEAK = 0.35
 
 /** The recording that Tone Match aims at. It is not stored. */
 export const useRecordingStore = create<{ recording?: Recording }>(() => ({}))
@@ -43,6 +46,7 @@ export function openRecording(file: PickedFile): Promise<void> {
 }
 
 export function closeRecording(): void {
+  stopPreview()
   useRecordingStore.getState().recording?.audio.dispose()
   useRecordingStore.setState({ recording: undefined })
 }
@@ -56,6 +60,19 @@ export function setRegion({ start, end }: TimeRange): void {
       ? { start: Math.max(start, end - MAX_CLIP_SECONDS), end }
       : { start, end: Math.min(end, start + MAX_CLIP_SECONDS) }
   useRecordingStore.setState({ recording: { ...recording, region } })
+}
+
+/** Plays from `startSeconds`, or from the start of the region, and then repeats the region. */
+export function playRegion(startSeconds?: number): void {
+  const { recording } = useRecordingStore.getState()
+  if (!recording) return
+  const { audio, peaks, region } = recording
+  const gain = PREVIEW_PEAK / Math.max(...peaks)
+  playPreview({ name: 'region', source: audio, gain, loop: region }, startSeconds)
+}
+
+export function restartPlayingRegion(): void {
+  if (usePreviewStore.getState().playingName === 'region') playRegion()
 }
 
 export async function readRegion({ audio, region }: Recording, signal: AbortSignal): Promise<Clip> {

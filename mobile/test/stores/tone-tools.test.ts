@@ -4,10 +4,12 @@ import { DEFAULT_BANK_ID } from '@tonekiln/rig/model/defaults'
 import { createId } from '@tonekiln/rig/model/fields'
 import { ProRequiredError } from '@tonekiln/rig/pro'
 import { proposeTrims } from '@tonekiln/rig/tone/levelling'
+import { setImmediate } from 'node:timers/promises'
 import { describe, expect, onTestFinished, test, vi } from 'vitest'
 import {
   CLICK_LIMIT_DECIBELS,
   CLICK_TONE_HERTZ,
+  estimateFrequency,
   measureClickDecibels,
   measurePeak,
   measureRmsDecibels,
@@ -19,6 +21,7 @@ import {
 } from '../../../engine/test/support/presets'
 import {
   concatenateSignals,
+  createImpulse,
   createSilence,
   createSine,
   DEFAULT_SAMPLE_RATE,
@@ -45,10 +48,16 @@ import { cancelAnalysisTask, useAnalysisTaskStore } from '@/stores/tone/analysis
 import { acceptAudition, selectSide, useAuditionStore } from '@/stores/tone/audition'
 import { followPlayingLevel } from '@/stores/tone/audition-level'
 import { measureSetlist, saveTrims } from '@/stores/tone/levelling'
-import { openRecording } from '@/stores/tone/recording'
+import { stopPreview } from '@/stores/tone/preview'
+import { openRecording, playRegion, setRegion } from '@/stores/tone/recording'
 import { importOwnRiff, loadRiff, recordOwnRiff } from '@/stores/tone/riff'
 import { rejectToneEdit, requestToneEdit } from '@/stores/tone/tone-edit'
-import { discardMatches, findMatches, useToneMatchStore } from '@/stores/tone/tone-match'
+import {
+  discardMatches,
+  findMatches,
+  playComparison,
+  useToneMatchStore,
+} from '@/stores/tone/tone-match'
 
 const riff = await getGuitarPhrase(0, 1.5)
 
@@ -78,9 +87,18 @@ async function startMatching() {
   ])
   await openRecording(createWavFile(recording))
   const runJob = vi.spyOn(audio.jobs, 'runJob')
-  const countProfileJobs = () =>
-    runJob.mock.calls.filter(([name]) => name === 'profileCapture').length
-  return { ...audio, recording, countProfileJobs }
+  const countJobs = (jobName) => runJob.mock.calls.filter(([name]) => name === jobName).length
+  return { ...audio, recording, countJobs }
+}
+
+/** Lets the client serve the pages of a preview after every 0.1 s. */
+async function renderPreview(hardware, seconds) {
+  const parts = []
+  while (parts.length < seconds * 10) {
+    await setImmediate()
+    parts.push((await hardware.render(createSilence({ seconds: 0.1 })))[0])
+  }
+  return concatenateSignals(...parts)
 }
 
 describe('audition', () => {
@@ -193,20 +211,62 @@ describe('Tone Match', () => {
   })
 
   test('a second run gives the same ranking from the cache', async () => {
-    const { countProfileJobs } = await startMatching()
+    const { countJobs } = await startMatching()
     await findMatches()
     const { ranking } = useToneMatchStore.getState().result
     await findMatches()
     expect(useToneMatchStore.getState().result.ranking).toEqual(ranking)
-    expect(countProfileJobs()).toBe(ranking.length)
+    expect(countJobs('profileCapture')).toBe(ranking.length)
   })
 
-  test('a new riff is not answered from the cache', async () => {
-    const { countProfileJobs } = await startMatching()
+  test('another take is not answered from the profiles of the same take', async () => {
+    const { countJobs } = await startMatching()
     await findMatches()
     await importOwnRiff(createWavFile(await getGuitarPhrase(4, 5)))
     await findMatches()
-    expect(countProfileJobs()).toBe(2 * Object.keys(CLIPPER_CAPTURES).length)
+    expect(countJobs('profileCapture')).toBe(2 * Object.keys(CLIPPER_CAPTURES).length)
+  })
+
+  test('an impulse response is measured only in the first run', async () => {
+    const { countJobs } = await startMatching()
+    const channels = [createImpulse({ seconds: 0.02 })]
+    await importLibraryFile({
+      name: 'Cab.wav',
+      bytes: encodeWav({ sampleRate: DEFAULT_SAMPLE_RATE, channels }),
+    })
+    await findMatches()
+    await findMatches()
+    expect(countJobs('measureImpulseResponse')).toBe(1)
+  })
+
+  test('the region of the recording repeats while it is previewed', async () => {
+    const { hardware } = await startProPlayer()
+    const tones = [200, 300, 400].map((hertz) => createSine(hertz, { seconds: 1 }))
+    await openRecording(createWavFile(concatenateSignals(...tones)))
+    setRegion({ start: 1, end: 2 })
+    playRegion()
+    const output = await renderPreview(hardware, 1.8)
+    expect(estimateFrequency(sliceSeconds(output, 1.4))).toBeCloseTo(300, 0)
+  })
+
+  test('the recording and the result are previewed within 0.3 dB', async () => {
+    const { hardware } = await startMatching()
+    await findMatches()
+    const levelsDb = []
+    for (const name of ['recording', 'match']) {
+      playComparison(name)
+      levelsDb.push(measureRmsDecibels(await renderPreview(hardware, 1.4)))
+      stopPreview()
+    }
+    expect(Math.abs(levelsDb[0] - levelsDb[1])).toBeLessThan(0.3)
+  })
+
+  test('starting over stops the preview', async () => {
+    const { hardware } = await startMatching()
+    playRegion()
+    await renderPreview(hardware, 0.2)
+    discardMatches()
+    expect(measurePeak(sliceSeconds(await renderPreview(hardware, 0.2), 0.1))).toBe(0)
   })
 
   test('cancelling midway leaves neither a result nor an error', async () => {

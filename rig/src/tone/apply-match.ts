@@ -13,13 +13,23 @@ import {
   listInstrumentPaths,
 } from './instrument-chain'
 
+/** A built-in cabinet, or an impulse response from the library. */
+export type MatchedCabinet = { voicing: number } | { file: FileReference }
+
 /** The blocks that Tone Match has found for a recording. */
 export interface MatchedTone {
   file: FileReference
   inputDb: number
-  /** The voicing of a built-in cabinet. Absent if the capture is closer without one. */
-  cabinetVoicing?: number
-  eqBands: EqBand[]
+  /** Absent if the capture is closer without one. */
+  cabinet?: MatchedCabinet
+  /** The bands of each EQ block, in signal order. */
+  equalizers: EqBand[][]
+}
+
+/** A preset, and the last of its blocks that has been configured. */
+interface ChainStep {
+  preset: Preset
+  blockId: string
 }
 
 /** The match was measured without any of these, so the preset's own are turned off. */
@@ -33,13 +43,13 @@ const TONE_SHAPING_TYPES: BlockType[] = [
   'wah',
 ]
 
-/** Reuses the preset's amp, cabinet and EQ where it has them. Its other effects stay. */
+/** Reuses the preset's amp, cabinet and EQs where it has them. Its other effects stay. */
 export function applyMatchedTone(original: Preset, tone: MatchedTone): Preset {
-  const { file, inputDb, cabinetVoicing, eqBands } = tone
+  const { file, inputDb, cabinet, equalizers } = tone
   let step = loadAmp(bypassBlocks(makeSerial(original), TONE_SHAPING_TYPES), file, inputDb)
-  if (cabinetVoicing !== undefined)
-    step = configureNextBlock(step, 'cab', { voicing: cabinetVoicing })
-  return configureNextBlock(step, 'eq', writeEqBands(eqBands)).preset
+  if (cabinet) step = loadCabinet(step, cabinet)
+  for (const bands of equalizers) step = configureNextBlock(step, 'eq', writeEqBands(bands))
+  return step.preset
 }
 
 /** A second lane or path would add its own sound to the match. */
@@ -52,25 +62,27 @@ function makeSerial(preset: Preset): Preset {
   return updatePath(updatePath(merged, 'A', { pan: 0 }), 'B', { input: { source: 'off' } })
 }
 
-function loadAmp(
-  preset: Preset,
-  file: FileReference,
-  inputDb: number
-): { preset: Preset; blockId: string } {
+function loadAmp(preset: Preset, file: FileReference, inputDb: number): ChainStep {
   const amp = listInstrumentBlocks(preset).find(({ type }) => type === 'amp')
   if (!amp) return loadAmp(insertInSignalOrder(preset, 'amp'), file, inputDb)
   const reset = resetBlock(preset, amp.id, { ...getDefaultParameters('amp'), input: inputDb })
   return { preset: setBlockFile(reset, amp.id, file), blockId: amp.id }
 }
 
+function loadCabinet(step: ChainStep, cabinet: MatchedCabinet): ChainStep {
+  if ('voicing' in cabinet) return configureNextBlock(step, 'cab', { voicing: cabinet.voicing })
+  const { preset, blockId } = configureNextBlock(step, 'cab', {})
+  return { preset: setBlockFile(preset, blockId, cabinet.file), blockId }
+}
+
 function configureNextBlock(
-  { preset, blockId }: ReturnType<typeof loadAmp>,
+  { preset, blockId }: ChainStep,
   type: BlockType,
   values: ParameterValues
-) {
+): ChainStep {
   const blocks = listInstrumentBlocks(preset)
   const existing = blocks
-    .slice(blocks.findIndex(({ id }) => id === blockId))
+    .slice(blocks.findIndex(({ id }) => id === blockId) + 1)
     .find((block) => block.type === type)
   const block = createBlock(type, values)
   if (existing)

@@ -11,7 +11,7 @@ import {
 } from '../../src/tone/instrument-chain'
 
 const FILE = { modelFileId: createId(), contentHash: '0'.repeat(64), name: 'Capture' }
-const TONE = { file: FILE, inputDb: 6, cabinetVoicing: 2, eqBands: [] }
+const TONE = { file: FILE, inputDb: 6, cabinet: { voicing: 2 }, equalizers: [[]] }
 
 const describeChain = (preset) =>
   listInstrumentBlocks(preset)
@@ -29,8 +29,19 @@ test('a drive is turned off, and the gate and reverb stay', () => {
 })
 
 test('a match without a cabinet turns the cabinet off', () => {
-  const tone = { ...TONE, cabinetVoicing: undefined }
+  const tone = { ...TONE, cabinet: undefined }
   expect(describeChain(applyMatchedTone(createChain('amp', 'cab'), tone))).toBe('amp eq (cab)')
+})
+
+test('a match with two EQs reuses one and adds one', () => {
+  const tone = { ...TONE, equalizers: [[], []] }
+  expect(describeChain(applyMatchedTone(createChain('amp', 'eq'), tone))).toBe('amp cab eq eq')
+})
+
+test('an impulse response is loaded into the cabinet', () => {
+  const file = { ...FILE, name: 'Cabinet' }
+  const matched = applyMatchedTone(createChain('amp', 'cab'), { ...TONE, cabinet: { file } })
+  expect(listActiveBlocks(matched, ['cab'])).toMatchObject([{ file, params: { voicing: 0 } }])
 })
 
 test('a second match reuses the blocks of the first', () => {

@@ -1,0 +1,28 @@
+import Play from 'lucide-react-native/icons/play'
+import Square from 'lucide-react-native/icons/square'
+import { Button } from '@/components/ui/button'
+import { mergeClasses } from '@/lib/merge-classes'
+import { runAction } from '@/lib/run-action'
+import { stopPreview, usePreviewStore, type PreviewName } from '@/stores/tone/preview'
+
+interface PreviewButtonProps {
+  name: PreviewName
+  label: string
+  disabled?: boolean
+  onPlay: () => void
+}
+
+export function PreviewButton({ name, label, disabled, onPlay }: PreviewButtonProps) {
+  const isPlaying = usePreviewStore(({ playingName }) => playingName === name)
+  return (
+    <Button
+      variant="secondary"
+      icon={isPlaying ? Square : Play}
+      label={label}
+      disabled={disabled}
+      aria-label={`${isPlaying ? 'Stop' : 'Play'} ${label}`}
+      className={mergeClasses('grow basis-32', isPlaying && 'border-primary bg-accent')}
+      onPress={() => runAction(isPlaying ? stopPreview : onPlay)}
+    />
+  )
+}
