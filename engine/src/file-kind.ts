@@ -11,6 +11,7 @@ const REFUSALS: [RegExp, string][] = [
     /^(\xef\xbb\xbf)?\s*<(!doctype|html|head|body)/i,
     'This is a web page (HTML), not a capture or an IR. Download the file itself.',
   ],
+  [/^(\xff\xfe|\xfe\xff)/, 'This file was saved as UTF-16 text. Save a capture as UTF-8.'],
   [/^(PK|Rar!|7z)/, 'This is an archive. Unpack it, then import its files.'],
   [
     /^(FORM|fLaC|OggS|ID3|caff|.{4}ftyp)/s,

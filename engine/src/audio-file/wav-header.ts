@@ -15,8 +15,8 @@ export interface WavHeader {
 
 const FIRST_CHUNK_OFFSET = 12
 export const CHUNK_HEADER_BYTES = 8
-/** Written by encoders that cannot seek; the chunk runs to the end of the file. */
-const UNKNOWN_CHUNK_SIZE = 0xffff_ffff
+/** An encoder that cannot seek states about 2 or 4 GB; the chunk runs to the end of the file. */
+const MIN_PLACEHOLDER_SIZE = 0x7fff_0000
 const MAX_CHUNK_COUNT = 1000
 
 export const BASIC_FORMAT_BYTES = 16
@@ -65,7 +65,7 @@ function findChunk(bytes: Uint8Array, tag: string): DataView {
     const start = offset + CHUNK_HEADER_BYTES
     if (start > bytes.length) throw new UserError(TRUNCATED_MESSAGE)
     const statedSize = file.getUint32(offset + 4, true)
-    const size = statedSize === UNKNOWN_CHUNK_SIZE ? bytes.length - start : statedSize
+    const size = statedSize >= MIN_PLACEHOLDER_SIZE ? bytes.length - start : statedSize
     if (start + size > bytes.length) throw new UserError(TRUNCATED_MESSAGE)
     if (readTag(bytes, offset) === tag) {
       return new DataView(bytes.buffer, bytes.byteOffset + start, size)
@@ -86,7 +86,7 @@ function readFormat(chunk: DataView): Omit<WavHeader, 'frameCount' | 'data'> {
   }
   const formatCode = chunk.getUint16(isExtensible ? 24 : 0, true)
   const sampleRate = chunk.getUint32(4, true)
-  const bytesPerSample = chunk.getUint16(12, true) / channelCount
+  const bytesPerSample = readBytesPerSample(chunk, channelCount)
   const validBits = chunk.getUint16(isExtensible ? 18 : 14, true)
 
   const sampleSizes = SAMPLE_SIZES_BY_FORMAT[formatCode]
@@ -101,4 +101,12 @@ function readFormat(chunk: DataView): Omit<WavHeader, 'frameCount' | 'data'> {
   }
   const isFloat = formatCode === FLOAT_FORMAT
   return { sampleRate, channelCount, isFloat, bytesPerSample, validBits }
+}
+
+/** Programs miswrite the block alignment, so it decides only what the bit depth leaves open. */
+function readBytesPerSample(chunk: DataView, channelCount: number): number {
+  const alignedBytes = chunk.getUint16(12, true) / channelCount
+  const packedBytes = Math.ceil(chunk.getUint16(14, true) / 8)
+  const isPadded = packedBytes === 3 && alignedBytes === 4
+  return isPadded || packedBytes === 0 ? alignedBytes : packedBytes
 }

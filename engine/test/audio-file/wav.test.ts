@@ -62,6 +62,16 @@ describe('decodeWav', () => {
     ],
     ['a wrong RIFF size', replaceUint32(PLAIN_FILE, 4, 1000)],
     ['an unknown data size', replaceUint32(PLAIN_FILE, 40, 0xffff_ffff)],
+    ['the data size that SoX writes to a pipe', replaceUint32(PLAIN_FILE, 40, 0x7fff_effc)],
+    [
+      'the block alignment of a stereo file',
+      createFile(createFormatChunk({ blockAlign: 4 }), INT16_DATA),
+    ],
+    ['too small a block alignment', createFile(createFormatChunk({ blockAlign: 1 }), INT16_DATA)],
+    [
+      '12 bits in each 2 bytes',
+      createFile(createFormatChunk({ bits: 12, blockAlign: 2 }), INT16_DATA),
+    ],
     ['an odd offset into its buffer', Buffer.concat([Buffer.of(0), PLAIN_FILE]).subarray(1)],
   ])('reads a file with %s', (_, bytes) => {
     expect([...decodeWav(bytes).channels[0]]).toEqual(SAMPLES)
@@ -77,6 +87,15 @@ describe('decodeWav', () => {
     const data = createChunk('data', Int32Array.from(values, padSample))
     const { channels } = decodeWav(createFile(createFormatChunk({ bits: 32, validBits: 24 }), data))
     expect([...channels[0]].map((sample) => Math.round(sample * 2 ** 23))).toEqual(values)
+  })
+
+  it('reads 24 bits in 4 bytes without the extensible form', () => {
+    const data = createChunk(
+      'data',
+      Int32Array.from(SAMPLES, (sample) => sample * 2 ** 31)
+    )
+    const { channels } = decodeWav(createFile(createFormatChunk({ bits: 24, blockAlign: 4 }), data))
+    expect([...channels[0]]).toEqual(SAMPLES)
   })
 
   it('skips channels and frames beyond its limits', () => {
@@ -153,8 +172,8 @@ function createChunk(tag, { buffer, byteOffset, byteLength }) {
 }
 
 /** Mono at 8 kHz. `validBits` selects the extensible form. */
-function createFormatChunk({ code = 1, bits = 16, validBits = 0 } = {}) {
-  const fields = [1, 8000, 0, bits * 1000, 0, bits / 8, bits]
+function createFormatChunk({ code = 1, bits = 16, validBits = 0, blockAlign = bits / 8 } = {}) {
+  const fields = [1, 8000, 0, bits * 1000, 0, blockAlign, bits]
   const extension = [22, validBits, 0, 0, code, 0, 0, 0x10, 0x80, 0xaa00, 0x3800, 0x719b]
   return createChunk(
     'fmt ',
