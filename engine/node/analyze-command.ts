@@ -8,9 +8,10 @@ const ANALYSES = [
   { name: 'pitch', usage: PITCH_USAGE, analyze: analyzePitch },
   { name: 'match', usage: MATCH_USAGE, analyze: analyzeMatch },
 ]
+const USAGE = ANALYSES.map(({ usage }) => usage).join('\n')
 
 await runCommand(async ([name, ...argumentList]) => {
   const analysis = ANALYSES.find((candidate) => candidate.name === name)
-  if (!analysis) throw new UserError(ANALYSES.map(({ usage }) => usage).join('\n'))
+  if (!analysis) throw new UserError(USAGE)
   console.log(JSON.stringify(await analysis.analyze(argumentList)))
-})
+}, USAGE)

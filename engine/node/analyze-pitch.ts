@@ -14,12 +14,12 @@ const READING_SECONDS = 0.5
 export async function analyzePitch(argumentList: string[]) {
   if (argumentList.length !== 1) throw new UserError(PITCH_USAGE)
   const { sampleRate, channels } = await parseFile(argumentList[0], (bytes) =>
-    decodeWav(bytes, { maxChannelCount: MAX_DEVICE_CHANNELS })
+    decodeWav(bytes, { maxChannelCount: MAX_DEVICE_CHANNELS, maxSeconds: READING_SECONDS })
   )
   // An interface often records the instrument on one channel of a pair.
-  const [loudestChannel] = channels
-    .map((samples) => samples.subarray(0, Math.round(READING_SECONDS * sampleRate)))
-    .sort((left, right) => measureEnergy(right) - measureEnergy(left))
+  const [loudestChannel] = channels.sort(
+    (left, right) => measureEnergy(right) - measureEnergy(left)
+  )
   const readings = await measurePitch(await createOfflineTransport(sampleRate), loudestChannel)
   const hertz = readings.at(-1)?.hertz
   if (hertz === undefined) return { note: null, cents: null }

@@ -1,10 +1,15 @@
-import { createHash } from 'node:crypto'
+import { randomBytes } from 'node:crypto'
 import { createByteSource } from '@tonekiln/rig/archive/byte-source'
 import { isZipFile } from '@tonekiln/rig/archive/zip-reader'
-import { MAX_IMPULSE_RESPONSE_SECONDS } from '@tonekiln/rig/limits'
+import { getTrimNotice } from '@tonekiln/rig/library/trim-notice'
+import {
+  MAX_BACKUP_BYTES,
+  MAX_CAPTURE_BYTES,
+  MAX_IMPULSE_RESPONSE_BYTES,
+} from '@tonekiln/rig/limits'
 import { createBlock, createPreset } from '@tonekiln/rig/model/defaults'
-import { createId } from '@tonekiln/rig/model/fields'
 import { parsePreset, type Block } from '@tonekiln/rig/model/preset'
+import { findPresetViolation } from '@tonekiln/rig/model/preset-invariants'
 import { openPresetFile, parsePresetJson, type PresetFile } from '@tonekiln/rig/presets/preset-file'
 import { UserError } from '@tonekiln/rig/user-error'
 import type { AudioData } from '../src/audio-file/decode-wav'
@@ -13,23 +18,30 @@ import { inspectImpulseResponse } from '../src/impulse-response/inspect-impulse-
 import { prepareResource, type PreparationRequest } from '../src/prepare-resource'
 import { parseFile } from './command-line'
 import { createOfflineTransport } from './offline-transport'
-import { parseEffect } from './parse-effect'
-import type { RenderCommandOptions } from './render-options'
+import type { FileOption, RenderCommandOptions } from './render-options'
+
+const FILE_KINDS = {
+  capture: { blockType: 'amp', maxBytes: MAX_CAPTURE_BYTES },
+  'impulse-response': { blockType: 'cab', maxBytes: MAX_IMPULSE_RESPONSE_BYTES },
+} as const
+const CONTENT_HASH_BYTES = 32
 
 /** The preset that the command line describes, and the loader of its files. */
 export async function assembleRig(options: RenderCommandOptions, input: AudioData) {
-  const { presetPath, blockOptions, size, isRaw } = options
+  const { presetPath, chain, isRaw } = options
   const { sampleRate } = input
   const { preset, files } = presetPath
-    ? await parseFile(presetPath, readPreset)
+    ? await parseFile(presetPath, readPreset, MAX_BACKUP_BYTES)
     : createEmptyPreset(input)
+  const blocks = chain.map((item) => ('path' in item ? createFileBlock(item) : item))
+  preset.paths[0].blocks.push(...blocks)
+  const violation = findPresetViolation(preset)
+  if (violation) throw new UserError(violation)
+
   const resources = new Map<string, PreparedResource>()
-  for (const { name, value } of blockOptions) {
-    const fileKind = name === 'model' ? 'capture' : 'impulse-response'
-    const request = { fileKind, size, sampleRate, isRaw } as const
-    preset.paths[0].blocks.push(
-      name === 'fx' ? parseEffect(value) : await loadFileBlock(value, request, resources)
-    )
+  for (const [index, item] of chain.entries()) {
+    if (!('path' in item)) continue
+    resources.set(blocks[index].id, await prepareFile(item.path, { ...item, sampleRate, isRaw }))
   }
   const loadResource: LoadResource = async (request) => {
     const { modelFileId, contentHash } = request.file
@@ -52,30 +64,26 @@ async function readPreset(bytes: Uint8Array): Promise<PresetFile> {
   const source = createByteSource(bytes)
   if (await isZipFile(source)) return openPresetFile(source)
   const data = parsePresetJson(bytes)
-  const isManifest = data instanceof Object && 'format' in data
-  return isManifest ? openPresetFile(source) : { preset: parsePreset(data), files: [] }
+  const isRecord = data instanceof Object && 'paths' in data
+  return isRecord ? { preset: parsePreset(data), files: [] } : openPresetFile(source)
 }
 
-function loadFileBlock(
-  path: string,
-  request: PreparationRequest,
-  resources: Map<string, PreparedResource>
-): Promise<Block> {
-  const type = request.fileKind === 'capture' ? 'amp' : 'cab'
-  return parseFile(path, async (bytes) => {
-    const contentHash = createHash('sha256').update(bytes).digest('hex')
-    const file = { modelFileId: createId(), contentHash, name: request.fileKind }
-    resources.set(
-      file.modelFileId,
-      await prepareResource(request, { bytes }, createOfflineTransport)
-    )
-    if (type === 'cab') warnIfTrimmed(path, bytes)
-    return { ...createBlock(type, { voicing: 0 }), file }
-  })
+/** The file has the block's id. Its hash only has to keep the blocks' resources apart. */
+function createFileBlock({ fileKind }: FileOption): Block {
+  const block = createBlock(FILE_KINDS[fileKind].blockType, { voicing: 0 })
+  const contentHash = randomBytes(CONTENT_HASH_BYTES).toString('hex')
+  return { ...block, file: { modelFileId: block.id, contentHash, name: fileKind } }
+}
+
+function prepareFile(path: string, request: PreparationRequest): Promise<PreparedResource> {
+  function prepareBytes(bytes: Uint8Array) {
+    if (request.fileKind === 'impulse-response') warnIfTrimmed(path, bytes)
+    return prepareResource(request, { bytes }, createOfflineTransport)
+  }
+  return parseFile(path, prepareBytes, FILE_KINDS[request.fileKind].maxBytes)
 }
 
 function warnIfTrimmed(path: string, bytes: Uint8Array): void {
-  const { durationSeconds = 0 } = inspectImpulseResponse(bytes)
-  if (durationSeconds > MAX_IMPULSE_RESPONSE_SECONDS)
-    console.warn(`${path}: trimmed to ${MAX_IMPULSE_RESPONSE_SECONDS} s`)
+  const notice = getTrimNotice(inspectImpulseResponse(bytes))
+  if (notice) console.warn(`${path}: ${notice}`)
 }

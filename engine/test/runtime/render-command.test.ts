@@ -1,17 +1,29 @@
 import { spawnSync } from 'node:child_process'
 import { createHash, randomUUID } from 'node:crypto'
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import {
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { collectChunks, createByteSource } from '@tonekiln/rig/archive/byte-source'
 import { writePresetFile } from '@tonekiln/rig/presets/preset-file'
-import { afterAll, describe, expect, it } from 'vitest'
+import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest'
 import { renderFile } from '../../node/render-file'
 import { decodeWav } from '../../src/audio-file/decode-wav'
 import { encodeWav } from '../../src/audio-file/encode-wav'
 import { generateCapture } from '../support/captures'
 import { findPeakIndex, measureErrorToSignalDecibels, measurePeak } from '../support/measurements'
-import { createChainPreset, createFileBlock, createTestBlock } from '../support/presets'
+import {
+  createChainPreset,
+  createFileBlock,
+  createRoutedPreset,
+  createTestBlock,
+} from '../support/presets'
 import { createImpulse } from '../support/signals'
 
 const SAMPLE_RATE = 44_100
@@ -62,6 +74,49 @@ describe('render command', () => {
     expect(measureErrorToSignalDecibels(lite.channels[0], full.channels[0])).toBeGreaterThan(-20)
   })
 
+  it('gives each capture the size that follows it', async () => {
+    const model = ['--model', writeFixture(generateCapture('a2'))]
+    const mixedSizes = await runRender(...model, '--size', '0', ...model, '--size', '1', '--raw')
+    expect(mixedSizes).not.toEqual(await runRender(...model, ...model, '--size', '0', '--raw'))
+    expect(mixedSizes).not.toEqual(await runRender(...model, ...model, '--raw'))
+  })
+
+  it.each([
+    ['input channel 2, which is silent or absent', { input: { source: 'channel', channel: 1 } }],
+    [
+      '"Fuzz" is left out',
+      {
+        blocks: [
+          createTestBlock(
+            'hosted-plugin',
+            {},
+            { plugin: { id: 'lv2:fuzz', name: 'Fuzz', controls: [] } }
+          ),
+        ],
+      },
+    ],
+  ])('warns of a preset that cannot sound as in the app: %s', async (warning, path) => {
+    const warnSpy = vi.spyOn(console, 'warn').mockImplementation(() => undefined)
+    onTestFinished(() => warnSpy.mockRestore())
+    await runRender('--preset', writeFixture(JSON.stringify(createRoutedPreset(path))))
+    expect(warnSpy.mock.calls).toEqual([[expect.stringContaining(warning)]])
+  })
+
+  it('does not overwrite its input, under any name', async () => {
+    const linkPath = join(directory, 'link.wav')
+    symlinkSync(inputPath, linkPath)
+    await expect(runRender('--out', linkPath)).rejects.toThrow('would overwrite an input')
+  })
+
+  it.each([
+    ['--model', 'Limit: 32 MB'],
+    ['--ir', 'Limit: 100 MB'],
+  ])('names the limit for a %s too large to read', async (option, limit) => {
+    const sparsePath = writeFixture('')
+    truncateSync(sparsePath, 2 ** 31)
+    await expect(runRender(option, sparsePath)).rejects.toThrow(limit)
+  })
+
   it('reads the JSON of a preset, with a byte order mark', async () => {
     const preset = createChainPreset([createTestBlock('volume', { level: -20 })])
     const { channels } = await runRender(
@@ -91,8 +146,17 @@ describe('render command', () => {
     ['--block is "0"', ['--block', '0']],
     ['--size is "2"', ['--model', 'amp.nam', '--size', '2']],
     ['no such file', ['--ir', join(directory, 'absent.wav')]],
-    ['Limit: 4 amp models', Array(5).fill('--fx=amp')],
-    ["This preset can't be used", ['--preset', writeFixture('{}')]],
+    ['Limit: 4 amp models', Array(5).fill('--model=absent.nam')],
+    ['must be 0 or 1', ['--fx', 'eq:band1Gain=3, band1Enabled=on']],
+    ['compressor:ratio has no effect without voicing=studio', ['--fx', 'compressor:ratio=20']],
+    ['Use --model or --ir', ['--fx', 'amp:voicing=capture']],
+    ['This is a directory', ['--ir', directory]],
+    [
+      'output.wav: no such file',
+      ['--out', join(directory, 'absent/output.wav'), '--ir', directory],
+    ],
+    ['This is not a Tonekiln preset', ['--preset', writeFixture('{"architecture":"LSTM"}')]],
+    ["This preset can't be used", ['--preset', writeFixture('{"paths":[]}')]],
     [
       '"File 0" can\'t be played',
       ['--preset', writeFixture(JSON.stringify(createChainPreset([createFileBlock('amp')])))],
