@@ -99,10 +99,12 @@ function parseDirectory(view: DataView): DirectoryEntry[] | undefined {
   return entries
 }
 
+/** PowerShell's Compress-Archive separates directories with backslashes. */
 function readName(headerName: DataView, extra: DataView): string {
   const unicodePath = findExtraField(extra, UNICODE_PATH_EXTRA.id)
   const unicodeName = unicodePath && getBytes(unicodePath).subarray(UNICODE_PATH_EXTRA.nameOffset)
-  return decodeEntryName(unicodeName?.length ? unicodeName : getBytes(headerName))
+  const name = decodeEntryName(unicodeName?.length ? unicodeName : getBytes(headerName))
+  return name.replaceAll('\\', '/')
 }
 
 function applyZip64Fields(entry: DirectoryEntry, extra: DataView): void {

@@ -3,6 +3,7 @@ import { z } from 'zod'
 import type { ByteSource } from '../archive/byte-source'
 import { processInBatches, sumFileSizes } from '../archive/file-batches'
 import { DamagedArchiveError, openZip, type ZipEntry } from '../archive/zip-reader'
+import { removeRootDirectory } from '../archive/zip-root'
 import { computeContentHash, type ComputeSha256 } from '../content-hash'
 import { MAX_BACKUP_BYTES, MEGABYTE } from '../limits'
 import { parseExternalData } from '../model/fields'
@@ -34,8 +35,8 @@ export class BackupReader {
   /** Reads only the manifest. Call `verifyChecksums` before trusting any other entry. */
   static async open(source: ByteSource, computeSha256: ComputeSha256): Promise<BackupReader> {
     const zip = await openZip(source, { subject: SUBJECT, maxBytes: MAX_BACKUP_BYTES })
-    const root = findRootDirectory([...zip.keys()])
-    const getEntry = (name: string) => zip.get(root + name) ?? rejectAsDamaged()
+    const allEntries = removeRootDirectory(zip, MANIFEST_ENTRY)
+    const getEntry = (name: string) => allEntries.get(name) ?? rejectAsDamaged()
     const manifest = parseManifest(await readJson(getEntry(MANIFEST_ENTRY), MAX_MANIFEST_BYTES))
     const entries = new Map(Object.keys(manifest.checksums).map((name) => [name, getEntry(name)]))
     for (const kind of RECORD_KINDS) {
@@ -71,12 +72,6 @@ export class BackupReader {
     if (entry && this.manifest.checksums[name] !== contentHash) rejectAsDamaged()
     return entry
   }
-}
-
-/** Safari unpacks a downloaded zip, and zipping the result again adds a root directory. */
-function findRootDirectory(entryNames: string[]): string {
-  const manifestName = entryNames.find((name) => name.split('/').at(-1) === MANIFEST_ENTRY)
-  return manifestName?.slice(0, -MANIFEST_ENTRY.length) ?? ''
 }
 
 function parseManifest(data: unknown): BackupManifest {

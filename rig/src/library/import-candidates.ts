@@ -3,6 +3,7 @@ import { DamagedArchiveError, isZipFile, listZipEntries } from '../archive/zip-r
 import { MAX_CAPTURE_BYTES, MAX_IMPULSE_RESPONSE_BYTES, MAX_NAME_LENGTH, MEGABYTE } from '../limits'
 import { MANIFEST_ENTRY_NAME } from '../presets/preset-file'
 import { UserError } from '../user-error'
+import { shortenPaths } from './shorten-paths'
 
 /** A file that may be a capture or an impulse response. Nothing is read until `readBytes`. */
 export interface ImportCandidate {
@@ -14,8 +15,10 @@ export interface ImportCandidate {
 const MAX_PACK_BYTES = 2048 * MEGABYTE
 const MAX_PACK_FILES = 10_000
 
-const SYSTEM_FILE_PATTERN = /(^|[/\\])(__MACOSX[/\\]|\._|(\.DS_Store|Thumbs\.db|desktop\.ini)$)/i
-const BACKUP_MEDIA_PATTERN = /^media\/[0-9a-f]{64}$/
+const SYSTEM_FILE_PATTERN = /(^|\/)(__MACOSX\/|\._|(\.DS_Store|Thumbs\.db|desktop\.ini)$)/i
+const EXPORTED_MEDIA_PATTERN = /(^|\/)media\/[0-9a-f]{64}$/
+/** Some browsers append `.txt` to a capture that they download. */
+const CAPTURE_AS_TEXT_PATTERN = /\.nam\.txt$/i
 const DOCUMENT_PATTERN =
   /(\.(txt|md|rtf|pdf|docx?|xlsx?|csv|html?|url|webloc|nfo|png|jpe?g|gif|webp)|readme|licen[cs]e)$/i
 
@@ -39,25 +42,30 @@ export function deriveLibraryName(fileName: string): string {
 async function listPackCandidates(source: ByteSource): Promise<ImportCandidate[]> {
   const options = { subject: 'This .zip file', maxBytes: MAX_PACK_BYTES }
   const entries = await listZipEntries(source, options).catch(rethrowPackError)
-  if (entries.some(({ name }) => name === MANIFEST_ENTRY_NAME)) {
-    throw new UserError('This is a preset. Import it in Presets, which also adds its files.')
-  }
-  if (entries.some(({ name }) => BACKUP_MEDIA_PATTERN.test(name))) {
-    throw new UserError('This is a backup. Restore it in Settings, under Backup.')
-  }
-  const candidates = entries
-    .filter(({ name }) => !SYSTEM_FILE_PATTERN.test(name) && !DOCUMENT_PATTERN.test(name))
-    .map(({ name, size, readBytes }) =>
-      createCandidate(name.replace(/^.*[/\\]/s, ''), size, () =>
-        readBytes().catch(rethrowPackError)
-      )
-    )
-    .filter(({ fileName }) => fileName !== '')
-  if (candidates.length === 0) throw new UserError('This .zip file holds no captures or IRs.')
-  if (candidates.length > MAX_PACK_FILES) {
+  refuseExport(entries.map(({ name }) => name))
+  const files = entries.filter(({ name }) => isCandidatePath(name))
+  if (files.length === 0) throw new UserError('This .zip file holds no captures or IRs.')
+  if (files.length > MAX_PACK_FILES) {
     throw new UserError(`This .zip file holds too many files. Limit: ${MAX_PACK_FILES} files`)
   }
-  return candidates
+  const fileNames = shortenPaths(files.map(({ name }) => name))
+  return files.map(({ size, readBytes }, index) =>
+    createCandidate(fileNames[index], size, () => readBytes().catch(rethrowPackError))
+  )
+}
+
+function refuseExport(paths: string[]): void {
+  const hasMedia = paths.some((path) => EXPORTED_MEDIA_PATTERN.test(path))
+  const hasNestedManifest = paths.some((path) => path.endsWith(`/${MANIFEST_ENTRY_NAME}`))
+  if (paths.includes(MANIFEST_ENTRY_NAME) || (hasMedia && hasNestedManifest)) {
+    throw new UserError('This is a preset. Import it in Presets, which also adds its files.')
+  }
+  if (hasMedia) throw new UserError('This is a backup. Restore it in Settings, under Backup.')
+}
+
+function isCandidatePath(path: string): boolean {
+  if (path.endsWith('/') || SYSTEM_FILE_PATTERN.test(path)) return false
+  return CAPTURE_AS_TEXT_PATTERN.test(path) || !DOCUMENT_PATTERN.test(path)
 }
 
 function createCandidate(fileName: string, size: number, readBytes: () => Promise<Uint8Array>) {

@@ -8,6 +8,7 @@ import {
   OversizedArchiveError,
   type ZipEntry,
 } from '../archive/zip-reader'
+import { removeRootDirectory } from '../archive/zip-root'
 import { writeZip } from '../archive/zip-writer'
 import { getMediaEntryName } from '../backup/manifest'
 import { MAX_BACKUP_BYTES, MAX_BLOCKS, MAX_IMPULSE_RESPONSE_BYTES, MEGABYTE } from '../limits'
@@ -24,6 +25,8 @@ const FORMAT = 'tonekiln-preset'
 const VERSION = 1
 const SUBJECT = 'This preset file'
 const MAX_MANIFEST_BYTES = 16 * MEGABYTE
+/** How `FORMAT` reads when a UTF-16 file is decoded as UTF-8. */
+const UTF16_FORMAT = [...FORMAT].join('\0')
 
 const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int().positive() })
 /** Everything else about a file is read from its content again on import. */
@@ -83,7 +86,8 @@ export async function openPresetFile(source: ByteSource): Promise<PresetFile> {
 
 async function readEntries(source: ByteSource): Promise<ReadonlyMap<string, ReadableEntry>> {
   if (await isZipFile(source)) {
-    return openZip(source, { subject: SUBJECT, maxBytes: MAX_BACKUP_BYTES })
+    const entries = await openZip(source, { subject: SUBJECT, maxBytes: MAX_BACKUP_BYTES })
+    return removeRootDirectory(entries, MANIFEST_ENTRY_NAME)
   }
   const entry = { size: source.size, readBytes: () => source.read(0, source.size) }
   return new Map([[MANIFEST_ENTRY_NAME, entry]])
@@ -105,6 +109,9 @@ export function parsePresetJson(bytes: Uint8Array): unknown {
   try {
     return JSON.parse(text)
   } catch {
+    if (text.includes(UTF16_FORMAT)) {
+      throw new UserError(`${SUBJECT} was saved as UTF-16 text. Save it as UTF-8.`)
+    }
     throw text.includes(FORMAT) ? new DamagedArchiveError(SUBJECT) : createWrongFormatError()
   }
 }
