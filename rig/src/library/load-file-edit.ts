@@ -4,8 +4,14 @@ import { addBlock } from '../edits/chain-edits'
 import { createBlock } from '../model/defaults'
 import { createFileReference, type ModelFile } from '../model/library'
 import { getPathLayout, type BlockLocation } from '../model/path-layout'
-import type { Block, Preset } from '../model/preset'
-import { findBlock, getPath, listBlocks } from '../model/preset-queries'
+import type { Preset } from '../model/preset'
+import {
+  findBlock,
+  getLocationAfter,
+  getLocationBefore,
+  getPath,
+  listBlocks,
+} from '../model/preset-queries'
 
 export function getFileBlockDefinition({ kind }: ModelFile) {
   return getBlockDefinition(kind === 'ir' ? 'cab' : 'amp')
@@ -28,15 +34,19 @@ export function loadFileIntoBlock(preset: Preset, file: ModelFile, blockId = '')
     : loadFileIntoPreset(preset, file)
 }
 
-/** Before the first cab, delay or reverb in the last section of path A. */
+/** For the amp or cab that `preset` lacks: beside the other of the two, if it has that. */
 function findInsertLocation(preset: Preset): BlockLocation {
-  const layout = getPathLayout(getPath(preset, 'A'))
-  const section = layout.fork ? 'after' : 'before'
-  const index = layout[section].findIndex(isAfterAmp)
-  return { path: 'A', section, index: index < 0 ? layout[section].length : index }
+  const blocks = listBlocks(preset)
+  const lastAmp = blocks.filter(({ type }) => type === 'amp').at(-1)
+  if (lastAmp) return getLocationAfter(preset, lastAmp)
+  const firstCab = blocks.find(({ type }) => type === 'cab')
+  return firstCab ? getLocationBefore(preset, firstCab) : findLocationBeforeTails(preset)
 }
 
-function isAfterAmp({ type }: Block): boolean {
-  const { category, hasTail = false } = getBlockDefinition(type)
-  return category === 'cab' || hasTail
+/** Before the first delay or reverb in the last section of path A. */
+function findLocationBeforeTails(preset: Preset): BlockLocation {
+  const layout = getPathLayout(getPath(preset, 'A'))
+  const section = layout.fork ? 'after' : 'before'
+  const index = layout[section].findIndex(({ type }) => getBlockDefinition(type).hasTail)
+  return { path: 'A', section, index: index < 0 ? layout[section].length : index }
 }

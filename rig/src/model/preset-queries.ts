@@ -39,6 +39,20 @@ export function getBlockLocation(preset: Preset, blockId: string): BlockLocation
   throw new Error(`Preset ${preset.id} has no movable block with blockId ${blockId}`)
 }
 
+/** Outside the lanes, so that a block inserted there affects both. */
+export function getLocationBefore(preset: Preset, block: Block): BlockLocation {
+  const location = getBlockLocation(preset, block.id)
+  if (block.lane === 0) return location
+  const path = getPath(preset, location.path)
+  return { ...location, section: 'before', index: getPathLayout(path).before.length }
+}
+
+export function getLocationAfter(preset: Preset, block: Block): BlockLocation {
+  const location = getBlockLocation(preset, block.id)
+  if (block.lane === 0) return { ...location, index: location.index + 1 }
+  return { ...location, section: 'after', index: 0 }
+}
+
 export function getActiveScene(preset: Preset): Scene {
   return preset.scenes[preset.activeScene - 1]
 }

@@ -2,12 +2,12 @@ import type { BlockType, ParameterValues } from '../catalog/catalog'
 import { setBypassed } from '../edits/block-edits'
 import { addBlock } from '../edits/chain-edits'
 import { createBlock, createPreset } from '../model/defaults'
-import { getPathLayout, type BlockLocation } from '../model/path-layout'
+import type { BlockLocation } from '../model/path-layout'
 import type { Block, Path, Preset } from '../model/preset'
 import {
   getActiveScene,
-  getBlockLocation,
-  getPath,
+  getLocationAfter,
+  getLocationBefore,
   resolveBlockState,
 } from '../model/preset-queries'
 
@@ -112,20 +112,6 @@ function findLocation(preset: Preset, chain: Path[], type: BlockType): BlockLoca
   const previousBlock = blocks.filter((block) => getRank(block) <= rank).at(-1)
   if (previousBlock) return getLocationAfter(preset, previousBlock)
   return { path: chain[0].label, section: 'before', index: 0 }
-}
-
-/** Outside the lanes, so that the new block affects both. */
-function getLocationBefore(preset: Preset, block: Block): BlockLocation {
-  const location = getBlockLocation(preset, block.id)
-  if (block.lane === 0) return location
-  const path = getPath(preset, location.path)
-  return { ...location, section: 'before', index: getPathLayout(path).before.length }
-}
-
-function getLocationAfter(preset: Preset, block: Block): BlockLocation {
-  const location = getBlockLocation(preset, block.id)
-  if (block.lane === 0) return { ...location, index: location.index + 1 }
-  return { ...location, section: 'after', index: 0 }
 }
 
 function getRank({ type }: Block): number {
