@@ -1,6 +1,6 @@
 /**
- * Returns a filter that keeps the items whose text contains every word of a query, ignoring case
- * and accents. It caches each item's text, so items must be immutable.
+ * Returns a filter that keeps the items whose text contains every word of a query, ignoring case,
+ * accents and typographic forms. It caches each item's text, so items must be immutable.
  */
 export function createTextSearch<Item extends object>(getText: (item: Item) => string) {
   const textCache = new WeakMap<Item, string>()
@@ -25,5 +25,8 @@ export function normalizeText(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/×/g, 'x')
     .toLowerCase()
 }
