@@ -1,4 +1,5 @@
 import { addDefaultMappings } from '@tonekiln/rig/midi/default-mappings'
+import { copyPedalMoves } from '@tonekiln/rig/midi/pedal-moves'
 import { createDefaultPreset, createPreset } from '@tonekiln/rig/model/defaults'
 import { createId, parseName } from '@tonekiln/rig/model/fields'
 import { OPEN_PRESET_ID } from '@tonekiln/rig/model/install-settings'
@@ -24,6 +25,8 @@ import { getSetting, saveSetting } from './settings'
 export type PresetEdit = (preset: Preset) => Preset
 
 interface EditorState extends EditHistory {
+  /** The version with which this history began. */
+  initialPreset?: Preset
   /** The revision that the stored preset holds, or null if it is none in this history. */
   savedRevision: number | null
   isDirty: boolean
@@ -36,6 +39,7 @@ interface EditorState extends EditHistory {
 /** Drags and pedals write their draft at most this often. */
 const DRAFT_INTERVAL_MS = 500
 
+let pendingSaveCount = 0
 let draftTimer: ReturnType<typeof setTimeout> | undefined
 let unsubscribeFromPresets: (() => void) | undefined
 
@@ -94,11 +98,12 @@ export function redoEdit(): void {
 
 export async function savePreset(): Promise<void> {
   const { preset, revision } = useEditorStore.getState()
+  pendingSaveCount++
   await updateRecords((batch) =>
     batch.put('preset', copyMetadata(preset, getRecord('preset', preset.id) ?? preset))
-  )
-  if (isOpen(preset.id)) updateState({ savedRevision: revision })
-  else setDraft(preset.id, undefined)
+  ).finally(() => pendingSaveCount--)
+  if (!isOpen(preset.id)) removeSavedDraft(preset)
+  else if (useEditorStore.getState().isDirty) updateState({ savedRevision: revision })
   await writeDrafts()
 }
 
@@ -112,10 +117,12 @@ export async function savePresetAs(name: string): Promise<void> {
     batch.put('preset', record)
     return record
   })
-  setDraft(preset.id, undefined)
   if (isOpen(preset.id)) {
+    setDraft(preset.id, undefined)
     const workingPreset = copyMetadata(useEditorStore.getState().preset, copy)
     updateState({ preset: workingPreset, savedRevision: revision })
+  } else {
+    removeSavedDraft(preset)
   }
   await writeDrafts()
 }
@@ -125,7 +132,7 @@ export function revertPreset(): void {
   const state = useEditorStore.getState()
   const savedPreset =
     getRecord('preset', state.preset.id) ?? copyMetadata(createPreset(), state.preset)
-  const history = pushStep(state, 'Revert', addDefaultMappings(savedPreset))
+  const history = pushStep(state, 'Revert', addDefaultMappings(applyPedalMoves(savedPreset)))
   finishChange({ ...history, savedRevision: history.revision })
 }
 
@@ -196,15 +203,30 @@ function getFallbackPreset(): Preset {
   return (firstPreset && findWorkingPreset(firstPreset.id)) ?? createPreset({ bankId: bank.id })
 }
 
-function startHistory(preset: Preset): void {
-  const history = createHistory(addDefaultMappings(preset))
-  finishChange({ ...history, savedRevision: getDrafts().has(preset.id) ? null : history.revision })
+/** Keeps a draft that was edited further while `savedPreset` was being written. */
+function removeSavedDraft(savedPreset: Preset): void {
+  const draft = getDrafts().get(savedPreset.id)
+  if (draft && hasEqualContent(draft, savedPreset)) setDraft(savedPreset.id, undefined)
+}
+
+/** Revisions count on across histories, so that a pending save cannot match one of a later history. */
+function startHistory(preset: Preset, initialPreset = preset): void {
+  const history = createHistory(addDefaultMappings(preset), useEditorStore.getState().nextRevision)
+  const savedRevision = getDrafts().has(preset.id) ? null : history.revision
+  finishChange({ ...history, initialPreset, savedRevision })
+}
+
+/** Leaves the pedals where the foot has put them, in another `version` of the open preset. */
+function applyPedalMoves(version: Preset): Preset {
+  const { initialPreset = version, ...state } = useEditorStore.getState()
+  const withoutEdits = state.undoStack.reduce<EditHistory>(undoStep, state)
+  return copyPedalMoves(initialPreset, withoutEdits.preset, version)
 }
 
 /** Unsaved edits and a DAW project's copy take precedence over a version that sync or restore brings in. */
 function followStoredPreset(presets: RecordMap<'preset'>, previousPresets: RecordMap<'preset'>) {
   const { preset, isDirty, revision } = useEditorStore.getState()
-  const keepsOwnVersion = isDirty || isDawEditor()
+  const keepsOwnVersion = isDirty || pendingSaveCount > 0 || isDawEditor()
   const stored = presets.get(preset.id)
   const previous = previousPresets.get(preset.id)
   if (!stored) {
@@ -217,7 +239,7 @@ function followStoredPreset(presets: RecordMap<'preset'>, previousPresets: Recor
   if (hasEqualContent(stored, preset)) finishChange({ preset: renamed, savedRevision: revision })
   else if (previous && hasEqualContent(stored, previous)) updateState({ preset: renamed })
   else if (keepsOwnVersion) updateState({ preset: renamed, savedRevision: null })
-  else startHistory(stored)
+  else startHistory(applyPedalMoves(stored), stored)
 }
 
 function finishChange(changes: Partial<EditorState>): void {

@@ -1,9 +1,7 @@
 import isEqual from 'fast-deep-equal'
-import { setParameters } from '../edits/block-edits'
 import { MAX_UNDO_STEPS } from '../limits'
-import { parseBlockTarget } from '../model/midi-mapping'
+import { copyPedalMoves } from '../midi/pedal-moves'
 import type { Preset } from '../model/preset'
-import { findBlock, isParameterPerScene } from '../model/preset-queries'
 import { copyMetadata } from './preset-metadata'
 
 interface Snapshot {
@@ -24,8 +22,8 @@ export interface EditHistory extends Snapshot {
   nextRevision: number
 }
 
-export function createHistory(preset: Preset): EditHistory {
-  return { preset, revision: 0, undoStack: [], redoStack: [], nextRevision: 1 }
+export function createHistory(preset: Preset, revision = 0): EditHistory {
+  return { preset, revision, undoStack: [], redoStack: [], nextRevision: revision + 1 }
 }
 
 /** Adds a step that leads to `preset`. An edit that changes nothing adds none. */
@@ -41,13 +39,14 @@ export function pushStep(history: EditHistory, label: string, preset: Preset): E
   }
 }
 
-/** Makes the last step lead to `preset` instead. */
+/** Makes the last step lead to `preset` instead. Pedal moves since that step stay out of it. */
 export function amendLastStep(history: EditHistory, preset: Preset): EditHistory {
   const lastStep = history.undoStack[history.undoStack.length - 1]
+  const before = restoreSnapshot(history.preset, lastStep.after, lastStep.before)
   const after = { preset, revision: history.nextRevision }
   return {
     ...after,
-    undoStack: [...history.undoStack.slice(0, -1), { ...lastStep, after }],
+    undoStack: [...history.undoStack.slice(0, -1), { ...lastStep, before, after }],
     redoStack: [],
     nextRevision: history.nextRevision + 1,
   }
@@ -75,23 +74,8 @@ export function redoStep(history: EditHistory): EditHistory {
   }
 }
 
-/** Keeps the pedal positions that the step did not change: undo must not open a volume pedal. */
+/** Keeps the pedal moves made since `source`: undo must not open a volume pedal. */
 function restoreSnapshot(current: Preset, source: Snapshot, target: Snapshot): Snapshot {
-  let preset = copyMetadata(target.preset, current)
-  for (const { blockId, parameterId } of listPedalTargets(current)) {
-    const [currentValue, sourceValue, targetValue] = [current, source.preset, target.preset].map(
-      (version) => findBlock(version, blockId)?.params[parameterId]
-    )
-    if (currentValue === undefined || targetValue === undefined) continue
-    if (sourceValue !== targetValue || currentValue === targetValue) continue
-    if (isParameterPerScene(preset, blockId, parameterId)) continue
-    preset = setParameters(preset, blockId, { [parameterId]: currentValue })
-  }
+  const preset = copyPedalMoves(source.preset, current, copyMetadata(target.preset, current))
   return { preset, revision: target.revision }
-}
-
-function listPedalTargets({ mappings }: Preset) {
-  return mappings
-    .filter(({ control }) => control === 'pedal')
-    .flatMap(({ target }) => parseBlockTarget(target) ?? [])
 }
