@@ -16,7 +16,10 @@ import { getSetting, saveSetting, subscribeToSetting, useSetting } from '../sett
 
 export interface PlayingSetlist {
   setlist: Setlist
+  /** Of the playing song, or of its nearest neighbour once it has been removed. */
   index: number
+  /** Where the playing song was, if it has been removed. */
+  removedIndex?: number
 }
 
 /** Stored, so that the set goes on after a restart. `index` stands in for a removed item. */
@@ -61,6 +64,7 @@ export function followSongTracks(): () => void {
 
   function loadTrack() {
     const playing = getPlayingSetlist()
+    if (playing?.removedIndex !== undefined) return
     const item = playing?.setlist.items[playing.index]
     const isLoaded =
       item?.id === loadedItem?.id && item?.backingTrackId === loadedItem?.backingTrackId
@@ -88,7 +92,7 @@ export function findAdjacentSong(
   direction: 1 | -1
 ): Pick<SetlistItem, 'presetId' | 'title'> | undefined {
   const playing = getPlayingSetlist()
-  if (playing) return findAdjacentItem(playing.setlist, playing.index, direction, hasPreset)
+  if (playing) return findStepTarget(playing, direction)
   const preset = findAdjacentPreset(direction)
   return preset && { presetId: preset.id }
 }
@@ -96,12 +100,19 @@ export function findAdjacentSong(
 export async function stepSong(direction: 1 | -1): Promise<void> {
   const playing = getPlayingSetlist()
   if (!playing) return openAdjacentPreset(direction)
-  const item = findAdjacentItem(playing.setlist, playing.index, direction, hasPreset)
+  const item = findStepTarget(playing, direction)
   if (item) await playSong(playing.setlist, item)
 }
 
 export function getSongTitle({ title, presetId }: Pick<SetlistItem, 'presetId' | 'title'>): string {
   return title ?? findWorkingPreset(presetId)?.name ?? 'Deleted preset'
+}
+
+function findStepTarget({ setlist, index, removedIndex }: PlayingSetlist, direction: 1 | -1) {
+  if (removedIndex === undefined) return findAdjacentItem(setlist, index, direction, hasPreset)
+  // The next song has moved up to `removedIndex`.
+  const startIndex = direction > 0 ? removedIndex - 1 : removedIndex
+  return findAdjacentItem(setlist, startIndex, direction, hasPreset)
 }
 
 function hasPreset(presetId: string): boolean {
@@ -116,5 +127,7 @@ function resolvePosition(
   const setlist = position && setlists.get(position.setlistId)
   if (!isPro || !setlist || setlist.items.length === 0) return undefined
   const index = setlist.items.findIndex(({ id }) => id === position.itemId)
-  return { setlist, index: index >= 0 ? index : Math.min(position.index, setlist.items.length - 1) }
+  if (index >= 0) return { setlist, index }
+  const removedIndex = position.index
+  return { setlist, index: Math.min(removedIndex, setlist.items.length - 1), removedIndex }
 }
