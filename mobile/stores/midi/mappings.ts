@@ -8,6 +8,7 @@ import {
 } from '@tonekiln/rig/midi/mapping-edits'
 import { addDefaultMappings } from '@tonekiln/rig/midi/default-mappings'
 import { createStandardMappings } from '@tonekiln/rig/midi/standard-layout'
+import { createId } from '@tonekiln/rig/model/fields'
 import type { MidiMapping } from '@tonekiln/rig/model/midi-mapping'
 import type { Preset } from '@tonekiln/rig/model/preset'
 import { getOpenPreset } from '../chain-actions'
@@ -72,6 +73,8 @@ function saveGlobalMapping(mapping: MidiMapping): Promise<void> {
     const duplicates = mappings.filter((other) => isDuplicate(other, mapping))
     checkGlobalMapping(mapping, mappings, listPlayablePresets())
     for (const { id } of duplicates) batch.remove('midiMapping', id)
-    batch.put('midiMapping', { ...mapping, userMade: true, updatedAt: 0 })
+    // Copies and earlier versions of a preset keep the id of a mapping that leaves it.
+    const id = getRecord('midiMapping', mapping.id)?.id ?? createId()
+    batch.put('midiMapping', { ...mapping, id, userMade: true, updatedAt: 0 })
   })
 }
