@@ -1,4 +1,5 @@
 import type { Preset } from '@tonekiln/rig/model/preset'
+import { computeMedian } from '@tonekiln/rig/statistics'
 import { UserError } from '@tonekiln/rig/user-error'
 import { EngineClient } from './client/engine-client'
 import type { EngineSettings } from './client/engine-settings'
@@ -60,5 +61,5 @@ async function measureMedianLoad(transport: OfflineTransport, blockSize: number)
     await transport.render({ inputs: [tone, tone], frameCount, outputChannelCount: 2, blockSize })
     loads.push((performance.now() - startTime) / 1000 / PASS_SECONDS)
   }
-  return loads.sort((left, right) => left - right)[Math.floor(PASS_COUNT / 2)]
+  return computeMedian(loads)
 }

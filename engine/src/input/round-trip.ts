@@ -1,3 +1,4 @@
+import { computeMedian } from '@tonekiln/rig/statistics'
 import { UserError } from '@tonekiln/rig/user-error'
 import { InputCommand, InputEvent } from '../../protocol/input'
 import type { EngineConnection } from '../client/connection'
@@ -25,7 +26,7 @@ export async function measureRoundTripFrames(connection: EngineConnection, input
       `The test signal didn't come back. Connect output 1 to input ${inputChannel + 1}, turn both up and try again.`
     )
   }
-  return delays.sort((first, second) => first - second)[Math.floor(delays.length / 2)]
+  return computeMedian(delays)
 }
 
 function runProbe(connection: EngineConnection, inputChannel: number): Promise<ProbeResult> {

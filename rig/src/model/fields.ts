@@ -11,7 +11,7 @@ export const nameSchema = z
   .max(MAX_NAME_LENGTH, `Limit: ${MAX_NAME_LENGTH} characters`)
 /** Milliseconds since the Unix epoch. Untouched defaults are stamped 0. */
 export const timestampSchema = z.int().nonnegative()
-/** Identifies a media file (see files/content-hash.ts) and names it in the file store. */
+/** Identifies a media file (see content-hash.ts) and names it in the file store. */
 export const contentHashSchema = z.string().regex(/^[0-9a-f]{64}$/)
 export const tempoSchema = z.number().min(MIN_TEMPO_BPM).max(MAX_TEMPO_BPM)
 export const sceneIndexSchema = z.int().min(1).max(MAX_SCENES)
