@@ -24,6 +24,15 @@ export function removeFromOutbox(database: SqlDatabase, keys: RecordKey[]): Prom
   ])
 }
 
+/** Those of `keys` that are in the outbox. `EXISTS` spares an empty outbox the parsing of `keys`. */
+export function selectPendingKeys(database: SqlDatabase, keys: RecordKey[]) {
+  return database.query<RecordKey & { editedAt: number }>(
+    `SELECT kind, id, edited_at AS editedAt FROM outbox JOIN records USING (kind, id)
+     WHERE EXISTS (SELECT 1 FROM outbox) AND (kind, id) IN (${SELECT_KEYS})`,
+    [serializeKeys(keys)]
+  )
+}
+
 export function formatRecordKey({ kind, id }: RecordKey): string {
   return `${kind}/${id}`
 }

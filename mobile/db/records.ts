@@ -22,7 +22,7 @@ export interface RecordRow extends RecordKey {
 }
 
 /** At five parameters a row, far below SQLite's limit of 32,766. */
-const ROWS_PER_STATEMENT = 500
+export const ROWS_PER_STATEMENT = 2000
 const STAMP_COLUMNS = 'kind, id, updated_at AS updatedAt'
 
 export function selectRecordRows(database: SqlDatabase): Promise<RecordRow[]> {

@@ -1,7 +1,13 @@
 import type { RecordKind } from '@tonekiln/rig/model/records'
 import type { SqlDatabase } from '@/services/storage/storage-services'
-import { addToOutbox, formatRecordKey, removeFromOutbox, type RecordKey } from './outbox'
-import type { RecordRow } from './records'
+import {
+  addToOutbox,
+  formatRecordKey,
+  removeFromOutbox,
+  selectPendingKeys,
+  type RecordKey,
+} from './outbox'
+import { ROWS_PER_STATEMENT, type RecordRow } from './records'
 
 /** A row of the records table with its sync state. */
 export interface ReplicaRow extends RecordRow {
@@ -15,7 +21,6 @@ export interface PendingRow extends ReplicaRow {
   contentHash: string | null
 }
 
-const ROWS_PER_STATEMENT = 500
 const PENDING_ROWS_PER_QUERY = 1000
 const ROW_COLUMNS = `kind, id, updated_at AS updatedAt, edited_at AS editedAt, body,
   coalesce(pending_version, 0) AS pendingVersion`
@@ -61,11 +66,7 @@ export function deleteTombstones(database: SqlDatabase): Promise<void> {
 }
 
 export async function hasPendingEdit(database: SqlDatabase, kind: RecordKind, id: string) {
-  const rows = await database.query(
-    'SELECT 1 FROM records JOIN outbox USING (kind, id) WHERE kind = ? AND id = ? AND edited_at > 0',
-    [kind, id]
-  )
-  return rows.length > 0
+  return (await selectPendingKeys(database, [{ kind, id }])).some(({ editedAt }) => editedAt > 0)
 }
 
 /** Lets the server's version of a record replace the local one. */
@@ -75,8 +76,13 @@ export function discardPendingEdit(database: SqlDatabase, kind: RecordKind, id: 
 
 /** Writes the server's `rows` except over unsent local edits, and returns those that were written. */
 export async function mergeRows(database: SqlDatabase, rows: ReplicaRow[]): Promise<ReplicaRow[]> {
-  const writtenRows = await writeRows(database, rows)
-  await removeFromOutbox(database, writtenRows)
+  const pendingKeys = await selectPendingKeys(database, rows)
+  const editedKeys = new Set(
+    pendingKeys.filter(({ editedAt }) => editedAt > 0).map(formatRecordKey)
+  )
+  const writtenRows = rows.filter((row) => !editedKeys.has(formatRecordKey(row)))
+  await writeRows(database, writtenRows)
+  if (pendingKeys.length > editedKeys.size) await removeFromOutbox(database, writtenRows)
   return writtenRows
 }
 
@@ -96,26 +102,20 @@ export async function readDataFingerprint(database: SqlDatabase): Promise<number
   return fingerprint
 }
 
-async function writeRows(database: SqlDatabase, rows: ReplicaRow[]): Promise<ReplicaRow[]> {
-  const writtenKeys = new Set<string>()
+async function writeRows(database: SqlDatabase, rows: ReplicaRow[]): Promise<void> {
   for (let index = 0; index < rows.length; index += ROWS_PER_STATEMENT) {
-    const written = await upsertRows(database, rows.slice(index, index + ROWS_PER_STATEMENT))
-    for (const key of written) writtenKeys.add(formatRecordKey(key))
+    await upsertRows(database, rows.slice(index, index + ROWS_PER_STATEMENT))
   }
-  return rows.filter((row) => writtenKeys.has(formatRecordKey(row)))
 }
 
-function upsertRows(database: SqlDatabase, rows: ReplicaRow[]): Promise<RecordKey[]> {
-  return database.query(
+function upsertRows(database: SqlDatabase, rows: ReplicaRow[]): Promise<void> {
+  return database.run(
     `INSERT INTO records (kind, id, updated_at, edited_at, body)
      VALUES ${rows.map(() => '(?, ?, ?, ?, ?)').join()}
      ON CONFLICT (kind, id) DO UPDATE SET
        updated_at = excluded.updated_at,
        edited_at = excluded.edited_at,
-       body = excluded.body
-     WHERE edited_at = 0
-       OR NOT EXISTS (SELECT 1 FROM outbox WHERE kind = excluded.kind AND id = excluded.id)
-     RETURNING kind, id`,
+       body = excluded.body`,
     rows.flatMap(({ kind, id, updatedAt, editedAt, body }) => [kind, id, updatedAt, editedAt, body])
   )
 }

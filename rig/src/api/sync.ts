@@ -8,12 +8,19 @@ export const SYNC_PAGE_LENGTH = 4 * MEGABYTE
 export const MAX_SYNC_REQUEST_BYTES = 24 * MEGABYTE
 export const MEDIA_UPLOAD_FIELD = 'media'
 
-/** The server stores `data` unread, so it can relay records from a newer app. null is a delete. */
+/**
+ * The server stores a record unread, so it can relay those of a newer app. null is a delete. An
+ * object schema would copy every record of a page.
+ */
+const recordDataSchema = z.custom<object | null>(
+  (data) => typeof data === 'object' && !Array.isArray(data)
+)
+
 const syncChangeSchema = z.object({
   kind: z.string().regex(/^[a-zA-Z]{1,40}$/),
   id: z.string().min(1).max(64),
   updatedAt: timestampSchema,
-  data: z.looseObject({}).nullable(),
+  data: recordDataSchema,
 })
 
 const revisionSchema = z.coerce.number().int().nonnegative()
@@ -45,7 +52,7 @@ const pushedChangeSchema = syncChangeSchema.extend({
   /** The device's clock at the edit, if not `updatedAt`. 0 never replaces a stored record. */
   editedAt: timestampSchema.optional(),
   /** A string is the record as JSON, which spares both sides a page of nested objects. */
-  data: z.union([z.string(), syncChangeSchema.shape.data]),
+  data: z.union([z.string(), recordDataSchema]),
 })
 
 export const pushRequestSchema = z.object({
