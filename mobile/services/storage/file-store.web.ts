@@ -13,16 +13,20 @@ const directoryCache = new Map<string, FileSystemDirectoryHandle>()
 
 /** Stores files in the origin private file system. */
 export const fileStore: FileStore = {
-  write: (path, chunks) =>
-    writeAtomically(fileStore, path, (temporaryPath) => writeChunks(temporaryPath, chunks)),
+  // `createWritable` is atomic, but a crash before it closes would leave an empty file at `path`.
+  write(path, chunks) {
+    let handle: FileSystemFileHandle
+    const move = () => moveFile(handle, path)
+    return writeAtomically({ ...fileStore, move }, path, async (temporaryPath) => {
+      handle = await getFileHandle(temporaryPath, { create: true })
+      await writeChunks(handle, chunks)
+    })
+  },
 
   open: (path) => getFile(path).then(createBlobSource, ignoreNotFound),
 
-  async move(sourcePath, destinationPath) {
-    const [directoryName, name] = destinationPath.split('/')
-    const handle = (await getFileHandle(sourcePath)) as MovableFileHandle
-    await handle.move(await getDirectory(directoryName, { create: true }), name)
-  },
+  move: async (sourcePath, destinationPath) =>
+    moveFile(await getFileHandle(sourcePath), destinationPath),
 
   async remove(path) {
     const [directoryName, name] = path.split('/')
@@ -40,8 +44,13 @@ export const fileStore: FileStore = {
   requestPersistence: () => navigator.storage.persist(),
 }
 
-async function writeChunks(path: string, chunks: Chunks): Promise<void> {
-  const handle = await getFileHandle(path, { create: true })
+async function moveFile(handle: FileSystemFileHandle, destinationPath: string): Promise<void> {
+  const [directoryName, name] = destinationPath.split('/')
+  const directory = await getDirectory(directoryName, { create: true })
+  await (handle as MovableFileHandle).move(directory, name)
+}
+
+async function writeChunks(handle: FileSystemFileHandle, chunks: Chunks): Promise<void> {
   const stream = await handle.createWritable()
   try {
     for await (const chunk of chunks) await stream.write(chunk as BufferSource)

@@ -125,8 +125,9 @@ describe('import', () => {
 
   test('stops after the current batch when cancelled', async () => {
     onTestFinished(
-      useImportStore.subscribe(({ progress, isCancelled }) => {
-        if (progress?.completedCount === 1 && !isCancelled) cancelImport()
+      useImportStore.subscribe(({ progress, isCancelled }, previous) => {
+        const hasBatchStarted = progress && previous.progress
+        if (hasBatchStarted && !isCancelled) cancelImport()
       })
     )
     const firstBatch = Array(MAX_BATCH_FILES).fill(createPickedFile('cab', IMPULSE_RESPONSE))
