@@ -21,7 +21,15 @@ export async function measureAudibleRmsDb(
   preset: Preset,
   input: Float32Array
 ): Promise<number> {
-  const rmsDb = await measureRmsDb(analyzer, preset, input)
+  return measureRenderedRmsDb(analyzer, await analyzer.renderPreset(preset, input))
+}
+
+/** Rejects with a `UserError` if the preset's output, `channels`, is silent. */
+export async function measureRenderedRmsDb(
+  analyzer: ToneAnalyzer,
+  channels: Float32Array[]
+): Promise<number> {
+  const rmsDb = computeRmsDb((await analyzer.measureLevels(channels)).powers)
   if (rmsDb < SILENT_OUTPUT_DB) {
     throw new UserError('This preset makes no sound. Check its Volume pedal, gate and paths.')
   }
@@ -35,7 +43,11 @@ export async function matchLevel(
   input: Float32Array,
   targetRmsDb: number
 ) {
-  const rmsDb = await measureAudibleRmsDb(analyzer, preset, input)
+  return trimToLevel(preset, await measureAudibleRmsDb(analyzer, preset, input), targetRmsDb)
+}
+
+/** Like `matchLevel`, for a preset whose level is known to be `rmsDb`. */
+export function trimToLevel(preset: Preset, rmsDb: number, targetRmsDb: number) {
   const trimmed = setTrim(preset, preset.trimDb + targetRmsDb - rmsDb)
   return { preset: trimmed, rmsDb: rmsDb + trimmed.trimDb - preset.trimDb }
 }

@@ -44,13 +44,11 @@ export async function editSpectrum(
 ): Promise<EditStep> {
   const goals = listGoals(intents)
   if (goals.length === 0) return { preset, outcomes: [] }
-  const { analyzer, riff } = context
-  const referenceDb = await analyzer.measurePresetSpectrum(reference, riff)
-  let current = {
-    preset,
-    spectrumDb:
-      preset === reference ? referenceDb : await analyzer.measurePresetSpectrum(preset, riff),
-  }
+  const measureSpectrum = async (measured: Preset) =>
+    context.analyzer.measureSpectrum(await context.renderRiff(measured))
+  const referenceDb = await measureSpectrum(reference)
+  let current = { preset, spectrumDb: await measureSpectrum(preset) }
+
   function measureChange(spectrumDb: number[], goal: Goal): number {
     const changesDb = subtractValues(spectrumDb, referenceDb)
     const anchorChangesDb = listAnchorBands(goal, goals).map((band) => changesDb[band])
@@ -67,7 +65,7 @@ export async function editSpectrum(
       const missingDb = Math.round((goal.changeDb - changeDb) * 10) / 10
       const edited = control(current.preset, missingDb)
       if (edited === current.preset) continue
-      const spectrumDb = await analyzer.measurePresetSpectrum(edited, riff)
+      const spectrumDb = await measureSpectrum(edited)
       const direction = Math.sign(goal.isExact ? goal.changeDb : missingDb)
       if ((measureChange(spectrumDb, goal) - changeDb) * direction < MIN_PROGRESS_DB) continue
       current = { preset: edited, spectrumDb }

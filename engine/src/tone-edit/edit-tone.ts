@@ -1,6 +1,6 @@
 import type { Preset } from '@tonekiln/rig/model/preset'
-import { matchLevel, measureAudibleRmsDb } from '../analysis/match-level'
-import { runAnalysis, type RenderEnvironment } from '../analysis/tone-analyzer'
+import { measureRenderedRmsDb, trimToLevel } from '../analysis/match-level'
+import { runAnalysis, type RenderEnvironment, type ToneAnalyzer } from '../analysis/tone-analyzer'
 import type { JobContext } from '../jobs/job-context'
 import { editSpectrum } from './edit-spectrum'
 import { adjustTrait, enableTrait, keepTrait, removeTrait, type EditStep } from './edit-traits'
@@ -27,10 +27,13 @@ export function editTone(
 ): Promise<ToneEditResult> {
   const { preset: original, intents, riff } = request
   return runAnalysis(request, jobContext, async (analyzer) => {
-    const originalRmsDb = await measureAudibleRmsDb(analyzer, original, riff)
+    const context = createEditContext(analyzer, riff)
+    const measureRmsDb = async (preset: Preset) =>
+      measureRenderedRmsDb(analyzer, await context.renderRiff(preset))
+    const originalRmsDb = await measureRmsDb(original)
     const outcomes: Outcome[] = []
     let preset = original
-    const stages = listStages(original, intents, { analyzer, riff })
+    const stages = listStages(original, intents, context)
     for (const [index, runStage] of stages.entries()) {
       // Measuring the original and matching the level count as a stage each.
       jobContext.reportProgress((index + 1) / (stages.length + 2))
@@ -40,11 +43,25 @@ export function editTone(
     }
     jobContext.reportProgress((stages.length + 1) / (stages.length + 2))
     const requestedChangeDb = readLevelChangeDb(intents)
-    const levelled = await matchLevel(analyzer, preset, riff, originalRmsDb + requestedChangeDb)
+    const levelled = trimToLevel(
+      preset,
+      await measureRmsDb(preset),
+      originalRmsDb + requestedChangeDb
+    )
     const levelChangeDb = requestedChangeDb === 0 ? 0 : levelled.rmsDb - originalRmsDb
     if (requestedChangeDb !== 0) outcomes.push(describeLevelChange(levelChangeDb))
     return { preset: levelled.preset, outcomes, levelChangeDb }
   })
+}
+
+function createEditContext(analyzer: ToneAnalyzer, riff: Float32Array): EditContext {
+  const renders = new WeakMap<Preset, Float32Array[]>()
+  async function renderRiff(preset: Preset): Promise<Float32Array[]> {
+    const channels = renders.get(preset) ?? (await analyzer.renderPreset(preset, riff))
+    renders.set(preset, channels)
+    return channels
+  }
+  return { analyzer, riff, renderRiff }
 }
 
 /** Traits come first and limits last, so that each stage corrects what the earlier ones disturb. */

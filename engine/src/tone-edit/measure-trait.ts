@@ -25,6 +25,8 @@ import {
 export interface EditContext {
   analyzer: ToneAnalyzer
   riff: Float32Array
+  /** Renders each preset at most once. */
+  renderRiff(preset: Preset): Promise<Float32Array[]>
 }
 
 type Measure = (preset: Preset, context: EditContext, types: BlockType[]) => Promise<number>
@@ -64,8 +66,8 @@ const MEASURES: Record<MeasureName, Measure> = {
     return -computeBalanceDb(spectrumDb, 'top')
   },
 
-  async width(preset, { analyzer, riff }) {
-    const { powers, sidePowers } = await analyzer.measurePresetLevels(preset, riff)
+  async width(preset, { analyzer, renderRiff }) {
+    const { powers, sidePowers } = await analyzer.measureLevels(await renderRiff(preset))
     return Math.max(FLOOR_DB, computeRmsDb(sidePowers) - computeRmsDb(powers))
   },
 
@@ -106,9 +108,9 @@ const MEASURES: Record<MeasureName, Measure> = {
   tailLows: async (preset, context, types) =>
     computeBalanceDb(await measureTailSpectrum(preset, context, types), 'lows'),
 
-  async effectDepth(preset, { analyzer, riff }, types) {
-    const [wet] = await analyzer.renderPreset(preset, riff)
-    const [dry] = await analyzer.renderPreset(bypassBlocks(preset, types), riff)
+  async effectDepth(preset, { analyzer, renderRiff }, types) {
+    const [wet] = await renderRiff(preset)
+    const [dry] = await renderRiff(bypassBlocks(preset, types))
     const distanceDb = computeSpectrogramDistanceDb(
       await analyzer.computeSpectrogram(wet),
       await analyzer.computeSpectrogram(dry)

@@ -39,8 +39,11 @@ export function readPolarity(tokens: Token[], hasOtherClauses: boolean): Polarit
   const polarity = readStatedPolarity(tokens, hasOtherClauses) ?? inferPolarity(tokens)
   const isNegative = selectTokens(tokens, 'quantity').some(({ value }) => value < 0)
   if (polarity === 'more' && isNegative) return 'less'
-  // On its own, "don't make it muddy" has no other change to limit.
-  return polarity === 'keep' && !hasOtherClauses && hasFault(tokens) ? 'less' : polarity
+  if (polarity !== 'keep' || hasOtherClauses) return polarity
+  // On their own, "don't make it muddy" and "keep it steady" have no other change to limit.
+  if (!hasForm(tokens, 'adjective')) return 'keep'
+  if (hasFault(tokens)) return 'less'
+  return hasPhrase(tokens, 'keep') ? 'more' : 'keep'
 }
 
 export function readStatedPolarity(

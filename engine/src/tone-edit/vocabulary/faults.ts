@@ -38,7 +38,7 @@ const FAULT_ROWS: DescriptionRow[] = [
   ],
   [
     { upperMids: -1, mids: -0.7 },
-    `buried, lost, recessed, inaudible, hidden, drowned out, barely there, barely audible,
+    `buried, lost, recessed, inaudible, hidden, swallowed, drowned out, barely there, barely audible,
     lost in the mix, buried in the mix | disappear, vanish`,
     ['level', -1],
   ],
@@ -53,16 +53,16 @@ const FAULT_ROWS: DescriptionRow[] = [
     `shrill, piercing, sharp, brittle, spiky, screechy, stabby, peaky, squeaky, whistly, ice picky
     | ice pick, screech, shriek, squeak, razor, chalkboard`,
   ],
-  [{ highs: 1, lows: -0.5 }, 'cold, sterile, clinical, icy, digital, plasticky, artificial'],
+  [{ highs: 1, lows: -0.5 }, 'cold, sterile, clinical, stiff, icy, digital, plasticky, artificial'],
   [
     { top: 1, highs: 0.5 },
     `fizzy, buzzy, raspy, scratchy, sizzly, fizzly, grainy, spitty, splashy, frizzy
-    | fizz, fizzle, sizzle, rasp, scratch, bees, wasp, hornet, mosquito, buzzsaw, bacon`,
+    | fizz, fizzle, sizzle, rasp, scratch, hash, breath noise, bees, wasp, hornet, mosquito, buzzsaw, bacon`,
   ],
   [{ top: 1, deEssing: -0.9 }, 'sibilant, essy | sibilance, esses, s sounds, ss'],
   [
     { highs: -1, top: -0.6 },
-    `dull, muffled, muted, veiled, dead, lifeless, underwater, stuffy, flat, bland, boring, blunt, foggy
+    `dull, muffled, muted, veiled, dead, lifeless, underwater, stuffy, closed, flat, bland, boring, blunt, foggy
     | blanket, pillow, towel, veil, sock, next room, another room, through a wall, behind a wall | muffle`,
   ],
   [
@@ -76,7 +76,7 @@ const FAULT_ROWS: DescriptionRow[] = [
   [{ compression: 1 }, 'squashed, squished, pumping, choked, strangled, over compressed | squash'],
   [
     { compression: -1 },
-    'uneven, inconsistent, jumpy, all over the place | peaks, jump out, die, dying, fade',
+    'uneven, inconsistent, jumpy, all over the place | peaks, jump out, jump around, die, dying, fade',
     ['length', -1],
   ],
   [{ gate: -1 }, 'noisy, hissy | noise, hiss, hum, buzz, static'],
