@@ -27,6 +27,12 @@ import {
 } from '../support/signals'
 
 const LOW_E_HERTZ = 82.407
+/** In semitones from the low E. The lowest notes of the last two are about 25 Hz apart. */
+const CHORDS = {
+  'an open E chord': [0, 7, 12, 16, 19, 24],
+  'an open G chord': [3, 7, 10, 15, 19, 27],
+  'an open Bm7 chord': [7, 10, 17, 19, 26],
+}
 const tone = createSine(440, { seconds: 0.5, amplitude: 0.1 })
 
 describe('shift', () => {
@@ -50,22 +56,32 @@ describe('shift', () => {
     ).toBeLessThan(3)
   })
 
-  test.each([-12, -2, 7])(
-    'moves every note of an open E chord by %i semitones',
-    async (semitones) => {
-      const notes = [0, 7, 12, 16, 19, 24].map((interval) =>
-        transposeFrequency(LOW_E_HERTZ, interval)
-      )
-      const { left } = await renderPitch(
-        mixSignals(...notes.map((hertz) => createPluckedNote(hertz))),
-        { semitones }
-      )
+  describe.each(Object.entries(CHORDS))('on %s', (_name, intervals) => {
+    const notes = intervals.map((interval) => transposeFrequency(LOW_E_HERTZ, interval))
+    const chord = mixSignals(...notes.map((hertz) => createPluckedNote(hertz)))
+
+    test.each([-12, -2, 7])('moves every note by %i semitones', async (semitones) => {
+      const { left } = await renderPitch(chord, { semitones })
       const errors = notes.map((hertz) =>
         measureTuningErrorCents(left, transposeFrequency(hertz, semitones))
       )
       expect(Math.max(...errors)).toBeLessThan(3)
-    }
-  )
+    })
+
+    test('leaves under 1% of the energy off the harmonics', async () => {
+      const { left } = await renderPitch(chord, { semitones: 7 })
+      const expected = notes.map((hertz) => transposeFrequency(hertz, 7))
+      expect(measureInharmonicDecibels(left, expected)).toBeLessThan(-20)
+    })
+  })
+
+  test('keeps the level of a cluster whose notes are too close to separate', async () => {
+    const cluster = mixSignals(
+      ...Array.from({ length: 12 }, (_, index) => createSine(30 + 13 * index, { seconds: 2 }))
+    )
+    const { left } = await renderPitch(cluster, { semitones: 7 })
+    expect(Math.abs(measureRmsDecibels(left) - measureRmsDecibels(cluster))).toBeLessThan(3)
+  })
 
   test('gives the shifted note alone', async () => {
     const { left } = await renderPitch(createPluckedNote(196), { semitones: 7 })

@@ -1,6 +1,6 @@
 import { approximateSineLanes, scaleLanes } from '../../primitives/lane-math'
 import { PartialAnalyzer } from './partial-analyzer'
-import { Sinusoid } from './sinusoid-table'
+import { Sinusoid } from './sinusoid'
 import { PADDING_BINS, Spectrum } from './spectrum'
 
 /**
@@ -27,10 +27,7 @@ export class ShiftedVoice {
     const partials = analyzer.partials
     let startBin = 0
     for (let index = 0; index < analyzer.partialCount && this.gain > 0; index++) {
-      const isLast = index + 1 === analyzer.partialCount
-      const endBin = isLast
-        ? output.binCount
-        : (partials[index].bin + partials[index + 1].bin + 1) / 2
+      const endBin = analyzer.getRegionEnd(index)
       this.addRegion(analyzer, partials[index], startBin, endBin, output)
       startBin = endBin
     }
@@ -47,7 +44,8 @@ export class ShiftedVoice {
     // With the mean ratio, this frame and the last agree in phase halfway through their crossfade.
     const meanRatio = (this.ratio + this.previousRatio) / 2
     const lead =
-      this.phaseLeads[partial.bin] + (meanRatio - 1) * partial.frequency * analyzer.hopCycles
+      this.phaseLeads[partial.getNearestBin()] +
+      (meanRatio - 1) * partial.frequency * analyzer.hopCycles
     this.phaseLeads.fill(lead - nearest<f32>(lead), startBin, endBin)
 
     const frequency = partial.frequency * this.ratio

@@ -1,9 +1,12 @@
-import { TWO_PI } from '../../primitives/math'
-import { Sinusoid, SinusoidTable } from './sinusoid-table'
+import { interpolateLinear, TWO_PI } from '../../primitives/math'
+import { Sinusoid } from './sinusoid'
+import { SinusoidTable } from './sinusoid-table'
 import { Spectrum } from './spectrum'
 
-/** A peak whose measured frequency is further than this from its bin is a side lobe or noise. */
+/** A frequency further than this from the expected one belongs to a side lobe or to noise. */
 const MAX_DEVIATION_BINS: f32 = 1
+/** A tracked partial's frequency is averaged over about one beat with its neighbour. */
+const TRACKING_SMOOTHING: f32 = 0.15
 
 /** Measures a sinusoid from one bin of two consecutive spectra. */
 export class SinusoidEstimator {
@@ -27,14 +30,17 @@ export class SinusoidEstimator {
     return spare
   }
 
-  /** Returns false, and leaves `sinusoid` as it was, if its bin holds no steady sinusoid. */
-  updateSinusoid(sinusoid: Sinusoid): bool {
-    const deviation = this.measureDeviation(sinusoid.bin)
-    // Written so that NaN fails too, since the frequency becomes an index.
-    if (!(Mathf.abs(deviation) < MAX_DEVIATION_BINS)) return false
-    sinusoid.frequency = f32(sinusoid.bin) + deviation
+  /** If its bin holds no steady sinusoid, clears `isSteady` and leaves the rest as it was. */
+  updateSinusoid(sinusoid: Sinusoid): void {
+    const measured = f32(sinusoid.bin) + this.measureDeviation(sinusoid.bin)
+    const expected = sinusoid.isTracked ? sinusoid.frequency : f32(sinusoid.bin)
+    // NaN fails too, which matters because the frequency becomes an index.
+    sinusoid.isSteady = Mathf.abs(measured - expected) < MAX_DEVIATION_BINS
+    if (!sinusoid.isSteady) return
+    sinusoid.frequency = sinusoid.isTracked
+      ? interpolateLinear(expected, measured, TRACKING_SMOOTHING)
+      : measured
     this.updateAmplitude(sinusoid)
-    return true
   }
 
   /** How far the frequency in `bin` is from the bin's centre, from its phase advance in a hop. */

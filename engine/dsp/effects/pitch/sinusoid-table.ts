@@ -1,19 +1,11 @@
 import { TWO_PI, approximateSine } from '../../primitives/math'
 import { FrameLayout } from './frame-layout'
+import { Sinusoid } from './sinusoid'
 import { Spectrum } from './spectrum'
 
 const SPAN_BINS = 16
 const BINS_BELOW_PEAK = 7
 const STEPS_PER_BIN = 32
-
-/** A frequency in bins, and a complex amplitude at the analysis window's peak. */
-export class Sinusoid {
-  /** The peak in the spectrum, less than one bin from `frequency`. */
-  bin: i32 = 0
-  frequency: f32 = 0
-  real: f32 = 0
-  imaginary: f32 = 0
-}
 
 /** The spectrum that a steady sinusoid has through the analysis window, at any frequency. */
 export class SinusoidTable {
@@ -46,13 +38,13 @@ export class SinusoidTable {
     target.addBins(this.rows, index, index + SPAN_BINS, firstBin - index, real, imaginary)
   }
 
-  /** Adds only the sinusoid's peak bin and the two next to it. */
-  addPeak(target: Spectrum, sinusoid: Sinusoid): void {
+  /** Adds only the sinusoid's peak bin and those next to it, from `startBin` up to `endBin`. */
+  addPeak(target: Spectrum, sinusoid: Sinusoid, startBin: i32, endBin: i32): void {
     const index = this.getIndex(sinusoid.frequency, sinusoid.bin)
     target.addBins(
       this.rows,
-      index - 1,
-      index + 2,
+      index + max(-1, startBin - sinusoid.bin),
+      index + min(2, endBin - sinusoid.bin),
       sinusoid.bin - index,
       sinusoid.real,
       sinusoid.imaginary
