@@ -36,9 +36,9 @@ export class EngineInstance {
   /** `MAX_BLOCK_FRAMES` samples for each channel. */
   readonly inputs: Float32Array[]
   readonly outputs: Float32Array[]
+  readonly eventBytes: Uint8Array
   private readonly exports: EngineExports
   private readonly commandBytes: Uint8Array
-  private readonly eventBytes: Uint8Array
 
   constructor(module: WebAssembly.Module, options: EngineInstanceOptions) {
     const { sampleRate, arenaBytes = DEFAULT_ARENA_BYTES, isRealTime } = options
@@ -77,11 +77,11 @@ export class EngineInstance {
     this.exports.recordProcessTime(milliseconds)
   }
 
-  /** Hands a copy of each pending packet to `listener`. Allocates nothing if there is none. */
-  drainEvents(listener: (packet: Uint8Array<ArrayBuffer>) => void): void {
+  /** Calls `listener` for each pending packet, which lies in `eventBytes` during that call only. */
+  drainEvents(listener: (byteLength: number) => void): void {
     let byteLength = this.exports.takeEvents()
     while (byteLength > 0) {
-      listener(this.eventBytes.slice(0, byteLength))
+      listener(byteLength)
       byteLength = this.exports.takeEvents()
     }
   }

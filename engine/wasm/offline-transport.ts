@@ -14,7 +14,10 @@ export function createWasmOfflineTransport(
 ): WasmOfflineTransport {
   const instance = new EngineInstance(module, { sampleRate, isRealTime: false, ...options })
   const listeners = new Set<(packet: Uint8Array) => void>()
-  const publishPacket = (packet: Uint8Array) => listeners.forEach((listener) => listener(packet))
+  const publishPacket = (byteLength: number) => {
+    const packet = instance.eventBytes.slice(0, byteLength)
+    listeners.forEach((listener) => listener(packet))
+  }
   return {
     instance,
     sampleRate,
@@ -34,7 +37,7 @@ export function createWasmOfflineTransport(
 function renderBlocks(
   instance: EngineInstance,
   { inputs, frameCount, outputChannelCount, blockSize }: RenderRequest,
-  publishPacket: (packet: Uint8Array) => void
+  publishPacket: (byteLength: number) => void
 ): Float32Array[] {
   if (!Number.isInteger(blockSize) || blockSize < 1 || blockSize > MAX_BLOCK_FRAMES) {
     throw new RangeError(`blockSize is ${blockSize}; expected 1 to ${MAX_BLOCK_FRAMES}`)

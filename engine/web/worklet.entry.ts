@@ -1,6 +1,9 @@
+import { GraphCommand } from '../protocol/graph'
 import { PLUGIN_CHANNEL_COUNT, PLUGIN_SLOT_COUNT } from '../protocol/hosting'
 import { FIRST_AUXILIARY_CHANNEL } from '../protocol/limits'
 import { EngineInstance } from '../wasm/engine-instance'
+import { createEventPoster } from './event-port'
+import { ProcessTimer } from './process-timer'
 import {
   FIRST_PLUGIN_BUS,
   PROCESSOR_NAME,
@@ -19,6 +22,8 @@ class EngineProcessor extends AudioWorkletProcessor {
   /** Views of the engine's channels, by bus. */
   private readonly engineInputs: Float32Array[][]
   private readonly engineOutputs: Float32Array[][]
+  private readonly postPacket: (byteLength: number) => void
+  private readonly timer = new ProcessTimer((QUANTUM_FRAMES * 1000) / sampleRate)
   private slotCount = 0
   private commandError: unknown
 
@@ -28,6 +33,7 @@ class EngineProcessor extends AudioWorkletProcessor {
     this.engine = new EngineInstance(module, { sampleRate, isRealTime: true })
     this.engineInputs = createBusViews(this.engine.inputs, inputChannelCount)
     this.engineOutputs = createBusViews(this.engine.outputs, outputChannelCount)
+    this.postPacket = createEventPoster(this.port, this.engine.eventBytes)
     this.port.onmessage = ({ data }: MessageEvent<ProcessorMessage>) => {
       if (data instanceof Uint8Array) this.applyCommands(data)
       else this.slotCount = Math.max(this.slotCount, data.usedSlotIndex + 1)
@@ -38,30 +44,30 @@ class EngineProcessor extends AudioWorkletProcessor {
   process(inputs: Float32Array[][], outputs: Float32Array[][]): boolean {
     // Only an error thrown from here silences the node and raises its `processorerror` event.
     if (this.commandError) throw this.commandError
-    const { engine, engineInputs, engineOutputs, slotCount } = this
+    const { engine, engineInputs, engineOutputs, slotCount, timer } = this
     const busCount = FIRST_PLUGIN_BUS + slotCount
-    const auxiliaryCount = slotCount * PLUGIN_CHANNEL_COUNT
-    // A worklet's only clock counts whole milliseconds. The mean of many readings is unbiased.
-    const startTime = Date.now()
     for (let bus = 0; bus < busCount; bus++) copyChannels(inputs[bus], engineInputs[bus])
-    engine.process(QUANTUM_FRAMES, engineInputs[0].length, engineOutputs[0].length, auxiliaryCount)
+    timer.runQuantum(this.processQuantum)
     for (let bus = 0; bus < busCount; bus++) copyChannels(engineOutputs[bus], outputs[bus])
-    engine.recordProcessTime(Date.now() - startTime)
+    engine.recordProcessTime(timer.meanMilliseconds)
     engine.drainEvents(this.postPacket)
     return true
   }
 
+  private readonly processQuantum = (): void => {
+    const { engine, engineInputs, engineOutputs, slotCount } = this
+    const auxiliaryCount = slotCount * PLUGIN_CHANNEL_COUNT
+    engine.process(QUANTUM_FRAMES, engineInputs[0].length, engineOutputs[0].length, auxiliaryCount)
+  }
+
   private applyCommands(packet: Uint8Array): void {
+    if (startsWithGraphCommand(packet)) this.timer.startBurst()
     try {
       this.engine.applyCommands(packet)
       this.engine.drainEvents(this.postPacket)
     } catch (error) {
       this.commandError = error
     }
-  }
-
-  private readonly postPacket = (packet: Uint8Array<ArrayBuffer>): void => {
-    this.port.postMessage(packet, [packet.buffer])
   }
 }
 
@@ -74,6 +80,10 @@ function createBusViews(channels: Float32Array[], deviceChannelCount: number): F
     return views.slice(firstChannel, firstChannel + PLUGIN_CHANNEL_COUNT)
   })
   return [views.slice(0, deviceChannelCount), ...slotBuses]
+}
+
+function startsWithGraphCommand(packet: Uint8Array): boolean {
+  return (packet[0] | (packet[1] << 8)) in GraphCommand
 }
 
 /** A target without a source becomes silent. */

@@ -3,6 +3,7 @@ import { beforeAll, expect, test, vi } from 'vitest'
 import { loadEngineModule } from '../../node/offline-transport'
 import { MAX_PACKET_BYTES } from '../../protocol/limits'
 import { EngineClient } from '../../src/client/engine-client'
+import { readEventPacket } from '../../web/event-port'
 import { createRoutedPreset } from '../support/presets'
 
 const QUANTUM_FRAMES = 128
@@ -34,7 +35,7 @@ async function startProcessor(preset = createPreset()) {
     sampleRate: 48_000,
     sendCommands: (data) => processor.port.onmessage({ data }),
     subscribeToEvents(listener) {
-      processor.port.postMessage = listener
+      processor.port.postMessage = (message) => listener(readEventPacket(structuredClone(message)))
       return vi.fn()
     },
   })

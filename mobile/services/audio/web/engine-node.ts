@@ -1,5 +1,6 @@
 import { PLUGIN_CHANNEL_COUNT, PLUGIN_SLOT_COUNT } from '@tonekiln/engine/protocol/hosting'
 import type { EngineTransport } from '@tonekiln/engine/transport'
+import { readEventPacket } from '@tonekiln/engine/web/event-port'
 import {
   FIRST_PLUGIN_BUS,
   PROCESSOR_NAME,
@@ -53,7 +54,7 @@ function createNodeTransport({ context, port }: AudioWorkletNode): EngineTranspo
     sampleRate: context.sampleRate,
     sendCommands: (packet) => port.postMessage(packet, [packet.buffer]),
     subscribeToEvents(listener) {
-      const handleMessage = ({ data }: MessageEvent<Uint8Array>) => listener(data)
+      const handleMessage = ({ data }: MessageEvent<ArrayBuffer>) => listener(readEventPacket(data))
       port.addEventListener('message', handleMessage)
       port.start()
       return () => port.removeEventListener('message', handleMessage)
