@@ -3,6 +3,9 @@ import { defineConfig } from 'vitest/config'
 
 const CORPUS_TESTS = '**/*.corpus.test.ts'
 const NATIVE_TESTS = '**/*.native.test.ts'
+/** The kernels that use fused multiply-adds in the relaxed-SIMD module. */
+const KERNEL_TESTS = ['engine/test/{capture/accuracy,impulse-response/convolution}.test.ts']
+const KERNEL_CORPUS_TESTS = ['engine/test/{capture,impulse-response}/*.corpus.test.ts']
 const IGNORED = ['**/node_modules/**', '**/build/**', '**/dist/**']
 
 export default defineConfig({
@@ -14,7 +17,9 @@ export default defineConfig({
     setupFiles: ['./vitest.setup.ts'],
     projects: [
       defineSuite('unit', '**/*.test.ts', [CORPUS_TESTS, NATIVE_TESTS]),
+      defineRelaxedSimdSuite('unit', KERNEL_TESTS),
       defineSuite('corpus', CORPUS_TESTS, []),
+      defineRelaxedSimdSuite('corpus', KERNEL_CORPUS_TESTS),
       // These tests record real-time audio, which a shared CI machine can interrupt.
       defineSuite('native', NATIVE_TESTS, [], process.env.CI ? 2 : 0),
     ],
@@ -25,5 +30,18 @@ function defineSuite(name: string, pattern: string, excluded: string[], retry = 
   return {
     extends: true as const,
     test: { name, retry, include: [pattern], exclude: [...IGNORED, ...excluded] },
+  }
+}
+
+/** Repeats tests on the module that Chromium plays. Node 20 runs it only with a flag. */
+function defineRelaxedSimdSuite(name: string, patterns: string[]) {
+  return {
+    extends: true as const,
+    test: {
+      name: `${name}-relaxed-simd`,
+      include: patterns,
+      env: { ENGINE_VARIANT: 'relaxed-simd' },
+      execArgv: process.version.startsWith('v20.') ? ['--experimental-wasm-relaxed-simd'] : [],
+    },
   }
 }

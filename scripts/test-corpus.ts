@@ -9,7 +9,7 @@ if (!corpusDirectory || !existsSync(resolve(corpusDirectory, 'captures'))) {
   process.exit(1)
 }
 
-const { status } = spawnSync('vitest', ['run', '--project', 'corpus', ...vitestArguments], {
+const { status } = spawnSync('vitest', ['run', '--project', 'corpus*', ...vitestArguments], {
   stdio: 'inherit',
   env: { ...process.env, CORPUS_DIR: resolve(corpusDirectory) },
 })
