@@ -1,7 +1,11 @@
 import { MAX_SAMPLE_RATE } from '../../protocol/limits'
 import { getKernelBytes } from './kernel-layout'
 
-const HEADER_BYTES = 16
+/** The header's fields are followed by the share of the energy that has arrived after each step. */
+const ENERGY_SHARES_OFFSET = 16
+export const ENERGY_STEP_MILLISECONDS: f32 = 10
+export const ENERGY_STEP_COUNT = 200
+const HEADER_BYTES = ENERGY_SHARES_OFFSET + ENERGY_STEP_COUNT * 4
 /** Two seconds and their padding, at the highest rate. */
 export const MAX_IMPULSE_RESPONSE_FRAMES = MAX_SAMPLE_RATE * 4
 export const MAX_PRE_RING_FRAMES = 2048
@@ -15,6 +19,14 @@ export class ImpulseResponseHeader {
   frameCount: i32 = 0
   /** The resampler's ringing before the file's first frame; 0 at the file's own rate. */
   preRingFrames: i32 = 0
+
+  getEnergyShare(step: i32): f32 {
+    return load<f32>(changetype<usize>(this) + step * 4, ENERGY_SHARES_OFFSET)
+  }
+
+  setEnergyShare(step: i32, share: f32): void {
+    store<f32>(changetype<usize>(this) + step * 4, share, ENERGY_SHARES_OFFSET)
+  }
 }
 
 /** `channel` may be `channelCount`, which gives the end of the resource. */
@@ -30,5 +42,9 @@ export function measureImpulseResponse(resource: usize, byteLength: i32): i32 {
   if (header.frameCount < 1 || header.frameCount > MAX_IMPULSE_RESPONSE_FRAMES) return -1
   if (header.preRingFrames < 0 || header.preRingFrames > MAX_PRE_RING_FRAMES) return -1
   if (byteLength !== getKernelOffset(header.channelCount, header.frameCount)) return -1
+  for (let step = 0; step < ENERGY_STEP_COUNT; step++) {
+    const share = header.getEnergyShare(step)
+    if (!(share >= 0 && share <= 1)) return -1
+  }
   return 2 * (getKernelBytes(header.frameCount) + CONVOLVER_OVERHEAD_BYTES)
 }

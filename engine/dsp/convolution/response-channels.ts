@@ -2,7 +2,11 @@ import { FilterShape, createFilter } from '../primitives/filter'
 import { convertMillisecondsToWholeFrames } from '../primitives/math'
 import { resampleSignal } from '../primitives/resampler'
 import { measurePeak } from '../primitives/samples'
-import { MAX_PRE_RING_FRAMES } from './impulse-response'
+import {
+  ENERGY_STEP_COUNT,
+  ENERGY_STEP_MILLISECONDS,
+  MAX_PRE_RING_FRAMES,
+} from './impulse-response'
 
 /** How far the resampler rings, in frames of the lower rate. */
 const RINGING_FRAMES = 32
@@ -47,11 +51,24 @@ export class ResponseChannels {
 
   /** Gives unity power gain for the spectrum of an instrument, so that a cab keeps the loudness. */
   normalizeEnergy(): void {
-    let energy: f64 = 0
+    const impulse: StaticArray<f32> = [1]
+    const unitEnergy = new ResponseChannels([impulse]).measureEnergyCurve()[ENERGY_STEP_COUNT - 1]
+    const energy = this.measureEnergyCurve()[ENERGY_STEP_COUNT - 1]
+    if (energy > 0) this.applyGain(f32(Math.sqrt(unitEnergy / energy)))
+  }
+
+  /** The channels' mean weighted energy up to the end of each step. The last value is the total. */
+  measureEnergyCurve(): StaticArray<f64> {
+    const energies = new StaticArray<f64>(ENERGY_STEP_COUNT)
     for (let channel = 0; channel < this.channels.length; channel++) {
-      energy += measureWeightedEnergy(this.channels[channel]) / this.channels.length
+      addWeightedEnergies(energies, this.channels[channel])
     }
-    if (energy > 0) this.applyGain(f32(Math.sqrt(measureWeightedEnergy([1]) / energy)))
+    let total: f64 = 0
+    for (let step = 0; step < ENERGY_STEP_COUNT; step++) {
+      total += energies[step] / this.channels.length
+      energies[step] = total
+    }
+    return energies
   }
 
   private findOnset(relativeThreshold: f32): i32 {
@@ -90,14 +107,13 @@ function getRingingFrames(fileRate: i32, deviceRate: i32): i32 {
   return (RINGING_FRAMES * fileRate) / min(fileRate, deviceRate)
 }
 
-function measureWeightedEnergy(taps: StaticArray<f32>): f64 {
+function addWeightedEnergies(stepEnergies: StaticArray<f64>, taps: StaticArray<f32>): void {
   const body = createFilter({ shape: FilterShape.BandPass, hertz: 350, q: 0.25 })
   const rolloff = createFilter({ shape: FilterShape.LowPass, hertz: 4000 })
   const frameCount = taps.length + convertMillisecondsToWholeFrames(WEIGHTING_DECAY_MILLISECONDS)
-  let energy: f64 = 0
+  const stepFrames = convertMillisecondsToWholeFrames(ENERGY_STEP_MILLISECONDS)
   for (let frame = 0; frame < frameCount; frame++) {
     const weighted = f64(rolloff.process(body.process(frame < taps.length ? taps[frame] : 0)))
-    energy += weighted * weighted
+    stepEnergies[min(frame / stepFrames, ENERGY_STEP_COUNT - 1)] += weighted * weighted
   }
-  return energy
 }

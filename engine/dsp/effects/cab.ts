@@ -4,6 +4,8 @@ import { CabParameter, CabVoicing } from '../generated/parameters'
 import { DecibelGain } from '../primitives/decibel-gain'
 import { DryBlend } from '../primitives/dry-blend'
 import { FilterShape } from '../primitives/filter'
+import { convertMillisecondsToWholeFrames } from '../primitives/math'
+import { RAMP_MILLISECONDS } from '../primitives/ramp'
 import { CABINETS } from './cab/cabinets'
 import { ConvolvedSpeaker } from './cab/convolved-speaker'
 import { FilteredSpeaker } from './cab/filtered-speaker'
@@ -83,5 +85,25 @@ class Cab extends Effect {
 
   getLatencyFrames(): i32 {
     return this.speaker.latencyFrames
+  }
+
+  isReverberant(): bool {
+    return this.speaker.tailFrames > 0
+  }
+
+  /** The graph ramps a reverberant effect's input before its output. */
+  getOnsetFrames(): i32 {
+    return this.isReverberant() ? convertMillisecondsToWholeFrames(RAMP_MILLISECONDS) : 0
+  }
+
+  getLongestGapFrames(): i32 {
+    return this.speaker.tailFrames
+  }
+
+  getEnergyShare(frameCount: i32): f32 {
+    const wetGain = this.leftBlend.wetShare.target
+    const dryGain = f32(1) - wetGain
+    const wetEnergyShare = (wetGain * wetGain) / (wetGain * wetGain + dryGain * dryGain)
+    return f32(1) - wetEnergyShare * (f32(1) - this.speaker.getEnergyShare(frameCount))
   }
 }

@@ -44,4 +44,17 @@ export abstract class Effect {
   getLongestGapFrames(): i32 {
     return 0
   }
+
+  /**
+   * Whether this instance has a tail although its block type has none. The graph lets it ring out
+   * and compensates its build-up, but does not mix or duck it.
+   */
+  isReverberant(): bool {
+    return false
+  }
+
+  /** The share of a reverberant instance's impulse energy that arrives within `frameCount`. */
+  getEnergyShare(_frameCount: i32): f32 {
+    return 1
+  }
 }

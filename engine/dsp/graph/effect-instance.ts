@@ -2,11 +2,12 @@ import { GraphEvent } from '../../protocol/graph'
 import { MAX_CHUNK_FRAMES } from '../../protocol/limits'
 import { sampleRate } from '../context'
 import { Effect } from '../effects/effect'
-import { Ramp } from '../primitives/ramp'
+import { Ramp, RAMP_MILLISECONDS } from '../primitives/ramp'
 import { releaseRegion } from '../runtime/arena'
 import { beginEvent, writeI32 } from '../runtime/events'
 import { Resource } from '../runtime/resources'
 import { Continuity, frameIndex } from '../runtime/stream-clock'
+import { BuildUp } from './build-up'
 import { RigPass } from './lane'
 import { Node } from './node'
 import { isSettledAt, moveRamp, StereoBuffer } from './stereo-buffer'
@@ -23,8 +24,10 @@ export class EffectInstance {
   region: usize = 0
   next: EffectInstance | null = null
   isRemoved: bool = false
-  readonly sendGain: Ramp = new Ramp(0, SEND_RAMP_MILLISECONDS)
+  readonly hasTail: bool
+  readonly sendGain: Ramp
   readonly returnGain: Ramp = new Ramp(0)
+  private buildUp: BuildUp | null
   private continuity: Continuity = new Continuity()
   private appliedValues: StaticArray<f32>
   private appliedTempo: f32 = 0
@@ -40,6 +43,11 @@ export class EffectInstance {
     private node: Node,
     private resource: Resource | null
   ) {
+    const isReverberant = effect.isReverberant()
+    this.hasTail = node.spec.hasTail || isReverberant
+    // A reverberant effect's send is its half of the crossfade to the dry signal.
+    this.sendGain = new Ramp(0, isReverberant ? RAMP_MILLISECONDS : SEND_RAMP_MILLISECONDS)
+    this.buildUp = isReverberant ? new BuildUp(effect) : null
     this.appliedValues = new StaticArray<f32>(node.spec.parameters.length).fill(NaN)
   }
 
@@ -51,7 +59,17 @@ export class EffectInstance {
     return this.continuity.isRunning()
   }
 
+  /** Called for every chunk in which the instance is the node's enabled one. */
+  updateBuildUpGain(pass: RigPass): f32 {
+    const buildUp = this.buildUp
+    if (!buildUp) return 1
+    if (!pass.isTailOnly) buildUp.recordInput(pass.frameCount)
+    return buildUp.gain
+  }
+
   hasReachedOnset(): bool {
+    const buildUp = this.buildUp
+    if (buildUp && !buildUp.isReady) return false
     const onsetFrames = this.effect.getLatencyFrames() + this.effect.getOnsetFrames()
     // A start that lies within one chunk is hidden by the slow start of the crossfade.
     return (this.isRunning() ? this.processedFrames : 0) + MAX_CHUNK_FRAMES >= i64(onsetFrames)
@@ -68,7 +86,7 @@ export class EffectInstance {
 
   /** Called for every chunk in which the instance is not the node's enabled one. */
   fadeOut(isImmediate: bool): void {
-    const keepsTail = this.node.spec.hasTail && !isImmediate
+    const keepsTail = this.hasTail && !isImmediate
     if (!keepsTail || this.hasTailEnded()) moveRamp(this.returnGain, 0, isImmediate)
     if (keepsTail || isSettledAt(this.returnGain, 0)) moveRamp(this.sendGain, 0, isImmediate)
   }
@@ -80,7 +98,7 @@ export class EffectInstance {
     this.effect.process(signal.left, signal.right, frameCount)
     this.processedFrames += frameCount
     if (!signal.isUsable(frameCount)) this.recoverFromFault(signal, frameCount)
-    if (this.node.spec.hasTail) this.trackTail(signal, pass)
+    if (this.hasTail) this.trackTail(signal, pass)
     signal.applyRamp(this.returnGain, frameCount)
     if (this.node.spec.hasTail && pass.duckGains) signal.applyGains(pass.duckGains!, frameCount)
     pass.effectCount++

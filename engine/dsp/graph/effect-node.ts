@@ -33,17 +33,19 @@ export class EffectNode extends Node {
 
   process(main: Lane, pass: RigPass): void {
     const lane = this.getOutputLane(main)
-    if (pass.isFadedIn || !this.continuity.isRunning()) this.appliesFade = this.spec.hasTail
+    // A reverberant instance builds up unheard while its rig warms up, and takes the fade later.
+    if (pass.isFadedIn) this.appliesFade = this.spec.hasTail || this.hasSoundingTail()
+    else if (!this.continuity.isRunning()) this.appliesFade = this.spec.hasTail
     if (this.appliesFade) pass.applyFade(lane)
     if (!pass.isAudible(lane)) return
     const isResuming = this.continuity.recordRun(pass.frameCount)
     const instanceId = i32(this.getSceneValue(pass.sceneIndex, SceneColumn.InstanceId))
     const selected = this.findInstance(this.isRemoved ? 0 : instanceId)
-    const isEnabled =
-      this.isEnabled(pass.sceneIndex) && (!pass.isTailOnly || this.spec.processesTails)
+    const processesTails = this.spec.processesTails || (selected !== null && selected.hasTail)
+    const isEnabled = this.isEnabled(pass.sceneIndex) && (!pass.isTailOnly || processesTails)
     if (selected && selected.isRunning()) selected.applyValues(pass.sceneIndex, pass.beatsPerMinute)
     if (selected && isEnabled) pass.onsetFrames += selected.effect.getOnsetFrames()
-    this.updateGains(isEnabled ? selected : null, pass.sceneIndex, isResuming)
+    this.updateGains(isEnabled ? selected : null, pass, isResuming)
     const latencyFrames = selected ? selected.effect.getLatencyFrames() : 0
     lane.latencyFrames += latencyFrames
     if (selected && this.isOnlySource(selected) && !isResuming) {
@@ -100,15 +102,16 @@ export class EffectNode extends Node {
     super.destroy()
   }
 
-  private updateGains(enabled: EffectInstance | null, sceneIndex: i32, isResuming: bool): void {
+  private updateGains(enabled: EffectInstance | null, pass: RigPass, isResuming: bool): void {
     let dryLevel: f32 = 1
     if (enabled) {
       moveRamp(enabled.sendGain, 1, isResuming)
+      const buildUpGain = enabled.updateBuildUpGain(pass)
       // Whatever sounds now goes on until the new instance has output to fade to.
       if (!isResuming && !enabled.hasReachedOnset()) return
       const spec = this.spec
-      const mix: f32 = spec.hasTail ? this.getParameter(sceneIndex, spec.mixIndex) / 100 : 1
-      moveRamp(enabled.returnGain, getMinimum(mix * 2, 1), isResuming)
+      const mix: f32 = spec.hasTail ? this.getParameter(pass.sceneIndex, spec.mixIndex) / 100 : 1
+      moveRamp(enabled.returnGain, getMinimum(mix * 2, 1) * buildUpGain, isResuming)
       dryLevel = getMinimum(2 - mix * 2, 1)
     }
     moveRamp(this.dryGain, dryLevel, isResuming)
@@ -122,6 +125,15 @@ export class EffectNode extends Node {
   /** Whether `source` can process the lane in place, because nothing is mixed with it. */
   private isOnlySource(source: EffectInstance): bool {
     return isSettledAt(this.dryGain, 0) && !source.isSilent() && this.areOthersSilent(source)
+  }
+
+  private hasSoundingTail(): bool {
+    let instance = this.firstInstance
+    while (instance) {
+      if (instance.hasTail && !instance.isSilent()) return true
+      instance = instance.next
+    }
+    return false
   }
 
   private areOthersSilent(source: EffectInstance | null): bool {

@@ -1,6 +1,7 @@
 import { MAX_SAMPLE_RATE, MIN_SAMPLE_RATE } from '../../protocol/limits'
 import { sampleRate } from '../context'
 import {
+  ENERGY_STEP_COUNT,
   ImpulseResponseHeader,
   MAX_IMPULSE_RESPONSE_FRAMES,
   getKernelOffset,
@@ -64,6 +65,7 @@ function writeResource(response: ResponseChannels): TaskOutput {
   header.channelCount = channels.length
   header.frameCount = frameCount
   header.preRingFrames = response.preRingFrames
+  writeEnergyShares(header, response.measureEnergyCurve())
   for (let channel = 0; channel < channels.length; channel++) {
     writeKernel(
       channels[channel],
@@ -71,4 +73,11 @@ function writeResource(response: ResponseChannels): TaskOutput {
     )
   }
   return new TaskOutput(changetype<usize>(bytes), bytes.length)
+}
+
+function writeEnergyShares(header: ImpulseResponseHeader, energies: StaticArray<f64>): void {
+  const total = energies[ENERGY_STEP_COUNT - 1]
+  for (let step = 0; step < ENERGY_STEP_COUNT; step++) {
+    header.setEnergyShare(step, energies[step] < total ? f32(energies[step] / total) : 1)
+  }
 }
