@@ -1,7 +1,7 @@
 /**
  * A capture resource is a program over rows, where a row is one channel's samples in time order.
- * It is a sequence of 32-bit words: the header, the length of each buffer in frames, the taps, the
- * operations and the weights. Operations consume taps and weights in order.
+ * It is a sequence of 32-bit words: the header, the weights, the length of each buffer in frames,
+ * the taps and the operations. Operations consume taps and weights in order.
  */
 export enum CaptureHeaderField {
   SampleRate,
@@ -10,8 +10,11 @@ export enum CaptureHeaderField {
   TapCount,
   OperationCount,
   WeightCount,
-  Count,
 }
+
+/** The header and each operation's weights are padded to whole vectors, which load faster. */
+export const WEIGHT_ALIGNMENT = 4
+export const CAPTURE_HEADER_WORDS = 2 * WEIGHT_ALIGNMENT
 
 /** A position in a row. The first tap is the program's input and the second is its output. */
 export enum TapField {
@@ -55,9 +58,9 @@ export enum OperationKind {
   PiecewiseLinear,
   Multiply,
   /**
-   * Weights: the hidden and the cell state. Then, for every four units, 16 biases (input, forget,
-   * candidate and output gate) and 16 weights per input and per hidden unit. The input count is
-   * even and the output count is a multiple of four.
+   * Weights: the hidden and the cell state. Then, for each tile, its biases and its weights for
+   * each input and hidden unit: for each group of four units, the input, forget, candidate and
+   * output gate. A tile is two groups; the first is three if their number is odd.
    */
   Lstm,
   Count,
@@ -74,9 +77,15 @@ export const MAX_NARROW_OUTPUTS = 3
 export const FUSED_LAYER_CHANNELS = 3
 export const LSTM_GATE_COUNT = 4
 export const LSTM_GROUP_UNITS = 4
+export const MIN_LSTM_UNITS = 2 * LSTM_GROUP_UNITS
 
 /** The frames that one pass over the operations computes. Each row holds them after its history. */
 export const PASS_FRAMES = 128
+/**
+ * The most frames that an operation writes beyond those by which the rows then advance. It computes
+ * whole tiles, and a reset computes one without advancing.
+ */
+export const MAX_OVERRUN_FRAMES = 16
 export const MAX_STATE_FRAMES = 8 * 1024 * 1024
 export const MIN_CAPTURE_SAMPLE_RATE = 8000
 export const MAX_CAPTURE_SAMPLE_RATE = 384000

@@ -1,5 +1,5 @@
-import { FUSED_LAYER_CHANNELS, OperationKind } from '../../protocol/capture'
-import { loadSplat, multiplyAdd, VECTOR_BYTES } from '../primitives/lanes'
+import { OperationKind } from '../../protocol/capture'
+import { loadSplat, VECTOR_BYTES } from '../primitives/lanes'
 import { computeRectifier, computeTanh } from './activations'
 import { locateRow } from './operation'
 
@@ -39,42 +39,6 @@ export function storeSlot(
   }
 }
 
-/** Finishes one slot of each output of a `ConvolveLayer`, without leaving the registers. */
-export function storeLayer(
-  outputTaps: usize,
-  biases: usize,
-  projection: usize,
-  time: usize,
-  early0: v128,
-  late0: v128,
-  early1: v128,
-  late1: v128,
-  early2: v128,
-  late2: v128
-): void {
-  const factor0 = loadSplat(biases, FUSED_LAYER_CHANNELS)
-  early0 = computeRectifier(early0, factor0)
-  late0 = computeRectifier(late0, factor0)
-  inline.always(storeSum(outputTaps, FUSED_LAYER_CHANNELS, 0, time, early0, late0))
-  const factor1 = loadSplat(biases, FUSED_LAYER_CHANNELS + 1)
-  early1 = computeRectifier(early1, factor1)
-  late1 = computeRectifier(late1, factor1)
-  inline.always(storeSum(outputTaps, FUSED_LAYER_CHANNELS, 1, time, early1, late1))
-  const factor2 = loadSplat(biases, FUSED_LAYER_CHANNELS + 2)
-  early2 = computeRectifier(early2, factor2)
-  late2 = computeRectifier(late2, factor2)
-  inline.always(storeSum(outputTaps, FUSED_LAYER_CHANNELS, 2, time, early2, late2))
-  inline.always(
-    storeResidual(outputTaps, projection, 0, time, early0, late0, early1, late1, early2, late2)
-  )
-  inline.always(
-    storeResidual(outputTaps, projection, 1, time, early0, late0, early1, late1, early2, late2)
-  )
-  inline.always(
-    storeResidual(outputTaps, projection, 2, time, early0, late0, early1, late1, early2, late2)
-  )
-}
-
 function storeSum(
   outputTaps: usize,
   width: i32,
@@ -87,30 +51,4 @@ function storeSum(
   const addend = locateRow(outputTaps, 2 * width + output, time)
   v128.store(sum, f32x4.add(early, v128.load(addend)))
   v128.store(sum, f32x4.add(late, v128.load(addend, 16)), 16)
-}
-
-function storeResidual(
-  outputTaps: usize,
-  projection: usize,
-  output: i32,
-  time: usize,
-  early0: v128,
-  late0: v128,
-  early1: v128,
-  late1: v128,
-  early2: v128,
-  late2: v128
-): void {
-  const firstWeight = output * FUSED_LAYER_CHANNELS
-  const addend = locateRow(outputTaps, 3 * FUSED_LAYER_CHANNELS + output, time)
-  const destination = locateRow(outputTaps, output, time)
-  let weight = loadSplat(projection, firstWeight)
-  let early = multiplyAdd(weight, early0, v128.load(addend))
-  let late = multiplyAdd(weight, late0, v128.load(addend, 16))
-  weight = loadSplat(projection, firstWeight + 1)
-  early = multiplyAdd(weight, early1, early)
-  late = multiplyAdd(weight, late1, late)
-  weight = loadSplat(projection, firstWeight + 2)
-  v128.store(destination, multiplyAdd(weight, early2, early))
-  v128.store(destination, multiplyAdd(weight, late2, late), 16)
 }

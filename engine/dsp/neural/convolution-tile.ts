@@ -1,6 +1,7 @@
 import { MAX_NARROW_OUTPUTS, OperationKind } from '../../protocol/capture'
 import { loadSplat, multiplyAdd, VECTOR_BYTES, WORD_BYTES } from '../primitives/lanes'
-import { getSlotOutput, SLOT_BYTES, storeLayer, storeSlot } from './convolution-output'
+import { getSlotOutput, SLOT_BYTES, storeSlot } from './convolution-output'
+import { storeLayer } from './layer-output'
 import { locateRow, Operation } from './operation'
 
 /**
@@ -23,8 +24,9 @@ export function convolveTiles(
   const inputTaps = operation.inputTaps
   const outputTaps = operation.outputTaps
   const biases = operation.weights
-  for (let offset = 0; offset < frameCount * WORD_BYTES; offset += slotsPerOutput * SLOT_BYTES) {
-    const time = clock + offset
+  const tileBytes = slotsPerOutput * SLOT_BYTES
+  const endTime = clock + ((frameCount * WORD_BYTES + tileBytes - 1) & -tileBytes)
+  for (let time = clock; time !== endTime; time += tileBytes) {
     const lateTime = time + VECTOR_BYTES
     let early0 = inline.always(loadInitialSum(kind, width, 0, outputTaps, biases, time))
     let late0 = inline.always(loadInitialSum(kind, width, 0, outputTaps, biases, lateTime))
@@ -89,24 +91,13 @@ export function convolveTiles(
       tap += WORD_BYTES
     } while (tap !== outputTaps)
     if (kind === OperationKind.ConvolveLayer) {
-      const nextTime = time + SLOT_BYTES
-      inline.always(
-        storeLayer(outputTaps, biases, weights, time, early0, late0, early1, late1, early2, late2)
-      )
-      inline.always(
-        storeLayer(
-          outputTaps,
-          biases,
-          weights,
-          nextTime,
-          early5,
-          late5,
-          early4,
-          late4,
-          early3,
-          late3
-        )
-      )
+      // prettier-ignore
+      inline.always(storeLayer(
+        outputTaps, biases, weights, time,
+        early0, late0, early5, late5,
+        early1, late1, early4, late4,
+        early2, late2, early3, late3
+      ))
       continue
     }
     inline.always(storeSlot(kind, width, 0, outputTaps, biases, time, early0, late0))

@@ -1,4 +1,4 @@
-import { LSTM_GATE_COUNT } from '../../protocol/capture'
+import { LSTM_GATE_COUNT, LSTM_GROUP_UNITS } from '../../protocol/capture'
 import { multiplyAdd, VECTOR_BYTES, WORD_BYTES } from '../primitives/lanes'
 import { computePreciseSigmoid, computePreciseTanh } from './activations'
 import { locateRow, Operation } from './operation'
@@ -27,66 +27,99 @@ export function saveLstmState(operation: Operation): void {
 }
 
 export function runLstm(operation: Operation, clock: usize, frameCount: i32): void {
-  const inputCount = operation.inputCount
+  const inputTaps = operation.inputTaps
   const outputTaps = operation.outputTaps
+  const inputBytes = operation.inputCount * WORD_BYTES
   const hiddenBytes = operation.outputCount * WORD_BYTES
+  const groupCount = operation.outputCount / LSTM_GROUP_UNITS
   const hidden = operation.state
-  const inputs = hidden - inputCount * WORD_BYTES
+  const inputs = hidden - inputBytes
   const cells = hidden + hiddenBytes
   const gates = cells + hiddenBytes
   const weights = operation.weights + 2 * hiddenBytes
   for (let frame = 0; frame < frameCount; frame++) {
     const time = clock + frame * WORD_BYTES
-    for (let input = 0; input < inputCount; input++) {
-      store<f32>(
-        inputs + input * WORD_BYTES,
-        load<f32>(locateRow(operation.inputTaps, input, time))
-      )
+    for (let offset = 0; offset < inputBytes; offset += WORD_BYTES) {
+      store<f32>(inputs + offset, load<f32>(locateRow(inputTaps + offset, 0, time)))
     }
-    inline.always(sumGates(weights, inputs, cells, gates, hiddenBytes))
+    inline.always(sumGates(groupCount, weights, inputs, cells, gates))
     inline.always(updateCells(gates, cells, hiddenBytes))
     inline.always(updateHidden(gates, cells, hidden, hiddenBytes, outputTaps, time))
   }
 }
 
+/** A tile of one group would leave the multiply-add units waiting for their own results. */
 function sumGates(
+  groupCount: i32,
   weights: usize,
   operands: usize,
   operandsEnd: usize,
-  gates: usize,
-  hiddenBytes: i32
+  gates: usize
 ): void {
-  for (let offset = 0; offset < hiddenBytes; offset += VECTOR_BYTES, gates += GATE_BYTES) {
-    // Separate sums for even and odd operands hide the latency of the multiply-add.
-    let inputEven = v128.load(weights)
-    let forgetEven = v128.load(weights, 16)
-    let candidateEven = v128.load(weights, 32)
-    let outputEven = v128.load(weights, 48)
-    let inputOdd = f32x4.splat(0)
-    let forgetOdd = inputOdd
-    let candidateOdd = inputOdd
-    let outputOdd = inputOdd
-    let operand = operands
-    weights += GATE_BYTES
-    do {
-      const even = v128.load32_splat(operand)
-      inputEven = multiplyAdd(even, v128.load(weights), inputEven)
-      forgetEven = multiplyAdd(even, v128.load(weights, 16), forgetEven)
-      candidateEven = multiplyAdd(even, v128.load(weights, 32), candidateEven)
-      outputEven = multiplyAdd(even, v128.load(weights, 48), outputEven)
-      const odd = v128.load32_splat(operand, 4)
-      inputOdd = multiplyAdd(odd, v128.load(weights, 64), inputOdd)
-      forgetOdd = multiplyAdd(odd, v128.load(weights, 80), forgetOdd)
-      candidateOdd = multiplyAdd(odd, v128.load(weights, 96), candidateOdd)
-      outputOdd = multiplyAdd(odd, v128.load(weights, 112), outputOdd)
-      weights += 2 * GATE_BYTES
-      operand += 2 * WORD_BYTES
-    } while (operand !== operandsEnd)
-    v128.store(gates, f32x4.add(inputEven, inputOdd))
-    v128.store(gates, f32x4.add(forgetEven, forgetOdd), 16)
-    v128.store(gates, f32x4.add(candidateEven, candidateOdd), 32)
-    v128.store(gates, f32x4.add(outputEven, outputOdd), 48)
+  if (groupCount & 1) {
+    weights = inline.always(sumTile(3, weights, operands, operandsEnd, gates))
+    gates += 3 * GATE_BYTES
+    groupCount -= 3
   }
+  for (; groupCount > 0; groupCount -= 2, gates += 2 * GATE_BYTES) {
+    weights = inline.always(sumTile(2, weights, operands, operandsEnd, gates))
+  }
+}
+
+/** Sums the gates of two or three groups in registers. Returns the next tile's weights. */
+function sumTile(
+  groupCount: i32,
+  weights: usize,
+  operand: usize,
+  operandsEnd: usize,
+  gates: usize
+): usize {
+  let input0 = v128.load(weights)
+  let forget0 = v128.load(weights, 16)
+  let candidate0 = v128.load(weights, 32)
+  let output0 = v128.load(weights, 48)
+  let input1 = v128.load(weights, 64)
+  let forget1 = v128.load(weights, 80)
+  let candidate1 = v128.load(weights, 96)
+  let output1 = v128.load(weights, 112)
+  let input2 = groupCount > 2 ? v128.load(weights, 128) : input0
+  let forget2 = groupCount > 2 ? v128.load(weights, 144) : input0
+  let candidate2 = groupCount > 2 ? v128.load(weights, 160) : input0
+  let output2 = groupCount > 2 ? v128.load(weights, 176) : input0
+  do {
+    weights += groupCount * GATE_BYTES
+    const value = v128.load32_splat(operand)
+    input0 = multiplyAdd(value, v128.load(weights), input0)
+    forget0 = multiplyAdd(value, v128.load(weights, 16), forget0)
+    candidate0 = multiplyAdd(value, v128.load(weights, 32), candidate0)
+    output0 = multiplyAdd(value, v128.load(weights, 48), output0)
+    input1 = multiplyAdd(value, v128.load(weights, 64), input1)
+    forget1 = multiplyAdd(value, v128.load(weights, 80), forget1)
+    candidate1 = multiplyAdd(value, v128.load(weights, 96), candidate1)
+    output1 = multiplyAdd(value, v128.load(weights, 112), output1)
+    if (groupCount > 2) {
+      input2 = multiplyAdd(value, v128.load(weights, 128), input2)
+      forget2 = multiplyAdd(value, v128.load(weights, 144), forget2)
+      candidate2 = multiplyAdd(value, v128.load(weights, 160), candidate2)
+      output2 = multiplyAdd(value, v128.load(weights, 176), output2)
+    }
+    operand += WORD_BYTES
+  } while (operand !== operandsEnd)
+  v128.store(gates, input0)
+  v128.store(gates, forget0, 16)
+  v128.store(gates, candidate0, 32)
+  v128.store(gates, output0, 48)
+  v128.store(gates, input1, 64)
+  v128.store(gates, forget1, 80)
+  v128.store(gates, candidate1, 96)
+  v128.store(gates, output1, 112)
+  if (groupCount > 2) {
+    v128.store(gates, input2, 128)
+    v128.store(gates, forget2, 144)
+    v128.store(gates, candidate2, 160)
+    v128.store(gates, output2, 176)
+  }
+  return weights + groupCount * GATE_BYTES
 }
 
 function updateCells(gates: usize, cells: usize, hiddenBytes: i32): void {

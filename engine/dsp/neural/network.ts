@@ -10,6 +10,7 @@ import {
 import { runConvolution } from './convolution'
 import { runElementwise } from './elementwise'
 import { WORD_BYTES } from '../primitives/lanes'
+import { copySpan } from '../primitives/samples'
 import { allocateLstmState, restoreLstmState, runLstm, saveLstmState } from './lstm'
 import { countTaps, countWeights, isConvolution, Operation } from './operation'
 import { locateWeights, readHeader, readOperation } from './program'
@@ -68,11 +69,11 @@ export class Network {
   private runPass(samples: usize, frameCount: i32): void {
     const rows = this.rows
     const operations = this.operations
-    memory.copy(rows.locateSamples(INPUT_TAP_INDEX), samples, frameCount * WORD_BYTES)
+    copySpan(rows.locateSamples(INPUT_TAP_INDEX), samples, frameCount)
     for (let index = 0; index < operations.length; index++) {
       runOperation(operations[index], rows.clock, frameCount)
     }
-    memory.copy(samples, rows.locateSamples(OUTPUT_TAP_INDEX), frameCount * WORD_BYTES)
+    copySpan(samples, rows.locateSamples(OUTPUT_TAP_INDEX), frameCount)
     rows.advance(frameCount)
   }
 }

@@ -4,7 +4,9 @@ import {
   LSTM_GROUP_UNITS,
   MAX_CONVOLUTION_OUTPUTS,
   MAX_NARROW_OUTPUTS,
+  MIN_LSTM_UNITS,
   OperationKind,
+  WEIGHT_ALIGNMENT,
 } from '../../protocol/capture'
 import { WORD_BYTES } from '../primitives/lanes'
 
@@ -32,7 +34,7 @@ export function isValidShape(kind: i32, inputCount: i32, outputCount: i32): bool
   if (kind === OperationKind.ConvolveLayer) return outputCount === FUSED_LAYER_CHANNELS
   if (isConvolution(kind)) return outputCount <= MAX_CONVOLUTION_OUTPUTS
   if (kind === OperationKind.Lstm)
-    return inputCount % 2 === 0 && outputCount % LSTM_GROUP_UNITS === 0
+    return outputCount >= MIN_LSTM_UNITS && outputCount % LSTM_GROUP_UNITS === 0
   return outputCount === 1 && inputCount === (kind === OperationKind.Multiply ? 2 : 1)
 }
 
@@ -43,7 +45,19 @@ export function countTaps(kind: i32, inputCount: i64, outputCount: i64): i64 {
   return inputCount + (hasSums ? 3 * outputCount : outputCount)
 }
 
+/** Includes the padding. */
 export function countWeights(kind: i32, inputCount: i64, outputCount: i64): i64 {
+  return (
+    (countUsedWeights(kind, inputCount, outputCount) + WEIGHT_ALIGNMENT - 1) & -WEIGHT_ALIGNMENT
+  )
+}
+
+/** The samples at `time` of the tap whose entry is `index` entries past `taps` in a tap table. */
+export function locateRow(taps: usize, index: i32, time: usize): usize {
+  return load<usize>(taps + index * WORD_BYTES) + time
+}
+
+function countUsedWeights(kind: i32, inputCount: i64, outputCount: i64): i64 {
   if (isConvolution(kind)) {
     const copyCount = outputCount <= MAX_NARROW_OUTPUTS ? 2 : 1
     const projectedCount = kind === OperationKind.ConvolveLayer ? outputCount : 0
@@ -53,9 +67,4 @@ export function countWeights(kind: i32, inputCount: i64, outputCount: i64): i64 
     return (2 + LSTM_GATE_COUNT * (1 + inputCount + outputCount)) * outputCount
   }
   return kind === OperationKind.PiecewiseLinear ? PIECEWISE_LINEAR_WEIGHT_COUNT : 0
-}
-
-/** The samples at `time` of the tap whose entry is `index` entries past `taps` in a tap table. */
-export function locateRow(taps: usize, index: i32, time: usize): usize {
-  return load<usize>(taps + index * WORD_BYTES) + time
 }

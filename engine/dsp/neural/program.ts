@@ -1,4 +1,5 @@
 import {
+  CAPTURE_HEADER_WORDS,
   CaptureHeaderField,
   FIRST_OPERATION_TAP_INDEX,
   MAX_CAPTURE_SAMPLE_RATE,
@@ -41,7 +42,7 @@ export function readHeader(program: usize, field: CaptureHeaderField): i32 {
 }
 
 export function readBufferFrames(program: usize, index: i32): i32 {
-  return load<i32>(program + (CaptureHeaderField.Count + index) * WORD_BYTES)
+  return load<i32>(locateBufferLengths(program) + index * WORD_BYTES)
 }
 
 export function readTap(program: usize, index: i32, field: TapField): i32 {
@@ -53,13 +54,16 @@ export function readOperation(program: usize, index: i32, field: OperationField)
 }
 
 export function locateWeights(program: usize): usize {
-  const operationCount = readHeader(program, CaptureHeaderField.OperationCount)
-  return locateOperations(program) + operationCount * OperationField.Count * WORD_BYTES
+  return program + CAPTURE_HEADER_WORDS * WORD_BYTES
+}
+
+function locateBufferLengths(program: usize): usize {
+  return locateWeights(program) + readHeader(program, CaptureHeaderField.WeightCount) * WORD_BYTES
 }
 
 function locateTaps(program: usize): usize {
   const bufferCount = readHeader(program, CaptureHeaderField.BufferCount)
-  return program + (CaptureHeaderField.Count + bufferCount) * WORD_BYTES
+  return locateBufferLengths(program) + bufferCount * WORD_BYTES
 }
 
 function locateOperations(program: usize): usize {
@@ -68,11 +72,11 @@ function locateOperations(program: usize): usize {
 }
 
 function hasValidHeader(program: usize, byteLength: i32): bool {
-  if (byteLength < CaptureHeaderField.Count * WORD_BYTES) return false
+  if (byteLength < CAPTURE_HEADER_WORDS * WORD_BYTES) return false
   const captureRate = readHeader(program, CaptureHeaderField.SampleRate)
   if (captureRate < MIN_CAPTURE_SAMPLE_RATE || captureRate > MAX_CAPTURE_SAMPLE_RATE) return false
   const wordCount =
-    i64(CaptureHeaderField.Count) +
+    i64(CAPTURE_HEADER_WORDS) +
     widenUnsigned(readHeader(program, CaptureHeaderField.BufferCount)) +
     widenUnsigned(readHeader(program, CaptureHeaderField.TapCount)) * TapField.Count +
     widenUnsigned(readHeader(program, CaptureHeaderField.OperationCount)) * OperationField.Count +

@@ -1,5 +1,5 @@
 import { CaptureHeaderField, PASS_FRAMES, TapField } from '../../protocol/capture'
-import { VECTOR_BYTES, WORD_BYTES } from '../primitives/lanes'
+import { LANE_COUNT, VECTOR_BYTES, WORD_BYTES } from '../primitives/lanes'
 import { readBufferFrames, readHeader, readTap, SLACK_FRAMES } from './program'
 
 const CACHE_LINE_BYTES = 64
@@ -22,7 +22,7 @@ class SlidingBuffer {
 
 /**
  * The rows of one network. All rows slide forward together, each writing over the expired history
- * of the next, so a tap's address is always its entry in the tap table plus `clock`. Kernels never
+ * of another, so a tap's address is always its entry in the tap table plus `clock`. Kernels never
  * wrap around, and no address is computed per pass.
  */
 export class RowMemory {
@@ -30,11 +30,13 @@ export class RowMemory {
   clock: usize = 0
   private readonly program: usize
   private readonly buffers: StaticArray<SlidingBuffer>
+  /** Padded to whole vectors. */
   private readonly tapTable: StaticArray<usize>
 
   constructor(program: usize) {
+    const tapCount = readHeader(program, CaptureHeaderField.TapCount)
     this.program = program
-    this.tapTable = new StaticArray<usize>(readHeader(program, CaptureHeaderField.TapCount))
+    this.tapTable = new StaticArray<usize>((tapCount + LANE_COUNT - 1) & -LANE_COUNT)
     this.buffers = new StaticArray<SlidingBuffer>(
       readHeader(program, CaptureHeaderField.BufferCount)
     )
@@ -45,7 +47,7 @@ export class RowMemory {
       buffer.byteOffset = passIndex * PASS_FRAMES * WORD_BYTES
       this.buffers[index] = buffer
     }
-    for (let index = 0; index < this.tapTable.length; index++) {
+    for (let index = 0; index < tapCount; index++) {
       const buffer = this.buffers[readTap(program, index, TapField.BufferIndex)]
       const tapOffset = readTap(program, index, TapField.FrameOffset) * WORD_BYTES
       this.tapTable[index] = buffer.storageStart + buffer.byteOffset + tapOffset
@@ -82,12 +84,16 @@ export class RowMemory {
   private rewind(buffer: SlidingBuffer): void {
     const distance = buffer.byteOffset
     const byteLength = buffer.byteLength
-    const firstEntry = buffer.storageStart + distance - this.clock
-    const tapTable = this.tapTable
+    const firstEntry = i32x4.splat(i32(buffer.storageStart + distance - this.clock))
+    const byteLengths = i32x4.splat(i32(byteLength))
+    const distances = i32x4.splat(i32(distance))
+    const tableEnd = this.locateTapEntry(this.tapTable.length)
+    for (let address = this.locateTapEntry(0); address < tableEnd; address += VECTOR_BYTES) {
+      const entries = v128.load(address)
+      const isInBuffer = i32x4.lt_u(i32x4.sub(entries, firstEntry), byteLengths)
+      v128.store(address, i32x4.sub(entries, v128.and(isInBuffer, distances)))
+    }
     memory.copy(buffer.storageStart, buffer.storageStart + distance, byteLength)
     buffer.byteOffset = 0
-    for (let index = tapTable.length - 1; index >= 0; index--) {
-      if (tapTable[index] - firstEntry < byteLength) tapTable[index] -= distance
-    }
   }
 }

@@ -1,6 +1,7 @@
 import { MAX_CHUNK_FRAMES } from '../../protocol/limits'
 import { scaleLanes } from './lane-math'
 import { convertMillisecondsToWholeFrames } from './math'
+import { copySpan } from './samples'
 
 const INTERPOLATION_FRAMES = 4
 
@@ -62,7 +63,7 @@ export class DelayLine {
   /** Copies the span that starts at `delayFrames`, which is at least `frameCount`. */
   readChunk(delayFrames: i32, destination: StaticArray<f32>, frameCount: i32): void {
     const source = this.getSpanAddress(delayFrames)
-    memory.copy(changetype<usize>(destination), source, usize(frameCount) << 2)
+    copySpan(changetype<usize>(destination), source, frameCount)
   }
 
   /**
@@ -115,7 +116,7 @@ export class DelayLine {
 
   private copyFrames(index: i32, source: usize, frameCount: i32): void {
     const destination = changetype<usize>(this.samples) + (usize(index) << 2)
-    memory.copy(destination, source, usize(frameCount) << 2)
+    copySpan(destination, source, frameCount)
   }
 }
 

@@ -1,4 +1,5 @@
 import { sampleRate } from '../context'
+import { averageLanes, loadLanes, offsetLanes, scaleLanes, storeLanes } from './lane-math'
 import { PI, flushDenormal, getMinimum } from './math'
 
 const MAX_NORMALIZED_CUTOFF: f32 = 0.49
@@ -29,18 +30,28 @@ export class OnePole {
     return input - this.processLowPass(input)
   }
 
-  /** Filters `samples` minus `offset` in place. A local state shortens the recursion's latency. */
+  /** Filters `samples` minus `offset` in place. The recursion advances four frames at a time. */
   processHighPassChunk(samples: StaticArray<f32>, frameCount: i32, offset: f32): void {
     const pole = this.pole
-    const inputGain = f32(1) - pole
-    let state = this.state
-    for (let frame = 0; frame < frameCount; frame++) {
-      const input = samples[frame] - offset
-      const previous = state
-      state = previous * pole + input * inputGain
-      samples[frame] = input - (previous + state) * 0.5
+    const square = pole * pole
+    const powers = f32x4(pole, square, square * pole, square * square)
+    const zeros = f32x4.splat(0)
+    let states = f32x4.splat(this.state)
+    let frame = 0
+    for (; frame + 4 <= frameCount; frame += 4) {
+      const inputs = offsetLanes(loadLanes(samples, frame), -offset)
+      let sums = scaleLanes(inputs, f32(1) - pole)
+      sums = f32x4.add(sums, scaleLanes(v128.shuffle<f32>(zeros, sums, 3, 4, 5, 6), pole))
+      sums = f32x4.add(sums, scaleLanes(v128.shuffle<f32>(zeros, sums, 2, 3, 4, 5), square))
+      const lastState = v128.shuffle<f32>(states, states, 3, 3, 3, 3)
+      states = f32x4.add(sums, f32x4.mul(lastState, powers))
+      const previousStates = v128.shuffle<f32>(lastState, states, 3, 4, 5, 6)
+      storeLanes(samples, frame, f32x4.sub(inputs, averageLanes(previousStates, states)))
     }
-    this.state = flushDenormal(state)
+    this.state = f32x4.extract_lane(states, 3)
+    for (; frame < frameCount; frame++)
+      samples[frame] = this.processHighPass(samples[frame] - offset)
+    this.flushDenormals()
   }
 
   flushDenormals(): void {

@@ -25,11 +25,23 @@ export function copySamples(
   source: StaticArray<f32>,
   frameCount: i32
 ): void {
-  memory.copy(
-    changetype<usize>(target),
-    changetype<usize>(source),
-    usize((frameCount + 3) & ~3) << 2
-  )
+  copySpan(changetype<usize>(target), changetype<usize>(source), (frameCount + 3) & ~3)
+}
+
+/**
+ * Copies exactly `frameCount` samples between spans that do not overlap. `memory.copy` is a call
+ * out of WebAssembly that costs more than the copy, so only unusual chunk sizes reach it.
+ */
+export function copySpan(target: usize, source: usize, frameCount: i32): void {
+  for (; frameCount >= UNROLLED_FRAMES; frameCount -= UNROLLED_FRAMES) {
+    v128.store(target, v128.load(source))
+    v128.store(target, v128.load(source, 16), 16)
+    v128.store(target, v128.load(source, 32), 32)
+    v128.store(target, v128.load(source, 48), 48)
+    target += UNROLLED_FRAMES << 2
+    source += UNROLLED_FRAMES << 2
+  }
+  if (frameCount > 0) memory.copy(target, source, usize(frameCount) << 2)
 }
 
 export function addSamples(

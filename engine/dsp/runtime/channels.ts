@@ -4,9 +4,9 @@ import {
   MAX_CHANNELS,
   MAX_CHUNK_FRAMES,
 } from '../../protocol/limits'
-import { clearSamples, isUsableSignal } from '../primitives/samples'
+import { clearSamples, copySpan, isUsableSignal } from '../primitives/samples'
 
-/** The current chunk of each channel. Inputs from `inputChannelCount` on are silent. */
+/** The current chunk of each channel. An absent input is silent until a subsystem writes it. */
 export const inputChannels = createChannels(MAX_CHUNK_FRAMES)
 export const outputChannels = createChannels(MAX_CHUNK_FRAMES)
 /** The whole block of each channel, which the shell writes and reads. */
@@ -19,6 +19,9 @@ export let outputChannelCount: i32 = 0
 let auxiliaryChannelCount: i32 = 0
 
 export function setChannelCounts(inputCount: i32, outputCount: i32, auxiliaryCount: i32): void {
+  for (let channel = inputCount; channel < inputChannelCount; channel++) {
+    clearSamples(inputChannels[channel], MAX_CHUNK_FRAMES)
+  }
   inputChannelCount = inputCount
   outputChannelCount = outputCount
   auxiliaryChannelCount = auxiliaryCount
@@ -26,20 +29,22 @@ export function setChannelCounts(inputCount: i32, outputCount: i32, auxiliaryCou
 
 /** Also clears the output channels. An input chunk with a non-finite sample becomes silence. */
 export function loadInputChunks(frameOffset: i32, frameCount: i32): void {
-  for (let channel = 0; channel < FIRST_AUXILIARY_CHANNEL + auxiliaryChannelCount; channel++) {
+  for (let index = 0; index < inputChannelCount + auxiliaryChannelCount; index++) {
+    const channel = getChannel(index, inputChannelCount)
     const samples = inputChannels[channel]
-    const isPresent = hasChannel(channel, inputChannelCount)
-    if (isPresent) copyFrames(samples, 0, inputBlocks[channel], frameOffset, frameCount)
-    if (!isPresent || !isUsableSignal(samples, frameCount)) clearSamples(samples, frameCount)
-    // The output stage works on pairs, so it also reads the channel after an odd last one.
-    if (hasChannel(channel & ~1, outputChannelCount))
-      clearSamples(outputChannels[channel], frameCount)
+    copyFrames(samples, 0, inputBlocks[channel], frameOffset, frameCount)
+    if (!isUsableSignal(samples, frameCount)) clearSamples(samples, frameCount)
+  }
+  // The output stage works on pairs, so it also reads the channel after an odd last one.
+  const pairedCount = (outputChannelCount + 1) & ~1
+  for (let index = 0; index < pairedCount + auxiliaryChannelCount; index++) {
+    clearSamples(outputChannels[getChannel(index, pairedCount)], frameCount)
   }
 }
 
 export function storeOutputChunks(frameOffset: i32, frameCount: i32): void {
-  for (let channel = 0; channel < FIRST_AUXILIARY_CHANNEL + auxiliaryChannelCount; channel++) {
-    if (!hasChannel(channel, outputChannelCount)) continue
+  for (let index = 0; index < outputChannelCount + auxiliaryChannelCount; index++) {
+    const channel = getChannel(index, outputChannelCount)
     copyFrames(outputBlocks[channel], frameOffset, outputChannels[channel], 0, frameCount)
   }
 }
@@ -59,7 +64,12 @@ export function copyFrames(
 ): void {
   const targetAddress = changetype<usize>(target) + usize(targetOffset) * 4
   const sourceAddress = changetype<usize>(source) + usize(sourceOffset) * 4
-  memory.copy(targetAddress, sourceAddress, usize(frameCount) * 4)
+  copySpan(targetAddress, sourceAddress, frameCount)
+}
+
+/** `index` counts the device's channels and then the auxiliary ones. */
+function getChannel(index: i32, deviceChannelCount: i32): i32 {
+  return index < deviceChannelCount ? index : FIRST_AUXILIARY_CHANNEL + index - deviceChannelCount
 }
 
 function createChannels(frameCount: i32): StaticArray<StaticArray<f32>> {

@@ -4,8 +4,8 @@ import { FileLoop } from '../input/file-loop'
 import { RiffPlayer } from '../input/riff-player'
 import { createBassRiff, createGuitarRiff } from '../input/riffs'
 import { Ramp } from '../primitives/ramp'
-import { multiplySamples } from '../primitives/samples'
-import { inputChannels } from '../runtime/channels'
+import { clearSamples, multiplySamples } from '../primitives/samples'
+import { inputChannelCount, inputChannels } from '../runtime/channels'
 import { PayloadReader } from '../runtime/payload-reader'
 import { isStreamStart } from '../runtime/stream-clock'
 import { Subsystem } from '../runtime/subsystem'
@@ -53,6 +53,8 @@ class InputSourceSubsystem extends Subsystem {
   }
 
   private switchSource(): void {
+    if (this.channel >= inputChannelCount)
+      clearSamples(inputChannels[this.channel], MAX_CHUNK_FRAMES)
     this.source = this.requestedSource
     this.channel = this.requestedChannel
     this.guitarRiff.reset()

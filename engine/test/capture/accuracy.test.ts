@@ -81,6 +81,11 @@ describe('a WaveNet matches the reference', () => {
         secondary_activation: ['Hardtanh', null, 'ReLU'],
       },
       'a kernel size per layer': { kernel_size: undefined, kernel_sizes: [1, 7, 2] },
+      'histories of one frame more than a tile': {
+        channels: 3,
+        kernel_size: 2,
+        dilations: [1, 1, 17, 1, 33],
+      },
       'a bottleneck': { channels: 7, bottleneck: 2 },
       'grouped convolutions': {
         channels: 12,
@@ -142,6 +147,7 @@ test.each([
   [1, 1],
   [2, 7],
   [3, 12],
+  [1, 26],
 ])('an LSTM of %i layers and %i units matches the reference', (layerCount, unitCount) =>
   expectMatch(generateLstm(layerCount, unitCount))
 )

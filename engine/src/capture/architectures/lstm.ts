@@ -1,5 +1,10 @@
 import { z } from 'zod'
-import { LSTM_GATE_COUNT, LSTM_GROUP_UNITS, OperationKind } from '../../../protocol/capture'
+import {
+  LSTM_GATE_COUNT,
+  LSTM_GROUP_UNITS,
+  MIN_LSTM_UNITS,
+  OperationKind,
+} from '../../../protocol/capture'
 import type { ProgramBuilder } from '../program/program-builder'
 import { convolveSignal, createChannel, type Convolution, type Signal } from '../program/signal'
 import { parseCaptureData, requireCount } from '../refusal'
@@ -48,26 +53,19 @@ export function readLstm({ config: data, weights }: ModelSource): Model {
   }
 }
 
-/** Pads the inputs to an even count and the units to whole groups, with weights of zero. */
+/** Pads the units to whole groups, with weights of zero. */
 function lowerLayer(builder: ProgramBuilder, layer: LstmLayer, input: Signal): Signal {
   const unitCount = layer.hiddenState.length
-  const taps = builder.evaluate(input)
-  const inputs = taps.length % 2 === 0 ? taps : [...taps, taps[0]]
-  const outputs = builder.createRows(Math.ceil(unitCount / LSTM_GROUP_UNITS) * LSTM_GROUP_UNITS)
+  const inputs = builder.evaluate(input)
+  const groupCount = Math.ceil(Math.max(unitCount, MIN_LSTM_UNITS) / LSTM_GROUP_UNITS)
+  const outputs = builder.createRows(groupCount * LSTM_GROUP_UNITS)
   const weights = [
     ...padValues(layer.hiddenState, outputs.length),
     ...padValues(layer.cellState, outputs.length),
+    ...listTiles(groupCount).flatMap((groups) =>
+      listTileWeights(layer, groups, inputs.length + outputs.length)
+    ),
   ]
-  for (let firstUnit = 0; firstUnit < unitCount; firstUnit += LSTM_GROUP_UNITS) {
-    const lanes = Array.from({ length: LSTM_GATE_COUNT * LSTM_GROUP_UNITS }, (_, lane) => {
-      const gate = Math.floor(lane / LSTM_GROUP_UNITS)
-      const unit = firstUnit + (lane % LSTM_GROUP_UNITS)
-      return unit < unitCount ? listGateWeights(layer, gate, unit, inputs.length) : []
-    })
-    for (let index = 0; index < 1 + inputs.length + outputs.length; index++) {
-      weights.push(...lanes.map((laneWeights) => laneWeights[index] ?? 0))
-    }
-  }
   builder.operations.push({
     kind: OperationKind.Lstm,
     inputs,
@@ -79,17 +77,32 @@ function lowerLayer(builder: ProgramBuilder, layer: LstmLayer, input: Signal): S
   return outputs.slice(0, unitCount).map((tap) => createChannel(tap))
 }
 
+/** The group indices of each tile. */
+function listTiles(groupCount: number): number[][] {
+  const tiles = groupCount % 2 === 0 ? [] : [[0, 1, 2]]
+  for (let group = tiles.flat().length; group < groupCount; group += 2)
+    tiles.push([group, group + 1])
+  return tiles
+}
+
+function listTileWeights(layer: LstmLayer, groups: number[], operandCount: number): number[] {
+  const lanes = groups.flatMap((group) =>
+    Array.from({ length: LSTM_GATE_COUNT * LSTM_GROUP_UNITS }, (_, lane) => {
+      const gate = Math.floor(lane / LSTM_GROUP_UNITS)
+      const unit = group * LSTM_GROUP_UNITS + (lane % LSTM_GROUP_UNITS)
+      return unit < layer.hiddenState.length ? listGateWeights(layer, gate, unit) : []
+    })
+  )
+  return Array.from({ length: 1 + operandCount }, (_, index) =>
+    lanes.map((laneWeights) => laneWeights[index] ?? 0)
+  ).flat()
+}
+
 /** The bias, input weights and hidden weights of one gate. */
-function listGateWeights(
-  { gates, hiddenState }: LstmLayer,
-  gate: number,
-  unit: number,
-  paddedInputCount: number
-) {
+function listGateWeights({ gates, hiddenState }: LstmLayer, gate: number, unit: number) {
   const output = gate * hiddenState.length + unit
   const weights = gates.weights.subarray(output * gates.inputCount, (output + 1) * gates.inputCount)
-  const inputWeights = padValues(weights.subarray(0, -hiddenState.length), paddedInputCount)
-  return [gates.biases[output], ...inputWeights, ...weights.subarray(-hiddenState.length)]
+  return [gates.biases[output], ...weights]
 }
 
 function padValues(values: Float32Array, length: number): number[] {

@@ -58,7 +58,9 @@ export function lowerLayerArray(
   }
   for (const layer of layers)
     signals = lowerLayer({ builder, condition, bottleneck }, layer, signals)
-  return { residual: signals.residual, skip: convolveSignal(builder.simplify(signals.skip), head) }
+  // A head without history reads each tap once, so the sum folds into its weights.
+  const skip = head.kernelSize === 1 ? signals.skip : builder.simplify(signals.skip)
+  return { residual: signals.residual, skip: convolveSignal(skip, head) }
 }
 
 function countSkipChannels({ head1x1 }: LayerArrayConfig, bottleneck: number): number {

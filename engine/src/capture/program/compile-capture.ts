@@ -1,8 +1,10 @@
 import {
+  CAPTURE_HEADER_WORDS,
   CaptureHeaderField,
   OperationField,
   OperationKind,
   TapField,
+  WEIGHT_ALIGNMENT,
 } from '../../../protocol/capture'
 import type { Capture } from '../read-capture'
 import { fuseLayers } from './fuse-layers'
@@ -30,9 +32,9 @@ export function compileCapture(
   const operations = fuseLayers(builder.operations, output)
   const { bufferLengths, positions } = layOutRows(operations, builder.rowCount, output)
   const taps = [INPUT_ROW, output, ...operations.flatMap(listOperationTaps)]
-  const weights = Float32Array.from(operations.flatMap((operation) => operation.weights))
+  const weights = Float32Array.from(operations.flatMap(listPaddedWeights))
 
-  const header = new Int32Array(CaptureHeaderField.Count)
+  const header = new Int32Array(CAPTURE_HEADER_WORDS)
   header[CaptureHeaderField.SampleRate] = capture.sampleRate
   header[CaptureHeaderField.IsRaw] = Number(outputGain === undefined)
   header[CaptureHeaderField.BufferCount] = bufferLengths.length
@@ -42,10 +44,10 @@ export function compileCapture(
   return {
     program: concatenateWords([
       header,
+      new Int32Array(weights.buffer),
       Int32Array.from(bufferLengths),
       encodeTaps(taps, positions),
       encodeOperations(operations),
-      new Int32Array(weights.buffer),
     ]),
     sampleRate: capture.sampleRate,
     isRecurrent: operations.some(({ kind }) => kind === OperationKind.Lstm),
@@ -54,6 +56,11 @@ export function compileCapture(
 
 function listOperationTaps({ inputs, outputs, addends, sums }: Operation): Tap[] {
   return [...inputs, ...outputs, ...sums, ...addends]
+}
+
+function listPaddedWeights({ weights }: Operation): number[] {
+  const paddedLength = Math.ceil(weights.length / WEIGHT_ALIGNMENT) * WEIGHT_ALIGNMENT
+  return weights.concat(Array(paddedLength - weights.length).fill(0))
 }
 
 function encodeTaps(taps: Tap[], positions: RowPosition[]): Int32Array {

@@ -4,7 +4,16 @@ import {
   OperationKind,
 } from '../../../protocol/capture'
 import { createRefusal } from '../refusal'
-import { createChannel, listTaps, MAX_ROWS, type Channel, type Signal, type Tap } from './signal'
+import {
+  addSignals,
+  createChannel,
+  createConstant,
+  listTaps,
+  MAX_ROWS,
+  type Channel,
+  type Signal,
+  type Tap,
+} from './signal'
 
 /** Every row is written by exactly one operation; the layout decides which rows share memory. */
 export interface Operation {
@@ -58,15 +67,17 @@ export class ProgramBuilder {
     return createChannel(outputs[0])
   }
 
-  /** Activates `signal` and adds the result to `skip`, in one pass. */
+  /** Activates `signal` and adds it to the leading tap of `skip`, whose other terms stay a sum. */
   addFusedActivation(kind: OperationKind, signal: Signal, skip: Signal, factors: number[] = []) {
-    const storedSkip = skip.every(isOffsetTap) ? skip : this.store(skip)
-    const addends = storedSkip.map(getLeadingTap)
+    const accumulator = skip.every(hasLeadingUnitTerm)
+      ? skip
+      : addSignals(this.store(skip.map(() => createConstant(0))), skip)
+    const addends = accumulator.map(getLeadingTap)
     const sums = this.createRows(signal.length)
     const outputs = this.addConvolution(kind, signal, { addends, sums, factors })
     return {
       activated: outputs.map((tap) => createChannel(tap)),
-      skip: sums.map((tap, index) => createChannel(tap, storedSkip[index].bias)),
+      skip: sums.map((tap, index) => replaceLeadingTap(accumulator[index], tap)),
     }
   }
 
@@ -119,6 +130,10 @@ function chooseTileWidth(remainingOutputs: number): number {
 function getLeadingTap({ terms }: Channel): Tap {
   const [tap] = terms.keys()
   return tap
+}
+
+function replaceLeadingTap({ bias, terms }: Channel, tap: Tap): Channel {
+  return { bias, terms: new Map([[tap, 1], ...[...terms].slice(1)]) }
 }
 
 function hasLeadingUnitTerm(channel: Channel): boolean {
