@@ -37,17 +37,7 @@ export async function storeMedia(chunks: Chunks, expectedHash?: string): Promise
   const { files, computeSha256 } = getServices()
   const temporaryPath = createTemporaryPath()
   const hasher = createContentHasher(computeSha256)
-  let sizeBytes = 0
-
-  async function* hashChunks() {
-    for await (const chunk of chunks) {
-      sizeBytes += chunk.length
-      await hasher.addChunk(chunk)
-      yield chunk
-    }
-  }
-
-  await files.write(temporaryPath, hashChunks())
+  await files.write(temporaryPath, hasher.addWhileReading(chunks))
   try {
     const contentHash = await hasher.finishHash()
     if (expectedHash !== undefined && contentHash !== expectedHash) {
@@ -57,7 +47,7 @@ export async function storeMedia(chunks: Chunks, expectedHash?: string): Promise
       await files.move(temporaryPath, getMediaPath(contentHash))
       reportStoredMedia(contentHash)
     }
-    return { contentHash, sizeBytes }
+    return { contentHash, sizeBytes: hasher.getByteCount() }
   } catch (error) {
     throw convertWriteError(error)
   } finally {

@@ -25,6 +25,7 @@ export function createContentHasher(computeSha256: ComputeSha256) {
   const digests: Uint8Array[] = []
   let block = new Uint8Array(0)
   let blockLength = 0
+  let byteCount = 0
 
   async function hashBlock(): Promise<void> {
     digests.push(await computeSha256(block.subarray(0, blockLength)))
@@ -32,6 +33,7 @@ export function createContentHasher(computeSha256: ComputeSha256) {
   }
 
   async function addChunk(chunk: Uint8Array): Promise<void> {
+    byteCount += chunk.length
     let offset = 0
     while (offset < chunk.length) {
       const slice = chunk.subarray(offset, offset + HASH_BLOCK_BYTES - blockLength)
@@ -43,12 +45,19 @@ export function createContentHasher(computeSha256: ComputeSha256) {
     }
   }
 
+  async function* addWhileReading(chunks: Chunks): AsyncGenerator<Uint8Array> {
+    for await (const chunk of chunks) {
+      await addChunk(chunk)
+      yield chunk
+    }
+  }
+
   async function finishHash(): Promise<string> {
     if (blockLength > 0) await hashBlock()
     return bytesToHex(await computeSha256(concatBytes(...digests)))
   }
 
-  return { addChunk, finishHash }
+  return { addChunk, addWhileReading, finishHash, getByteCount: () => byteCount }
 }
 
 /** Grows on demand, because a full block for each of many small files forces garbage collections. */

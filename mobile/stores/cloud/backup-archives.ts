@@ -11,13 +11,15 @@ import { writeBackup } from '@tonekiln/rig/backup/backup-writer'
 import { mapRecordKinds } from '@tonekiln/rig/backup/manifest'
 import { createProgressTracker } from '@tonekiln/rig/backup/progress'
 import type { RecordKind, RecordOf } from '@tonekiln/rig/model/records'
-import { listContentHashes } from '@tonekiln/rig/sync/media-references'
+import { findContentHash, listContentHashes } from '@tonekiln/rig/sync/media-references'
+import { UserError } from '@tonekiln/rig/user-error'
 import { listMissingMedia, openMedia, writeMedia } from '@/db/media'
 import { createUploadForm, downloadFile } from '@/services/cloud/transfers'
 import { getServices } from '@/services/services'
 import { createTemporaryPath } from '@/services/storage/file-paths'
 import { listDraftsAsPresets } from '../preset-queries'
 import { listRecords } from '../records'
+import { showToast } from '../toasts'
 import { startPhase } from './activity'
 import { getApiClient } from './session'
 
@@ -27,15 +29,27 @@ export interface UnpackedRecord {
   record: RecordOf<RecordKind>
 }
 
-export function packLocalData() {
+export function packLocalData({ isAutomatic = false } = {}) {
   const { computeSha256 } = getServices()
   const records = mapRecordKinds(listRecords)
   records.preset.push(...listDraftsAsPresets())
-  return writeBackup({ records, openMedia, computeSha256 }, startPhase('Packing the backup'))
+
+  function onDamagedMedia(contentHash: string): void {
+    const owner = Object.values(records)
+      .flat()
+      .find((record) => findContentHash(record) === contentHash)
+    const damage = `${owner && 'name' in owner ? `"${owner.name}"` : 'A loop'} is damaged on this device`
+    // The backup that an automatic one replaces may hold the only intact copy.
+    if (isAutomatic) throw new UserError(`${damage}. Delete it, then import or restore it.`)
+    showToast(`${damage}, so the backup lacks its sound.`, { tone: 'error' })
+  }
+
+  const contents = { records, openMedia, computeSha256, onDamagedMedia }
+  return writeBackup(contents, startPhase('Packing the backup'))
 }
 
 export async function uploadLocalData(upload: BackupUpload): Promise<CloudBackup> {
-  const { chunks } = await packLocalData()
+  const { chunks } = await packLocalData({ isAutomatic: upload.automaticInstallId !== undefined })
   return processTemporaryFile(chunks, async (path) =>
     getApiClient().fetchJson(cloudBackupSchema, {
       method: 'post',

@@ -56,8 +56,8 @@ export async function deleteCloudBackup(backupId: string): Promise<void> {
 
 export function exportBackupFile(): Promise<void> {
   return runActivity(async () => {
-    const { manifest, chunks } = await packLocalData()
-    const fileName = formatBackupFileName(manifest.createdAt)
+    const { createdAt, chunks } = await packLocalData()
+    const fileName = formatBackupFileName(createdAt)
     await getServices().fileExchange.exportFile(fileName, BACKUP_MIME_TYPE, chunks)
   })
 }

@@ -6,6 +6,8 @@ import {
   SYNC_PAGE_LENGTH,
   type PushRequest,
 } from '@tonekiln/rig/api/sync'
+import { readChunks } from '@tonekiln/rig/archive/byte-source'
+import { computeContentHash } from '@tonekiln/rig/content-hash'
 import { runConcurrently } from '@tonekiln/rig/run-concurrently'
 import { listContentHashes } from '@tonekiln/rig/sync/media-references'
 import { runDatabaseTask, runTransaction } from '@/db/client'
@@ -78,13 +80,28 @@ async function uploadMissingMedia(contentHashes: string[]): Promise<void> {
     url: '/sync/media/missing',
     data: { contentHashes },
   })
-  for (const contentHash of missingMedia.contentHashes) {
-    if (!(await openMedia(contentHash))) continue
-    const file = await getServices().files.getUploadBody(getMediaPath(contentHash))
+  for (const contentHash of missingMedia.contentHashes) await uploadMedia(contentHash)
+}
+
+/** A record whose file is absent or damaged on this device is sent without it. */
+async function uploadMedia(contentHash: string): Promise<void> {
+  const { files, computeSha256 } = getServices()
+  const source = await openMedia(contentHash)
+  if (!source) return
+  const form = createUploadForm(
+    MEDIA_UPLOAD_FIELD,
+    await files.getUploadBody(getMediaPath(contentHash))
+  )
+  try {
     await getApiClient().sendAuthorized({
       method: 'put',
       url: `/sync/media/${contentHash}`,
-      ...createUploadForm(MEDIA_UPLOAD_FIELD, file),
+      ...form,
     })
+  } catch (error) {
+    const isDamaged =
+      isRefusal(error, 'invalid_request') &&
+      (await computeContentHash(readChunks(source), computeSha256)) !== contentHash
+    if (!isDamaged) throw error
   }
 }

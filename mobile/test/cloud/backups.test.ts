@@ -1,10 +1,16 @@
 import { describe, expect, test, vi } from 'vitest'
-import { listMediaHashes } from '@/db/media'
-import { createCloudBackup, deleteCloudBackup, fetchBackups } from '@/stores/cloud/backups'
+import { getMediaPath, listMediaHashes } from '@/db/media'
+import {
+  createCloudBackup,
+  deleteCloudBackup,
+  exportBackupFile,
+  fetchBackups,
+} from '@/stores/cloud/backups'
 import { checkDailyBackup } from '@/stores/cloud/scheduler'
 import { applyEdit } from '@/stores/editor'
 import { deleteLibraryFile } from '@/stores/library'
 import { listOrderedPresets } from '@/stores/preset-queries'
+import { useToastStore } from '@/stores/toasts'
 import { advanceClock, startTestServer } from '../../../server/test/support/test-server'
 import {
   createBackup,
@@ -70,6 +76,38 @@ test('unsaved edits come back on a new device, beside the saved preset', async (
     { name: 'Default', tempoBpm: 120 },
     { name: 'Default (edited)', tempoBpm: 90 },
   ])
+})
+
+describe('a file that is damaged on the device', () => {
+  async function saveDamagedFile(device) {
+    const { contentHash } = await saveFileNamed('Cabinet')
+    await device.services.files.write(getMediaPath(contentHash), [Buffer.from('Cab')])
+  }
+
+  test('leaves the rest of a backup restorable', async () => {
+    const { server, device } = await startWithBackups(0)
+    await saveDamagedFile(device)
+    const { contentHash } = await saveFileNamed('Intact')
+    await createBackup()
+    await (await startTestDevice(server)).signIn()
+    expect(await listMediaHashes()).toEqual([contentHash])
+  })
+
+  test('is named when a backup file is exported', async () => {
+    await saveDamagedFile((await startWithBackups(0)).device)
+    useToastStore.setState({ toasts: [] })
+    await exportBackupFile()
+    expect(useToastStore.getState().toasts[0].message).toMatch('"Cabinet" is damaged')
+  })
+
+  test('stops the daily backup from replacing its predecessor', async () => {
+    const { device } = await startWithBackups(0)
+    await editAndCheckAfter(DAY_MS)
+    const expected = await fetchBackups()
+    await saveDamagedFile(device)
+    await editAndCheckAfter(DAY_MS)
+    expect(await fetchBackups()).toEqual([expected[0]])
+  })
 })
 
 describe('a file that is deleted while a backup reads it', () => {

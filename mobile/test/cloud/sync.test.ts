@@ -4,7 +4,7 @@ import Database from 'better-sqlite3'
 import fastCheck from 'fast-check'
 import { randomUUID } from 'node:crypto'
 import { describe, expect, onTestFinished, test, vi } from 'vitest'
-import { readMedia } from '@/db/media'
+import { getMediaPath, listMediaHashes, readMedia } from '@/db/media'
 import { keepLocalData } from '@/stores/cloud/ownership'
 import { restoreBackup } from '@/stores/cloud/restore'
 import { applyEdit, savePreset, useEditorStore } from '@/stores/editor'
@@ -43,6 +43,15 @@ test('media follows its record', async () => {
   const { contentHash } = await saveFileNamed('Cabinet')
   await syncInTurn(second, first)
   expect(Buffer.from(await readMedia(contentHash)).toString()).toBe('Cabinet')
+})
+
+test('a damaged file does not stop the other media', async () => {
+  const [first, second] = await startTwoDevices(await startTestServer())
+  const damagedFile = await saveFileNamed('Damaged')
+  const intactFile = await saveFileNamed('Intact')
+  await second.services.files.write(getMediaPath(damagedFile.contentHash), [Buffer.from('Dam')])
+  await syncInTurn(second, first)
+  expect(await listMediaHashes()).toEqual([intactFile.contentHash])
 })
 
 test('changes that fill several pages all arrive', async () => {

@@ -3,7 +3,7 @@ import { createByteSource, readChunks, type ByteSource } from '../archive/byte-s
 import { splitIntoBatches, sumFileSizes } from '../archive/file-batches'
 import { OversizedArchiveError } from '../archive/zip-reader'
 import { writeZip, type ZipInput } from '../archive/zip-writer'
-import { computeContentHash, type ComputeSha256 } from '../content-hash'
+import { createContentHasher, type ComputeSha256 } from '../content-hash'
 import { MAX_BACKUP_BYTES } from '../limits'
 import { RECORD_KINDS } from '../model/records'
 import { listContentHashes } from '../sync/media-references'
@@ -23,47 +23,61 @@ export interface BackupContents {
   records: RecordsByKind
   openMedia(contentHash: string): Promise<ByteSource | undefined>
   computeSha256: ComputeSha256
+  /** Reports a file that does not have its hash. The archive stays valid, and does not list it. */
+  onDamagedMedia?(contentHash: string): void
 }
 
 interface Entry {
   name: string
   source: ByteSource
-  isCompressed: boolean
+  /** Set for media. */
+  expectedHash?: string
 }
 
-/** An upper bound on the zip headers of one entry. */
-const ENTRY_OVERHEAD_BYTES = 256
+/** An upper bound on one entry's zip headers and its line in the manifest. */
+const ENTRY_OVERHEAD_BYTES = 400
 
 /** Refuses contents over the limit at once. Media is read only as `chunks` is consumed. */
 export async function writeBackup(contents: BackupContents, onProgress?: ReportProgress) {
-  const payload = [...(await listRecordEntries(contents)), ...(await listMediaEntries(contents))]
+  const entries = [...listRecordEntries(contents), ...(await listMediaEntries(contents))]
+  if (sumEntrySizes(entries) + entries.length * ENTRY_OVERHEAD_BYTES > MAX_BACKUP_BYTES) {
+    throw new OversizedArchiveError({ subject: 'This backup', maxBytes: MAX_BACKUP_BYTES })
+  }
+  const createdAt = new Date().toISOString()
+  return { createdAt, chunks: writeZip(createZipInputs(entries, contents, createdAt, onProgress)) }
+}
+
+/** The manifest comes last, because its checksums are those of the bytes that were written. */
+async function* createZipInputs(
+  entries: Entry[],
+  { records, computeSha256, onDamagedMedia }: BackupContents,
+  createdAt: string,
+  onProgress?: ReportProgress
+): AsyncGenerator<ZipInput> {
+  const trackProgress = createProgressTracker(sumEntrySizes(entries), onProgress)
   const manifest: BackupManifest = {
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
-    createdAt: new Date().toISOString(),
-    itemCounts: mapRecordKinds((kind) => contents.records[kind].length),
-    checksums: Object.fromEntries(payload.map(({ name, checksum }) => [name, checksum])),
+    createdAt,
+    itemCounts: mapRecordKinds((kind) => records[kind].length),
+    checksums: {},
   }
-  const entries = [createJsonEntry(MANIFEST_ENTRY, manifest), ...payload]
-  const totalBytes = sumFileSizes(entries.map(({ source }) => source))
-  if (totalBytes + entries.length * ENTRY_OVERHEAD_BYTES > MAX_BACKUP_BYTES) {
-    throw new OversizedArchiveError({ subject: 'This backup', maxBytes: MAX_BACKUP_BYTES })
+  for await (const { name, source, expectedHash } of prefetchEntries(entries)) {
+    const hasher = createContentHasher(computeSha256)
+    const chunks = trackProgress(hasher.addWhileReading(readChunks(source)))
+    yield { name, chunks, isCompressed: expectedHash === undefined }
+    const checksum = await hasher.finishHash()
+    if (expectedHash && checksum !== expectedHash) onDamagedMedia?.(expectedHash)
+    else manifest.checksums[name] = checksum
   }
-  return { manifest, chunks: writeZip(readEntries(entries, totalBytes, onProgress)) }
+  yield { name: MANIFEST_ENTRY, chunks: [encodeJson(manifest)], isCompressed: true }
 }
 
-/** Reads the small files of a batch concurrently, and streams a file that is alone in its batch. */
-async function* readEntries(
-  entries: Entry[],
-  totalBytes: number,
-  onProgress?: ReportProgress
-): AsyncGenerator<ZipInput> {
-  const trackProgress = createProgressTracker(totalBytes, onProgress)
+/** Reads the small files of a batch concurrently, and leaves a file that is alone in it to stream. */
+async function* prefetchEntries(entries: Entry[]): AsyncGenerator<Entry> {
   const sizedEntries = entries.map((entry) => ({ ...entry, size: entry.source.size }))
   for (const batch of splitIntoBatches(sizedEntries)) {
-    for (const entry of batch.length === 1 ? batch : await Promise.all(batch.map(loadEntry))) {
-      yield { ...entry, chunks: trackProgress(readChunks(entry.source)) }
-    }
+    yield* batch.length === 1 ? batch : await Promise.all(batch.map(loadEntry))
   }
 }
 
@@ -71,30 +85,27 @@ async function loadEntry({ source, ...entry }: Entry): Promise<Entry> {
   return { ...entry, source: createByteSource(await source.read(0, source.size)) }
 }
 
-function listRecordEntries({ records, computeSha256 }: BackupContents) {
-  return Promise.all(
-    RECORD_KINDS.map(async (kind) => {
-      const entry = createJsonEntry(getRecordsEntryName(kind), records[kind])
-      return {
-        ...entry,
-        checksum: await computeContentHash(readChunks(entry.source), computeSha256),
-      }
-    })
-  )
+function listRecordEntries({ records }: BackupContents): Entry[] {
+  return RECORD_KINDS.map((kind) => ({
+    name: getRecordsEntryName(kind),
+    source: createByteSource(encodeJson(records[kind])),
+  }))
 }
 
 /** A record whose media this device lacks is backed up without it. */
-async function listMediaEntries({ records, openMedia }: BackupContents) {
-  const checksums = listContentHashes(Object.values(records).flat())
-  const sources = await Promise.all(checksums.map((checksum) => openMedia(checksum)))
-  return checksums.flatMap((checksum, index) => {
+async function listMediaEntries({ records, openMedia }: BackupContents): Promise<Entry[]> {
+  const contentHashes = listContentHashes(Object.values(records).flat())
+  const sources = await Promise.all(contentHashes.map((contentHash) => openMedia(contentHash)))
+  return contentHashes.flatMap((expectedHash, index) => {
     const source = sources[index]
-    return source
-      ? { name: getMediaEntryName(checksum), source, checksum, isCompressed: false }
-      : []
+    return source ? { name: getMediaEntryName(expectedHash), source, expectedHash } : []
   })
 }
 
-function createJsonEntry(name: string, value: unknown): Entry {
-  return { name, source: createByteSource(strToU8(JSON.stringify(value))), isCompressed: true }
+function sumEntrySizes(entries: Entry[]): number {
+  return sumFileSizes(entries.map(({ source }) => source))
+}
+
+function encodeJson(value: unknown): Uint8Array {
+  return strToU8(JSON.stringify(value))
 }
