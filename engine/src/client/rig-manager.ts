@@ -16,6 +16,8 @@ export class RigManager {
   private activeSlot?: RigSlot
   private requestedSlot?: RigSlot
   private preloads: Preset[] = []
+  /** Operations whose commands may still select a rig or a scene. */
+  private pendingSelectionCount = 0
 
   constructor(
     private readonly connection: EngineConnection,
@@ -26,10 +28,12 @@ export class RigManager {
   async playPreset(preset: Preset): Promise<void> {
     const slot = this.getSlot(preset)
     this.requestedSlot = slot
+    this.pendingSelectionCount++
     try {
       await this.updateWithEviction(slot, preset)
       if (slot === this.requestedSlot && slot !== this.activeSlot) await this.activateSlot(slot)
     } finally {
+      this.pendingSelectionCount--
       await this.unloadUnused()
     }
   }
@@ -63,6 +67,7 @@ export class RigManager {
     if (slot !== this.activeSlot) this.requestedSlot = slot
     this.activeSlot = slot
     slot.recordScene(sceneIndex)
+    if (this.pendingSelectionCount > 0) void this.repeatSelection(rigId, sceneIndex)
     return slot.preset.id
   }
 
@@ -116,6 +121,16 @@ export class RigManager {
       encodeCommand(GraphCommand.RemoveRigs, 1, lastInheritedId),
       encodeCommand(RuntimeCommand.ReleaseResources, 1, lastInheritedId),
     ])
+  }
+
+  /** A command that was on its way when the engine made this selection would silently replace it. */
+  private async repeatSelection(rigId: number, sceneIndex: number): Promise<void> {
+    this.pendingSelectionCount++
+    const commands = [
+      encodeCommand(GraphCommand.SelectScene, rigId, sceneIndex),
+      encodeCommand(GraphCommand.ActivateRig, rigId),
+    ]
+    await this.connection.request(commands).finally(() => this.pendingSelectionCount--)
   }
 
   private isSelected(slot: RigSlot): boolean {
