@@ -7,16 +7,11 @@ set(CMAKE_POSITION_INDEPENDENT_CODE ON)
 set(CMAKE_C_VISIBILITY_PRESET hidden)
 set(CMAKE_CXX_VISIBILITY_PRESET hidden)
 
-option(TONEKILN_BOUNDS_CHECKS "Trap on every out-of-bounds load and store" OFF)
-
 file(GLOB dsp_sources CONFIGURE_DEPENDS generated/*.c)
 add_library(tonekiln_dsp OBJECT ${dsp_sources})
 target_include_directories(tonekiln_dsp PUBLIC generated include src)
 # Also in debug builds, since unoptimized DSP cannot run in real time.
 target_compile_options(tonekiln_dsp PRIVATE -O2 -g0 -w -ffp-contract=fast -fno-math-errno)
-if(TONEKILN_BOUNDS_CHECKS)
-  target_compile_definitions(tonekiln_dsp PRIVATE TONEKILN_BOUNDS_CHECKS)
-endif()
 if(CMAKE_SYSTEM_PROCESSOR MATCHES "x86_64|AMD64" AND NOT ANDROID)
   target_compile_options(tonekiln_dsp PRIVATE -mavx2 -mfma)
   target_compile_definitions(tonekiln_dsp INTERFACE TONEKILN_NEEDS_AVX2)

@@ -13,10 +13,9 @@
 #define FORCE_READ_INT(value)
 #define FORCE_READ_FLOAT(value)
 
-// The core validates every size and offset on entry. Bulk copies and fills stay checked.
-#ifndef TONEKILN_BOUNDS_CHECKS
+// These checks would slow captures by about half. The core validates every size and offset on
+// entry instead, and is fuzzed as WebAssembly, which has them. Bulk copies stay checked.
 #undef MEMCHECK_DEFAULT32
 #undef MEMCHECK_GENERAL
 #define MEMCHECK_DEFAULT32(memory, address, type)
 #define MEMCHECK_GENERAL(memory, address, type)
-#endif

@@ -1,6 +1,8 @@
 # Sanitizers instrument everything but the generated C, whose memory is one allocation.
 function(add_test_program name flags)
   add_executable(${name} ${ARGN})
+  # Parsing the standard library once a program, not once a file, halves the build.
+  set_target_properties(${name} PROPERTIES UNITY_BUILD ON UNITY_BUILD_BATCH_SIZE 0)
   target_compile_features(${name} PRIVATE cxx_std_17)
   target_compile_options(${name} PRIVATE -Wall -Wextra -Werror ${flags})
   target_include_directories(${name} PRIVATE ../include)
