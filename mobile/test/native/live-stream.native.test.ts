@@ -7,7 +7,7 @@ import { SessionState } from '@tonekiln/engine/protocol/session'
 import { describe, expect, test } from 'vitest'
 import { findPeakIndex, measurePeak } from '../../../engine/test/support/measurements'
 import { createChainPreset, createTestBlock } from '../../../engine/test/support/presets'
-import { startPlayingStream, startTestPhone } from '../support/start-test-phone'
+import { NATIVE_TARGETS, startPlayingStream, startTestPhone } from '../support/start-test-phone'
 
 /** Longer than the largest block, and than the fade after unmuting. */
 const FRAME_COUNT = 5000
@@ -93,9 +93,9 @@ describe('the state', () => {
   })
 })
 
-describe('a trap', () => {
+describe.each(NATIVE_TARGETS)('in the %s release build, a trap', (target) => {
   async function startTrappingStream() {
-    const phone = startTestPhone()
+    const phone = startTestPhone(target)
     const stream = await startPlayingStream(phone)
     expect(measurePeak(stream.runCallback(INPUT))).toBeCloseTo(LEVEL)
     phone.driver.call('injectTrap')
