@@ -9,6 +9,7 @@
 #include <string>
 
 #include "fake-device.h"
+#include "tonekiln-crc32.h"
 #include "tonekiln-pcm.h"
 #include "tonekiln-session.h"
 
@@ -68,6 +69,7 @@ int32_t handle_request(const std::string& name, Arguments arguments, Payload& pa
   if (name == "timeCallbacks") return device->time_callbacks(read_samples(payload), first);
   if (name == "stopThreads") return device->stop_threads();
   if (name == "appendPcm") return tonekiln_append_pcm("pcm", bytes, length, pcm_format);
+  if (name == "computeCrc32") return tonekiln_compute_crc32(bytes, length, first);
 
   if (name == "closeSession") tonekiln_close_session(first);
   else if (name == "sendPacket") tonekiln_send_packet(first, bytes, length);

@@ -1,11 +1,18 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto'
+import { computeCrc32 } from './crc32'
 import { fileExchange } from './file-exchange'
 import { fileStore } from './file-store'
 import { openSqliteDatabase } from './sqlite-database'
 import type { StorageServices } from './storage-services'
 
 export function createStorageServices(): StorageServices {
-  return { openDatabase: openSqliteDatabase, files: fileStore, fileExchange, computeSha256 }
+  return {
+    openDatabase: openSqliteDatabase,
+    files: fileStore,
+    fileExchange,
+    computeSha256,
+    computeCrc32,
+  }
 }
 
 async function computeSha256(bytes: Uint8Array): Promise<Uint8Array> {

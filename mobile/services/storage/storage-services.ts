@@ -1,4 +1,5 @@
 import type { ByteSource, Chunks } from '@tonekiln/rig/archive/byte-source'
+import type { ComputeCrc32 } from '@tonekiln/rig/archive/zip-writer'
 import type { ComputeSha256 } from '@tonekiln/rig/content-hash'
 
 export type SqlValue = string | number | null
@@ -55,4 +56,6 @@ export interface StorageServices {
   files: FileStore
   fileExchange: FileExchange
   computeSha256: ComputeSha256
+  /** Present where JavaScript has no JIT. */
+  computeCrc32?: ComputeCrc32
 }

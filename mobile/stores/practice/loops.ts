@@ -53,8 +53,9 @@ export async function exportStems(): Promise<void> {
     chunks: encodeTake(take),
     isCompressed: false,
   }))
+  const { fileExchange, computeCrc32 } = getServices()
   await readRetainedTake({ blocks: files.flatMap(({ take }) => take.blocks) }, () =>
-    getServices().fileExchange.exportFile('Loop stems.zip', 'application/zip', writeZip(entries))
+    fileExchange.exportFile('Loop stems.zip', 'application/zip', writeZip(entries, computeCrc32))
   )
 }
 

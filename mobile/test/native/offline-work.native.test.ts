@@ -1,4 +1,7 @@
-import { createByteSource } from '@tonekiln/rig/archive/byte-source'
+import { collectChunks, createByteSource } from '@tonekiln/rig/archive/byte-source'
+import { listZipEntries } from '@tonekiln/rig/archive/zip-reader'
+import { writeZip } from '@tonekiln/rig/archive/zip-writer'
+import fc from 'fast-check'
 import { mkdirSync, readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { describe, expect, test } from 'vitest'
@@ -87,4 +90,15 @@ describe('a job', () => {
       createPhoneJobRunner(engineModule).runJob('inspectLibraryFile', input)
     ).rejects.toThrow('trapped')
   })
+})
+
+test("a zip entry with the native checksum passes the reader's check", async () => {
+  const { computeCrc32 } = startTestPhone().engineModule
+  const property = fc.asyncProperty(fc.array(fc.uint8Array()), async (chunks) => {
+    const archive = writeZip([{ name: 'entry', chunks, isCompressed: false }], computeCrc32)
+    const source = createByteSource(await collectChunks(archive))
+    const [entry] = await listZipEntries(source, { subject: 'This file', maxBytes: Infinity })
+    expect(await entry.readBytes()).toEqual(await collectChunks(chunks))
+  })
+  await fc.assert(property)
 })

@@ -11,6 +11,7 @@ export function createTestPhone(driver: Driver) {
     openOfflineSession: async (rate) => driver.call('openOfflineSession', [rate]).result,
     closeSession: async (sessionId) => void driver.call('closeSession', [sessionId]),
     sendPacket: (sessionId, packet) => void driver.call('sendPacket', [sessionId], packet),
+    computeCrc32: (bytes, previousCrc) => driver.call('computeCrc32', [previousCrc], bytes).result,
     waitForPacket: driver.waitForPacket,
     readPacket(sessionId, packet) {
       const { result, payload } = driver.call('readPacket', [sessionId], packet)
@@ -26,11 +27,10 @@ export function createTestPhone(driver: Driver) {
   }
 }
 
-async function openTestStream(driver, engineModule, { inputCount = 1, outputCount = 2 }) {
-  const states: string[] = []
-  let enterForeground = () => {}
-  const audioModule = {
-    async openStream(_inputId, _outputId, sampleRate, bufferFrames) {
+export function createAudioModule(driver: Driver, inputCount: number, outputCount: number) {
+  return {
+    async openStream(_inputId, _outputId, requestedRate, bufferFrames) {
+      const sampleRate = requestedRate ?? 48_000
       const format = [sampleRate, bufferFrames, inputCount, outputCount]
       const sessionId = driver.call('openStream', format).result
       const channelCounts = { inputChannelCount: inputCount, outputChannelCount: outputCount }
@@ -40,6 +40,12 @@ async function openTestStream(driver, engineModule, { inputCount = 1, outputCoun
     closeStream: async () => driver.call('closeStream'),
     getStatistics: async () => ({ underrunCount: 0, roundTripSeconds: 0 }),
   }
+}
+
+async function openTestStream(driver, engineModule, { inputCount = 1, outputCount = 2 }) {
+  const states: string[] = []
+  let enterForeground = () => {}
+  const audioModule = createAudioModule(driver, inputCount, outputCount)
   function subscribeToForeground(listener) {
     enterForeground = listener
     return () => {}
