@@ -1,9 +1,8 @@
-import { createId } from '@tonekiln/rig/model/fields'
 import { openPresetFile, PRESET_FILE_EXTENSION } from '@tonekiln/rig/presets/preset-file'
-import { File, Paths } from 'expo-file-system'
+import { File } from 'expo-file-system'
 import { Platform } from 'react-native'
 import { importPresetFiles } from '@/components/presets/preset-actions'
-import { createFileSource } from '@/services/storage/native-files'
+import { createFileSource, createScratchDirectory } from '@/services/storage/native-files'
 import type { PickedFile } from '@/services/storage/storage-services'
 import { importFiles } from '@/stores/library-import'
 import { listBankContents } from '@/stores/preset-queries'
@@ -13,7 +12,7 @@ import { startApp } from './start-app'
 export async function importOpenedFile(uri: string): Promise<void> {
   const original = new File(uri)
   // Android's content URIs allow no random access.
-  const copy = new File(Paths.cache, createId())
+  const copy = new File(createScratchDirectory(), 'opened')
   await original.copy(copy)
   try {
     await startApp()

@@ -1,21 +1,26 @@
-import { getDocumentAsync } from 'expo-document-picker'
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker'
 import { Directory, File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import { sanitizeFileName } from './file-paths'
-import { createFileSource, writeChunks } from './native-files'
+import {
+  createFileSource,
+  createScratchDirectory,
+  removeDirectory,
+  writeChunks,
+} from './native-files'
 import { convertWriteError } from './storage-errors'
-import type { FileExchange } from './storage-services'
+import type { FileExchange, PickedFile } from './storage-services'
 
 export const fileExchange: FileExchange = {
   async pickFiles({ multiple }) {
     const { assets } = await getDocumentAsync({ multiple })
-    return (assets ?? []).map(({ name, uri }) => ({ name, ...createFileSource(new File(uri)) }))
+    return Promise.all((assets ?? []).map(openPickedFile))
   },
 
   async exportFile(name, mimeType, chunks) {
     // The receiving app may read after `shareAsync` resolves, so a file stays until the next export.
     const directory = new Directory(Paths.cache, 'exports')
-    if (directory.exists) directory.delete()
+    removeDirectory(directory)
     const file = new File(directory, sanitizeFileName(name))
     try {
       await writeChunks(file, chunks)
@@ -24,4 +29,11 @@ export const fileExchange: FileExchange = {
     }
     await shareAsync(file.uri, { mimeType, dialogTitle: name })
   },
+}
+
+/** The picker copies each file into the cache, and never removes the copy. */
+async function openPickedFile({ name, uri }: DocumentPickerAsset): Promise<PickedFile> {
+  const file = new File(createScratchDirectory(), 'picked')
+  await new File(uri).move(file)
+  return { name, ...createFileSource(file) }
 }

@@ -1,22 +1,30 @@
-import { createId } from '@tonekiln/rig/model/fields'
+import { createByteSource, readChunks } from '@tonekiln/rig/archive/byte-source'
 import { UserError } from '@tonekiln/rig/user-error'
-import { Directory, File, Paths } from 'expo-file-system'
+import { File, type Directory } from 'expo-file-system'
+import { Platform } from 'react-native'
 import { audioModule, engineModule } from '@/modules/tonekiln-audio'
-import { createFileSource, writeChunks } from '../../storage/native-files'
+import {
+  createFileSource,
+  createScratchDirectory,
+  removeDirectory,
+  removeScratchDirectories,
+  writeChunks,
+} from '../../storage/native-files'
 import type { AudioDecoder } from '../audio-decoder'
 import { openDecodedAudio, type ChannelFiles } from './decoded-audio'
 import { explainFailure } from '../../explain-failure'
 
 const FAILURE_MESSAGE =
   "This file can't be played. Use WAV, MP3, M4A or FLAC, and check that this device has free space."
+const OGG_MESSAGE =
+  "This device can't play Ogg files. Convert the file to M4A, MP3, FLAC or WAV, and import that."
+const OGG_SIGNATURE = 'OggS'
 
 export function createPhoneDecoder(): AudioDecoder {
-  const rootDirectory = new Directory(Paths.cache, 'decoded')
-  // The system ends an app without notice, so the last run's files are still there.
-  removeDirectory(rootDirectory)
+  removeScratchDirectories()
   return {
     async decodeAudio(fileBytes, options) {
-      const directory = new Directory(rootDirectory, createId())
+      const directory = createScratchDirectory()
       try {
         const files = await decodeToFiles(fileBytes, directory, options.maxDurationSeconds)
         return await openDecodedAudio(engineModule, files, options)
@@ -34,9 +42,10 @@ async function decodeToFiles(
   maxSeconds: number
 ): Promise<ChannelFiles> {
   const encodedFile = new File(directory, 'encoded')
-  await explainFailure(writeChunks(encodedFile, [fileBytes]), FAILURE_MESSAGE)
+  const chunks = readChunks(createByteSource(fileBytes))
+  await explainFailure(writeChunks(encodedFile, chunks), FAILURE_MESSAGE)
   const decoding = audioModule.decodeFile(encodedFile.uri, directory.uri, maxSeconds)
-  const sampleRate = await explainFailure(decoding, FAILURE_MESSAGE)
+  const sampleRate = await explainFailure(decoding, describeDecodingFailure(fileBytes))
   encodedFile.delete()
   const channels = ['0', '1']
     .map((name) => new File(directory, name))
@@ -46,6 +55,7 @@ async function decodeToFiles(
   return { channels, sampleRate, remove: () => removeDirectory(directory) }
 }
 
-function removeDirectory(directory: Directory): void {
-  if (directory.exists) directory.delete()
+function describeDecodingFailure(fileBytes: Uint8Array): string {
+  const signature = String.fromCharCode(...fileBytes.subarray(0, OGG_SIGNATURE.length))
+  return Platform.OS === 'ios' && signature === OGG_SIGNATURE ? OGG_MESSAGE : FAILURE_MESSAGE
 }
