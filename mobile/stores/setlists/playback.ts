@@ -7,12 +7,14 @@ import { UserError } from '@tonekiln/rig/user-error'
 import { z } from 'zod'
 import { combineCleanups } from '@/lib/combine-cleanups'
 import { findAdjacentPreset, openAdjacentPreset, openPreset } from '../editor'
+import { useBackingAudio } from '../practice/backing-audio'
 import { rewindBackingTrack, selectBackingTrack } from '../practice/backing-tracks'
 import { findWorkingPreset } from '../preset-queries'
 import { getEntitlement, useIsPro, useProStore } from '../pro'
 import type { RecordMap } from '../record-map'
 import { getRecords, subscribeToRecords, useRecords } from '../records'
 import { getSetting, saveSetting, subscribeToSetting, useSetting } from '../settings'
+import { showToast } from '../toasts'
 
 export interface PlayingSetlist {
   setlist: Setlist
@@ -79,7 +81,11 @@ export function followSongTracks(): () => void {
   return combineCleanups(
     subscribeToSetting(SETLIST_POSITION, loadTrack),
     subscribeToRecords('setlist', loadTrack),
-    useProStore.subscribe(loadTrack)
+    useProStore.subscribe(loadTrack),
+    useBackingAudio.subscribe(({ request, errorMessage }) => {
+      const isSongTrack = request?.trackId === loadedItem?.backingTrackId
+      if (isSongTrack && errorMessage !== undefined) showToast(errorMessage, { tone: 'error' })
+    })
   )
 }
 

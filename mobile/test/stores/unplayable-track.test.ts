@@ -1,0 +1,52 @@
+import { PracticeAction } from '@tonekiln/engine/protocol/practice'
+import { createBackingTrack } from '@tonekiln/rig/practice/backing-track-edits'
+import { UserError } from '@tonekiln/rig/user-error'
+import { expect, onTestFinished, test, vi } from 'vitest'
+import { storeMedia } from '@/db/media'
+import { getServices } from '@/services/services'
+import { useEditorStore } from '@/stores/editor'
+import { waitForBackingAudio } from '@/stores/practice/backing-audio'
+import { selectBackingTrack } from '@/stores/practice/backing-tracks'
+import { performAction } from '@/stores/practice/engine-status'
+import { getRecord, saveRecord } from '@/stores/records'
+import { followSongTracks, startSetlist } from '@/stores/setlists/playback'
+import { addSetlist, addSong, updateSong } from '@/stores/setlists/setlists'
+import { useToastStore } from '@/stores/toasts'
+import { startPractice } from '../support/test-practice'
+
+const REASON = "This device can't play Ogg files."
+
+vi.mock('expo-router', () => ({ router: { navigate: vi.fn() } }))
+
+/** Stores a track as sync or a restore does, without decoding it. */
+async function receiveUnplayableTrack() {
+  await startPractice({ isPro: true })
+  vi.spyOn(getServices().audioDecoder, 'decodeAudio').mockRejectedValue(new UserError(REASON))
+  const { contentHash } = await storeMedia([Buffer.from('OggS')])
+  const track = createBackingTrack('Song.ogg', contentHash, 60)
+  await saveRecord('backingTrack', track)
+  return track
+}
+
+test('playing a track that this device cannot decode is refused with the reason', async () => {
+  const track = await receiveUnplayableTrack()
+  await selectBackingTrack(track.id)
+  await waitForBackingAudio()
+
+  expect(() => performAction(PracticeAction.ToggleBackingTrack)).toThrow(REASON)
+})
+
+test('a song whose track this device cannot decode shows the reason when it comes up', async () => {
+  const track = await receiveUnplayableTrack()
+  const { id } = await addSetlist('Friday')
+  await addSong(id, useEditorStore.getState().preset.id)
+  await updateSong(id, getRecord('setlist', id).items[0].id, { backingTrackId: track.id })
+  onTestFinished(followSongTracks())
+
+  await startSetlist(getRecord('setlist', id))
+  await waitForBackingAudio()
+
+  expect(useToastStore.getState().toasts).toContainEqual(
+    expect.objectContaining({ message: REASON })
+  )
+})
