@@ -1,4 +1,5 @@
 import type { SessionTokens } from '@tonekiln/rig/api/accounts'
+import type { AxiosAdapter } from 'axios'
 import type { PushService } from './push-service'
 
 export interface TokenStore {
@@ -19,6 +20,8 @@ export interface CloudServices {
   serverUrl: string | undefined
   tokenStore: TokenStore
   network: NetworkMonitor
+  /** Replaces the adapter that axios would choose. */
+  httpAdapter?: AxiosAdapter
   push?: PushService
   /** Lets the web app open without a network. Absent where the app is installed. */
   installOfflineCache?: () => Promise<void>

@@ -1,5 +1,6 @@
 import type { CloudServices } from './cloud-services'
 import { networkMonitor } from './network-monitor'
+import { sendPhoneRequest } from './phone-http-adapter'
 import { secureTokenStore } from './secure-token-store'
 
 export function createCloudServices(): CloudServices {
@@ -7,5 +8,6 @@ export function createCloudServices(): CloudServices {
     serverUrl: process.env.EXPO_PUBLIC_SERVER_URL,
     tokenStore: secureTokenStore,
     network: networkMonitor,
+    httpAdapter: sendPhoneRequest,
   }
 }

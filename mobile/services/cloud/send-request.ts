@@ -23,7 +23,7 @@ const VERIFICATION_MS_PER_MEGABYTE = 100
 
 /** Rejects with `OfflineError` after `STALL_TIMEOUT_MS` without a byte in either direction. */
 export async function sendRequest(
-  { serverUrl, network }: Pick<CloudServices, 'serverUrl' | 'network'>,
+  { serverUrl, network, httpAdapter }: Omit<CloudServices, 'tokenStore'>,
   request: ApiRequest
 ): Promise<AxiosResponse> {
   if (!serverUrl) throw new UserError('This copy of Tonekiln has no cloud server set up.')
@@ -32,6 +32,7 @@ export async function sendRequest(
   try {
     return await axios.request({
       ...request,
+      adapter: httpAdapter,
       baseURL: serverUrl,
       withCredentials: true,
       signal: timeout.signal,
