@@ -1,4 +1,6 @@
 import { encodeWav } from '@tonekiln/engine/audio-file/encode-wav'
+import { zipSync } from 'fflate'
+import { createNoise } from '../engine/test/support/signals'
 import {
   addBlock,
   chooseMenuItem,
@@ -10,7 +12,7 @@ import {
   typeParameter,
 } from './support/chain-editor'
 import { expect, test } from './support/fixtures'
-import { importLibraryFiles } from './support/library'
+import { chooseFiles, importLibraryFiles } from './support/library'
 import { MICROPHONE_DECIBELS, MICROPHONE_HERTZ } from './support/microphone'
 
 const IR_FILE = {
@@ -103,7 +105,10 @@ test('browsing amps auditions each, as one undo step', async ({ app, page }) => 
   await expect(getPedal(page, 'Amp Model, Crunch')).toBeVisible()
 })
 
-test('a block whose file was deleted says so and is relinked', async ({ app, page }) => {
+test('a block whose file was deleted says so and is relinked from a pack', async ({
+  app,
+  page,
+}) => {
   await app.open()
   await addBlock(page, 'IR Cab')
   await pickFile(page, 'Import IRs', IR_FILE)
@@ -116,7 +121,11 @@ test('a block whose file was deleted says so and is relinked', async ({ app, pag
   await getButton(page, /^Redo/).click()
   await expect(page.getByText('"Room" is missing')).toBeVisible()
 
-  await pickFile(page, 'Relink', IR_FILE)
+  const otherFile = encodeWav({ sampleRate: 48_000, channels: [createNoise({ seconds: 0.02 })] })
+  await chooseFiles(getButton(page, 'Relink'), {
+    'Pack.zip': zipSync({ 'Hall.wav': otherFile, 'Room.wav': IR_FILE.buffer }),
+  })
+  await expect(page.getByRole('button', { name: /^Hall/ })).toBeVisible()
   await expect(getPedal(page, 'IR Cab, Room')).toBeVisible()
 })
 

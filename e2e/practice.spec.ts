@@ -63,6 +63,13 @@ test('a loop comes back after a restart, and exports as WAV', async ({ app, page
   )
 })
 
+test('a loop stays on screen while the interface is unplugged', async ({ app, page }) => {
+  await app.open({ path: '/practice', isSoundOn: true })
+  await recordLoop(page, 'loop')
+  await page.evaluate(() => audioHarness.unplugInput())
+  await expect(page.getByText('Stopped', { exact: true })).toBeVisible()
+})
+
 test('two tracks play in song order, and export as stems', async ({ app, page }) => {
   await app.open({ path: '/multitrack', isPro: true, isSoundOn: true })
   await page.getByRole('radio', { name: 'Song order' }).click()

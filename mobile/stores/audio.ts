@@ -61,6 +61,10 @@ export function restorePairingMute(): void {
   useAudioStore.setState({ isMuted: !getSetting(UNMUTED_PAIRINGS).includes(getPairingKey()) })
 }
 
+export function useCanUnmute(): boolean {
+  return useAudioStore(({ isMuted, format }) => isMuted && format !== null)
+}
+
 export function setPresetError(presetError: string | undefined): void {
   if (presetError !== useAudioStore.getState().presetError) useAudioStore.setState({ presetError })
 }

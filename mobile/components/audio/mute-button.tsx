@@ -13,10 +13,7 @@ export function MuteButton() {
 
   // The DAW's track has its own mute.
   if (isDawEditor()) return null
-  if (isMuted) {
-    return (
-      <Button icon={VolumeX} label="Turn sound on" disabled={!hasStream} onPress={toggleMute} />
-    )
-  }
+  if (!hasStream) return <IconButton icon={VolumeX} label="Turn sound on" disabled />
+  if (isMuted) return <Button icon={VolumeX} label="Turn sound on" onPress={toggleMute} />
   return <IconButton icon={Volume2} label="Mute output" color="success" onPress={toggleMute} />
 }

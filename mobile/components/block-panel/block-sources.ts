@@ -87,12 +87,15 @@ export function auditionSource(
   }
 }
 
-/** Imports the picked files into the library, and plays the first that fits the block. */
+/** Imports the picked files, and plays the block's own or else the first that fits. */
 export async function importSource(picker: SourcePickerProps): Promise<void> {
   const { fileKind, label } = getBlockDefinition(picker.blockType)
   const files = await pickAndImportFiles()
-  if (files.length === 0 || !findBlock(getOpenPreset(), picker.blockId)) return
-  const file = files.find((candidate) => getFileKind(candidate) === fileKind)
+  const block = findBlock(getOpenPreset(), picker.blockId)
+  if (files.length === 0 || !block) return
+  const file =
+    files.find(({ contentHash }) => contentHash === block.file?.contentHash) ??
+    files.find((candidate) => getFileKind(candidate) === fileKind)
   if (!file)
     throw new UserError(`"${files[0].name}" is in your library, but an ${label} can't play it.`)
   auditionSource(picker, file)

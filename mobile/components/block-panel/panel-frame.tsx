@@ -21,7 +21,7 @@ interface PanelFrameProps {
 
 export const PLACEMENT_CLASSES = {
   sheet: 'max-h-[68%] rounded-t-2xl border border-b-0',
-  side: 'w-[380px] border-l',
+  side: 'w-[380px] max-w-[50%] border-l',
   docked: 'h-[42%] max-h-[460px] min-h-[240px] border-t',
 }
 
@@ -69,7 +69,7 @@ export function PanelFrame({
             )}>
             <View className="mr-2 narrow:hidden">{swatch}</View>
             <View className="flex-1">
-              <Text variant="heading" numberOfLines={1}>
+              <Text variant="heading" numberOfLines={2} className="leading-[22px]">
                 {title}
               </Text>
               {placement === 'docked' && (

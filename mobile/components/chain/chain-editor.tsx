@@ -47,7 +47,7 @@ export function ChainEditor() {
             )}
           </EditorHeader>
           <View className="gap-1.5 border-b border-border px-4 pb-2">
-            {!hasMetersInHeader && <StatusStrip />}
+            {!hasMetersInHeader && <StatusStrip isCompact={isCompact} />}
             <View className="flex-row items-center gap-1">
               <SceneBar isCompact={isCompact} />
               <TempoButton isCompact={isCompact} />

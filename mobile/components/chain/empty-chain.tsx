@@ -17,10 +17,11 @@ export function EmptyChain({ placement }: { placement: PanelPlacement }) {
           icon={Guitar}
           title="Build your tone"
           description="This chain is empty. Start with an amp and its cab, or press + on a cable for any block.">
-          <Button label="Start with an amp" onPress={insertAmpAndCab} />
+          <Button label="Start with an amp" className="narrow:px-2" onPress={insertAmpAndCab} />
           <Button
             variant="secondary"
             label="Pick a preset"
+            className="narrow:px-2"
             onPress={() => router.navigate(hasOtherPresets ? '/presets' : '/presets?dialog=new')}
           />
         </EmptyState>

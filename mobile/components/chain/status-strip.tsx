@@ -3,13 +3,12 @@ import { MuteButton } from '@/components/audio/mute-button'
 import { LevelMeter } from '@/components/meters/level-meter'
 import { LoadMeter } from '@/components/meters/load-meter'
 import { mergeClasses } from '@/lib/merge-classes'
-import { useIsNarrow } from '@/lib/use-layout'
-import { useAudioStore } from '@/stores/audio'
+import { useCanUnmute } from '@/stores/audio'
 
-export function StatusStrip({ className }: { className?: string }) {
-  const isMuted = useAudioStore((state) => state.isMuted)
+export function StatusStrip({ isCompact, className }: { isCompact?: boolean; className?: string }) {
+  const canUnmute = useCanUnmute()
   // While muted, the mute button has a label, which would leave the level meters no room.
-  const hasLoadMeter = !(useIsNarrow() && isMuted)
+  const hasLoadMeter = !(isCompact && canUnmute)
   return (
     <View className={mergeClasses('flex-row items-center gap-2', className)}>
       <View className="flex-1">

@@ -10,7 +10,7 @@ import { SafeArea } from '@/components/ui/safe-area'
 import { mergeClasses } from '@/lib/merge-classes'
 import { useIsShort } from '@/lib/use-layout'
 import { useWakeLock } from '@/lib/use-wake-lock'
-import { useAudioStore } from '@/stores/audio'
+import { useCanUnmute } from '@/stores/audio'
 import { useEditorStore } from '@/stores/editor'
 import { LIVE_LAYOUT } from '@/stores/live'
 import { getPlayingSetlist } from '@/stores/setlists/playback'
@@ -24,7 +24,7 @@ import { useStageShortcuts } from './use-stage-shortcuts'
 export function LiveScreen() {
   const isShort = useIsShort()
   const layout = useSetting(LIVE_LAYOUT)
-  const isMuted = useAudioStore((state) => state.isMuted)
+  const canUnmute = useCanUnmute()
   const [isArranging, setIsArranging] = useState(false)
   useWakeLock()
   useStageShortcuts()
@@ -39,7 +39,7 @@ export function LiveScreen() {
         className={mergeClasses('flex-1 gap-2.5 px-4 py-2.5', !isShort && 'wide:gap-4 wide:p-5')}>
         <LiveToolbar onArrange={() => setIsArranging(true)}>{isShort && stepper}</LiveToolbar>
         {!isShort && stepper}
-        {isMuted && <MuteButton />}
+        {canUnmute && <MuteButton />}
         {isArranging && (
           <Banner
             icon={Move}

@@ -1,10 +1,13 @@
 import { LoopState } from '@tonekiln/engine/protocol/practice'
+import { getLoopId } from '@tonekiln/rig/model/practice'
 import type { LucideIcon } from 'lucide-react-native'
 import CircleDot from 'lucide-react-native/icons/circle-dot'
 import CirclePlus from 'lucide-react-native/icons/circle-plus'
 import Hourglass from 'lucide-react-native/icons/hourglass'
 import Play from 'lucide-react-native/icons/play'
+import { useAudioStore } from '@/stores/audio'
 import { usePracticeStatus } from '@/stores/practice/engine-status'
+import { useRecord } from '@/stores/records'
 import type { ColorName } from '@/theme/tokens'
 
 interface StateAppearance {
@@ -32,8 +35,12 @@ export const LOOP_STATES: Record<LoopState, StateAppearance> = {
   [LoopState.Stopped]: { name: 'Stopped', verb: 'Play', icon: Play },
 }
 
+/** Without running audio no engine reports a stored loop, which must not look lost. */
 export function useLoopState(trackIndex: number): LoopState {
-  return usePracticeStatus(({ loops }) => loops[trackIndex].state)
+  const state = usePracticeStatus(({ loops }) => loops[trackIndex].state)
+  const isAudioRunning = useAudioStore(({ status }) => status === 'running')
+  const isStored = useRecord('loop', getLoopId(trackIndex + 1)) !== undefined
+  return isStored && !isAudioRunning ? LoopState.Stopped : state
 }
 
 export function isLoopActive(state: LoopState): boolean {
