@@ -7,8 +7,8 @@
 namespace tonekiln {
 namespace {
 
-constexpr uint32_t MAX_DEVICE_CHANNELS = TONEKILN_FIRST_AUXILIARY_CHANNEL;
-constexpr uint32_t MAX_AUXILIARY_CHANNELS = 2 * TONEKILN_INSERT_COUNT;
+constexpr uint32_t MAX_MAIN_CHANNELS = TONEKILN_FIRST_AUXILIARY_CHANNEL;
+constexpr uint32_t INSERT_CHANNEL_COUNT = 2 * TONEKILN_INSERT_COUNT;
 constexpr auto EPOCH_POLL_INTERVAL = std::chrono::microseconds(200);
 
 void apply_controls(TonekilnEngine* engine, uint32_t slot_index, const TonekilnInsert& insert) {
@@ -23,7 +23,7 @@ void apply_controls(TonekilnEngine* engine, uint32_t slot_index, const TonekilnI
 
 InsertRack::InsertRack(uint32_t latency_frames)
     : latency_frames_(std::max(latency_frames, 1u)),
-      rings_(MAX_AUXILIARY_CHANNELS * latency_frames_) {}
+      rings_(INSERT_CHANNEL_COUNT * latency_frames_) {}
 
 void InsertRack::set_insert(uint32_t index, const TonekilnInsert* insert) {
   if (index >= inserts_.size()) return;
@@ -48,11 +48,11 @@ void InsertRack::process(TonekilnEngine* engine, const TonekilnBlock& block) {
 
 void InsertRack::process_segment(TonekilnEngine* engine, TonekilnBlock segment,
                                  uint32_t frame_offset) {
-  const float* inputs[MAX_DEVICE_CHANNELS];
-  float* outputs[MAX_DEVICE_CHANNELS];
-  float* auxiliaries[MAX_AUXILIARY_CHANNELS];
-  segment.input_count = std::min(segment.input_count, MAX_DEVICE_CHANNELS);
-  segment.output_count = std::min(segment.output_count, MAX_DEVICE_CHANNELS);
+  const float* inputs[MAX_MAIN_CHANNELS];
+  float* outputs[MAX_MAIN_CHANNELS];
+  float* auxiliaries[INSERT_CHANNEL_COUNT];
+  segment.input_count = std::min(segment.input_count, MAX_MAIN_CHANNELS);
+  segment.output_count = std::min(segment.output_count, MAX_MAIN_CHANNELS);
   for (uint32_t index = 0; index < segment.input_count; index++) {
     inputs[index] = segment.inputs[index] + frame_offset;
   }
