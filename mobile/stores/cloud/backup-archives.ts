@@ -30,7 +30,7 @@ export interface UnpackedRecord {
 }
 
 export function packLocalData({ isAutomatic = false } = {}) {
-  const { computeSha256 } = getServices()
+  const { computeSha256, computeCrc32 } = getServices()
   const records = mapRecordKinds(listRecords)
   records.preset.push(...listDraftsAsPresets())
 
@@ -44,7 +44,7 @@ export function packLocalData({ isAutomatic = false } = {}) {
     showToast(`${damage}, so the backup lacks its sound.`, { tone: 'error' })
   }
 
-  const contents = { records, openMedia, computeSha256, onDamagedMedia }
+  const contents = { records, openMedia, computeSha256, computeCrc32, onDamagedMedia }
   return writeBackup(contents, startPhase('Packing the backup'))
 }
 

@@ -2,7 +2,7 @@ import { strToU8 } from 'fflate'
 import { createByteSource, readChunks, type ByteSource } from '../archive/byte-source'
 import { splitIntoBatches, sumFileSizes } from '../archive/file-batches'
 import { OversizedArchiveError } from '../archive/zip-reader'
-import { writeZip, type ZipInput } from '../archive/zip-writer'
+import { writeZip, type ComputeCrc32, type ZipInput } from '../archive/zip-writer'
 import { createContentHasher, type ComputeSha256 } from '../content-hash'
 import { MAX_BACKUP_BYTES } from '../limits'
 import { RECORD_KINDS } from '../model/records'
@@ -23,6 +23,7 @@ export interface BackupContents {
   records: RecordsByKind
   openMedia(contentHash: string): Promise<ByteSource | undefined>
   computeSha256: ComputeSha256
+  computeCrc32?: ComputeCrc32
   /** Reports a file that does not have its hash. The archive stays valid, and does not list it. */
   onDamagedMedia?(contentHash: string): void
 }
@@ -44,7 +45,8 @@ export async function writeBackup(contents: BackupContents, onProgress?: ReportP
     throw new OversizedArchiveError({ subject: 'This backup', maxBytes: MAX_BACKUP_BYTES })
   }
   const createdAt = new Date().toISOString()
-  return { createdAt, chunks: writeZip(createZipInputs(entries, contents, createdAt, onProgress)) }
+  const inputs = createZipInputs(entries, contents, createdAt, onProgress)
+  return { createdAt, chunks: writeZip(inputs, contents.computeCrc32) }
 }
 
 /** The manifest comes last, because its checksums are those of the bytes that were written. */
