@@ -1,8 +1,8 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto'
-import { computeCrc32 } from './crc32'
 import { fileExchange } from './file-exchange'
 import { fileStore } from './file-store'
 import { openSqliteDatabase } from './sqlite-database'
+import { startPhoneStorage } from './start-phone-storage'
 import type { StorageServices } from './storage-services'
 
 export function createStorageServices(): StorageServices {
@@ -11,7 +11,7 @@ export function createStorageServices(): StorageServices {
     files: fileStore,
     fileExchange,
     computeSha256,
-    computeCrc32,
+    ...startPhoneStorage(),
   }
 }
 

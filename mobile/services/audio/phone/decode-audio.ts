@@ -1,4 +1,3 @@
-import { createByteSource, readChunks } from '@tonekiln/rig/archive/byte-source'
 import { UserError } from '@tonekiln/rig/user-error'
 import { File, type Directory } from 'expo-file-system'
 import { Platform } from 'react-native'
@@ -7,7 +6,6 @@ import {
   createFileSource,
   createScratchDirectory,
   removeDirectory,
-  removeScratchDirectories,
   writeChunks,
 } from '../../storage/native-files'
 import type { AudioDecoder } from '../audio-decoder'
@@ -21,7 +19,6 @@ const OGG_MESSAGE =
 const OGG_SIGNATURE = 'OggS'
 
 export function createPhoneDecoder(): AudioDecoder {
-  removeScratchDirectories()
   return {
     async decodeAudio(fileBytes, options) {
       const directory = createScratchDirectory()
@@ -42,8 +39,7 @@ async function decodeToFiles(
   maxSeconds: number
 ): Promise<ChannelFiles> {
   const encodedFile = new File(directory, 'encoded')
-  const chunks = readChunks(createByteSource(fileBytes))
-  await explainFailure(writeChunks(encodedFile, chunks), FAILURE_MESSAGE)
+  await explainFailure(writeChunks(encodedFile, [fileBytes]), FAILURE_MESSAGE)
   const decoding = audioModule.decodeFile(encodedFile.uri, directory.uri, maxSeconds)
   const sampleRate = await explainFailure(decoding, describeDecodingFailure(fileBytes))
   encodedFile.delete()

@@ -2,6 +2,8 @@ import { createExpoModule, EventEmitter } from './stubs'
 
 const DOCUMENT_DIRECTORY = 'file:///Documents/'
 const CACHE_DIRECTORY = 'file:///Caches/'
+/** Stands for Android's Java heap, which every read and write passes through. */
+const HEAP_BYTES = 6_000_000
 
 /** The native side of expo-file-system. It refuses what that package's Swift and Kotlin refuse. */
 export function createFileSystemModule({ files, sendRequest }) {
@@ -60,9 +62,15 @@ export function createFileSystemModule({ files, sendRequest }) {
       return {
         offset: 0,
         readBytes(length) {
-          return files.read(uri, this.offset, length)
+          requireHeapSpace(length)
+          const bytes = files.read(uri, this.offset, length)
+          this.offset += bytes.length
+          return bytes
         },
-        writeBytes: (bytes) => files.append(uri, bytes),
+        writeBytes(bytes) {
+          requireHeapSpace(bytes.length)
+          files.append(uri, bytes)
+        },
         close() {},
       }
     }
@@ -88,4 +96,8 @@ export function createFileSystemModule({ files, sendRequest }) {
 
 function requireAbsence({ exists, uri }) {
   if (exists) throw new Error(`${uri} already exists`)
+}
+
+function requireHeapSpace(byteCount) {
+  if (byteCount > HEAP_BYTES) throw new Error(`OutOfMemoryError: byteCount is ${byteCount}`)
 }

@@ -1,0 +1,5 @@
+import type { StorageServices } from './storage-services'
+
+export function startPhoneStorage(): Partial<StorageServices> {
+  return {}
+}
