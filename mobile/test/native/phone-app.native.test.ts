@@ -22,7 +22,7 @@ const ROUTE_TEXTS = {
   live: 'Tiles',
   practice: 'Speed trainer',
   settings: 'Appearance',
-  'backing-tracks': 'Bring a song',
+  'backing-tracks': 'Play along to a song',
   backup: 'Back up to the cloud',
   levelling: 'No setlist to level',
   midi: 'Set up a MIDI Captain',
