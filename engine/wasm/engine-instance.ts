@@ -52,7 +52,8 @@ export class EngineInstance {
         { length: MAX_CHANNELS },
         (_, channel) => new Float32Array(buffer, getPointer(channel), MAX_BLOCK_FRAMES)
       )
-    this.exports = exports
+    // A plain copy has one shape for all instances, which keeps lookups monomorphic.
+    this.exports = { ...exports }
     this.inputs = createViews(exports.getInputPointer)
     this.outputs = createViews(exports.getOutputPointer)
     this.commandBytes = new Uint8Array(buffer, exports.getCommandPointer(), MAX_PACKET_BYTES)

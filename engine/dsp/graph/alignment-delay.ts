@@ -20,6 +20,7 @@ export class AlignmentDelay {
   }
 
   process(signal: StereoBuffer, delayFrames: i32, frameCount: i32, isResuming: bool): void {
+    if (delayFrames === 0 && this.isTransparent()) return this.discardHistory()
     const delay = this.delay
     const limitedFrames = min(delayFrames, MAX_LATENCY_FRAMES)
     // A tap that reaches past the history would start with a step.
@@ -41,7 +42,13 @@ export class AlignmentDelay {
   recordHistory(signal: StereoBuffer, delayFrames: i32, frameCount: i32): void {
     this.delay.requested = min(delayFrames, MAX_LATENCY_FRAMES)
     this.delay.jumpToRequested()
-    this.writeChunk(signal, frameCount)
+    if (delayFrames === 0) this.discardHistory()
+    else this.writeChunk(signal, frameCount)
+  }
+
+  /** Most signals need no delay, and their history would only displace other data from the cache. */
+  private discardHistory(): void {
+    this.historyFrames = 0
   }
 
   private writeChunk(signal: StereoBuffer, frameCount: i32): void {

@@ -68,10 +68,12 @@ export class Network {
 
   private runPass(samples: usize, frameCount: i32): void {
     const rows = this.rows
+    const clock = rows.clock
     const operations = this.operations
+    const operationCount = operations.length
     copySpan(rows.locateSamples(INPUT_TAP_INDEX), samples, frameCount)
-    for (let index = 0; index < operations.length; index++) {
-      runOperation(operations[index], rows.clock, frameCount)
+    for (let index = 0; index < operationCount; index++) {
+      runOperation(operations[index], clock, frameCount)
     }
     copySpan(samples, rows.locateSamples(OUTPUT_TAP_INDEX), frameCount)
     rows.advance(frameCount)
