@@ -33,6 +33,8 @@ export function MatchChart({ targetDb, candidate }: { targetDb: number[]; candid
       )}
       {candidate && width > 0 && (
         <LineChart
+          // The chart keeps its old axis labels if it renders twice in the frame of a change.
+          key={`${candidate.file.modelFileId} ${height}`}
           accessibilityLabel="Level in decibels from 80 Hz to 8 kHz of the recording, the result and its EQ"
           data={listRows(targetDb, candidate)}
           xKey="band"

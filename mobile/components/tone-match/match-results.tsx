@@ -57,6 +57,11 @@ function SpectrumCard({ result }: { result: MatchResult }) {
           onPlay={() => playComparison('match')}
         />
       </View>
+      {!result.target.isSameTake && (
+        <Text variant="caption">
+          The result is the riff you chose. Another guitar or part will be a few dB further off.
+        </Text>
+      )}
     </Card>
   )
 }

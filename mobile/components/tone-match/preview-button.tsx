@@ -1,5 +1,5 @@
-import Play from 'lucide-react-native/icons/play'
-import Square from 'lucide-react-native/icons/square'
+import CirclePlay from 'lucide-react-native/icons/circle-play'
+import CircleStop from 'lucide-react-native/icons/circle-stop'
 import { Button } from '@/components/ui/button'
 import { mergeClasses } from '@/lib/merge-classes'
 import { runAction } from '@/lib/run-action'
@@ -17,7 +17,7 @@ export function PreviewButton({ name, label, disabled, onPlay }: PreviewButtonPr
   return (
     <Button
       variant="secondary"
-      icon={isPlaying ? Square : Play}
+      icon={isPlaying ? CircleStop : CirclePlay}
       label={label}
       disabled={disabled}
       aria-label={`${isPlaying ? 'Stop' : 'Play'} ${label}`}
