@@ -146,7 +146,7 @@ void EngineProcessor::skip_block(const HostBlock& block) {
 }
 
 void EngineProcessor::render_block(const HostBlock& block) {
-  apply_host_values(block.beats_per_minute);
+  apply_host_values();
   if (is_stream_start_.exchange(false)) {
     apply_command(engine_.get(), TONEKILN_RUNTIME_COMMAND_RESTART_STREAM);
   }
@@ -161,12 +161,13 @@ void EngineProcessor::render_block(const HostBlock& block) {
   render_frames(block, start_frame, block.frame_count);
 }
 
-void EngineProcessor::apply_host_values(float beats_per_minute) {
+void EngineProcessor::apply_host_values() {
   for (uint32_t index = 0; index < AUTOMATED_PARAMETER_COUNT; index++) {
     const float value = parameters_.automated[index].value;
     if (std::exchange(applied_values_[index], value) == value) continue;
     apply_command(engine_.get(), TONEKILN_AUTOMATION_COMMAND_SET_HOST_VALUE, index, value);
   }
+  const float beats_per_minute = parameters_.beats_per_minute;
   if (std::exchange(applied_tempo_, beats_per_minute) == beats_per_minute) return;
   apply_command(engine_.get(), TONEKILN_AUTOMATION_COMMAND_SET_HOST_TEMPO, beats_per_minute);
 }

@@ -28,8 +28,6 @@ struct HostBlock {
   uint32_t frame_count;
   /** In order of `frame`. */
   std::span<const TimedMidi> midi;
-  /** 0 if the host has none. */
-  float beats_per_minute;
   bool is_offline;
 };
 
@@ -73,7 +71,7 @@ class EngineProcessor {
   void flush_commands();
   void skip_block(const HostBlock& block);
   void render_block(const HostBlock& block);
-  void apply_host_values(float beats_per_minute);
+  void apply_host_values();
   void render_frames(const HostBlock& block, uint32_t start_frame, uint32_t end_frame);
   void count_settling_frames(uint32_t frame_count);
 

@@ -33,6 +33,8 @@ struct HostParameter {
 
 struct HostParameters {
   std::array<HostParameter, AUTOMATED_PARAMETER_COUNT> automated;
+  /** 0 if the host has none. */
+  std::atomic<float> beats_per_minute{0};
   /** The player has edited the state, and the host has not been told yet. */
   std::atomic<bool> has_unreported_edit{false};
   std::atomic<float> edit_marker{0};

@@ -17,7 +17,7 @@ Topic create_host_topic(HostParameters& parameters, EngineProcessor& processor) 
   topic["getValues"] = [&](const Message&) -> Message {
     Json values = Json::array();
     for (const HostParameter& parameter : parameters.automated) values += parameter.value.load();
-    return {{{"values", std::move(values)}}};
+    return {{{"values", std::move(values)}, {"tempoBpm", parameters.beats_per_minute.load()}}};
   };
   topic["setValue"] = [&](const Message& request) -> Message {
     parameters.automated.at(request.fields.at("index")).set_from_editor(request.fields.at("value"));

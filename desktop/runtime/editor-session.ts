@@ -73,6 +73,7 @@ export class EditorSession {
       changes: this.changes.splice(0),
       faultMessages,
       presetError: this.instance.unreadableState?.message ?? player?.presetError,
+      hostTempoBpm: callNative('host.getValues', {}).tempoBpm || undefined,
       pluginReplies: this.pluginReplies.splice(0),
       pluginFailures: this.pluginFailures.splice(0),
       bytes: encodeFields(this.events.splice(0)),

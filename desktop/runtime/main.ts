@@ -16,7 +16,8 @@ type EditorCall = {
 type Method = (request: never, bytes: Uint8Array) => unknown
 
 /** SQLite has no notification of another process's commit. */
-const LIBRARY_POLL_INTERVAL_MS = 1000
+const LIBRARY_POLL_INTERVAL_MS = 3000
+const EDITING_POLL_INTERVAL_MS = 1000
 
 const instance = new PluginInstance()
 let editor: EditorSession | undefined
@@ -51,7 +52,7 @@ async function handleCall(callId: number, name: string, json: string, buffer: Ar
 }
 
 function pollLibrary(): Promise<void> {
-  setTimeout(pollLibrary, LIBRARY_POLL_INTERVAL_MS)
+  setTimeout(pollLibrary, editor ? EDITING_POLL_INTERVAL_MS : LIBRARY_POLL_INTERVAL_MS)
   return instance.checkLibrary()
 }
 

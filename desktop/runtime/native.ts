@@ -20,7 +20,7 @@ interface NativeMethods {
   'files.read': Method<{ path: string; offset: number; length: number }>
   'host.createEngine': Method<{ sampleRate: number }>
   'host.setStatus': Method<{ isEnabled: boolean; latencyFrames: number }>
-  'host.getValues': Method<object, { values: number[] }>
+  'host.getValues': Method<object, { values: number[]; tempoBpm: number }>
   'host.setValue': Method<{ index: number; value: number }>
   'host.reportEdit': Method<object>
   'host.logError': Method<{ text: string }>

@@ -1,9 +1,11 @@
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs'
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { createByteSource } from '@tonekiln/rig/archive/byte-source'
 import { openPresetFile } from '@tonekiln/rig/presets/preset-file'
 import { afterAll, beforeAll, expect, test, vi } from 'vitest'
+import { WaveFile } from 'wavefile'
 import { generateCapture } from '../../engine/test/support/captures'
+import { createSine } from '../../engine/test/support/signals'
 import { startTestServer } from '../../server/test/support/test-server'
 import { startDesktopApp, type DesktopApp } from './support/desktop-app'
 import { WAIT_OPTIONS } from './support/jack'
@@ -13,6 +15,15 @@ import { createSandbox } from './support/sandbox'
 
 const SHOW_DESKTOP_KEY = 'alt+d'
 const OPEN_FIRST_ROW = 'mousemove --window %1 400 85 click --repeat 2 1'
+/** `WAVE_FORMAT_EXTENSIBLE`, with integer samples. */
+const CENTRE_CHANNEL_FORMAT = {
+  chunkSize: 40,
+  audioFormat: 0xfffe,
+  cbSize: 22,
+  validBitsPerSample: 16,
+  dwChannelMask: 4,
+  subformat: [1, 0x10_0000, 0xaa00_0080, 0x719b_3800],
+}
 
 const sandbox = createSandbox()
 const preset = createGainPreset(0)
@@ -20,6 +31,7 @@ let app: DesktopApp
 
 beforeAll(async () => {
   await writeLibrary(sandbox, { presets: [preset] })
+  mkdirSync(join(sandbox.home, 'Desktop'))
   app = await startDesktopApp(sandbox)
 })
 afterAll(sandbox.dispose)
@@ -51,15 +63,31 @@ async function acceptDialog(title, command) {
   )
 }
 
-test("imports a capture through the system's file dialog", async () => {
-  mkdirSync(join(sandbox.home, 'Desktop'))
-  writeFileSync(join(sandbox.home, 'Desktop/Tweed.nam'), generateCapture('a2-lite'))
-  await app.view.click('Library')
-  await app.view.click('Import')
+async function importFile(name, bytes, expectedText) {
+  const path = join(sandbox.home, 'Desktop', name)
+  writeFileSync(path, bytes)
   await focusWindow('^Select Files$')
   await sandbox.runProgram('xdotool', 'key', SHOW_DESKTOP_KEY)
   await acceptDialog('^Select Files$', OPEN_FIRST_ROW)
-  await app.view.waitForText('Imported 1 file.')
+  await app.view.waitForText(expectedText)
+  rmSync(path)
+}
+
+test('imports a mono WAV file whose channel is marked as the centre', async () => {
+  const file = new WaveFile()
+  file.fromScratch(1, 48_000, '16', createSine(440, { seconds: 3, amplitude: 10_000 }))
+  Object.assign(file.fmt, CENTRE_CHANNEL_FORMAT)
+  await app.view.click('Practice')
+  await app.view.click('Backing Tracks')
+  await app.view.click(/^Import/)
+  await importFile('Take.wav', file.toBuffer(), '0:03')
+  await app.view.click('Back')
+})
+
+test("imports a capture through the system's file dialog", async () => {
+  await app.view.click('Library')
+  await app.view.click('Import')
+  await importFile('Tweed.nam', generateCapture('a2-lite'), 'Imported 1 file.')
   expect(
     queryLibrary(sandbox, "SELECT body ->> 'name' FROM records WHERE kind = 'modelFile'")
   ).toEqual(['Tweed'])

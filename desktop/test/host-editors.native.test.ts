@@ -8,6 +8,7 @@ import { createGainPreset } from './support/presets'
 import { createSandbox } from './support/sandbox'
 import { connectToView, installWithProbe, startDisplay } from './support/view'
 
+const PRESET_TEMPO_BPM = 90
 const FIND = 'search --onlyvisible --name'
 const DOUBLE_CLICK = 'click --window 0 --repeat 2 --delay 60 1'
 
@@ -15,6 +16,7 @@ const DOUBLE_CLICK = 'click --window 0 --repeat 2 --delay 60 1'
 const HOSTS = [
   {
     format: 'vst3',
+    tempoBpm: 120,
     startHost: startArdourWindow,
     windowTitle: '^Master:.Tonekiln',
     openCommands: [
@@ -24,6 +26,7 @@ const HOSTS = [
   },
   {
     format: 'clap',
+    tempoBpm: PRESET_TEMPO_BPM,
     startHost: startQtractor,
     windowTitle: '^Tonekiln.-.Master',
     openCommands: [
@@ -46,7 +49,8 @@ function startQtractor(sandbox) {
   sandbox.startProgram('qtractor', 'song.qtr')
 }
 
-describe.each(HOSTS)('the $format editor', ({ format, startHost, windowTitle, openCommands }) => {
+describe.each(HOSTS)('the $format editor', (host) => {
+  const { format, tempoBpm, startHost, windowTitle, openCommands } = host
   const sandbox = createSandbox()
   const view = connectToView(sandbox, 'tonekiln-editor')
 
@@ -66,7 +70,9 @@ describe.each(HOSTS)('the $format editor', ({ format, startHost, windowTitle, op
   }
 
   beforeAll(async () => {
-    await writeLibrary(sandbox, { presets: [createGainPreset(-3)] })
+    await writeLibrary(sandbox, {
+      presets: [{ ...createGainPreset(-3), tempoBpm: PRESET_TEMPO_BPM }],
+    })
     await Promise.all([startJack(sandbox), startDisplay(sandbox)])
     // Hosts start faster without the system's plug-ins.
     sandbox.environment.LV2_PATH = join(sandbox.home, 'none')
@@ -87,6 +93,8 @@ describe.each(HOSTS)('the $format editor', ({ format, startHost, windowTitle, op
     await view.waitForText('7.5 dB')
     await view.saveScreenshot(`plugin-editor-${format}`)
   })
+
+  test("shows the host's tempo, if it has one", () => view.waitForElement(`Tempo: ${tempoBpm} BPM`))
 
   test("follows the size of the host's window", async () => {
     await runXdotool(`${FIND} ${windowTitle} windowsize 1200 800`)

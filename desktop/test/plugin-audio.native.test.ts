@@ -125,7 +125,7 @@ describe('the audio thread, while a Program Change loads a large preset in real 
 
   test('takes no lock', () => expect(countViolations('lockCount')).toBe(0))
 
-  // The preset fills about a thousand pages. The kernel causes a few faults by moving pages.
+  // The preset fills about 600 pages. The kernel causes a few faults by moving pages.
   test('finds its memory committed', () =>
     expect(countViolations('pageFaultCount')).toBeLessThan(20))
 

@@ -19,6 +19,8 @@ import { HOST_STATE_V1, OUTPUT_V1_PATH, readStateText } from './support/state-fi
 
 const SECOND_SCENE_MESSAGE = { midi: [0xb0, SECOND_SCENE_CONTROLLER, 127] }
 
+let ampState
+
 async function createState(library) {
   return (await startPlugin(library)).host.saveState()
 }
@@ -111,7 +113,8 @@ describe.each([
   ['with a damaged state', {}, (state) => state.replace('"preset":{', '"preset":')],
 ])('%s', (_, library, changeState) => {
   async function reopenProject() {
-    const state = changeState(await createState(await createAmpRig('lstm-1x16')))
+    ampState ??= await createState(await createAmpRig('lstm-1x16'))
+    const state = changeState(ampState)
     return { state, ...(await startPlugin(library, state)) }
   }
 

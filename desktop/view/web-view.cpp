@@ -14,6 +14,13 @@ namespace fs = std::filesystem;
 
 /** Keeps a page that crashes while it loads from using a whole core. */
 constexpr guint RELOAD_DELAY_MILLISECONDS = 1000;
+/** WebKitGTK draws its own scrollbars on top of the dialogs and screens that cover them. */
+constexpr char SCROLLBAR_STYLE[] = R"(
+  html div { scrollbar-color: auto; scrollbar-width: auto }
+  ::-webkit-scrollbar { width: 8px; height: 8px }
+  ::-webkit-scrollbar-corner { background: none }
+  ::-webkit-scrollbar-thumb { background: rgb(var(--input) / 0.5); border-radius: 4px }
+)";
 
 /** Returns an empty string, or a URL that ends in a slash. */
 std::string get_server_url() {
@@ -47,6 +54,14 @@ void describe_shell(WebKitWebView* view, const char* role, const std::string& se
                              WEBKIT_USER_SCRIPT_INJECT_AT_DOCUMENT_START, nullptr, nullptr));
   webkit_user_content_manager_add_script(webkit_web_view_get_user_content_manager(view),
                                          script.get());
+}
+
+void style_scrollbars(WebKitWebView* view) {
+  const Handle<WebKitUserStyleSheet, webkit_user_style_sheet_unref> sheet(
+      webkit_user_style_sheet_new(SCROLLBAR_STYLE, WEBKIT_USER_CONTENT_INJECT_TOP_FRAME,
+                                  WEBKIT_USER_STYLE_LEVEL_AUTHOR, nullptr, nullptr));
+  webkit_user_content_manager_add_style_sheet(webkit_web_view_get_user_content_manager(view),
+                                              sheet.get());
 }
 
 /** The app calls the server as a phone does: with a bearer token, and without CORS. */
@@ -105,6 +120,7 @@ void add_web_view(GtkWindow* window, Bridge& bridge, const char* role) {
   webkit_settings_set_enable_write_console_messages_to_stdout(webkit_web_view_get_settings(view),
                                                               TRUE);
   describe_shell(view, role, server_url);
+  style_scrollbars(view);
   allow_server_requests(view, server_url);
   g_signal_connect(view, "decide-policy", G_CALLBACK(restrict_navigation), nullptr);
   g_signal_connect(view, "context-menu", G_CALLBACK(restrict_context_menu), nullptr);

@@ -100,8 +100,8 @@ void TonekilnPlugin::run(const float** inputs, float** outputs, uint32_t frame_c
   if (is_offline && may_be_loading_) wait_until_loaded();
   const auto midi = select_midi({events, event_count});
   const auto& position = getTimePosition().bbt;
-  const float beats_per_minute = position.valid ? position.beatsPerMinute : 0;
-  instance_->processor.process({inputs, outputs, frame_count, midi, beats_per_minute, is_offline});
+  instance_->parameters.beats_per_minute = position.valid ? position.beatsPerMinute : 0;
+  instance_->processor.process({inputs, outputs, frame_count, midi, is_offline});
   setLatency(instance_->processor.get_latency_frames());
   if (!midi.empty()) may_be_loading_ = true;
 }

@@ -31,6 +31,7 @@ export interface InstanceUpdate {
   faultMessages: string[]
   /** Why the instance is not playing the preset. */
   presetError?: string
+  hostTempoBpm?: number
   pluginReplies: RemoteReply[]
   /** Of hosted plug-ins that were running. */
   pluginFailures: { key: string; message: string }[]

@@ -1,4 +1,5 @@
 import type { Services } from '../services'
+import { audioDecoder } from './audio-decoder'
 import { audioDevices } from './audio-devices'
 import { findDesktopShell } from './bridge'
 import { hasOtherWriters, openDatabase } from './database'
@@ -9,11 +10,12 @@ import { midiService } from './midi'
 import { pluginHost } from './plugin-host'
 import { callPluginInstance } from './plugin-instance'
 
-/** What the desktop shell replaces. Jobs, decoding and file dialogs stay the web view's own. */
+/** What the desktop shell replaces. Jobs and file dialogs stay the web view's own. */
 export function createDesktopServices(): Partial<Services> {
   const shell = findDesktopShell()
   if (!shell) return {}
   return {
+    audioDecoder,
     openDatabase,
     hasOtherWriters,
     files: fileStore,

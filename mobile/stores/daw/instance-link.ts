@@ -20,6 +20,7 @@ import { findLibraryFile } from '../library-queries'
 import { pluginStatuses } from '../plugins/plugin-status'
 import { startRack } from '../plugins/start-rack'
 import { showToast } from '../toasts'
+import { useHostTempo } from './host-tempo'
 import { useMacroStore } from './macros'
 import { MonitorClient, RelayTransport } from './monitor-client'
 
@@ -46,6 +47,7 @@ export async function linkToInstance(callInstance: CallInstance): Promise<void> 
     for (const change of reply.changes) followChange(change)
     for (const message of reply.faultMessages) showToast(message, { tone: 'error' })
     setPresetError(reply.presetError)
+    useHostTempo.setState(reply.hostTempoBpm)
     for (const { key, message } of reply.pluginFailures) {
       pluginStatuses.setStatus(key, { kind: 'failed', error: new UserError(message) })
     }
