@@ -17,19 +17,35 @@ export function createDevice(phone, serverUrl) {
   const pickedFiles = []
   const sharedFiles = []
   const errors: string[] = []
+  let isOff = false
+
+  /** After `turnOff`, the promises of `functions` never settle, so the app runs no further. */
+  function haltWhenOff(functions) {
+    const waitIfOff = () => isOff && new Promise(() => {})
+    const wrapFunction =
+      (call) =>
+      (...callArguments) => {
+        const result = call(...callArguments)
+        return result instanceof Promise ? result.finally(waitIfOff) : result
+      }
+    const entries = Object.entries(functions).map(([name, call]) => [name, wrapFunction(call)])
+    return Object.fromEntries(entries)
+  }
+
   return {
-    files,
+    ...haltWhenOff({ sendRequest: (request) => sendRequest(request, serverUrl, files) }),
+    files: haltWhenOff(files),
+    database: haltWhenOff(createDatabase()),
+    engineModule: haltWhenOff(phone.engineModule),
+    audioModule: haltWhenOff(createAudioHardware(phone.driver, files)),
+    turnOff: () => void (isOff = true),
     pickedFiles,
     sharedFiles,
     errors,
-    database: createDatabase(),
-    engineModule: phone.engineModule,
-    audioModule: createAudioHardware(phone.driver, files),
     purchaseProof: { store: 'apple', signedTransaction: `dev-purchase:${randomUUID()}` },
     log: (message, level) => void (level === ERROR_LEVEL && errors.push(message)),
     computeSha256: (bytes) => createHash('sha256').update(bytes).digest(),
     createRandomBytes: (length) => getRandomValues(new Uint8Array(length)),
-    sendRequest: (request) => sendRequest(request, serverUrl, files),
     shareFile: (uri) => void sharedFiles.push({ uri, bytes: files.read(uri) }),
     takePickedFiles: () =>
       pickedFiles.splice(0).map(({ name, bytes }) => {

@@ -22,6 +22,7 @@ export async function startPhoneApp(platform, sharedServer?) {
   const app = runBundle(getBundlePath(platform), device)
   onTestFinished(() => {
     app.stop()
+    device.turnOff()
     expect(device.errors).toEqual([])
   })
 
