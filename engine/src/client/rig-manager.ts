@@ -67,7 +67,8 @@ export class RigManager {
     if (slot !== this.activeSlot) this.requestedSlot = slot
     this.activeSlot = slot
     slot.recordScene(sceneIndex)
-    if (this.pendingSelectionCount > 0) void this.repeatSelection(rigId, sceneIndex)
+    if (this.pendingSelectionCount > 0)
+      void this.repeatSelection(rigId, slot.preset.activeScene - 1)
     return slot.preset.id
   }
 

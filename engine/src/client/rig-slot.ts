@@ -25,7 +25,8 @@ export class RigSlot {
   resourceKeys: string[] = []
   private readonly reportedValues = new ReportedValues()
   private sentMappings?: Uint8Array[]
-  private sceneIndex = 0
+  /** The engine's selection, or undefined if the next update must select a scene. */
+  private sceneIndex: number | undefined = 0
   private pendingTaskCount = 0
   private lastTask: Promise<unknown> = Promise.resolve()
   private queuedUpdate?: Promise<void>
@@ -54,8 +55,10 @@ export class RigSlot {
 
   /** Records a scene change that the engine made by itself. */
   recordScene(sceneIndex: number): void {
-    this.sceneIndex = sceneIndex
-    this.preset = { ...this.preset, activeScene: sceneIndex + 1 }
+    // An edit may have removed the scene while the event was on its way.
+    const hasScene = sceneIndex < this.preset.scenes.length
+    this.sceneIndex = hasScene ? sceneIndex : undefined
+    if (hasScene) this.preset = { ...this.preset, activeScene: sceneIndex + 1 }
   }
 
   /** Records a value that the engine set from MIDI. */
@@ -101,16 +104,29 @@ export class RigSlot {
       resolveVariant: (variant) => resolveVariant(variant, resources, settings),
     })
     await this.prepareUpdate(update)
+    this.resourceKeys = [...requests.keys()]
+    await this.commitUpdate(update, preset, isSceneChange)
+    if (this.reportedValues.hasUnknownValues) await this.applyPreset(this.preset, settings)
+  }
+
+  private async commitUpdate(update: RigUpdate, preset: Preset, isSceneChange: boolean) {
     const mappings = [encodePresetMappings(preset, update.result)]
-    const commands = [...update.commitCommands, ...listChangedCommands(this.sentMappings, mappings)]
+    const changedMappings = listChangedCommands(this.sentMappings, mappings)
+    const commands = [...update.commitCommands, ...changedMappings]
     this.sentMappings = mappings
     if (isSceneChange) {
       this.sceneIndex = preset.activeScene - 1
       commands.push(encodeCommand(GraphCommand.SelectScene, update.result.id, this.sceneIndex))
     }
+    const previousRig = this.loaded
     this.loaded = update.result
-    this.resourceKeys = [...requests.keys()]
-    if (commands.length > 0) await this.connection.request(commands)
+    if (commands.length === 0) return
+    await this.connection.request(commands)
+    this.reportedValues.invalidateOverwritten(
+      previousRig,
+      update.result,
+      changedMappings.length > 0
+    )
   }
 
   private async prepareUpdate({ preparationSteps, rollbackCommands }: RigUpdate): Promise<void> {

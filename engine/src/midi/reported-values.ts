@@ -3,6 +3,7 @@ import { constrainValue } from '@tonekiln/rig/catalog/parameter-values'
 import { isControlPerScene, type ControlChange } from '@tonekiln/rig/midi/control-change'
 import { BYPASS_TARGET } from '@tonekiln/rig/model/midi-mapping'
 import type { Preset } from '@tonekiln/rig/model/preset'
+import isEqual from 'fast-deep-equal'
 import { SceneColumn } from '../../protocol/graph'
 import type { LoadedRig } from '../compiler/rig-update'
 import type { PayloadReader } from '../packets'
@@ -14,6 +15,9 @@ export interface ValueReport {
   column: number
   value: number
 }
+
+/** Equals no value, so the next update sends the preset's value for a cell that holds it. */
+const UNKNOWN_VALUE = NaN
 
 export function readValueReport(reader: PayloadReader): ValueReport {
   return {
@@ -31,6 +35,10 @@ export function readValueReport(reader: PayloadReader): ValueReport {
  */
 export class ReportedValues {
   private readonly reports = new Map<string, ValueReport & { isPerScene: boolean }>()
+
+  get hasUnknownValues(): boolean {
+    return [...this.reports.values()].some(({ value }) => Object.is(value, UNKNOWN_VALUE))
+  }
 
   /** Returns the report in the preset's terms, or undefined if its node is gone. */
   addReport(
@@ -59,6 +67,22 @@ export class ReportedValues {
     }
   }
 
+  /**
+   * Call when the engine has acknowledged an update. It applied the update after the pending
+   * reports, so their columns are unknown wherever the update changed values or mappings.
+   */
+  invalidateOverwritten(
+    previousRig: LoadedRig | undefined,
+    updatedRig: LoadedRig,
+    hasChangedMappings: boolean
+  ): void {
+    for (const [key, report] of this.reports) {
+      const isColumnEqual = isEqual(getColumn(previousRig, report), getColumn(updatedRig, report))
+      if (hasChangedMappings || !isColumnEqual)
+        this.reports.set(key, { ...report, value: UNKNOWN_VALUE, isPerScene: false })
+    }
+  }
+
   flushInto(rig: LoadedRig | undefined): void {
     for (const { nodeId, sceneIndex, column, value, isPerScene } of this.reports.values()) {
       findNodeById(rig, nodeId)?.table.forEach((row, rowIndex) => {
@@ -67,6 +91,10 @@ export class ReportedValues {
     }
     this.reports.clear()
   }
+}
+
+function getColumn(rig: LoadedRig | undefined, { nodeId, column }: ValueReport) {
+  return findNodeById(rig, nodeId)?.table.map((row) => row[column])
 }
 
 function findNodeById(rig: LoadedRig | undefined, nodeId: number) {

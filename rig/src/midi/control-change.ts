@@ -20,9 +20,10 @@ export function isControlPerScene(preset: Preset, blockId: string, parameterId: 
 /** Ignores a change whose preset, block or scene has gone while it was on its way. */
 export function applyControlChange(preset: Preset, change: ControlChange): Preset {
   const { presetId, blockId, parameterId, sceneIndex, value } = change
-  if (presetId !== preset.id || sceneIndex > preset.scenes.length || !findBlock(preset, blockId))
-    return preset
-  const inScene = { ...preset, activeScene: sceneIndex }
+  if (presetId !== preset.id || !findBlock(preset, blockId)) return preset
+  const isPerScene = isControlPerScene(preset, blockId, parameterId)
+  if (isPerScene && sceneIndex > preset.scenes.length) return preset
+  const inScene = isPerScene ? { ...preset, activeScene: sceneIndex } : preset
   const edited =
     parameterId === BYPASS_TARGET
       ? setBypassed(inScene, blockId, value !== 0)
