@@ -1,4 +1,9 @@
-import { ANALYSIS_SAMPLE_RATE, BAND_COUNT, getBandHertz } from '../../protocol/analysis'
+import {
+  ANALYSIS_SAMPLE_RATE,
+  BAND_COUNT,
+  SUB_BANDS_PER_BAND,
+  getBandHertz,
+} from '../../protocol/analysis'
 import { WindowedTransform, getBinPower } from './windowed-transform'
 
 /** Gives the 80 Hz band six bins. */
@@ -6,13 +11,13 @@ const TRANSFORM_FRAMES = 16384
 /** Squared Hann windows add up to a constant at this hop, so every frame counts equally. */
 const HOP_FRAMES = TRANSFORM_FRAMES / 4
 
-/** The mean square of `samples` in each of `divisionCount` parts of each third-octave band. */
-export function measureBandPowers(samples: StaticArray<f32>, divisionCount: i32): StaticArray<f32> {
+/** The mean square of `samples` in each sub-band. */
+export function measureBandPowers(samples: StaticArray<f32>): StaticArray<f32> {
   const binPowers = measureBinPowers(samples)
-  const bandPowers = new StaticArray<f32>(BAND_COUNT * divisionCount)
+  const bandPowers = new StaticArray<f32>(BAND_COUNT * SUB_BANDS_PER_BAND)
   for (let band = 0; band < bandPowers.length; band++) {
-    const lowEdge = getLowEdge(f64(band) / divisionCount)
-    const highEdge = getLowEdge(f64(band + 1) / divisionCount)
+    const lowEdge = getLowEdge(f64(band) / SUB_BANDS_PER_BAND)
+    const highEdge = getLowEdge(f64(band + 1) / SUB_BANDS_PER_BAND)
     for (let bin = i32(lowEdge); bin <= i32(highEdge); bin++) {
       const overlap = min(f32(bin + 1), highEdge) - max(f32(bin), lowEdge)
       bandPowers[band] += binPowers[bin] * overlap

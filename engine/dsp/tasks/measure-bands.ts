@@ -1,4 +1,3 @@
-import { SUB_BANDS_PER_BAND } from '../../protocol/analysis'
 import { measureBandPowers } from '../analysis/band-powers'
 import { createFloatOutput, readSignal } from '../analysis/task-signals'
 import { PayloadReader } from '../runtime/payload-reader'
@@ -7,5 +6,5 @@ import { TaskOutput } from '../runtime/task-output'
 /** Takes a signal. Returns its mean square in each sub-band, as f32. */
 export function runTask(input: PayloadReader): TaskOutput | null {
   const samples = readSignal(input)
-  return samples ? createFloatOutput(measureBandPowers(samples, SUB_BANDS_PER_BAND)) : null
+  return samples ? createFloatOutput(measureBandPowers(samples)) : null
 }

@@ -32,7 +32,9 @@ export interface EqualizerFitRequest {
 
 export interface EqualizerFit {
   equalizers: EqBand[][]
-  /** The riff through the capture, the cabinet and the EQs. The other fields are measured on it. */
+  /** Makes up for the change of level through the cabinet and the EQs. */
+  outputDb: number
+  /** The riff through the capture, the cabinet and the EQs. The next fields are measured on it. */
   channels: Float32Array[]
   levelDb: number
   spectrumDb: number[]
@@ -58,7 +60,7 @@ export function fitCabinet(request: CabinetFitRequest, context: JobContext) {
   })
 }
 
-/** Fits an EQ to a render, and if a render with it is still too far off, a second EQ to that. */
+/** Fits one EQ, or two if a render with one is still too far from the target. */
 export async function fitEqualizers(
   { dryRiff, ampOutput, cabinet, cabinetSource, targetDb, isSameTake }: EqualizerFitRequest,
   context: JobContext
@@ -95,7 +97,9 @@ export async function fitEqualizers(
       if (fit.spectrumErrorDb - pairFit.spectrumErrorDb >= MIN_SECOND_EQ_IMPROVEMENT_DB)
         fit = pairFit
     }
-    return { ...fit, levelDb: computePlayingLevelDb(await analyzer.measureLevels(fit.channels)) }
+    const levelDb = computePlayingLevelDb(await analyzer.measureLevels(fit.channels))
+    const ampLevelDb = computePlayingLevelDb(await analyzer.measureLevels([ampOutput]))
+    return { ...fit, levelDb, outputDb: Math.round(ampLevelDb) - Math.round(levelDb) }
   })
 }
 

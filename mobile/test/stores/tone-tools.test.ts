@@ -210,6 +210,15 @@ describe('Tone Match', () => {
     expect(measureSpectrumErrorDb((await hardware.render(riff))[0], recording)).toBeLessThan(1.5)
   })
 
+  test('after Apply the riff is within 0.3 dB of its level before', async () => {
+    const { hardware } = await startMatching()
+    await findMatches()
+    acceptAudition('toneMatch')
+    await hardware.render(createSilence({ seconds: 0.2 }))
+    const [output] = await hardware.render(riff)
+    expect(Math.abs(measureRmsDecibels(output) - measureRmsDecibels(riff))).toBeLessThan(0.3)
+  })
+
   test('a second run gives the same ranking from the cache', async () => {
     const { countJobs } = await startMatching()
     await findMatches()

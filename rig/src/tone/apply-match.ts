@@ -20,6 +20,8 @@ export type MatchedCabinet = { voicing: number } | { file: FileReference }
 export interface MatchedTone {
   file: FileReference
   inputDb: number
+  /** The amp's Level, which keeps a large EQ gain from using up the range of the preset's trim. */
+  outputDb: number
   /** Absent if the capture is closer without one. */
   cabinet?: MatchedCabinet
   /** The bands of each EQ block, in signal order. */
@@ -45,8 +47,8 @@ const TONE_SHAPING_TYPES: BlockType[] = [
 
 /** Reuses the preset's amp, cabinet and EQs where it has them. Its other effects stay. */
 export function applyMatchedTone(original: Preset, tone: MatchedTone): Preset {
-  const { file, inputDb, cabinet, equalizers } = tone
-  let step = loadAmp(bypassBlocks(makeSerial(original), TONE_SHAPING_TYPES), file, inputDb)
+  const { cabinet, equalizers } = tone
+  let step = loadAmp(bypassBlocks(makeSerial(original), TONE_SHAPING_TYPES), tone)
   if (cabinet) step = loadCabinet(step, cabinet)
   for (const bands of equalizers) step = configureNextBlock(step, 'eq', writeEqBands(bands))
   return step.preset
@@ -62,11 +64,15 @@ function makeSerial(preset: Preset): Preset {
   return updatePath(updatePath(merged, 'A', { pan: 0 }), 'B', { input: { source: 'off' } })
 }
 
-function loadAmp(preset: Preset, file: FileReference, inputDb: number): ChainStep {
+function loadAmp(preset: Preset, tone: MatchedTone): ChainStep {
   const amp = listInstrumentBlocks(preset).find(({ type }) => type === 'amp')
-  if (!amp) return loadAmp(insertInSignalOrder(preset, 'amp'), file, inputDb)
-  const reset = resetBlock(preset, amp.id, { ...getDefaultParameters('amp'), input: inputDb })
-  return { preset: setBlockFile(reset, amp.id, file), blockId: amp.id }
+  if (!amp) return loadAmp(insertInSignalOrder(preset, 'amp'), tone)
+  const reset = resetBlock(preset, amp.id, {
+    ...getDefaultParameters('amp'),
+    input: tone.inputDb,
+    level: tone.outputDb,
+  })
+  return { preset: setBlockFile(reset, amp.id, tone.file), blockId: amp.id }
 }
 
 function loadCabinet(step: ChainStep, cabinet: MatchedCabinet): ChainStep {

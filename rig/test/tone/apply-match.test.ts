@@ -11,7 +11,7 @@ import {
 } from '../../src/tone/instrument-chain'
 
 const FILE = { modelFileId: createId(), contentHash: '0'.repeat(64), name: 'Capture' }
-const TONE = { file: FILE, inputDb: 6, cabinet: { voicing: 2 }, equalizers: [[]] }
+const TONE = { file: FILE, inputDb: 6, outputDb: -9, cabinet: { voicing: 2 }, equalizers: [[]] }
 
 const describeChain = (preset) =>
   listInstrumentBlocks(preset)
@@ -55,7 +55,7 @@ test.each(STARTER_GROUPS.flatMap(({ starters }) => starters))(
     const matched = applyMatchedTone(createStarterPreset(starter), TONE)
     const blocks = listActiveBlocks(matched, ['amp', 'cab', 'eq', 'drive', 'compressor', 'split'])
     expect(blocks).toMatchObject([
-      { file: FILE, params: { voicing: 0, input: 6, bass: 0 } },
+      { file: FILE, params: { voicing: 0, input: 6, level: -9, bass: 0 } },
       { type: 'cab' },
       { type: 'eq' },
     ])
