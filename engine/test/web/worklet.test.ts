@@ -1,5 +1,5 @@
 import { createPreset } from '@tonekiln/rig/model/defaults'
-import { beforeAll, expect, test, vi } from 'vitest'
+import { afterEach, beforeAll, expect, test, vi } from 'vitest'
 import { loadEngineModule } from '../../node/offline-transport'
 import { MAX_PACKET_BYTES } from '../../protocol/limits'
 import { EngineClient } from '../../src/client/engine-client'
@@ -24,6 +24,8 @@ beforeAll(async () => {
   await import('../../web/worklet.entry')
 })
 
+afterEach(() => vi.restoreAllMocks())
+
 async function startProcessor(preset = createPreset()) {
   const processorOptions = {
     module: loadEngineModule(),
@@ -41,7 +43,7 @@ async function startProcessor(preset = createPreset()) {
   })
   await client.setPreset(preset)
   client.setMuted(false)
-  return processor
+  return { processor, client }
 }
 
 /** Feeds each input a constant, and returns the constant that each output settles on. */
@@ -54,18 +56,28 @@ function processLevels(processor, inputLevels) {
 
 test('channels beyond the first pair reach the engine and leave it', async () => {
   const preset = createRoutedPreset({ input: { source: 'channel', channel: 3 }, outputPair: 1 })
-  const processor = await startProcessor(preset)
+  const { processor } = await startProcessor(preset)
   expect(processLevels(processor, [0.125, 0.125, 0.125, 0.5])).toEqual([0, 0, 0.5, 0.5])
 })
 
 test('an input that stops delivering is silent, and does not repeat its last quantum', async () => {
-  const processor = await startProcessor()
+  const { processor } = await startProcessor()
   processLevels(processor, [0.5, 0, 0, 0])
   expect(processLevels(processor, [])).toEqual([0, 0, 0, 0])
 })
 
+test('the meters report a millisecond a quantum as a share of real time', async () => {
+  const { processor, client } = await startProcessor()
+  let time = 0
+  vi.spyOn(Date, 'now').mockImplementation(() => time++)
+  let dspLoad
+  client.on('meters', (reading) => (dspLoad = reading.dspLoad))
+  for (let count = 0; count < 60; count++) processLevels(processor, [])
+  expect(dspLoad).toBeCloseTo(48 / QUANTUM_FRAMES, 1)
+})
+
 test('a failure while applying commands stops the processor', async () => {
-  const processor = await startProcessor()
+  const { processor } = await startProcessor()
   processor.port.onmessage({ data: new Uint8Array(MAX_PACKET_BYTES + 1) })
   expect(() => processLevels(processor, [])).toThrow(RangeError)
 })
