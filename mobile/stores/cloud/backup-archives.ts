@@ -11,7 +11,7 @@ import { writeBackup } from '@tonekiln/rig/backup/backup-writer'
 import { mapRecordKinds } from '@tonekiln/rig/backup/manifest'
 import { createProgressTracker } from '@tonekiln/rig/backup/progress'
 import type { RecordKind, RecordOf } from '@tonekiln/rig/model/records'
-import { findContentHash, listContentHashes } from '@tonekiln/rig/sync/media-references'
+import { findContentHash, listOwnedHashes } from '@tonekiln/rig/sync/media-references'
 import { UserError } from '@tonekiln/rig/user-error'
 import { listMissingMedia, openMedia, writeMedia } from '@/db/media'
 import { createUploadForm, downloadFile } from '@/services/cloud/transfers'
@@ -89,7 +89,7 @@ export async function unpackBackup(reader: BackupReader, kinds: RecordKind[]) {
     for (const record of await reader.readRecords(kind))
       unpacked.push({ kind, id: record.id, record })
   }
-  await unpackMedia(reader, listContentHashes(unpacked.map(({ record }) => record)))
+  await unpackMedia(reader, listOwnedHashes(unpacked.map(({ record }) => record)))
   return unpacked
 }
 

@@ -2,7 +2,7 @@ import { contentHashSchema, createId, idSchema, timestampSchema } from '@tonekil
 import type { Preset } from '@tonekiln/rig/model/preset'
 import { RECORD_KINDS } from '@tonekiln/rig/model/records'
 import { defineSetting } from '@tonekiln/rig/model/settings'
-import { listContentHashes } from '@tonekiln/rig/sync/media-references'
+import { listOwnedHashes } from '@tonekiln/rig/sync/media-references'
 import { UserError } from '@tonekiln/rig/user-error'
 import { strFromU8, strToU8 } from 'fflate'
 import { z } from 'zod'
@@ -55,7 +55,7 @@ export async function commitWithSnapshot(
       version: SNAPSHOT_VERSION,
       snapshotId,
       restoredAt: Date.now(),
-      contentHashes: listContentHashes(RECORD_KINDS.flatMap((kind) => listRecords(kind))),
+      contentHashes: listOwnedHashes(RECORD_KINDS.flatMap((kind) => listRecords(kind))),
     })
     await commit()
   } catch (error) {

@@ -1,7 +1,7 @@
 import { pullResponseSchema, type PullQuery, type SyncChange } from '@tonekiln/rig/api/sync'
 import type { RecordKind } from '@tonekiln/rig/model/records'
 import { runConcurrently } from '@tonekiln/rig/run-concurrently'
-import { listContentHashes } from '@tonekiln/rig/sync/media-references'
+import { listOwnedHashes } from '@tonekiln/rig/sync/media-references'
 import { commitAtomically, runDatabaseTask } from '@/db/client'
 import { listMissingMedia, storeMedia } from '@/db/media'
 import { mergeRows, type ReplicaRow } from '@/db/replica'
@@ -37,7 +37,7 @@ export async function pullChanges({ replicaId, cursor }: DataOwner, baseRevision
 
 /** Stores media before its records, and moves the cursor last. */
 async function storePage(changes: SyncChange[], cursor: number): Promise<void> {
-  const contentHashes = listContentHashes(changes.map(({ data }) => data))
+  const contentHashes = listOwnedHashes(changes.map(({ data }) => data))
   await runConcurrently(await listMissingMedia(contentHashes), CONCURRENT_DOWNLOADS, downloadMedia)
   if (changes.length > 0) await applyChanges(changes)
   await updateDataOwner({ cursor })

@@ -9,7 +9,7 @@ import {
 import { readChunks } from '@tonekiln/rig/archive/byte-source'
 import { computeContentHash } from '@tonekiln/rig/content-hash'
 import { runConcurrently } from '@tonekiln/rig/run-concurrently'
-import { listContentHashes } from '@tonekiln/rig/sync/media-references'
+import { listOwnedHashes } from '@tonekiln/rig/sync/media-references'
 import { runDatabaseTask, runTransaction } from '@/db/client'
 import { getMediaPath, openMedia } from '@/db/media'
 import { markRowsSynced, selectPendingRows, type PendingRow } from '@/db/replica'
@@ -26,7 +26,7 @@ const CONCURRENT_PAGES = 2
 export async function pushChanges(owner: DataOwner): Promise<number | undefined> {
   const baseRevisions: number[] = []
   await runConcurrently(readPendingPages(), CONCURRENT_PAGES, async (page) => {
-    await uploadMissingMedia(listContentHashes(page.filter(({ contentHash }) => contentHash)))
+    await uploadMissingMedia(listOwnedHashes(page.filter(({ contentHash }) => contentHash)))
     baseRevisions.push((await sendPage(owner, page)).baseRevision)
     await runTransaction((database) => markRowsSynced(database, page))
   })

@@ -6,7 +6,7 @@ import { writeZip, type ComputeCrc32, type ZipInput } from '../archive/zip-write
 import { createContentHasher, type ComputeSha256 } from '../content-hash'
 import { MAX_BACKUP_BYTES } from '../limits'
 import { RECORD_KINDS } from '../model/records'
-import { listContentHashes } from '../sync/media-references'
+import { listOwnedHashes } from '../sync/media-references'
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
@@ -96,7 +96,7 @@ function listRecordEntries({ records }: BackupContents): Entry[] {
 
 /** A record whose media this device lacks is backed up without it. */
 async function listMediaEntries({ records, openMedia }: BackupContents): Promise<Entry[]> {
-  const contentHashes = listContentHashes(Object.values(records).flat())
+  const contentHashes = listOwnedHashes(Object.values(records).flat())
   const sources = await Promise.all(contentHashes.map((contentHash) => openMedia(contentHash)))
   return contentHashes.flatMap((expectedHash, index) => {
     const source = sources[index]

@@ -6,6 +6,6 @@ export function findContentHash(record: unknown): string | undefined {
   return contentHashSchema.safeParse(record.contentHash).data
 }
 
-export function listContentHashes(records: unknown[]): string[] {
+export function listOwnedHashes(records: unknown[]): string[] {
   return [...new Set(records.flatMap((record) => findContentHash(record) ?? []))]
 }
