@@ -8,6 +8,7 @@ import {
 } from './support/screen-checks'
 
 const VIEWPORTS = [
+  { width: 320, height: 568 },
   { width: 390, height: 844 },
   { width: 844, height: 390 },
   { width: 820, height: 1180 },
