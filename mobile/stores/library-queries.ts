@@ -25,9 +25,13 @@ export function useLibraryFile(contentHash: string | undefined): ModelFile | und
   )
 }
 
+export function useLibraryFilesByHash(): ReadonlyMap<string, ModelFile> {
+  return getHashIndex(useRecords('modelFile'))
+}
+
 export function useLibraryFiles({ query, fileKind }: LibraryFilter = {}): ModelFile[] {
-  const records = useRecords('modelFile')
-  const files = useMemo(() => sortLibraryFiles(getHashIndex(records).values()), [records])
+  const filesByHash = useLibraryFilesByHash()
+  const files = useMemo(() => sortLibraryFiles(filesByHash.values()), [filesByHash])
   return useMemo(() => filterLibraryFiles(files, { query, fileKind }), [files, query, fileKind])
 }
 

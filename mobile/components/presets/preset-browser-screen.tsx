@@ -1,4 +1,4 @@
-import { searchPresets } from '@tonekiln/rig/presets/preset-search'
+import { createPresetSearch } from '@tonekiln/rig/presets/preset-search'
 import { useLocalSearchParams } from 'expo-router'
 import FileDown from 'lucide-react-native/icons/file-down'
 import Plus from 'lucide-react-native/icons/plus'
@@ -14,6 +14,7 @@ import { runAction } from '@/lib/run-action'
 import { useIsNarrow, useIsWide } from '@/lib/use-layout'
 import { useStableCallback } from '@/lib/use-stable-callback'
 import { useEditorStore } from '@/stores/editor'
+import { useLibraryFilesByHash } from '@/stores/library-queries'
 import { useBankContents } from '@/stores/preset-queries'
 import { BankBar, BankSidebar } from './bank-navigation'
 import { NewPresetDialog } from './new-preset-dialog'
@@ -34,7 +35,12 @@ export function PresetBrowserScreen() {
 
   const allPresets = useMemo(() => groups.flatMap(({ presets }) => presets), [groups])
   const favorites = useMemo(() => allPresets.filter(({ favorite }) => favorite), [allPresets])
-  const matches = useMemo(() => searchPresets(allPresets, query), [allPresets, query])
+  const files = useLibraryFilesByHash()
+  const searchPresets = useMemo(() => createPresetSearch(files), [files])
+  const matches = useMemo(
+    () => searchPresets(allPresets, query),
+    [searchPresets, allPresets, query]
+  )
   const { bank, presets } = groups.find((group) => group.bank.id === bankId) ?? groups[0]
 
   const selectBank = useStableCallback((selectedId: string | undefined) => {

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text'
 import { runAction } from '@/lib/run-action'
 import { useDraftsStore } from '@/stores/drafts'
 import { useEditorStore } from '@/stores/editor'
+import { useLibraryFilesByHash } from '@/stores/library-queries'
 import { setPresetFavorite } from '@/stores/presets'
 import { listPresetMenuItems, openPresetAndReturn } from './preset-actions'
 
@@ -16,7 +17,8 @@ export const PresetRow = memo(function PresetRow({ preset }: { preset: Preset })
   const { id, name, favorite } = preset
   const isOpen = useEditorStore((state) => state.preset.id === id)
   const draft = useDraftsStore(({ drafts }) => drafts.get(id))
-  const chainSummary = listBlockNames(draft ?? preset).join(' › ') || 'Empty chain'
+  const files = useLibraryFilesByHash()
+  const chainSummary = listBlockNames(draft ?? preset, files).join(' › ') || 'Empty chain'
 
   return (
     <ListRow
