@@ -1,7 +1,6 @@
 import { computeContentHash } from '@tonekiln/rig/content-hash'
 import { createId, parseName } from '@tonekiln/rig/model/fields'
 import type { ModelFile } from '@tonekiln/rig/model/library'
-import type { Preset } from '@tonekiln/rig/model/preset'
 import { UserError } from '@tonekiln/rig/user-error'
 import { releaseMedia, releaseMediaFiles, storeHashedMedia } from '@/db/media'
 import { createTaskQueue } from '@/lib/task-queue'
@@ -26,12 +25,6 @@ export interface ImportedFile {
 
 /** Keeps an import to one worker, so that it cannot delay the files of a preset that is opening. */
 const enqueueInspection = createTaskQueue()
-
-export class FileInUseError extends UserError {
-  constructor(readonly presets: Preset[]) {
-    super(`This file is used by: ${presets.map(({ name }) => name).join(', ')}`)
-  }
-}
 
 export async function importLibraryFile(request: LibraryImport): Promise<ImportedFile> {
   const [importedFile] = await commitStagedFiles([await stageLibraryFile(request)])
@@ -82,8 +75,9 @@ export function renameLibraryFile(contentHash: string, name: string): Promise<vo
 
 export async function deleteLibraryFile(contentHash: string): Promise<void> {
   await updateRecords((batch) => {
-    const presets = listPresetsUsingFile(contentHash)
-    if (presets.length > 0) throw new FileInUseError(presets)
+    const presetNames = listPresetsUsingFile(contentHash).map(({ name }) => name)
+    if (presetNames.length > 0)
+      throw new UserError(`This file is used by: ${presetNames.join(', ')}`)
     for (const { id } of listFileRecords(contentHash)) batch.remove('modelFile', id)
   })
   await releaseMedia(contentHash)

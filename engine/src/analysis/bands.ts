@@ -10,7 +10,7 @@ export const SUB_BAND_FREQUENCIES = Array.from(
   (_, subBand) => getBandHertz((subBand + 0.5) / SUB_BANDS_PER_BAND - 0.5)
 )
 /** Where spectra are compared. */
-export const TONE_RANGE: FrequencyRange = [80, 8000]
+const TONE_RANGE: FrequencyRange = [80, 8000]
 export const [FIRST_TONE_BAND, LAST_TONE_BAND] = TONE_RANGE.map(findNearestBand)
 
 /** The entries of a per-band list, from the band nearest `lowHertz` to the one nearest `highHertz`. */

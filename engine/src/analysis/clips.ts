@@ -21,7 +21,7 @@ export interface ClipRequest extends AudioData {
 export const MIN_CLIP_SECONDS = 1
 export const MAX_CLIP_SECONDS = 30
 export const EXCERPT_SECONDS = 3
-export const EXCERPT_FRAMES = EXCERPT_SECONDS * ANALYSIS_SAMPLE_RATE
+const EXCERPT_FRAMES = EXCERPT_SECONDS * ANALYSIS_SAMPLE_RATE
 
 const SILENCE_DB = -60
 const MIN_AUDIBLE_SECONDS = 0.5

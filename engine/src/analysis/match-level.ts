@@ -15,15 +15,6 @@ export interface LevelComparisonRequest extends RenderEnvironment {
 
 const SILENT_OUTPUT_DB = -80
 
-/** Rejects with a `UserError` if the preset is silent. */
-export async function measureAudibleRmsDb(
-  analyzer: ToneAnalyzer,
-  preset: Preset,
-  input: Float32Array
-): Promise<number> {
-  return measureRenderedRmsDb(analyzer, await analyzer.renderPreset(preset, input))
-}
-
 /** Rejects with a `UserError` if the preset's output, `channels`, is silent. */
 export async function measureRenderedRmsDb(
   analyzer: ToneAnalyzer,
@@ -36,17 +27,7 @@ export async function measureRenderedRmsDb(
   return rmsDb
 }
 
-/** Trims `preset` to `targetRmsDb`, or as near as the trim's range allows. */
-export async function matchLevel(
-  analyzer: ToneAnalyzer,
-  preset: Preset,
-  input: Float32Array,
-  targetRmsDb: number
-) {
-  return trimToLevel(preset, await measureAudibleRmsDb(analyzer, preset, input), targetRmsDb)
-}
-
-/** Like `matchLevel`, for a preset whose level is known to be `rmsDb`. */
+/** Trims `preset` from `rmsDb` to `targetRmsDb`, or as near as the trim's range allows. */
 export function trimToLevel(preset: Preset, rmsDb: number, targetRmsDb: number) {
   const trimmed = setTrim(preset, preset.trimDb + targetRmsDb - rmsDb)
   return { preset: trimmed, rmsDb: rmsDb + trimmed.trimDb - preset.trimDb }

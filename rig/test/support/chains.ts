@@ -3,7 +3,7 @@ import { createBlock, createPreset } from '../../src/model/defaults'
 import { getPath } from '../../src/model/preset-queries'
 
 export const FREE = { isPro: false }
-export const PRO = { isPro: true }
+const PRO = { isPro: true }
 
 export function appendBlock(preset, type, path = 'A') {
   return addBlock(preset, createBlock(type), { path, section: 'before', index: Infinity }, PRO)

@@ -4,7 +4,7 @@ import { CompactSign } from 'jose'
 import { generateKeyPairSync, sign, subtle, X509Certificate } from 'node:crypto'
 import { APPLE_INTERMEDIATE_OID, APPLE_LEAF_OID } from '../../src/purchases/apple'
 
-export const APP_IDENTIFIER = 'app.tonekiln'
+const APP_IDENTIFIER = 'app.tonekiln'
 
 const ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' }
 const ASN1_NULL = new Uint8Array([5, 0])
