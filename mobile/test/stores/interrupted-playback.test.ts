@@ -7,8 +7,6 @@ import { saveSetting } from '@/stores/settings'
 import { INTERFACE, MICROPHONE } from '../support/fake-hardware'
 import { startPractice } from '../support/test-practice'
 
-vi.mock('expo-router', () => ({ router: { navigate: vi.fn() } }))
-
 const getStatus = usePracticeStatus.getState
 
 async function changeStream({ hardware }, setting, value) {

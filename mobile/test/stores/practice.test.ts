@@ -27,8 +27,6 @@ import { createSine } from '../../../engine/test/support/signals'
 import { SONG_FILE, startPractice, TONE, WAIT_OPTIONS } from '../support/test-practice'
 import { createPickedFile } from '../support/test-storage'
 
-vi.mock('expo-router', () => ({ router: { navigate: vi.fn() } }))
-
 test('a loop whose record arrives from sync or a restore plays from its media', async () => {
   const app = await startPractice()
   await app.record(0)

@@ -16,8 +16,6 @@ import { startPractice } from '../support/test-practice'
 
 const REASON = "This device can't play Ogg files."
 
-vi.mock('expo-router', () => ({ router: { navigate: vi.fn() } }))
-
 /** Stores a track as sync or a restore does, without decoding it. */
 async function receiveUnplayableTrack() {
   await startPractice({ isPro: true })

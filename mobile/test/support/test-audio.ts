@@ -12,8 +12,6 @@ import { useToastStore } from '@/stores/toasts'
 import { createFakeHardware } from './fake-hardware'
 import { startTestStorage } from './test-storage'
 
-vi.mock('expo-router', () => ({ router: { navigate: vi.fn() } }))
-
 /** Starts a fresh install whose stores drive the real engine, on hardware that the test controls. */
 export async function startTestAudio(
   hardware = createFakeHardware(),
