@@ -53,6 +53,7 @@ test('a loop comes back after a restart, and exports as WAV', async ({ app, page
 
   await page.reload()
   await expect(page.getByText('Stopped', { exact: true })).toBeVisible()
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible()
   const bytes = await downloadFile(page, () =>
     chooseMenuItem(page, 'Options for loop', 'Export as WAV')
   )

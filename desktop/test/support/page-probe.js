@@ -10,6 +10,9 @@ let nextUrl
 const QUERIES = {
   readText: () => document.body.innerText,
 
+  listLabels: () =>
+    Array.from(document.querySelectorAll('[aria-label]'), ({ ariaLabel }) => ariaLabel),
+
   /** Where to click the last visible element whose label or text matches `pattern`. */
   findElement(pattern) {
     const matches = [...document.querySelectorAll(SELECTOR)].filter((element) =>
