@@ -9,7 +9,8 @@ import type {
   StreamState,
 } from '../audio/audio-devices'
 import { explainFailure } from '../explain-failure'
-import { callDevices, watchDevices } from './devices'
+import { createDeviceWatcher } from './device-watcher'
+import { callDevices } from './devices'
 import { createEngineTransport } from './engine-transport'
 
 const STATISTICS_INTERVAL_MS = 500
@@ -17,12 +18,11 @@ const STATISTICS_INTERVAL_MS = 500
 export const audioDevices: AudioDeviceService = {
   getPermission: async () => 'granted',
   requestPermission: async () => 'granted',
-  listDevices,
-  subscribeToDeviceChanges: (listener) => watchDevices(listDevices, listener),
+  ...createDeviceWatcher(fetchDevices),
   openStream,
 }
 
-async function listDevices(): Promise<AudioDeviceList> {
+async function fetchDevices(): Promise<AudioDeviceList> {
   const { inputs, outputs } = await callDevices('list', {})
   return { inputs, outputs }
 }

@@ -1,7 +1,8 @@
 import { createTaskQueue } from '@/lib/task-queue'
 import { explainFailure } from '../explain-failure'
 import type { MidiDevice, MidiService } from '../midi/midi-service'
-import { callDevices, watchDevices } from './devices'
+import { createDeviceWatcher } from './device-watcher'
+import { callDevices } from './devices'
 
 /** Keeps the close of a device ahead of its reopening. */
 const enqueueCall = createTaskQueue()
@@ -9,8 +10,7 @@ const enqueueCall = createTaskQueue()
 export const midiService: MidiService = {
   getAccess: async () => 'granted',
   requestAccess: async () => 'granted',
-  listDevices,
-  subscribeToDeviceChanges: (listener) => watchDevices(listDevices, listener),
+  ...createDeviceWatcher(fetchDevices),
 
   async openInput({ deviceId, sourceIndex }) {
     await explainFailure(
@@ -21,6 +21,6 @@ export const midiService: MidiService = {
   },
 }
 
-async function listDevices(): Promise<MidiDevice[]> {
+async function fetchDevices(): Promise<MidiDevice[]> {
   return (await callDevices('list', {})).midiInputs
 }
