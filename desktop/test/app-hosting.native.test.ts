@@ -10,6 +10,7 @@ import { WAIT_OPTIONS } from './support/jack'
 import { writeLibrary } from './support/library'
 import { createHostedBlock } from './support/presets'
 import { createSandbox } from './support/sandbox'
+import { runOnWindow } from './support/windows'
 
 const FORMATS = [
   { name: 'LV2', idPrefix: 'lv2:urn:zamaudio:' },
@@ -65,15 +66,7 @@ function expectOutputGain() {
 }
 
 function runOnPluginWindow(...commands) {
-  return sandbox.runProgram(
-    'xdotool',
-    'search',
-    '--sync',
-    '--onlyvisible',
-    '--name',
-    '^ZamComp$',
-    ...commands
-  )
+  return runOnWindow(sandbox, '^ZamComp$', ...commands)
 }
 
 test('a lane of two idle plug-ins cancels against an inverted lane', async () => {

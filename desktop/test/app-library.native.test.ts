@@ -12,6 +12,7 @@ import { WAIT_OPTIONS } from './support/jack'
 import { queryLibrary, writeLibrary } from './support/library'
 import { createGainPreset } from './support/presets'
 import { createSandbox } from './support/sandbox'
+import { runOnWindow } from './support/windows'
 
 const SHOW_DESKTOP_KEY = 'alt+d'
 const OPEN_FIRST_ROW = 'mousemove --window %1 400 85 click --repeat 2 1'
@@ -37,16 +38,7 @@ beforeAll(async () => {
 afterAll(sandbox.dispose)
 
 function focusWindow(title) {
-  return sandbox.runProgram(
-    'xdotool',
-    'search',
-    '--sync',
-    '--onlyvisible',
-    '--name',
-    title,
-    'windowactivate',
-    '--sync'
-  )
+  return runOnWindow(sandbox, title, 'windowactivate', '--sync')
 }
 
 /** Repeats an xdotool command until the dialog has closed. GTK would drop a path typed quickly. */
