@@ -13,16 +13,9 @@ const SCREENSHOT_DIRECTORY = join(BUILD_DIRECTORY, 'screenshots')
 
 /** Starts an X server and a window manager for the sandbox's later programs. */
 export async function startDisplay({ environment, startProgram, runProgram }: Sandbox) {
-  const server = startProgram(
-    'Xvfb',
-    '-displayfd',
-    1,
-    '-screen',
-    0,
-    '1440x900x24',
-    '-nolisten',
-    'tcp'
-  )
+  // By default Xvfb resets when its last client exits, which drops a client that is just connecting.
+  const serverOptions = ['-noreset', '-screen', 0, '1440x900x24', '-nolisten', 'tcp']
+  const server = startProgram('Xvfb', '-displayfd', 1, ...serverOptions)
   const [displayNumber] = await vi.waitUntil(() => server.getOutput().match(/^\d+$/m), WAIT_OPTIONS)
   // Without a GPU, WebKit's compositor would take most of the machine.
   Object.assign(environment, { DISPLAY: `:${displayNumber}`, WEBKIT_DISABLE_COMPOSITING_MODE: '1' })
