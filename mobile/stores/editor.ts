@@ -1,5 +1,5 @@
+import { applyControlChange, type ControlChange } from '@tonekiln/rig/midi/control-change'
 import { addDefaultMappings } from '@tonekiln/rig/midi/default-mappings'
-import { copyPedalMoves } from '@tonekiln/rig/midi/pedal-moves'
 import { createDefaultPreset, createPreset } from '@tonekiln/rig/model/defaults'
 import { createId, parseName } from '@tonekiln/rig/model/fields'
 import { OPEN_PRESET_ID } from '@tonekiln/rig/model/install-settings'
@@ -17,6 +17,14 @@ import { getNextPosition } from '@tonekiln/rig/presets/preset-order'
 import { create } from 'zustand'
 import { isDawEditor } from '@/lib/is-daw-editor'
 import { commitDrafts, getDrafts, loadDrafts, setDraft } from './drafts'
+import {
+  applyRecordedPedalMoves,
+  clearPedalMoves,
+  commitPedalMoves,
+  loadPedalMoves,
+  recordPedalMove,
+  removeEditedPedalMoves,
+} from './pedal-moves'
 import { findWorkingPreset, getBankContents, listOrderedPresets } from './preset-queries'
 import type { RecordMap } from './record-map'
 import { getRecord, subscribeToRecords, updateRecords } from './records'
@@ -25,8 +33,6 @@ import { getSetting, saveSetting } from './settings'
 export type PresetEdit = (preset: Preset) => Preset
 
 interface EditorState extends EditHistory {
-  /** The version with which this history began. */
-  initialPreset?: Preset
   /** The revision that the stored preset holds, or null if it is none in this history. */
   savedRevision: number | null
   isDirty: boolean
@@ -52,6 +58,7 @@ export const useEditorStore = create<EditorState>(() => ({
 /** Call after records and settings have loaded. */
 export async function loadEditor(): Promise<void> {
   await loadDrafts()
+  loadPedalMoves()
   startHistory(findWorkingPreset(getSetting(OPEN_PRESET_ID)) ?? getFallbackPreset())
   unsubscribeFromPresets = subscribeToRecords('preset', followStoredPreset)
 }
@@ -88,6 +95,13 @@ export function applyLiveChange(edit: PresetEdit): void {
   if (isDirty) scheduleDraftWrite()
 }
 
+/** Follows a value that a pedal or switch has set in the engine. Ignores one of another preset. */
+export function followControlChange(change: ControlChange): void {
+  if (!isOpen(change.presetId)) return
+  recordPedalMove(useEditorStore.getState().preset, change)
+  applyLiveChange((preset) => applyControlChange(preset, change))
+}
+
 export function undoEdit(): void {
   finishChange(undoStep(useEditorStore.getState()))
 }
@@ -98,6 +112,7 @@ export function redoEdit(): void {
 
 export async function savePreset(): Promise<void> {
   const { preset, revision } = useEditorStore.getState()
+  removeEditedPedalMoves(preset)
   pendingSaveCount++
   await updateRecords((batch) =>
     batch.put('preset', copyMetadata(preset, getRecord('preset', preset.id) ?? preset))
@@ -132,7 +147,8 @@ export function revertPreset(): void {
   const state = useEditorStore.getState()
   const savedPreset =
     getRecord('preset', state.preset.id) ?? copyMetadata(createPreset(), state.preset)
-  const history = pushStep(state, 'Revert', addDefaultMappings(applyPedalMoves(savedPreset)))
+  const preset = addDefaultMappings(applyRecordedPedalMoves(savedPreset))
+  const history = pushStep(state, 'Revert', preset)
   finishChange({ ...history, savedRevision: history.revision })
 }
 
@@ -149,6 +165,7 @@ export function openWorkingCopy(preset: Preset): void {
     preset.id,
     stored && hasEqualContent(addDefaultMappings(stored), preset) ? undefined : preset
   )
+  clearPedalMoves(preset.id)
   startHistory(preset)
 }
 
@@ -210,17 +227,12 @@ function removeSavedDraft(savedPreset: Preset): void {
 }
 
 /** Revisions count on across histories, so that a pending save cannot match one of a later history. */
-function startHistory(preset: Preset, initialPreset = preset): void {
+function startHistory(preset: Preset): void {
+  const hasDraft = getDrafts().has(preset.id)
+  // The engine reports the position of each connected pedal to a preset that opens.
+  if (!hasDraft && !isOpen(preset.id)) clearPedalMoves(preset.id)
   const history = createHistory(addDefaultMappings(preset), useEditorStore.getState().nextRevision)
-  const savedRevision = getDrafts().has(preset.id) ? null : history.revision
-  finishChange({ ...history, initialPreset, savedRevision })
-}
-
-/** Leaves the pedals where the foot has put them, in another `version` of the open preset. */
-function applyPedalMoves(version: Preset): Preset {
-  const { initialPreset = version, ...state } = useEditorStore.getState()
-  const withoutEdits = state.undoStack.reduce<EditHistory>(undoStep, state)
-  return copyPedalMoves(initialPreset, withoutEdits.preset, version)
+  finishChange({ ...history, savedRevision: hasDraft ? null : history.revision })
 }
 
 /** Unsaved edits and a DAW project's copy take precedence over a version that sync or restore brings in. */
@@ -239,7 +251,7 @@ function followStoredPreset(presets: RecordMap<'preset'>, previousPresets: Recor
   if (hasEqualContent(stored, preset)) finishChange({ preset: renamed, savedRevision: revision })
   else if (previous && hasEqualContent(stored, previous)) updateState({ preset: renamed })
   else if (keepsOwnVersion) updateState({ preset: renamed, savedRevision: null })
-  else startHistory(applyPedalMoves(stored), stored)
+  else startHistory(applyRecordedPedalMoves(stored))
 }
 
 function finishChange(changes: Partial<EditorState>): void {
@@ -270,6 +282,7 @@ async function writeDrafts(): Promise<void> {
   if (isDawEditor()) return
   try {
     await commitDrafts()
+    await commitPedalMoves()
     const { preset, draftError } = useEditorStore.getState()
     if (getSetting(OPEN_PRESET_ID) !== preset.id) await saveSetting(OPEN_PRESET_ID, preset.id)
     if (draftError) useEditorStore.setState({ draftError: undefined })

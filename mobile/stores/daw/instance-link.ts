@@ -12,7 +12,7 @@ import {
 import type { DawServices } from '@/services/desktop/plugin-instance'
 import { setPresetError, useAudioStore } from '../audio'
 import { getOpenPreset } from '../chain-actions'
-import { applyLiveChange, openWorkingCopy } from '../editor'
+import { applyLiveChange, followControlChange, openWorkingCopy } from '../editor'
 import { bindToEngine, setEngineClient } from '../engine'
 import { bindTuner } from '../engine-bindings/tuner-binding'
 import { importLibraryFile } from '../library'
@@ -64,7 +64,8 @@ export async function linkToInstance(callInstance: CallInstance): Promise<void> 
       return
     }
     const hasUnsentEdit = getOpenPreset() !== agreed.preset
-    applyLiveChange((preset) => applyInstanceChange(preset, change))
+    if (change.kind === 'control') followControlChange(change)
+    else applyLiveChange((preset) => applyInstanceChange(preset, change))
     if (!hasUnsentEdit) agreed.preset = getOpenPreset()
   }
 

@@ -1,10 +1,8 @@
 import type { EngineClient } from '@tonekiln/engine/client/engine-client'
 import { encodeGlobalMappings } from '@tonekiln/engine/midi/compile-mappings'
 import { setMidiFilter } from '@tonekiln/engine/midi/midi-input'
-import { applyControlChange, type ControlChange } from '@tonekiln/rig/midi/control-change'
 import { combineCleanups } from '@/lib/combine-cleanups'
-import { getOpenPreset } from '../chain-actions'
-import { applyLiveChange } from '../editor'
+import { followControlChange } from '../editor'
 import { FOLLOWS_MIDI_CLOCK, MIDI_CHANNEL } from '../midi/midi-settings'
 import { listRecords, subscribeToRecords } from '../records'
 import { getSetting, subscribeToSetting } from '../settings'
@@ -23,11 +21,6 @@ export function bindMidi(client: EngineClient): () => void {
     subscribeToSetting(MIDI_CHANNEL, sendFilter),
     subscribeToSetting(FOLLOWS_MIDI_CLOCK, sendFilter),
     subscribeToRecords('midiMapping', sendGlobalMappings),
-    client.on('control', followControl)
+    client.on('control', followControlChange)
   )
-}
-
-function followControl(change: ControlChange): void {
-  if (change.presetId === getOpenPreset().id)
-    applyLiveChange((preset) => applyControlChange(preset, change))
 }
