@@ -1,5 +1,6 @@
 import { JobCancelledError } from '@tonekiln/engine/jobs/job-context'
 import { measureWaveformPeaks } from '@tonekiln/engine/practice/waveform-peaks'
+import type { BackingTrack } from '@tonekiln/rig/model/practice'
 import { UserError } from '@tonekiln/rig/user-error'
 import isEqual from 'fast-deep-equal'
 import { create } from 'zustand'
@@ -82,6 +83,23 @@ export async function waitForBackingAudio(): Promise<void> {
   })
 }
 
+/** Sync and restores store a track without decoding it, and platforms differ in their codecs. */
+export async function findDecodingError({
+  contentHash,
+}: BackingTrack): Promise<string | undefined> {
+  const { request, audio } = useBackingAudio.getState()
+  if (audio && request?.contentHash === contentHash) return undefined
+  try {
+    const decodedAudio = await enqueueDecoding(async () =>
+      decodeAudioFile(await readTrackMedia(contentHash))
+    )
+    decodedAudio.dispose()
+    return undefined
+  } catch (error) {
+    return describeError(error)
+  }
+}
+
 function startLoading(request: AudioRequest): void {
   loadAudio(request).catch((error: unknown) => {
     if (isCurrent(request)) useBackingAudio.setState({ errorMessage: describeError(error) })
@@ -112,11 +130,16 @@ function takeOffer(request: AudioRequest): DecodedAudio | undefined {
 }
 
 async function decodeMedia(request: AudioRequest): Promise<DecodedAudio> {
-  const bytes = await readMedia(request.contentHash)
-  if (!bytes) throw new UserError("This track's audio is missing. Import the file again.")
+  const bytes = await readTrackMedia(request.contentHash)
   // Stepping through a setlist must not decode every song on the way.
   if (!isCurrent(request)) throw new JobCancelledError()
   return decodeAudioFile(bytes, request.sampleRate)
+}
+
+async function readTrackMedia(contentHash: string): Promise<Uint8Array> {
+  const bytes = await readMedia(contentHash)
+  if (!bytes) throw new UserError("This track's audio is missing. Import the file again.")
+  return bytes
 }
 
 function isCurrent(request: AudioRequest): boolean {

@@ -1,4 +1,6 @@
+import { JobCancelledError } from '@tonekiln/engine/jobs/job-context'
 import type { LoadRequest } from '@tonekiln/engine/measure-load'
+import type { BackingTrack } from '@tonekiln/rig/model/practice'
 import type { Preset } from '@tonekiln/rig/model/preset'
 import { listBlocks } from '@tonekiln/rig/model/preset-queries'
 import type { Setlist, SetlistItem } from '@tonekiln/rig/model/setlist'
@@ -18,9 +20,11 @@ import { hasMedia } from '@/db/media'
 import type { JobOptions } from '@/services/audio/job-runner'
 import { getServices } from '@/services/services'
 import { useAudioStore } from '../audio'
+import { getStreamSampleRate } from '../audio-files'
 import { BUFFER_FRAMES } from '../audio-settings'
 import { findLibraryFile } from '../library-queries'
 import { useMidiStore } from '../midi/devices'
+import { findDecodingError } from '../practice/backing-audio'
 import { findWorkingPreset } from '../preset-queries'
 import { getEntitlement } from '../pro'
 import { getRecord } from '../records'
@@ -28,22 +32,30 @@ import { listPlayedFiles, loadRenderEnvironment } from '../render-environment'
 import { getSetting } from '../settings'
 import { getSongTitle } from './playback'
 
-/** Assumed while no device is open. */
-const DEFAULT_SAMPLE_RATE = 48_000
+/** Why each stored track cannot be decoded, or undefined if it can, by track id. */
+type TrackErrors = Map<string, string | undefined>
 
 export async function runGigCheck(
   { items }: Setlist,
   { onProgress, signal }: JobOptions = {}
 ): Promise<GigFinding[]> {
   requirePro('setlists', getEntitlement())
-  const songs = await Promise.all(items.map(collectSongFacts))
   const presetIds = new Set(items.map(({ presetId }) => presetId))
   const presets = [...presetIds].flatMap((id) => findWorkingPreset(id) ?? [])
+  const tracks = await listStoredTracks(items)
+  const stepCount = presets.length + tracks.length
   const loads: PresetLoad[] = []
   for (const preset of presets) {
     loads.push(await measurePresetLoad(preset, signal))
-    onProgress?.(loads.length / presets.length)
+    onProgress?.(loads.length / stepCount)
   }
+  const trackErrors: TrackErrors = new Map()
+  for (const track of tracks) {
+    if (signal?.aborted) throw new JobCancelledError()
+    trackErrors.set(track.id, await findDecodingError(track))
+    onProgress?.((loads.length + trackErrors.size) / stepCount)
+  }
+  const songs = await Promise.all(items.map((item) => collectSongFacts(item, trackErrors)))
   return [
     ...checkFiles(songs),
     ...(await checkInstalledPlugins(presets)),
@@ -75,19 +87,31 @@ function checkHardware(): GigFinding[] {
   ]
 }
 
-async function collectSongFacts(item: SetlistItem): Promise<SongFacts> {
+async function collectSongFacts(item: SetlistItem, trackErrors: TrackErrors): Promise<SongFacts> {
   const preset = findWorkingPreset(item.presetId)
+  const trackId = item.backingTrackId
   return {
     title: getSongTitle(item),
     isPresetMissing: !preset,
-    isTrackMissing: item.backingTrackId !== undefined && !(await hasTrack(item.backingTrackId)),
+    isTrackMissing: trackId !== undefined && !trackErrors.has(trackId),
+    unplayableTrack: trackId === undefined ? undefined : findUnplayableTrack(trackId, trackErrors),
     missingFileNames: preset ? await listMissingFileNames(preset) : [],
   }
 }
 
-async function hasTrack(trackId: string): Promise<boolean> {
+async function listStoredTracks(items: SetlistItem[]): Promise<BackingTrack[]> {
+  const tracks: BackingTrack[] = []
+  for (const trackId of new Set(items.flatMap(({ backingTrackId }) => backingTrackId ?? []))) {
+    const track = getRecord('backingTrack', trackId)
+    if (track && (await hasMedia(track.contentHash))) tracks.push(track)
+  }
+  return tracks
+}
+
+function findUnplayableTrack(trackId: string, trackErrors: TrackErrors) {
   const track = getRecord('backingTrack', trackId)
-  return track !== undefined && hasMedia(track.contentHash)
+  const errorMessage = trackErrors.get(trackId)
+  return track && errorMessage !== undefined ? { name: track.name, errorMessage } : undefined
 }
 
 async function listMissingFileNames(preset: Preset): Promise<string[]> {
@@ -114,7 +138,7 @@ async function measurePresetLoad(preset: Preset, signal?: AbortSignal): Promise<
 
 async function createLoadRequest(preset: Preset): Promise<LoadRequest> {
   const { format } = useAudioStore.getState()
-  const sampleRate = format?.sampleRate ?? DEFAULT_SAMPLE_RATE
+  const sampleRate = getStreamSampleRate()
   const blockSize = format?.bufferFrames ?? getSetting(BUFFER_FRAMES)
   return { ...(await loadRenderEnvironment([preset], sampleRate)), preset, sampleRate, blockSize }
 }

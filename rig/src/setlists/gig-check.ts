@@ -16,6 +16,8 @@ export interface SongFacts {
   title: string
   isPresetMissing: boolean
   isTrackMissing: boolean
+  /** A track that is stored and that this device cannot decode. */
+  unplayableTrack?: { name: string; errorMessage: string }
   missingFileNames: string[]
 }
 
@@ -133,6 +135,11 @@ function* checkSong(song: SongFacts, songNumber: number): Generator<GigFinding> 
       remedy,
       destination: 'backing-tracks',
     }
+  }
+  if (song.unplayableTrack) {
+    const { name, errorMessage } = song.unplayableTrack
+    const title = `"${song.title}" can't play its backing track "${name}"`
+    yield { severity, title, remedy: errorMessage, destination: 'backing-tracks' }
   }
 }
 
