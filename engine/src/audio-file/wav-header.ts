@@ -9,8 +9,13 @@ export interface WavHeader {
   /** The size of a sample's container, of which `validBits` are significant. */
   bytesPerSample: number
   validBits: number
-  /** The interleaved samples, not copied. */
-  data: DataView
+  /** Where the interleaved samples start in the file. */
+  dataOffset: number
+}
+
+interface Chunk {
+  start: number
+  size: number
 }
 
 const FIRST_CHUNK_OFFSET = 12
@@ -34,19 +39,21 @@ const DAMAGED_MESSAGE = 'This WAV file has a damaged header. Download or export 
 
 /**
  * Reads only the format and data chunks. wavefile's reader is not used: it takes extensible float
- * for integers, misaligns padded samples, and hangs on a damaged cue chunk.
+ * for integers, misaligns padded samples, and hangs on a damaged cue chunk. `bytes` may be
+ * only the start of a file of `fileSize` bytes.
  */
-export function readWavHeader(bytes: Uint8Array): WavHeader {
+export function readWavHeader(bytes: Uint8Array, fileSize = bytes.length): WavHeader {
   if (bytes.length === 0) throw new UserError('This file is empty.')
   if (!isWavFile(bytes)) throw new UserError('This is not a WAV file.')
   if (readTag(bytes, 0) !== 'RIFF') {
     throw new UserError('This is an RF64 or big-endian WAV file. Export it as a standard WAV file.')
   }
-  const format = readFormat(findChunk(bytes, 'fmt '))
-  const data = findChunk(bytes, 'data')
-  const frameCount = Math.floor(data.byteLength / (format.channelCount * format.bytesPerSample))
+  const { start, size } = findChunk(bytes, bytes.length, 'fmt ')
+  const format = readFormat(new DataView(bytes.buffer, bytes.byteOffset + start, size))
+  const data = findChunk(bytes, fileSize, 'data')
+  const frameCount = Math.floor(data.size / (format.channelCount * format.bytesPerSample))
   if (frameCount === 0) throw new UserError('This WAV file holds no audio.')
-  return { ...format, frameCount, data }
+  return { ...format, frameCount, dataOffset: data.start }
 }
 
 export function isWavFile(bytes: Uint8Array): boolean {
@@ -58,18 +65,16 @@ function readTag(bytes: Uint8Array, offset: number): string {
 }
 
 /** Ignores the RIFF size, which many programs write incorrectly. */
-function findChunk(bytes: Uint8Array, tag: string): DataView {
+function findChunk(bytes: Uint8Array, fileSize: number, tag: string): Chunk {
   const file = new DataView(bytes.buffer, bytes.byteOffset, bytes.length)
   let offset = FIRST_CHUNK_OFFSET
   for (let index = 0; index < MAX_CHUNK_COUNT; index++) {
     const start = offset + CHUNK_HEADER_BYTES
     if (start > bytes.length) throw new UserError(TRUNCATED_MESSAGE)
     const statedSize = file.getUint32(offset + 4, true)
-    const size = statedSize >= MIN_PLACEHOLDER_SIZE ? bytes.length - start : statedSize
-    if (start + size > bytes.length) throw new UserError(TRUNCATED_MESSAGE)
-    if (readTag(bytes, offset) === tag) {
-      return new DataView(bytes.buffer, bytes.byteOffset + start, size)
-    }
+    const size = statedSize >= MIN_PLACEHOLDER_SIZE ? fileSize - start : statedSize
+    if (start + size > fileSize) throw new UserError(TRUNCATED_MESSAGE)
+    if (readTag(bytes, offset) === tag) return { start, size }
     offset = start + size
     // Some programs omit the zero byte that pads an odd-sized chunk.
     if (size % 2 === 1 && bytes[offset] === 0) offset++
@@ -77,7 +82,7 @@ function findChunk(bytes: Uint8Array, tag: string): DataView {
   throw new UserError(DAMAGED_MESSAGE)
 }
 
-function readFormat(chunk: DataView): Omit<WavHeader, 'frameCount' | 'data'> {
+function readFormat(chunk: DataView): Omit<WavHeader, 'frameCount' | 'dataOffset'> {
   if (chunk.byteLength < BASIC_FORMAT_BYTES) throw new UserError(DAMAGED_MESSAGE)
   const isExtensible = chunk.getUint16(0, true) === EXTENSIBLE_FORMAT
   const channelCount = chunk.getUint16(2, true)

@@ -7,10 +7,11 @@ const SAMPLE_STRIDE = 13
 
 /** Estimates the peak of each of `binCount` equal parts. `onProgress` may pause or abort the work. */
 export async function measureWaveformPeaks(
-  source: FrameSource,
+  audio: FrameSource,
   binCount: number,
   onProgress?: (fraction: number) => Promise<void> | void
 ): Promise<Float32Array> {
+  const source = audio.original ?? audio
   const peaks = new Float32Array(binCount)
   const binFrames = source.frameCount / binCount
   const binsPerRead = Math.max(1, Math.floor(READ_FRAMES / binFrames))

@@ -7,6 +7,8 @@ export interface FrameSource {
   /** 1 or 2 */
   readonly channelCount: number
   readonly frameCount: number
+  /** Present if each read resamples: the same audio at its own rate, which is cheaper to read. */
+  readonly original?: FrameSource
   /** One array per channel, shorter than `frameCount` only at the end of the audio. */
   readFrames(startFrame: number, frameCount: number): Promise<Float32Array[]>
 }

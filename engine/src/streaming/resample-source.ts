@@ -5,6 +5,12 @@ import type { FrameSource } from './paged-audio'
 
 /** Longer than one side of the resampler's kernel at the lowest sample rate. */
 const MARGIN_SECONDS = 0.005
+const MIN_PERIODS_PER_SECOND = 25
+
+/** False for a pair such as 44,101 and 48,000 Hz, where each read converts seconds of audio. */
+export function canResampleCheaply(sourceRate: number, outputRate: number): boolean {
+  return findGreatestCommonDivisor(sourceRate, outputRate) >= MIN_PERIODS_PER_SECOND
+}
 
 /** Converts `source` to the transport's rate as it is read. Pieces join without a discontinuity. */
 export function resampleSource(
@@ -35,7 +41,12 @@ export function resampleSource(
     return outputs.map((samples) => samples.subarray(offset, offset + frameCount))
   }
 
-  return { channelCount: source.channelCount, frameCount: totalFrames, readFrames }
+  return {
+    channelCount: source.channelCount,
+    frameCount: totalFrames,
+    original: source,
+    readFrames,
+  }
 }
 
 function findGreatestCommonDivisor(first: number, second: number): number {

@@ -1,4 +1,5 @@
 import type { FrameSource } from '@tonekiln/engine/streaming/paged-audio'
+import type { ByteSource } from '@tonekiln/rig/archive/byte-source'
 import { UserError } from '@tonekiln/rig/user-error'
 
 export interface DecodeOptions {
@@ -13,7 +14,12 @@ export interface DecodedAudio extends FrameSource {
 
 export interface AudioDecoder {
   /** Uses the platform's codecs. An unreadable or over-long file rejects with a `UserError`. */
-  decodeAudio(fileBytes: Uint8Array, options: DecodeOptions): Promise<DecodedAudio>
+  decodeAudio(file: ByteSource, options: DecodeOptions): Promise<DecodedAudio>
+  /**
+   * Present where `decodeAudio` holds its result in memory. Reads `file` on demand until the result
+   * is disposed of, and resolves to undefined for a format that cannot be read so.
+   */
+  streamAudio?(file: ByteSource, options: DecodeOptions): Promise<DecodedAudio | undefined>
 }
 
 export function checkDuration(durationSeconds: number, maxDurationSeconds: number): void {

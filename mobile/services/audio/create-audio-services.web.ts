@@ -8,6 +8,7 @@ import {
 } from './web/devices'
 import { loadEngineModule } from './web/engine-files'
 import { openStream } from './web/open-stream'
+import { streamAudio } from './web/stream-audio'
 import { createWorkerJobRunner } from './web/worker-job-runner'
 
 export function createAudioServices(): AudioServices {
@@ -21,7 +22,7 @@ export function createAudioServices(): AudioServices {
       subscribeToDeviceChanges,
       openStream,
     },
-    audioDecoder: { decodeAudio },
+    audioDecoder: { decodeAudio, streamAudio },
     jobs: createWorkerJobRunner(),
     purchases: null,
   }

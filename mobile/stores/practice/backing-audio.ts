@@ -1,14 +1,15 @@
 import { JobCancelledError } from '@tonekiln/engine/jobs/job-context'
 import { measureWaveformPeaks } from '@tonekiln/engine/practice/waveform-peaks'
+import type { ByteSource } from '@tonekiln/rig/archive/byte-source'
 import type { BackingTrack } from '@tonekiln/rig/model/practice'
 import { UserError } from '@tonekiln/rig/user-error'
 import isEqual from 'fast-deep-equal'
 import { create } from 'zustand'
-import { readMedia } from '@/db/media'
+import { openMedia } from '@/db/media'
 import { describeError } from '@/lib/run-action'
 import { createTaskQueue } from '@/lib/task-queue'
 import type { DecodedAudio } from '@/services/audio/audio-decoder'
-import { decodeAudioFile } from '../audio-files'
+import { openAudioFile } from '../audio-files'
 
 export interface AudioRequest {
   trackId: string
@@ -38,10 +39,10 @@ let offer: { request: AudioRequest; audio: DecodedAudio } | undefined
 /** Spares the track that `selectTrack` selects a second decoding. Takes ownership of `audio`. */
 export function offerDecodedAudio(
   request: AudioRequest,
-  audio: DecodedAudio,
+  audio: DecodedAudio | undefined,
   selectTrack: () => void
 ) {
-  offer = { request, audio }
+  offer = audio && { request, audio }
   try {
     selectTrack()
   } finally {
@@ -91,7 +92,7 @@ export async function findDecodingError({
   if (audio && request?.contentHash === contentHash) return undefined
   try {
     const decodedAudio = await enqueueDecoding(async () =>
-      decodeAudioFile(await readTrackMedia(contentHash))
+      openAudioFile(await openTrackMedia(contentHash))
     )
     decodedAudio.dispose()
     return undefined
@@ -130,16 +131,16 @@ function takeOffer(request: AudioRequest): DecodedAudio | undefined {
 }
 
 async function decodeMedia(request: AudioRequest): Promise<DecodedAudio> {
-  const bytes = await readTrackMedia(request.contentHash)
+  const file = await openTrackMedia(request.contentHash)
   // Stepping through a setlist must not decode every song on the way.
   if (!isCurrent(request)) throw new JobCancelledError()
-  return decodeAudioFile(bytes, request.sampleRate)
+  return openAudioFile(file, request.sampleRate)
 }
 
-async function readTrackMedia(contentHash: string): Promise<Uint8Array> {
-  const bytes = await readMedia(contentHash)
-  if (!bytes) throw new UserError("This track's audio is missing. Import the file again.")
-  return bytes
+async function openTrackMedia(contentHash: string): Promise<ByteSource> {
+  const file = await openMedia(contentHash)
+  if (!file) throw new UserError("This track's audio is missing. Import the file again.")
+  return file
 }
 
 function isCurrent(request: AudioRequest): boolean {

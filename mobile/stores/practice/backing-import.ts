@@ -1,4 +1,4 @@
-import { createByteSource, readChunks } from '@tonekiln/rig/archive/byte-source'
+import { readChunks, type Chunks } from '@tonekiln/rig/archive/byte-source'
 import { createBackingTrack, MIN_REGION_SECONDS } from '@tonekiln/rig/practice/backing-track-edits'
 import { createUniqueName } from '@tonekiln/rig/presets/preset-names'
 import { requirePro } from '@tonekiln/rig/pro'
@@ -9,7 +9,7 @@ import { describeError } from '@/lib/run-action'
 import { createTaskQueue } from '@/lib/task-queue'
 import { getServices } from '@/services/services'
 import type { PickedFile } from '@/services/storage/storage-services'
-import { decodeAudioFile, getStreamSampleRate, readAudioFile } from '../audio-files'
+import { checkPickedFile, getStreamSampleRate } from '../audio-files'
 import { getEntitlement } from '../pro'
 import { listRecords, saveRecord } from '../records'
 import { offerDecodedAudio } from './backing-audio'
@@ -21,8 +21,7 @@ interface ImportState {
   refusals: { fileName: string; reason: string }[]
 }
 
-/** Platform decoders report no progress, so decoding counts as one step between these two. */
-const READ_FRACTION = 0.1
+/** Platform decoders report no progress, so a whole file's decoding counts as one step of this size. */
 const DECODED_FRACTION = 0.7
 
 const enqueueImport = createTaskQueue()
@@ -58,12 +57,11 @@ export function dismissRefusals(): void {
 async function importTrack(file: PickedFile, initialSelectedId: string | undefined): Promise<void> {
   const sampleRate = getStreamSampleRate()
   reportProgress(file, 0)
-  const bytes = await readAudioFile(file)
-  reportProgress(file, READ_FRACTION)
-  const audio = await decodeAudioFile(bytes, sampleRate)
-  const { id, contentHash } = await storeTrack(file, bytes, audio.frameCount / sampleRate).catch(
+  const { frameCount, audio } = await checkPickedFile(file, sampleRate)
+  const chunks = readWithProgress(file, audio ? DECODED_FRACTION : 0)
+  const { id, contentHash } = await storeTrack(file.name, chunks, frameCount / sampleRate).catch(
     (error: unknown) => {
-      audio.dispose()
+      audio?.dispose()
       throw error
     }
   )
@@ -74,20 +72,23 @@ async function importTrack(file: PickedFile, initialSelectedId: string | undefin
   })
 }
 
-async function storeTrack(file: PickedFile, bytes: Uint8Array, durationSec: number) {
+async function storeTrack(fileName: string, chunks: Chunks, durationSec: number) {
   if (durationSec < MIN_REGION_SECONDS)
     throw new UserError('This file is too short to play along to.')
-  const { contentHash } = await storeMedia(readWithProgress(file, bytes))
-  const track = createBackingTrack(file.name, contentHash, durationSec)
+  const { contentHash } = await storeMedia(chunks)
+  const track = createBackingTrack(fileName, contentHash, durationSec)
   const name = createUniqueName(track.name, listRecords('backingTrack'))
   await saveRecord('backingTrack', { ...track, name })
   return { id: track.id, contentHash }
 }
 
-async function* readWithProgress(file: PickedFile, bytes: Uint8Array): AsyncGenerator<Uint8Array> {
+async function* readWithProgress(
+  file: PickedFile,
+  startFraction: number
+): AsyncGenerator<Uint8Array> {
   let readBytes = 0
-  for await (const chunk of readChunks(createByteSource(bytes))) {
-    reportProgress(file, DECODED_FRACTION + ((1 - DECODED_FRACTION) * readBytes) / bytes.length)
+  for await (const chunk of readChunks(file)) {
+    reportProgress(file, startFraction + ((1 - startFraction) * readBytes) / file.size)
     readBytes += chunk.length
     yield chunk
   }

@@ -48,7 +48,8 @@ export async function releaseLoopMedia(contentHash: string): Promise<void> {
 
 export async function resampleTake(take: Take, sampleRate: number): Promise<Take> {
   if (take.sampleRate === sampleRate) return take
-  const audio = await decodeAudioFile(await collectChunks(encodeTake(take)), sampleRate)
+  const file = createByteSource(await collectChunks(encodeTake(take)))
+  const audio = await decodeAudioFile(file, sampleRate)
   try {
     const blocks = await storeFrames(audio, storeBlock)
     return { ...take, sampleRate, frameCount: audio.frameCount, blocks }

@@ -7,7 +7,7 @@ import type { TimeRange } from '@/components/waveform/waveform-geometry'
 import type { DecodedAudio } from '@/services/audio/audio-decoder'
 import { getServices } from '@/services/services'
 import type { PickedFile } from '@/services/storage/storage-services'
-import { decodeAudioFile, readAudioFile } from '../audio-files'
+import { decodePickedFile } from '../audio-files'
 import { runAnalysisTask } from './analysis-task'
 import { playPreview, stopPreview, usePreviewStore } from './preview'
 
@@ -30,7 +30,7 @@ export const useRecordingStore = create<{ recording?: Recording }>(() => ({}))
 
 export function openRecording(file: PickedFile): Promise<void> {
   return runAnalysisTask('Reading the recording', async ({ signal }) => {
-    const audio = await decodeAudioFile(await readAudioFile(file), ANALYSIS_SAMPLE_RATE)
+    const audio = await decodePickedFile(file, ANALYSIS_SAMPLE_RATE)
     const peaks = await measureWaveformPeaks(audio, PEAK_COUNT)
     if (signal.aborted) return audio.dispose()
     const durationSeconds = audio.frameCount / ANALYSIS_SAMPLE_RATE

@@ -8,7 +8,7 @@ import { UserError } from '@tonekiln/rig/user-error'
 import { z } from 'zod'
 import { getServices } from '@/services/services'
 import type { PickedFile } from '@/services/storage/storage-services'
-import { decodeAudioFile, readAudioFile } from '../audio-files'
+import { decodePickedFile } from '../audio-files'
 import { getSetting, saveSetting } from '../settings'
 import { runAnalysisTask } from './analysis-task'
 import { recordInput } from './record-input'
@@ -49,7 +49,7 @@ export function recordOwnRiff(): Promise<void> {
 
 export function importOwnRiff(file: PickedFile): Promise<void> {
   return runAnalysisTask('Reading the riff', async ({ signal }) => {
-    const audio = await decodeAudioFile(await readAudioFile(file), ANALYSIS_SAMPLE_RATE)
+    const audio = await decodePickedFile(file, ANALYSIS_SAMPLE_RATE)
     try {
       const channels = await audio.readFrames(0, MAX_CLIP_SECONDS * ANALYSIS_SAMPLE_RATE)
       await saveOwnRiff(file.name, { channels, sampleRate: ANALYSIS_SAMPLE_RATE }, signal)

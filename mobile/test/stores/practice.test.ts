@@ -80,7 +80,8 @@ test('a loop that cannot be saved plays on, says so, and is saved on a retry', a
 })
 
 test('a loop keeps its duration at another sample rate, and its file stays as recorded', async () => {
-  async function decodeAudio(bytes) {
+  async function decodeAudio(file) {
+    const bytes = await file.read(0, file.size)
     const repeatFrames = (samples) =>
       Float32Array.from({ length: samples.length * 2 }, (_, frame) => samples[frame >> 1])
     return { ...createFrameSource(decodeWav(bytes).channels.map(repeatFrames)), dispose() {} }

@@ -21,8 +21,8 @@ export async function startTestAudio(
   const storage = await startTestStorage({
     audioDevices: hardware.service,
     audioDecoder: {
-      decodeAudio: async (bytes) => ({
-        ...createFrameSource(decodeWav(bytes).channels),
+      decodeAudio: async (file) => ({
+        ...createFrameSource(decodeWav(await file.read(0, file.size)).channels),
         dispose: vi.fn(),
       }),
     },

@@ -1,3 +1,4 @@
+import { readChunks, type ByteSource } from '@tonekiln/rig/archive/byte-source'
 import { UserError } from '@tonekiln/rig/user-error'
 import { File, type Directory } from 'expo-file-system'
 import { Platform } from 'react-native'
@@ -20,10 +21,10 @@ const OGG_SIGNATURE = 'OggS'
 
 export function createPhoneDecoder(): AudioDecoder {
   return {
-    async decodeAudio(fileBytes, options) {
+    async decodeAudio(source, options) {
       const directory = createScratchDirectory()
       try {
-        const files = await decodeToFiles(fileBytes, directory, options.maxDurationSeconds)
+        const files = await decodeToFiles(source, directory, options.maxDurationSeconds)
         return await openDecodedAudio(engineModule, files, options)
       } catch (error) {
         removeDirectory(directory)
@@ -34,14 +35,15 @@ export function createPhoneDecoder(): AudioDecoder {
 }
 
 async function decodeToFiles(
-  fileBytes: Uint8Array,
+  source: ByteSource,
   directory: Directory,
   maxSeconds: number
 ): Promise<ChannelFiles> {
   const encodedFile = new File(directory, 'encoded')
-  await explainFailure(writeChunks(encodedFile, [fileBytes]), FAILURE_MESSAGE)
+  await explainFailure(writeChunks(encodedFile, readChunks(source)), FAILURE_MESSAGE)
+  const failureMessage = await describeDecodingFailure(source)
   const decoding = audioModule.decodeFile(encodedFile.uri, directory.uri, maxSeconds)
-  const sampleRate = await explainFailure(decoding, describeDecodingFailure(fileBytes))
+  const sampleRate = await explainFailure(decoding, failureMessage)
   encodedFile.delete()
   const channels = ['0', '1']
     .map((name) => new File(directory, name))
@@ -51,7 +53,7 @@ async function decodeToFiles(
   return { channels, sampleRate, remove: () => removeDirectory(directory) }
 }
 
-function describeDecodingFailure(fileBytes: Uint8Array): string {
-  const signature = String.fromCharCode(...fileBytes.subarray(0, OGG_SIGNATURE.length))
+async function describeDecodingFailure(source: ByteSource): Promise<string> {
+  const signature = String.fromCharCode(...(await source.read(0, OGG_SIGNATURE.length)))
   return Platform.OS === 'ios' && signature === OGG_SIGNATURE ? OGG_MESSAGE : FAILURE_MESSAGE
 }

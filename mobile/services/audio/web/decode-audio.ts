@@ -1,13 +1,14 @@
 import { createFrameSource } from '@tonekiln/engine/streaming/paged-audio'
+import type { ByteSource } from '@tonekiln/rig/archive/byte-source'
 import { UserError } from '@tonekiln/rig/user-error'
 import { checkDuration, type DecodedAudio, type DecodeOptions } from '../audio-decoder'
 
 export async function decodeAudio(
-  fileBytes: Uint8Array,
+  file: ByteSource,
   { sampleRate, maxDurationSeconds }: DecodeOptions
 ): Promise<DecodedAudio> {
   // A copy, because `decodeAudioData` detaches its argument.
-  const { buffer } = new Uint8Array(fileBytes)
+  const { buffer } = new Uint8Array(await file.read(0, file.size))
   // An hour of audio decodes to over a gigabyte, so the header is checked first.
   checkDuration(await readHeaderDuration(new Blob([buffer])), maxDurationSeconds)
   const audio = await new OfflineAudioContext(1, 1, sampleRate)
