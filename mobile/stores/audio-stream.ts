@@ -56,6 +56,10 @@ export function startAudio(): Promise<void> {
   return refreshWithPermission({ mayPrompt: isDeviceInput() })
 }
 
+/**
+ * The app plays until its process ends. Tests start it many times in one process, and only this
+ * module can release the stream and the subscriptions that `startAudio` holds.
+ */
 export function stopAudio(): Promise<void> {
   unsubscribeFromChanges?.()
   unsubscribeFromChanges = undefined

@@ -10,7 +10,8 @@ export async function yieldThreadIfDue(): Promise<void> {
   if (performance.now() - lastYieldTime < MAX_BLOCKING_MS) return
   await new Promise((resolve) => {
     // A busy thread is never idle, and Android pauses timers in the background.
-    requestIdleCallback(resolve)
+    // WebKit has no idle callbacks.
+    if ('requestIdleCallback' in globalThis) requestIdleCallback(resolve)
     setTimeout(resolve)
   })
   lastYieldTime = performance.now()

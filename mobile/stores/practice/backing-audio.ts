@@ -9,6 +9,7 @@ import { openMedia } from '@/db/media'
 import { describeError } from '@/lib/run-action'
 import { createTaskQueue } from '@/lib/task-queue'
 import type { DecodedAudio } from '@/services/audio/audio-decoder'
+import { yieldThreadIfDue } from '@/services/storage/yield-thread'
 import { openAudioFile } from '../audio-files'
 
 export interface AudioRequest {
@@ -26,7 +27,6 @@ interface BackingAudioState {
 }
 
 const PEAKS_PER_SECOND = 100
-const MAX_BLOCKING_MS = 12
 
 /** The decoded audio of one track at a time. */
 export const useBackingAudio = create<BackingAudioState>(() => ({}))
@@ -111,13 +111,9 @@ async function loadAudio(request: AudioRequest): Promise<void> {
   const audio = await (takeOffer(request) ?? enqueueDecoding(() => decodeMedia(request)))
   if (!isCurrent(request)) return audio.dispose()
   useBackingAudio.setState({ audio })
-  let lastPauseTime = performance.now()
   const binCount = Math.ceil((audio.frameCount / request.sampleRate) * PEAKS_PER_SECOND)
   const peaks = await measureWaveformPeaks(audio, binCount, async () => {
-    if (performance.now() - lastPauseTime > MAX_BLOCKING_MS) {
-      await new Promise((resolve) => setTimeout(resolve))
-      lastPauseTime = performance.now()
-    }
+    await yieldThreadIfDue()
     if (!isCurrent(request)) throw new JobCancelledError()
   })
   if (isCurrent(request)) useBackingAudio.setState({ peaks })
