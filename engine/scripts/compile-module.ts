@@ -34,7 +34,7 @@ export async function buildModule(variant: ModuleVariant): Promise<Uint8Array> {
   const modulePath = join(BUILD_DIRECTORY, getModuleFileName(variant))
   const hashPath = `${modulePath}.sha256`
   const compilerManifest = createRequire(import.meta.url).resolve('assemblyscript/package.json')
-  const sourceHash = hashSources(['dsp', 'protocol'], [compilerManifest, import.meta.filename])
+  const sourceHash = hashSources(['dsp', 'protocol', 'scripts'], [compilerManifest])
   if (!existsSync(modulePath) || !hasContents(hashPath, sourceHash)) {
     writeIfChanged(modulePath, await compileModule(variant))
     writeIfChanged(hashPath, sourceHash)
@@ -53,11 +53,12 @@ async function compileModule(variant: ModuleVariant): Promise<Uint8Array> {
     },
   })
   if (error || !binary) throw new Error(`The ${variant} module did not compile: ${error?.message}`)
-  return variant === 'checked' ? binary : inlineLeafFunctions(binary)
+  return variant === 'checked' ? binary : transformModule(binary, variant)
 }
 
-async function inlineLeafFunctions(binary: Uint8Array): Promise<Uint8Array> {
+async function transformModule(binary: Uint8Array, variant: ModuleVariant): Promise<Uint8Array> {
   const { default: binaryen } = await import('assemblyscript/binaryen')
+  const { addPrecompileExport } = await import('./add-precompile-export')
   const { Features } = binaryen
   const module = binaryen.readBinary(binary)
   module.setFeatures(
@@ -72,7 +73,9 @@ async function inlineLeafFunctions(binary: Uint8Array): Promise<Uint8Array> {
   binaryen.setFlexibleInlineMaxSize(MAX_INLINED_FUNCTION_SIZE)
   binaryen.setAllowInliningFunctionsWithLoops(false)
   module.runPasses(['inlining-optimizing'])
-  const inlined = module.emitBinary()
+  // Chromium plays this variant. Native builds translate the other one ahead of time.
+  if (variant === 'relaxed-simd') addPrecompileExport(module)
+  const transformed = module.emitBinary()
   module.dispose()
-  return inlined
+  return transformed
 }

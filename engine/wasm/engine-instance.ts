@@ -22,12 +22,14 @@ interface EngineExports {
   ): number
   recordProcessTime(milliseconds: number): void
   takeEvents(): number
+  /** Added by `scripts/add-precompile-export.ts`. */
+  precompile?(): void
 }
 
 export interface EngineInstanceOptions {
   sampleRate: number
   arenaBytes?: number
-  /** A real-time instance touches its arena up front, starts muted and refuses tasks. */
+  /** A real-time instance touches its arena and compiles up front, starts muted and refuses tasks. */
   isRealTime: boolean
 }
 
@@ -46,6 +48,7 @@ export class EngineInstance {
     if (!exports.initialize(sampleRate, arenaBytes, isRealTime)) {
       throw new Error(`The engine refused sampleRate ${sampleRate} with arenaBytes ${arenaBytes}`)
     }
+    if (isRealTime) exports.precompile?.()
     const { buffer } = exports.memory
     const createViews = (getPointer: (channel: number) => number) =>
       Array.from(
