@@ -35,8 +35,17 @@ export function createEventPoster(port: MessagePort, eventBytes: Uint8Array) {
   }
 }
 
-/** `message` comes from the function of `createEventPoster`. */
-export function readEventPacket(message: ArrayBuffer): Uint8Array {
+/**
+ * Hands `buffer` to the other thread to free. Buffers that are left on the audio thread cause a
+ * major garbage collection there for every 16 MB.
+ */
+export function discardBuffer(port: MessagePort, buffer: ArrayBufferLike): void {
+  port.postMessage(null, [buffer])
+}
+
+/** `message` comes from the function of `createEventPoster`, or is the null of `discardBuffer`. */
+export function readEventPacket(message: ArrayBuffer | null): Uint8Array {
+  if (!message) return new Uint8Array()
   const [byteLength] = new Uint32Array(message, 0, 1)
   return new Uint8Array(message, HEADER_BYTES, byteLength)
 }

@@ -2,7 +2,7 @@ import { GraphCommand } from '../protocol/graph'
 import { PLUGIN_CHANNEL_COUNT, PLUGIN_SLOT_COUNT } from '../protocol/hosting'
 import { FIRST_AUXILIARY_CHANNEL } from '../protocol/limits'
 import { EngineInstance } from '../wasm/engine-instance'
-import { createEventPoster } from './event-port'
+import { createEventPoster, discardBuffer } from './event-port'
 import { ProcessTimer } from './process-timer'
 import {
   FIRST_PLUGIN_BUS,
@@ -68,6 +68,7 @@ class EngineProcessor extends AudioWorkletProcessor {
     } catch (error) {
       this.commandError = error
     }
+    discardBuffer(this.port, packet.buffer)
   }
 }
 

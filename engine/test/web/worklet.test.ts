@@ -2,7 +2,9 @@ import { createPreset } from '@tonekiln/rig/model/defaults'
 import { afterEach, beforeAll, expect, test, vi } from 'vitest'
 import { loadEngineModule } from '../../node/offline-transport'
 import { MAX_PACKET_BYTES } from '../../protocol/limits'
+import { RuntimeCommand } from '../../protocol/runtime'
 import { EngineClient } from '../../src/client/engine-client'
+import { encodeCommand } from '../../src/packets'
 import { readEventPacket } from '../../web/event-port'
 import { createRoutedPreset } from '../support/presets'
 
@@ -37,7 +39,8 @@ async function startProcessor(preset = createPreset()) {
     sampleRate: 48_000,
     sendCommands: (data) => processor.port.onmessage({ data }),
     subscribeToEvents(listener) {
-      processor.port.postMessage = (message) => listener(readEventPacket(structuredClone(message)))
+      processor.port.postMessage = (message, transfer) =>
+        listener(readEventPacket(structuredClone(message, { transfer })))
       return vi.fn()
     },
   })
@@ -74,6 +77,13 @@ test('the meters report a millisecond a quantum as a share of real time', async 
   client.on('meters', (reading) => (dspLoad = reading.dspLoad))
   for (let count = 0; count < 60; count++) processLevels(processor, [])
   expect(dspLoad).toBeCloseTo(48 / QUANTUM_FRAMES, 1)
+})
+
+test('the processor gives up the buffer of a packet that it has applied', async () => {
+  const { processor } = await startProcessor()
+  const packet = encodeCommand(RuntimeCommand.ReleaseResources, 1, 1)
+  processor.port.onmessage({ data: packet })
+  expect(packet.buffer.byteLength).toBe(0)
 })
 
 test('a failure while applying commands stops the processor', async () => {

@@ -54,7 +54,8 @@ function createNodeTransport({ context, port }: AudioWorkletNode): EngineTranspo
     sampleRate: context.sampleRate,
     sendCommands: (packet) => port.postMessage(packet, [packet.buffer]),
     subscribeToEvents(listener) {
-      const handleMessage = ({ data }: MessageEvent<ArrayBuffer>) => listener(readEventPacket(data))
+      const handleMessage = ({ data }: MessageEvent<ArrayBuffer | null>) =>
+        listener(readEventPacket(data))
       port.addEventListener('message', handleMessage)
       port.start()
       return () => port.removeEventListener('message', handleMessage)
