@@ -36,7 +36,7 @@ function defineSuite(name: string, pattern: string, excluded: string[], options 
   }
 }
 
-/** Repeats tests on the module that Chromium plays. Node 20 runs it only with a flag. */
+/** Repeats tests on the module that Chromium plays. */
 function defineRelaxedSimdSuite(name: string, patterns: string[]) {
   return {
     extends: true as const,
@@ -44,7 +44,6 @@ function defineRelaxedSimdSuite(name: string, patterns: string[]) {
       name: `${name}-relaxed-simd`,
       include: patterns,
       env: { ENGINE_VARIANT: 'relaxed-simd' },
-      execArgv: process.version.startsWith('v20.') ? ['--experimental-wasm-relaxed-simd'] : [],
     },
   }
 }
