@@ -28,6 +28,20 @@ export interface EqProblem {
 
 type EqField = 'gain' | 'frequency' | 'q'
 
+interface FitState {
+  bands: EqBand[]
+  cost: number
+  damping: number
+}
+
+/** One field of one band. `descent` is positive if raising the field lowers the cost. */
+interface Variable {
+  bandIndex: number
+  field: EqField
+  gradient: number[]
+  descent: number
+}
+
 const FREQUENCY_RANGE: FrequencyRange = [40, 14_000]
 const MIN_Q = 0.4
 /** A narrower band would ring, and would fit single notes rather than the tone. */
@@ -43,8 +57,11 @@ const BAND_WEIGHTS = BAND_FREQUENCIES.map((_, band) =>
 const DERIVATIVE_STEP = 0.001
 /** A step of 1 moves a gain by 1 dB, and a frequency or a Q by this much. */
 const OCTAVES_PER_STEP = 0.15
+const INITIAL_DAMPING = 0.3
+const MAX_DAMPING = 1000
+const DAMPING_FACTOR = 3
 /** An iteration that lowers the cost by a smaller fraction is the last. */
-const MIN_IMPROVEMENT = 0.003
+const MIN_IMPROVEMENT = 0.001
 
 /** The weighted level that each band still lacks after `bands`. */
 export function computeBandErrorsDb(bands: EqBand[], problem: EqProblem): number[] {
@@ -64,41 +81,55 @@ export function applyEq(bands: EqBand[], fineSpectrumDb: number[]): number[] {
 
 /** Levenberg-Marquardt over the gain, frequency and Q of all of `initialBands`. */
 export function refineEq(initialBands: EqBand[], problem: EqProblem, maxIterationCount: number) {
-  let bands = initialBands.map(constrainBand)
-  let cost = computeEqCost(bands, problem)
-  let damping = 0.3
+  const bands = initialBands.map(constrainBand)
+  let state = { bands, cost: computeEqCost(bands, problem), damping: INITIAL_DAMPING }
   for (let iteration = 0; iteration < maxIterationCount; iteration++) {
-    const trialBands = takeStep(bands, problem, damping)
-    const trialCost = computeEqCost(trialBands, problem)
-    const improvement = 1 - trialCost / cost
-    damping *= trialCost < cost ? 0.4 : 4
-    if (trialCost >= cost) continue
-    bands = trialBands
-    cost = trialCost
-    if (improvement < MIN_IMPROVEMENT) break
+    const previousCost = state.cost
+    state = findImprovement(state, problem) ?? state
+    if (state.cost >= previousCost * (1 - MIN_IMPROVEMENT)) break
   }
-  return bands
+  return state.bands
+}
+
+/** Raises the damping until a step lowers the cost. */
+function findImprovement(state: FitState, problem: EqProblem): FitState | undefined {
+  const variables = listVariables(state.bands, problem)
+  for (let damping = state.damping; damping < MAX_DAMPING; damping *= DAMPING_FACTOR) {
+    const bands = takeStep(state.bands, variables, damping)
+    const cost = computeEqCost(bands, problem)
+    if (cost < state.cost) return { bands, cost, damping: damping / DAMPING_FACTOR }
+  }
+  return undefined
 }
 
 function computeResiduals(bands: EqBand[], problem: EqProblem): number[] {
   return [...computeBandErrorsDb(bands, problem), ...bands.map(({ gain }) => -gain * GAIN_PENALTY)]
 }
 
-function takeStep(bands: EqBand[], problem: EqProblem, damping: number): EqBand[] {
+function listVariables(bands: EqBand[], problem: EqProblem): Variable[] {
   const residuals = computeResiduals(bands, problem)
-  const centroids = computeCentroidFrequencies(applyEq(bands, problem.inputDb))
+  const shares = computePowerShares(applyEq(bands, problem.inputDb))
   const variables = bands.flatMap((band, bandIndex) =>
-    listFields(band).map((field) => ({ bandIndex, field }))
+    listFields(band).map((field) => {
+      const gradient = [
+        ...computeGradient(band, field, shares),
+        ...bands.map((_, index) => (index === bandIndex && field === 'gain' ? GAIN_PENALTY : 0)),
+      ]
+      return { bandIndex, field, gradient, descent: computeDotProduct(gradient, residuals) }
+    })
   )
-  const gradients = variables.map(({ bandIndex, field }) => [
-    ...computeGradient(bands[bandIndex], field, centroids),
-    ...bands.map((_, index) => (index === bandIndex && field === 'gain' ? GAIN_PENALTY : 0)),
-  ])
+  return variables.filter(({ bandIndex, field, descent }) =>
+    canMove(bands[bandIndex], field, descent)
+  )
+}
+
+function takeStep(bands: EqBand[], variables: Variable[], damping: number): EqBand[] {
+  const gradients = variables.map(({ gradient }) => gradient)
   const steps = solveLinearSystem(
     gradients.map((row) =>
       gradients.map((column) => computeDotProduct(row, column) + (row === column ? damping : 0))
     ),
-    gradients.map((gradient) => computeDotProduct(gradient, residuals))
+    variables.map(({ descent }) => descent)
   )
   const movedBands = [...bands]
   for (const [index, { bandIndex, field }] of variables.entries()) {
@@ -107,20 +138,30 @@ function takeStep(bands: EqBand[], problem: EqProblem, damping: number): EqBand[
   return movedBands.map(constrainBand)
 }
 
-function computeCentroidFrequencies(fineSpectrumDb: number[]): number[] {
-  const frequencies = groupSubBands(SUB_BAND_FREQUENCIES)
-  return groupSubBands(fineSpectrumDb.map(convertDecibelsToPower)).map(
-    (powers, band) => computeDotProduct(powers, frequencies[band]) / computeSum(powers)
+/**
+ * A field at its limit is left out of the step. Otherwise the other fields would move as if it
+ * went past the limit, and the step would be rejected.
+ */
+function canMove(band: EqBand, field: EqField, direction: number): boolean {
+  const moved = moveBand(band, field, Math.sign(direction) * DERIVATIVE_STEP)
+  return constrainBand(moved)[field] !== band[field]
+}
+
+/** For each band, the fraction of its power that each of its sub-bands holds. */
+function computePowerShares(fineSpectrumDb: number[]): number[][] {
+  return groupSubBands(fineSpectrumDb.map(convertDecibelsToPower)).map((powers) =>
+    powers.map((power) => power / computeSum(powers))
   )
 }
 
-function computeGradient(band: EqBand, field: EqField, frequencies: number[]): number[] {
+function computeGradient(band: EqBand, field: EqField, shares: number[][]): number[] {
   const moved = moveBand(band, field, DERIVATIVE_STEP)
+  const slopes = SUB_BAND_FREQUENCIES.map(
+    (hertz) =>
+      (computeBandResponseDb(moved, hertz) - computeBandResponseDb(band, hertz)) / DERIVATIVE_STEP
+  )
   return weighBands(
-    frequencies.map(
-      (hertz) =>
-        (computeBandResponseDb(moved, hertz) - computeBandResponseDb(band, hertz)) / DERIVATIVE_STEP
-    )
+    groupSubBands(slopes).map((bandSlopes, index) => computeDotProduct(bandSlopes, shares[index]))
   )
 }
 

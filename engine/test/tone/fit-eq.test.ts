@@ -12,7 +12,7 @@ import {
 } from '../../src/analysis/bands'
 import { encodeWav } from '../../src/audio-file/encode-wav'
 import { measureImpulseResponse } from '../../src/tone-match/cabinets'
-import { fitEq } from '../../src/tone-match/fit-eq'
+import { fitEq, fitEqPair } from '../../src/tone-match/fit-eq'
 import { planSpectrumDb } from '../../src/tone-match/plan-spectrum'
 import { applyEq } from '../../src/tone-match/refine-eq'
 import { createChainPreset, createTestBlock } from '../support/presets'
@@ -44,6 +44,12 @@ describe('fitting', () => {
       expect(errorDb).toBeLessThanOrEqual(computeSpectrumErrorDb(FLAT_DB, targetDb))
     })
     fc.assert(property, { numRuns: 5 })
+  })
+
+  test('two EQs follow a ripple that drives their gains and Qs to the limits', () => {
+    const targetDb = FLAT_DB.map((_, band) => 12 * Math.sin((band * Math.PI) / 2))
+    const bands = fitEqPair(fitToTarget(targetDb), { inputDb: FLAT_INPUT_DB, targetDb }).flat()
+    expect(computeSpectrumErrorDb(predictSpectrumDb(bands), targetDb)).toBeLessThan(0.5)
   })
 
   test('a low cut is fitted with one low cut', () => {
