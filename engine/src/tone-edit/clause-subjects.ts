@@ -1,4 +1,4 @@
-import { isTrait, TRAITS, type Quality } from './qualities'
+import { isModulation, isTrait, type Quality } from './qualities'
 import { isRole, type Token } from './tokens'
 import type { Subject } from './vocabulary/terms'
 
@@ -73,9 +73,7 @@ function mergeSubjects(subjects: Subject[]): Subject[] {
 /** A note value means the delay, unless it stands beside a modulation: "eighth-note tremolo". */
 function moveSyncToModulation(subjects: Subject[]): Subject[] {
   const sync = subjects.find(({ values }) => values?.sync)?.values?.sync
-  const modulation = subjects.find(
-    ({ quality }) => isTrait(quality) && TRAITS[quality].measure === 'movement'
-  )
+  const modulation = subjects.find(({ quality }) => isModulation(quality))
   if (!sync || !modulation) return subjects
   // A rotary speaker cannot follow the tempo.
   return modulation.quality === 'rotary'

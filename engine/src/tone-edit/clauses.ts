@@ -1,4 +1,5 @@
-import { sharePredicates, shareSubjects } from './coordination'
+import { shareComplaint, sharePredicates, shareSubjects } from './coordination'
+import { isInflected, rewriteReport } from './reports'
 import {
   COMPLAINT_ROLES,
   DIRECTION_ROLES,
@@ -37,17 +38,22 @@ export function splitClauses(tokens: Token[]): Token[][] {
   const groups = splitTokens(tokens, isBoundary).flatMap((group) =>
     splitTokens(group, startsClause)
   )
-  const clauses = joinFragments(groups).filter((clause, index) => !isAside(clause, index))
-  return shareSubjects(sharePredicates(clauses))
+  const clauses = joinFragments(groups).filter(
+    (clause, index, all) =>
+      !isAside(clause, index) && !(index < all.length - 1 && isOccasion(clause))
+  )
+  return shareSubjects(shareComplaint(sharePredicates(clauses))).map(rewriteReport)
 }
 
 /** Finds the second clause in "more bass less treble" and "less bass for a tighter sound". */
 function startsClause(token: Token, current: Token[], following: Token[]): boolean {
+  if (startsNextSetting(token, current)) return true
+  if (qualifiesReport(token, current, following)) return false
   const isComplete = current.some(isTopic) && hasRole(current, ...PREDICATE_ROLES, 'description')
   if (!isComplete || !following.some(isTopic))
     return startsParticleClause(token, current, following)
   if (isRole(token, 'purpose', 'condition')) return true
-  if (hasPhrase([token], 'for', 'to'))
+  if (hasPhrase([token], 'for', 'to', 'into'))
     return hasRole(following, 'description') || hasRole(current, 'replace')
   // In "the long reverb is too loud", the predicate is still to come.
   if (isRole(current.at(-1), 'statement', 'size')) return false
@@ -58,6 +64,22 @@ function startsClause(token: Token, current: Token[], following: Token[]): boole
   if (hasPhrase([token], 'its', 'im', 'theres')) return true
   if (isRole(opening, ...OPENING_ROLES)) return !['off', 'back'].includes(opening?.phrase ?? '')
   return startsParticleClause(token, current, following)
+}
+
+/** Finds the second clause in "bass 5 treble 7". */
+function startsNextSetting(token: Token, current: Token[]): boolean {
+  const last = current.at(-1)
+  const followsPosition = last?.role === 'quantity' && last.unit === 'none'
+  return token.role === 'subject' && followsPosition && hasRole(current, 'subject')
+}
+
+/** "The bass is up too high" and "the drive adds too much bass" are one complaint each. */
+function qualifiesReport(token: Token, current: Token[], following: Token[]): boolean {
+  const verb = current.at(-1)
+  if (token.role !== 'excess' || !verb || !isRole(verb, ...DIRECTION_ROLES)) return false
+  return (
+    isInflected(verb) || (!hasRole(following, 'subject') && hasRole(current, 'statement', 'adjust'))
+  )
 }
 
 /** Finds the second clause in "bass up treble down". */
@@ -103,4 +125,14 @@ function isAside(clause: Token[], index: number): boolean {
   return (
     index > 0 && isPurpose && !hasRole(clause, 'wish', ...DIRECTION_ROLES) && !hasEffect(clause)
   )
+}
+
+/** "We play in a church" and "for a quiet ballad" introduce the request that follows them. */
+function isOccasion(clause: Token[]): boolean {
+  const opening = clause.find(
+    (token) => !isBoundary(token) && !isRole(token, 'filler', 'statement')
+  )
+  const namesOccasion =
+    opening?.phrase === 'play' || (opening?.phrase === 'for' && hasRole(clause, 'context'))
+  return namesOccasion && !hasRole(clause, 'wish', ...PREDICATE_ROLES) && !hasFault(clause)
 }

@@ -2,6 +2,7 @@ import {
   COMPLAINT_ROLES,
   findValue,
   hasEffect,
+  hasFault,
   hasForm,
   hasRole,
   isBoundary,
@@ -11,6 +12,7 @@ import {
   type Role,
   type Token,
 } from './tokens'
+import { listMoves } from './vocabulary/terms'
 
 const AMOUNT_ROLES: Role[] = ['size', 'indefinite']
 const NEUTRAL_ROLES: Role[] = ['filler', 'definite', 'preposition', 'context', 'quantity']
@@ -39,7 +41,12 @@ export function sharePredicates(clauses: Token[][]): Token[][] {
 
 function takesNextPredicate(clause: Token[], next: Token[]): boolean {
   const nextOpening = next.find((token) => !isBoundary(token) && token.role !== 'definite')
-  return isRole(nextOpening, 'subject') && hasOnlyRoles(clause, 'subject', 'wish', 'adjust')
+  const hasPosition = findValue(clause, 'none') !== undefined
+  return (
+    !hasPosition &&
+    isRole(nextOpening, 'subject') &&
+    hasOnlyRoles(clause, 'subject', 'wish', 'adjust')
+  )
 }
 
 function takesPreviousPredicate(clause: Token[], previous: Token[]): boolean {
@@ -50,7 +57,8 @@ function takesPreviousPredicate(clause: Token[], previous: Token[]): boolean {
     hasRole(opening, ...AMOUNT_ROLES)
   )
     return false
-  if (hasForm(clause, 'comparative', 'verb')) return false
+  if (hasForm(clause, 'comparative', 'verb') || findValue(clause, 'none') !== undefined)
+    return false
   if (selectTokens(clause, 'quantity').some(({ isSigned }) => isSigned)) return false
   return hasForm(clause, 'adjective') === hasForm(previous, 'adjective')
 }
@@ -64,6 +72,28 @@ function listPredicate(source: Token[], target: Token[]): Token[] {
       return token.unit === 'decibels' && findValue(target, 'decibels') === undefined
     return !isTopic(token)
   })
+}
+
+/** In "dark and muddy", the adjective describes the fault beside it, and so is a complaint too. */
+export function shareComplaint(clauses: Token[][]): Token[][] {
+  return clauses.map((clause, index) => {
+    const neighbors = [clauses[index - 1], clauses[index + 1]]
+    return neighbors.some((neighbor) => neighbor && describesFault(clause, neighbor))
+      ? [{ role: 'statement', text: 'is', phrase: 'is' }, ...clause]
+      : clause
+  })
+}
+
+function describesFault(clause: Token[], other: Token[]): boolean {
+  const isBareAdjective = (tokens: Token[]) =>
+    hasForm(tokens, 'adjective') && hasOnlyRoles(tokens, 'description', 'size')
+  if (!isBareAdjective(clause) || !isBareAdjective(other) || !hasFault(other)) return false
+  const [[adjective], [fault]] = [clause, other].map((tokens) =>
+    selectTokens(tokens, 'description')
+  )
+  return listMoves(adjective.moves)
+    .slice(0, 1)
+    .some(([quality, weight]) => weight * (fault.moves[quality] ?? 0) > 0)
 }
 
 /** "Add a delay and make it long" and "I love the reverb but it's too loud" describe the effect. */

@@ -1,5 +1,5 @@
 import { EFFECT_PARTS } from './clause-subjects'
-import { isZone, ZONES, type Quality, type Zone } from './qualities'
+import { isEffect, isModulation, isZone, ZONES, type Quality, type Zone } from './qualities'
 import {
   listMoves,
   type Aspect,
@@ -52,12 +52,22 @@ export function applyToSubject(
   if (aspect) return applyAspect(aspect, quality)
   const tightMoves = phrase.startsWith('tight') ? TIGHT_MOVES[quality] : undefined
   if (tightMoves) return tightMoves
+  const looseMoves = phrase.startsWith('loose') ? TIGHT_MOVES[quality] : undefined
+  if (looseMoves) return scaleMoves(looseMoves, -1)
   const [[mainQuality, weight]] = listMoves(moves)
   const part = EFFECT_PARTS[quality]?.[mainQuality]
   return part ? { [part]: weight } : moves
 }
 
 function applyAspect([name, direction]: Aspect, subject: Quality): Moves {
+  // "A faster gate" must not speed up the chorus.
+  if (
+    name === 'speed' &&
+    !ASPECT_MOVES.speed[subject] &&
+    isEffect(subject) &&
+    !isModulation(subject)
+  )
+    return {}
   const moves = ASPECT_MOVES[name][subject] ?? { [name === 'speed' ? 'speed' : subject]: 1 }
   return scaleMoves(moves, direction)
 }

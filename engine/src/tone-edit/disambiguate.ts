@@ -1,3 +1,4 @@
+import { readGoal, readOrigin, readReplacement } from './goals'
 import { isZone } from './qualities'
 import {
   hasEffect,
@@ -7,6 +8,7 @@ import {
   hasRole,
   isBoundary,
   isRole,
+  isTopic,
   selectTokens,
   splitTokens,
   type Token,
@@ -14,18 +16,28 @@ import {
 import { LIGHT_ADJECTIVES, SMALL_AMOUNT } from './vocabulary/grammar'
 
 /** Gives another reading of `token` where the words `before` and `after` it call for one. */
-type Rule = (token: Token, before: Token[], after: Token[]) => Token | undefined
+type Rule = (token: Token, before: Token[], after: Token[]) => Token | Token[] | undefined
 
 const MIN_UNITLESS_HERTZ = 40
+const SOUND_NOUNS = ['tone', 'sound', 'channel', 'patch', 'preset', 'setting']
 
 const RULES: Rule[] = [
   readMisspelledToo,
+  readGoal,
+  readOrigin,
+  readReplacement,
   readTrailingParticle,
   readDenial,
   readUnitlessFrequency,
   readZoneName,
+  readLowerAsVerb,
+  readToneKnob,
+  readBuildup,
+  readCompressorAttack,
   readStill,
   readAbsence,
+  readMonoSystem,
+  readSoundName,
   readNounAsVerb,
   readAdjective,
 ]
@@ -35,7 +47,7 @@ export function disambiguateTokens(tokens: Token[]): Token[] {
 }
 
 function applyRule(tokens: Token[], rule: Rule): Token[] {
-  return tokens.map(
+  return tokens.flatMap(
     (token, index) => rule(token, tokens.slice(0, index), tokens.slice(index + 1)) ?? token
   )
 }
@@ -43,7 +55,10 @@ function applyRule(tokens: Token[], rule: Rule): Token[] {
 /** "To bright", but not "set it to clean" or "to thin it out". */
 function readMisspelledToo(token: Token, before: Token[], after: Token[]): Token | undefined {
   if (token.phrase !== 'to' || !hasForm(after.slice(0, 1), 'adjective')) return undefined
-  const isPreposition = hasRole(before, 'wish', 'adjust', 'change', 'raise', 'lower', 'description')
+  const isPreposition =
+    hasRole(before, 'wish', 'adjust', 'change', 'raise', 'lower', 'description') ||
+    hasPhrase(before, 'from') ||
+    (isRole(before.at(-1), 'unknown', 'up', 'down') && !hasRole(before, 'statement'))
   return isPreposition || isObject(after[1]) ? undefined : { ...token, role: 'excess' }
 }
 
@@ -65,7 +80,10 @@ function readDenial(token: Token, before: Token[]): Token | undefined {
 function readUnitlessFrequency(token: Token, before: Token[], after: Token[]): Token | undefined {
   if (token.role !== 'quantity' || token.unit !== 'none') return undefined
   const subjects = selectTokens([...before, ...after], 'subject')
-  const isKnobPosition = subjects.some(({ quality }) => !isZone(quality) || token.value <= 100)
+  const isKnobPosition =
+    !isRole(before.at(-1), 'below', 'above') &&
+    (hasRole(before, 'parameter') ||
+      subjects.some(({ quality }) => !isZone(quality) || token.value <= 100))
   return token.value < MIN_UNITLESS_HERTZ || isKnobPosition
     ? undefined
     : { ...token, unit: 'hertz' }
@@ -85,6 +103,52 @@ function readZoneName(token: Token, before: Token[], after: Token[]): Token | un
     : undefined
 }
 
+/** On its own, "lower mids" asks for fewer mids, and not for more of the low mids. */
+function readLowerAsVerb(token: Token, before: Token[], after: Token[]): Token[] | undefined {
+  if (!hasPhrase([token], 'lower mids', 'higher mids')) return undefined
+  if (
+    ![...before, ...after].every((other) =>
+      isRole(other, 'separator', 'filler', 'size', 'indefinite')
+    )
+  )
+    return undefined
+  const [verb, noun] = token.phrase.split(' ')
+  return [
+    { role: verb === 'lower' ? 'lower' : 'raise', text: verb, phrase: verb },
+    { role: 'subject', quality: 'mids', text: noun, phrase: noun },
+  ]
+}
+
+/** "Roll the tone up" means the knob, unlike "tone down the gain" and "fatten the tone up". */
+function readToneKnob(token: Token, before: Token[], after: Token[]): Token | undefined {
+  const others = [...before, ...after]
+  if (token.phrase !== 'tone' || before.at(-1)?.phrase !== 'the' || others.some(isTopic))
+    return undefined
+  const isTurned = hasRole(others, 'up', 'down') || hasPhrase(others, 'roll', 'back')
+  return isTurned ? { ...token, role: 'subject', quality: 'highs' } : undefined
+}
+
+/** "Low end build-up" names an excess, whereas "build up the low end" asks for more. */
+function readBuildup(token: Token, before: Token[]): Token | undefined {
+  return token.text === 'build up' && hasRole(before, 'subject')
+    ? {
+        ...token,
+        role: 'description',
+        moves: {},
+        form: 'noun',
+        isFault: true,
+        aspect: ['level', 1],
+      }
+    : undefined
+}
+
+/** A compressor's attack is a knob, and not the sound of the pick. */
+function readCompressorAttack(token: Token, before: Token[], after: Token[]): Token | undefined {
+  const isKnob = token.phrase === 'attack' && hasPhrase([...before, ...after], 'compressor', 'comp')
+  const isHarmed = hasRole(before, 'excess', 'remove', 'lower') && isRole(before.at(-1), 'definite')
+  return isKnob && !isHarmed ? { role: 'parameter', text: token.text, phrase: 'attack' } : undefined
+}
+
 /** "But still clear" sets a limit, whereas "still too dark" complains. */
 function readStill(token: Token, before: Token[], after: Token[]): Token | undefined {
   const isLimit = token.phrase === 'still' && before.length === 1 && isBoundary(before[0])
@@ -95,10 +159,32 @@ function readStill(token: Token, before: Token[], after: Token[]): Token | undef
 function readAbsence(token: Token, before: Token[], after: Token[]): Token | undefined {
   if (!hasPhrase([token], 'no', 'zero') || hasRole(before, 'wish')) return undefined
   const [next] = after
+  if (next && hasForm([next], 'comparative')) return { ...token, role: 'negation' }
   const isVirtue =
     next?.role === 'description' && next.form === 'noun' && !next.isFault && next.moves.gain !== 1
   const isAbsentZone = next?.role === 'subject' && isZone(next.quality) && hasPhrase(after, 'all')
   return isVirtue || isAbsentZone ? { ...token, role: 'lack' } : undefined
+}
+
+/** "My PA is mono" and "I'm playing in mono" are no complaints. */
+function readMonoSystem(token: Token, before: Token[], after: Token[]): Token | undefined {
+  const namesSystem = hasRole([...before, ...after], 'context') && !hasRole(after, 'excess')
+  return token.role === 'statement' && hasPhrase(after, 'mono') && namesSystem
+    ? { ...token, role: 'wish' }
+    : undefined
+}
+
+/** "The clean tone is too bright" and "boomy on the crunch sound" say which sound is meant. */
+function readSoundName(token: Token, before: Token[], after: Token[]): Token | undefined {
+  if (token.role !== 'description' || !token.moves.gain || token.isFault) return undefined
+  const hasNoun = hasPhrase(after.slice(0, 1), ...SOUND_NOUNS)
+  const verb = after.at(hasNoun ? 1 : 0)
+  const isSentenceSubject =
+    (isRole(verb, 'statement') || verb?.phrase === 'need') && after.some(isTopic)
+  const isLocation = hasNoun && before.some(isTopic) && isRole(before.at(-1), 'definite')
+  return isSentenceSubject || isLocation
+    ? { role: 'filler', text: token.text, phrase: token.phrase }
+    : undefined
 }
 
 /** "Squash it" and "wash it out". */

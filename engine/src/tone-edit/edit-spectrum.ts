@@ -91,7 +91,7 @@ function sortGoals(goals: Goal[]): Goal[] {
 function listGoals(intents: Intent[]): Goal[] {
   return intents.flatMap((intent) => {
     if (intent.kind === 'filter') return createFilterGoal(intent)
-    if (!isZone(intent.quality)) return []
+    if (intent.kind === 'set' || !isZone(intent.quality)) return []
     const zone = ZONES[intent.quality]
     return intent.kind === 'adjust'
       ? createZoneGoal(zone, intent.amount * DECIBELS_PER_AMOUNT, intent.isImplied)

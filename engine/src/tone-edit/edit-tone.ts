@@ -5,8 +5,10 @@ import type { JobContext } from '../jobs/job-context'
 import { editSpectrum } from './edit-spectrum'
 import { adjustTrait, enableTrait, keepTrait, removeTrait, type EditStep } from './edit-traits'
 import { DECIBELS_PER_AMOUNT, type Intent, type Outcome } from './intents'
+import { makeEffectMono, makePresetMono } from './make-mono'
 import type { EditContext } from './measure-trait'
 import { isTrait, TRAITS } from './qualities'
+import { setKnob } from './set-knob'
 
 export interface ToneEditRequest extends RenderEnvironment {
   preset: Preset
@@ -69,10 +71,17 @@ function listStages(original: Preset, intents: Intent[], context: EditContext): 
   const keptTraits = intents.flatMap((intent) =>
     intent.kind === 'keep' && isTrait(intent.quality) ? TRAITS[intent.quality] : []
   )
+  const setStages = intents.flatMap((intent) =>
+    intent.kind === 'set' ? (preset: Preset) => setKnob(preset, intent) : []
+  )
   return [
     ...intents.flatMap((intent) => createTraitStage(intent, context) ?? []),
+    ...intents.flatMap((intent) => createMonoStage(intent, context) ?? []),
+    ...setStages,
     (preset) => editSpectrum(preset, original, intents, context),
     ...keptTraits.map((trait) => (preset: Preset) => keepTrait(preset, original, trait, context)),
+    // A knob that the player has set goes back there, if a later stage has turned it.
+    ...setStages.map((runStage) => (preset: Preset) => ({ ...runStage(preset), outcomes: [] })),
   ]
 }
 
@@ -82,6 +91,13 @@ function createTraitStage(intent: Intent, context: EditContext): Stage | undefin
   if (intent.kind !== 'adjust' || !isTrait(intent.quality)) return undefined
   const trait = TRAITS[intent.quality]
   return (preset) => adjustTrait(preset, trait, intent, context)
+}
+
+function createMonoStage(intent: Intent, context: EditContext): Stage | undefined {
+  if (intent.kind !== 'mono') return undefined
+  const { quality } = intent
+  return (preset) =>
+    quality === 'width' ? makePresetMono(preset, context) : makeEffectMono(preset, quality)
 }
 
 function readLevelChangeDb(intents: Intent[]): number {

@@ -4,7 +4,7 @@ import { bypassBlocks, listActiveBlocks } from '@tonekiln/rig/tone/instrument-ch
 import { REMOVAL_AMOUNT, type AdjustIntent, type EnableIntent, type Outcome } from './intents'
 import { isTailMasked, measureTrait, type EditContext } from './measure-trait'
 import { TRAITS, type TraitDefinition } from './qualities'
-import { enableSource, turnKnob } from './trait-edits'
+import { enableSource, findVisibleParameter, turnKnob } from './trait-edits'
 
 export interface EditStep {
   preset: Preset
@@ -75,6 +75,8 @@ export async function enableTrait(
     trait,
     needsRaising ? { ...intent, values: otherValues } : intent
   )
+  if (hasOnlyHiddenValues(preset, trait, intent))
+    return createStep(original, trait, 'failed', 'This type of the effect has no such knob.')
   if (needsRaising) {
     const raised = await adjustTrait(preset, trait, intent, context)
     if (raised.preset !== preset || preset === original) return raised
@@ -114,6 +116,18 @@ export async function keepTrait(
 export function removeTrait(original: Preset, trait: TraitDefinition): EditStep {
   const preset = bypassBlocks(original, trait.types)
   return preset === original ? createFailure(preset, trait) : createStep(preset, trait, 'removed')
+}
+
+/** A Sustainer ignores the threshold, which only the Studio compressor shows. */
+function hasOnlyHiddenValues(
+  preset: Preset,
+  { source }: TraitDefinition,
+  { values }: EnableIntent
+) {
+  const [block] = listActiveBlocks(preset, source ? [source.type] : [])
+  const parameterIds = Object.keys(values)
+  if (!block || parameterIds.length === 0) return false
+  return !parameterIds.some((parameterId) => findVisibleParameter(block, parameterId))
 }
 
 /** A new block starts weaker for "a touch of" and stronger for "lots of". */

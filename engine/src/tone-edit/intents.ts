@@ -1,4 +1,5 @@
 import type { NamedValues } from '@tonekiln/rig/catalog/named-values'
+import type { KnobPosition } from './knob-positions'
 import type { Quality, Trait } from './qualities'
 
 /** An `amount` of 1 is a clearly audible step up, and -1 the same step down. */
@@ -26,10 +27,19 @@ export interface FilterIntent {
   gain: number
 }
 
+export interface SetIntent {
+  kind: 'set'
+  quality: Quality
+  position: KnobPosition
+}
+
 export type Intent =
   | AdjustIntent
   | EnableIntent
   | FilterIntent
+  | SetIntent
+  /** The `quality` is the effect to make mono, or `width` for the whole preset. */
+  | { kind: 'mono'; quality: Trait }
   | { kind: 'remove'; quality: Trait }
   | { kind: 'keep'; quality: Quality }
 
@@ -38,7 +48,7 @@ export interface Outcome {
   label: string
   status: 'raised' | 'lowered' | 'set' | 'removed' | 'kept' | 'failed'
   changeDb?: number
-  /** For the player: why it failed. */
+  /** For the player: why it failed, or why it was needed. */
   reason?: string
 }
 

@@ -15,7 +15,7 @@ export function interpretFollowUp(tokens: Token[], previousIntents: Intent[]): I
   if (polarity !== 'more' && polarity !== 'less') return []
   const amount = (readSize(tokens) ?? 1) * (polarity === 'more' ? 1 : -1)
   if (asksForVolume(tokens, previousIntents)) return [{ kind: 'adjust', quality: 'volume', amount }]
-  if (hasRole(tokens, 'unknown', 'bystander', 'context', 'quantity')) return []
+  if (hasRole(tokens, 'unknown', 'style', 'bystander', 'context', 'quantity')) return []
   const factor = amount > 0 ? amount : amount * RETREAT_FRACTION
   return previousIntents.flatMap((intent) => scaleIntent(intent, factor))
 }
@@ -42,7 +42,8 @@ function asksForVolume(tokens: Token[], previousIntents: Intent[]): boolean {
 
 function scaleIntent(intent: Intent, factor: number): Intent[] {
   if (intent.kind === 'adjust') return [{ ...intent, amount: intent.amount * factor }]
-  if (intent.kind === 'enable') return [{ kind: 'adjust', quality: intent.quality, amount: factor }]
+  if (intent.kind === 'enable' || intent.kind === 'set')
+    return [{ kind: 'adjust', quality: intent.quality, amount: factor }]
   if (intent.kind === 'keep') return [intent]
   return intent.kind === 'filter' && hasGain(intent.shape)
     ? [{ ...intent, gain: intent.gain * factor }]

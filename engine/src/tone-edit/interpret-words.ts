@@ -6,6 +6,7 @@ import { isEffect } from './qualities'
 import {
   COMPLAINT_ROLES,
   hasForm,
+  hasPhrase,
   hasRole,
   isRole,
   readSize,
@@ -21,6 +22,10 @@ const DESCRIPTION_REMOVAL_AMOUNT = 1.5
 export function interpretWords(tokens: Token[], polarity: Polarity): Intent[] {
   const subjects = listSubjects(tokens)
   const descriptions = listDescriptions(tokens)
+  if (asksForMono(tokens, polarity)) return [createMonoIntent(subjects)]
+  const [softened] = listSoftenedNouns(descriptions)
+  if (softened && polarity === 'more')
+    return interpretMoves(softened.moves, 'less', readSize(tokens) ?? 1)
   if (descriptions.length === 0)
     return subjects.flatMap((subject) => interpretSubject(subject, polarity, tokens))
   const size = readSize(tokens) ?? (polarity === 'remove' ? DESCRIPTION_REMOVAL_AMOUNT : 1)
@@ -32,6 +37,30 @@ export function interpretWords(tokens: Token[], polarity: Polarity): Intent[] {
   return [...named, ...described]
 }
 
+/** "Mono" and "no stereo" name a state. "A bit more mono" is a step towards it. */
+function asksForMono(tokens: Token[], polarity: Polarity): boolean {
+  if ((readSize(tokens) ?? REMOVAL_AMOUNT) < REMOVAL_AMOUNT) return false
+  if (hasPhrase(selectTokens(tokens, 'description'), 'mono', 'monaural'))
+    return polarity === 'more' && !hasPhrase(tokens, 'more', 'enough')
+  return (
+    polarity === 'remove' &&
+    selectTokens(tokens, 'subject').some(({ quality }) => quality === 'width')
+  )
+}
+
+function createMonoIntent(subjects: Subject[]): Intent {
+  return { kind: 'mono', quality: subjects.map(({ quality }) => quality).find(isEffect) ?? 'width' }
+}
+
+/** "Soften the attack" and "subtler sparkle" ask for less of the noun. */
+function listSoftenedNouns(descriptions: Description[]): Description[] {
+  const [first, ...others] = descriptions
+  const lowersLevel = first?.aspect?.[0] === 'level' && first.aspect[1] < 0
+  return lowersLevel && ['verb', 'comparative'].includes(first.form)
+    ? others.filter(({ form }) => form === 'noun')
+    : []
+}
+
 /** In "clean up the mud" and "compress it harder", the word with an aspect only qualifies the other. */
 function listDescriptions(tokens: Token[]) {
   const descriptions = selectTokens(tokens, 'description')
@@ -39,8 +68,11 @@ function listDescriptions(tokens: Token[]) {
     (description) =>
       isFaultNoun(description) || (description.form === 'verb' && !description.aspect)
   )
-  return isQualified
-    ? descriptions.filter((description) => isFaultNoun(description) || !description.aspect)
+  if (isQualified)
+    return descriptions.filter((description) => isFaultNoun(description) || !description.aspect)
+  // "Faster attack" says nothing about the speed of a modulation.
+  return hasPhrase(tokens, 'attack')
+    ? descriptions.filter(({ aspect }) => aspect?.[0] !== 'speed')
     : descriptions
 }
 

@@ -33,7 +33,7 @@ type Measure = (preset: Preset, context: EditContext, types: BlockType[]) => Pro
 
 const AMBIENCE_TYPES: BlockType[] = ['delay', 'reverb']
 /** Anything lower counts as absent. */
-const FLOOR_DB = -60
+export const FLOOR_DB = -60
 const MASKING_DB = 4
 const PROBE_FRAMES = 2 * ANALYSIS_SAMPLE_RATE
 const PROBE_AMPLITUDE = 0.07

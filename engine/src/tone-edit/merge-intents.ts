@@ -20,11 +20,13 @@ export function mergeIntents(intents: Intent[]): Intent[] {
       return !requestedQualities.has(intent.quality) && !enabledQualities.has(intent.quality)
     return intent.kind !== 'adjust'
   })
-  const keptQualities = new Set(
-    others.flatMap((intent) => (intent.kind === 'keep' ? intent.quality : []))
+  const fixedQualities = new Set(
+    others.flatMap((intent) =>
+      intent.kind === 'keep' || intent.kind === 'set' ? intent.quality : []
+    )
   )
   const merged = [...new Set(adjustments.map(({ quality }) => quality))]
-    .filter((quality) => !keptQualities.has(quality))
+    .filter((quality) => !fixedQualities.has(quality))
     .map((quality) =>
       combineAdjustments(
         adjustments.filter(

@@ -1,13 +1,14 @@
 import { UserError } from '@tonekiln/rig/user-error'
 import { splitClauses } from './clauses'
 import type { AdjustIntent, Intent } from './intents'
+import { interpretFilter } from './interpret-filter'
 import { interpretFollowUp } from './interpret-follow-up'
-import { interpretNumbers } from './interpret-numbers'
+import { interpretSetting } from './interpret-setting'
 import { interpretWords } from './interpret-words'
 import { mergeIntents } from './merge-intents'
 import { readPolarity } from './polarity'
 import { tokenizeRequest, type Correction } from './tokenize'
-import { COMPLAINT_ROLES, DIRECTION_ROLES, hasPhrase, hasRole, isTopic, type Token } from './tokens'
+import { hasRole, isRole, isTopic, type Token } from './tokens'
 
 export interface ParsedRequest {
   intents: Intent[]
@@ -33,9 +34,10 @@ export function parseRequest(text: string, previousIntents: Intent[] = []): Pars
   const unusedTokens = clauses
     .filter((clause, index) => clauseIntents[index].length === 0 && !hasRole(clause, 'unknown'))
     .flat()
-    .filter((token) => isTopic(token) || token.role === 'quantity')
+    .filter((token) => isTopic(token) || isRole(token, 'quantity', 'parameter'))
+  const unusedTexts = new Set(unusedTokens.map((token) => token.text))
   const unknownTokens = tokens.filter(
-    (token) => token.role === 'unknown' || unusedTokens.includes(token)
+    (token) => isRole(token, 'unknown', 'style') || unusedTexts.has(token.text)
   )
   const isFollowUp = !tokens.some(isTopic)
   return {
@@ -53,20 +55,11 @@ export function parseRequest(text: string, previousIntents: Intent[] = []): Pars
 function interpretClause(tokens: Token[], hasOtherClauses: boolean): Intent[] {
   const polarity = readPolarity(tokens, hasOtherClauses)
   if (!polarity) return []
-  return (
-    interpretNumbers(tokens, polarity) ??
-    (namesKnobPosition(tokens) ? [] : interpretWords(tokens, polarity))
-  )
-}
-
-/** "Gain at 30%" and "bass to 7" name a value that no single control holds, and no direction. "3 dB of bass" has one. */
-function namesKnobPosition(tokens: Token[]): boolean {
-  const hasUnsignedNumber = tokens.some((token) => token.role === 'quantity' && !token.isSigned)
-  return (
-    hasUnsignedNumber &&
-    !hasPhrase(tokens, 'of') &&
-    !hasRole(tokens, ...DIRECTION_ROLES, ...COMPLAINT_ROLES, 'description')
-  )
+  const settings = interpretSetting(tokens)
+  if (settings) return settings
+  // More of a threshold or a release is not more of its effect.
+  if (hasRole(tokens, 'parameter')) return []
+  return interpretFilter(tokens, polarity) ?? interpretWords(tokens, polarity)
 }
 
 /** In "a rock crunch, less distortion", the quality that is named overrides the one that is described. */

@@ -1,4 +1,5 @@
 import {
+  COMPLAINT_ROLES,
   DIRECTION_ROLES,
   hasEffect,
   hasFault,
@@ -36,6 +37,7 @@ const DEGREE_PHRASES = [
 
 /** What a clause asks of its topic. Undefined if it does not say, or if an unknown word may. */
 export function readPolarity(tokens: Token[], hasOtherClauses: boolean): Polarity | undefined {
+  if (hasUnknownVerb(tokens)) return undefined
   const polarity = readStatedPolarity(tokens, hasOtherClauses) ?? inferPolarity(tokens)
   const isNegative = selectTokens(tokens, 'quantity').some(({ value }) => value < 0)
   if (polarity === 'more' && isNegative) return 'less'
@@ -71,6 +73,21 @@ export function isStatement(tokens: Token[]): boolean {
     isRole(token, 'wish', 'adjust', 'purpose', 'statement', 'resemblance')
   )
   return isRole(first, 'statement', 'resemblance')
+}
+
+/** "Banish the dark tone" and "the delay muddies it up" turn on a word that is not known. */
+function hasUnknownVerb(tokens: Token[]): boolean {
+  const index = tokens.findIndex(({ role }) => role === 'unknown')
+  if (index < 0 || hasRole(tokens, ...COMPLAINT_ROLES) || hasFault(tokens)) return false
+  const [before, after] = [tokens.slice(0, index), tokens.slice(index + 1)]
+  if (hasRole(before, ...DIRECTION_ROLES, 'wish', 'adjust', 'description')) return false
+  const hasParticle = hasRole(after, 'up', 'down')
+  if (hasRole(before, 'subject')) return hasParticle
+  return (
+    after[0]?.role === 'definite' &&
+    !hasRole(after, ...DIRECTION_ROLES, 'statement') &&
+    !hasForm(after, 'comparative')
+  )
 }
 
 function readVerbPolarity(tokens: Token[]): Polarity | undefined {

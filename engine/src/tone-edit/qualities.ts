@@ -177,6 +177,10 @@ export const TRAITS = defineTable<TraitDefinition>()({
     ...defineEffect('Ambience', 'reverb', 'tailLevel', [MIX]),
     types: ['reverb', 'delay'],
   },
+  effects: {
+    ...defineEffect('Effects', 'reverb', 'tailLevel', [MIX]),
+    types: ['reverb', 'delay', ...MODULATION_TYPES],
+  },
   reverb: defineEffect('Reverb', 'reverb', 'tailLevel', [MIX]),
   reverbLength: {
     label: 'Reverb length',
@@ -246,6 +250,18 @@ export const TRAITS = defineTable<TraitDefinition>()({
   ]),
 })
 
+/** The knobs that a position such as "bass at 4" sets, in the order in which they are looked for. */
+export const DIALS: Partial<Record<Quality, { label: string; knobs: Knob[] }>> = {
+  gain: { label: 'Gain', knobs: [AMP_GAIN, DRIVE_GAIN] },
+  drive: { label: 'Drive', knobs: [DRIVE_GAIN, AMP_GAIN] },
+  lows: { label: 'Bass', knobs: [AMP_BASS] },
+  mids: { label: 'Middle', knobs: [AMP_MIDDLE] },
+  highs: { label: 'Treble', knobs: [AMP_TREBLE] },
+  presence: { label: 'Presence', knobs: [AMP_PRESENCE] },
+  width: { label: 'Width', knobs: [{ parameterId: 'width' }] },
+  speed: { label: 'Modulation speed', knobs: [{ parameterId: 'rate' }] },
+}
+
 export function isZone(quality: Quality): quality is Zone {
   return quality in ZONES
 }
@@ -256,6 +272,10 @@ export function isTrait(quality: Quality): quality is Trait {
 
 export function isEffect(quality: Quality): quality is Trait {
   return isTrait(quality) && TRAITS[quality].isEffect === true
+}
+
+export function isModulation(quality: Quality): quality is Trait {
+  return isTrait(quality) && TRAITS[quality].measure === 'movement'
 }
 
 /** Keeps the keys of a table literal, and gives all its entries one type. */

@@ -1,4 +1,4 @@
-import { NUMBER_WORDS } from './vocabulary/spellings'
+import { NUMBER_WORDS, POSITION_WORDS } from './vocabulary/spellings'
 import type { Quantity } from './vocabulary/terms'
 
 const UNIT_ROWS: [Quantity['unit'], scale: number, names: string[]][] = [
@@ -20,6 +20,13 @@ const NUMBER_WORD_PATTERN = new RegExp(
   'g'
 )
 const SPACED_UNIT_PATTERN = new RegExp(`(\\d)[ -]+${UNIT}`, 'g')
+const POSITION_WORD_PATTERN = new RegExp(
+  `\\b(at|to|on) (${Object.keys(POSITION_WORDS).join('|')})(?= *(?:$|[,.;!]|and |but |please|o ?clock|out of))`,
+  'g'
+)
+const CLOCK_PATTERN = /\b(1[0-2]|[1-57-9]) ?o ?clock\b/g
+const OUT_OF_TEN_PATTERN = /(\d)(?: out of |\/)(?:10|ten)\b/g
+const RATIO_PATTERN = /(\d):1\b/g
 const RANGE_PATTERN = /\d[\d.]*(?:-| to )\d[\d.]*(?=k|hz)|between \d[\d.]* and \d[\d.]*/g
 const DECADE_PATTERN = /^(19)?[5-9]0s$/
 const QUANTITY_PATTERN = /^([+-])?(\d*\.?\d+)([a-z%]*)$/
@@ -31,6 +38,13 @@ export function joinQuantities(text: string): string {
     .replace(/(\d),(\d)/g, '$1.$2')
     .replace(/\b(\d+)k(\d)\b/g, '$1.$2k')
     .replace(NUMBER_WORD_PATTERN, (_, words: string, unit: string) => NUMBER_WORDS[words] + unit)
+    .replace(
+      POSITION_WORD_PATTERN,
+      (_, lead: string, word: string) => `${lead} ${POSITION_WORDS[word]}`
+    )
+    .replace(CLOCK_PATTERN, (_, hour: string) => String(convertHourToPosition(Number(hour))))
+    .replace(OUT_OF_TEN_PATTERN, '$1')
+    .replace(RATIO_PATTERN, '$1')
     .replace(SPACED_UNIT_PATTERN, '$1$2')
     .replace(RANGE_PATTERN, formatRangeCentre)
 }
@@ -41,6 +55,11 @@ export function parseQuantity(word: string): Quantity | undefined {
   if (!definition || DECADE_PATTERN.test(word)) return undefined
   const value = Number(digits) * definition.scale * (sign === '-' ? -1 : 1)
   return { role: 'quantity', value, unit: definition.unit, isSigned: sign !== undefined }
+}
+
+/** A knob turns from 0 at seven o'clock to 10 at five o'clock. */
+function convertHourToPosition(hour: number): number {
+  return (hour + 5) % 12
 }
 
 function formatRangeCentre(range: string): string {

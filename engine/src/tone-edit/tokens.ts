@@ -3,7 +3,8 @@ import { isEffect } from './qualities'
 import type { Form, Quantity, Term } from './vocabulary/terms'
 
 /** `text` is what was typed, and `phrase` is the vocabulary's spelling of it. */
-export type Token = (Term | { role: 'unknown' }) & { text: string; phrase: string }
+export type Token = Term & { text: string; phrase: string }
+export type QuantityToken = Extract<Token, Quantity>
 export type Role = Token['role']
 
 /** The words that ask for a move, as opposed to those that complain. */
@@ -43,7 +44,7 @@ export function hasEffect(tokens: Token[]): boolean {
 /** Whether the token says what to change, and not how. */
 export function isTopic(token: Token): boolean {
   if (token.role === 'quantity') return token.unit === 'hertz'
-  return isRole(token, 'subject', 'description', 'lowCut', 'highCut')
+  return isRole(token, 'subject', 'description', 'parameter', 'lowCut', 'highCut')
 }
 
 export function isBoundary(token: Token): boolean {

@@ -61,13 +61,17 @@ function configureBlock(preset: Preset, { id, bypassed }: Block, values: Paramet
   return setBypassed(setParameters(prepared, id, values), id, false)
 }
 
-function computeKnobValue({ type, params }: Block, knob: Knob, amount: number): number | undefined {
-  const { parameterId, step = 0, factor, max = Infinity } = knob
-  const parameter = listVisibleParameters(getBlockDefinition(type), params).find(
+export function findVisibleParameter({ type, params }: Block, parameterId: string) {
+  return listVisibleParameters(getBlockDefinition(type), params).find(
     ({ id }) => id === parameterId
   )
+}
+
+function computeKnobValue(block: Block, knob: Knob, amount: number): number | undefined {
+  const { parameterId, step = 0, factor, max = Infinity } = knob
+  const parameter = findVisibleParameter(block, parameterId)
   if (!parameter) return undefined
-  const current = params[parameterId]
+  const current = block.params[parameterId]
   if (parameter.kind !== 'range') return stepChoice(parameterId, current, step * amount)
   const isRaisedFromZero = amount > 0 && ['mix', 'depth'].includes(parameterId)
   const base = isRaisedFromZero ? Math.max(current, MIN_SCALED_PERCENT) : current

@@ -111,6 +111,56 @@ describe('sentences', () => {
   })
 
   test.each([
+    ['the lows are building up', '-lows'],
+    ['build up the lows', '+lows'],
+    ['low end build-up', '-lows'],
+    ['mud is creeping up', '-lowMids'],
+    ['the volume drops', '+volume'],
+    ['the bass is up too high', '-lows'],
+    ['the bass needs to go up', '+lows'],
+    ['the fuzz loses low end', '+lows'],
+    ['the drive adds too much bass', '-lows'],
+    ['the chorus thins it out', '+lows +lowMids'],
+    ['the compressor is killing my dynamics', '-compression'],
+    ['dark and muddy', '+highs -lowMids'],
+  ])('the report or request "%s" reads as "%s"', (text, expected) => {
+    expect(summarizeRequest(text)).toBe(expected)
+  })
+
+  test.each([
+    ['collapse to mono', 'mono:width'],
+    ['fold it down to mono', 'mono:width'],
+    ['from stereo to mono', 'mono:width'],
+    ['my PA is mono', 'mono:width'],
+    ['back to stereo', '+width'],
+    ['back to clean', '-gain'],
+    ['take it down to a crunch', '-gain'],
+    ['from dark to bright', '+highs'],
+    ['change the chorus to a phaser', 'remove:chorus +phaser'],
+  ])('the goal of "%s" reads as "%s"', (text, expected) => {
+    expect(summarizeRequest(text)).toBe(expected)
+  })
+
+  test.each([
+    ['soften the attack', '-upperMids'],
+    ['roll the tone up', '+highs'],
+    ['lower mids', '-mids'],
+    ['more lower mids', '+lowMids'],
+    ['a looser gate', '-gate'],
+    ['no brighter', 'keep:highs'],
+    ['no effects', 'remove:effects'],
+    ['bass 5 mids 8 treble 6', 'set:lows set:mids set:highs'],
+    ['gain at 7 and reverb off', 'set:gain remove:reverb'],
+    ['reverb down 10%', '-reverb'],
+    ['add chorus to the 2 guitars', '+chorus'],
+    ['cut the bass at 3 dB', '-lows'],
+  ])('the knob in "%s" reads as "%s"', (text, expected) => {
+    expect(summarizeRequest(text)).toBe(expected)
+  })
+
+  test.each([
+    ['the clean tone is too bright', '-highs'],
+    ['we play in a church, less reverb', '-reverb'],
     ['more volume for the clean parts', '+volume'],
     ['too much gain for blues', '-gain'],
     ['more mids, the drummer is loud', '+mids'],
@@ -133,6 +183,14 @@ describe('sentences', () => {
     ['add a dotted-eighth delay', { quality: 'delay', values: { sync: 'dottedEighth' } }],
     ['a 300 ms tape echo', { values: { voicing: 'tape', time: 300 } }],
     ['reverb at 30%', { quality: 'reverb', values: { mix: 30 } }],
+    ['reverb at 3', { quality: 'reverb', values: { mix: 30 } }],
+    ['chorus mix 30%', { quality: 'chorus', values: { mix: 30 } }],
+    ['chorus rate 2 Hz', { quality: 'chorus', values: { sync: 'off', rate: 2 } }],
+    ['delay 300ms mix at 20', { values: { time: 300, mix: 20 } }],
+    ['gate threshold -40', { quality: 'gate', values: { threshold: -40 } }],
+    ['pre-delay 40 ms', { quality: 'reverb', values: { preDelay: 40 } }],
+    ['remove the 60 Hz hum', { frequency: 60, gain: -3 }],
+    ['a hole at 500', { frequency: 500, gain: 3 }],
   ])('"%s" keeps its values', (text, expected) => {
     expect(parseRequest(text).intents).toMatchObject([expected])
   })
@@ -180,8 +238,27 @@ describe('words that are not in the vocabulary', () => {
     })
   })
 
-  test('no direction is guessed for an unknown verb', () => {
-    expect(parseRequest('obliterate the reverb').intents).toEqual([])
+  test.each([
+    ['obliterate the reverb', 'obliterate'],
+    ['banish the dark tone', 'banish'],
+    ['the delay muddies it up', 'muddies'],
+    ['more pre-delay', 'pre delay'],
+    ['raise the compressor threshold', 'threshold'],
+    ['a faster gate', 'faster'],
+    ['3 repeats', '3'],
+    ['gain at 7 is too much', '7'],
+  ])('"%s" changes nothing, and reports "%s"', (text, word) => {
+    expect(parseRequest(text)).toMatchObject({
+      intents: [],
+      unknownWords: expect.arrayContaining([word]),
+    })
+  })
+
+  test('a word of style is reported, and the rest of its clause counts', () => {
+    expect(parseRequest('80s chorus')).toMatchObject({
+      intents: [{ quality: 'chorus', amount: 1 }],
+      unknownWords: ['80s'],
+    })
   })
 
   test('the known clauses beside an unknown one still count', () => {
@@ -192,6 +269,7 @@ describe('words that are not in the vocabulary', () => {
     ['  ', 'Describe the change'],
     ['boost 30 kHz', 'from 20 Hz to 20 kHz'],
     ['cut 40 dB at 1k', 'Limit: 18 dB'],
+    ['a 5 second delay', 'Time goes from 10 to 2000 ms'],
     ['more '.repeat(100), 'Limit: 300 characters'],
   ])('request %# is refused with a reason', (text, message) => {
     expect(() => parseRequest(text)).toThrow(message)

@@ -1,5 +1,7 @@
+import { updatePath } from '@tonekiln/rig/edits/chain-edits'
 import { addScene } from '@tonekiln/rig/edits/scene-edits'
 import { listBlocks, resolveBlockState } from '@tonekiln/rig/model/preset-queries'
+import { listBlockChanges } from '@tonekiln/rig/tone/block-changes'
 import { describe, expect, test } from 'vitest'
 import { JOB_CONTEXT } from '../../node/capture-directory'
 import { editTone } from '../../src/tone-edit/edit-tone'
@@ -43,7 +45,22 @@ async function measureThirdHarmonicDb(preset) {
   return measureToneDecibels(output, 900) - measureToneDecibels(output, 300)
 }
 
+async function measureSidePeak(preset) {
+  const [left, right] = await renderTone(preset, riff)
+  return measurePeak(left.map((sample, frame) => sample - right[frame]))
+}
+
 describe('the sound', () => {
+  test.each([
+    ['the lows are building up', -1],
+    ['old motown thump', 1],
+  ])('"%s" moves the lows in direction %d', async (text, direction) => {
+    const { preset } = await applyRequest(STACK, text)
+    const changeDb =
+      (await measureBalanceDb(preset, 80, 160)) - (await measureBalanceDb(STACK, 80, 160))
+    expect(changeDb * direction).toBeGreaterThan(1.5)
+  })
+
   test('"too fizzy" lowers the top end', async () => {
     const { preset } = await applyRequest(STACK, 'too fizzy')
     expect(await measureBalanceDb(preset, 5000, 10_000)).toBeLessThan(
@@ -133,6 +150,86 @@ describe('the sound', () => {
   ])('on a chain of one %s, "%s" is measured as %s', async (type, text, status) => {
     const { outcomes } = await applyRequest(createChainPreset([createTestBlock(type)]), text)
     expect(outcomes[0]).toMatchObject({ status })
+  })
+})
+
+describe('mono', () => {
+  const WIDE = updatePath(
+    createChainPreset([
+      createTestBlock('pitch', { voicing: 'doubler' }),
+      createTestBlock('chorus'),
+      createTestBlock('delay', { voicing: 'pingPong' }),
+      createTestBlock('reverb'),
+    ]),
+    'A',
+    { pan: 30 }
+  )
+
+  test.each(['make it mono', 'collapse to mono', 'no stereo'])(
+    '"%s" makes both channels equal',
+    async (text) => {
+      expect(await measureSidePeak((await applyRequest(WIDE, text)).preset)).toBe(0)
+    }
+  )
+
+  test('only the blocks without a mono setting are turned off, and each is reported', async () => {
+    const { outcomes } = await applyRequest(WIDE, 'mono')
+    expect(outcomes.filter(({ status }) => status === 'removed')).toMatchObject([
+      { label: 'Pitch' },
+      { label: 'Reverb' },
+    ])
+  })
+
+  test('"make the chorus mono" leaves the other blocks alone', async () => {
+    const { preset } = await applyRequest(WIDE, 'make the chorus mono')
+    expect(listBlockChanges(WIDE, preset)).toMatchObject([
+      { block: { type: 'chorus' }, parameters: [{ after: 0 }] },
+    ])
+  })
+
+  test('"mono reverb" changes nothing, and says why', async () => {
+    expect(await applyRequest(WIDE, 'mono reverb')).toMatchObject({
+      preset: WIDE,
+      outcomes: [{ status: 'failed', reason: expect.stringContaining('only plays in stereo') }],
+    })
+  })
+})
+
+describe('knob positions', () => {
+  test('"gain at 7" distorts like an amp whose Gain is at 70%', async () => {
+    const { preset } = await applyRequest(STACK, 'gain at 7')
+    const expected = createChainPreset([createTestBlock('amp', { gain: 70 }), CABINET])
+    expect(await measureThirdHarmonicDb(preset)).toBeCloseTo(
+      await measureThirdHarmonicDb(expected),
+      2
+    )
+  })
+
+  test.each([
+    ['turn the gain down to two', { gain: 20 }],
+    ['gain at 60', { gain: 60 }],
+    ['gain from 5 to 7', { gain: 70 }],
+    ['gain on 11', { gain: 100 }],
+    ["bass at noon, treble at 2 o'clock", { bass: 0, treble: 4.8 }],
+    ['set the mids to -3 dB', { middle: -3 }],
+    ['presence at 5, much brighter', { presence: 0 }],
+  ])('"%s" sets the amp to %j', async (text, params) => {
+    expect(listBlocks((await applyRequest(STACK, text)).preset)[0]).toMatchObject({ params })
+  })
+
+  test.each([
+    ['cab', 'gain at 7'],
+    ['compressor', 'compressor ratio 4:1'],
+  ])('on a chain of one %s, "%s" changes nothing, and says why', async (type, text) => {
+    const original = createChainPreset([createTestBlock(type)])
+    expect(await applyRequest(original, text)).toMatchObject({
+      preset: original,
+      outcomes: [{ status: 'failed', reason: expect.stringContaining('knob') }],
+    })
+  })
+
+  test('a position beyond the knob is refused with its range', async () => {
+    await expect(applyRequest(STACK, 'gain at 150')).rejects.toThrow('Gain goes from 0 to 100%.')
   })
 })
 

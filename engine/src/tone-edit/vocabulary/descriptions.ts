@@ -7,7 +7,7 @@ const SPECTRUM_ROWS: DescriptionRow[] = [
   ],
   [
     { highs: -1, top: -0.5 },
-    'dark, mellow, jazzy, smoky, smokey, moody, laid back | jazz, woman tone | darken, roll back the tone, roll off the tone, roll the tone',
+    'dark, mellow, jazzy, smoky, smokey, moody, laid back | jazz, woman tone | darken',
   ],
   [
     { highs: -1, upperMids: -0.4 },
@@ -134,7 +134,7 @@ const EFFECT_ROWS: DescriptionRow[] = [
   [{ phaser: 1 }, 'psychedelic, trippy | swoosh, whoosh, sweep'],
   [{ tremolo: 1 }, 'pulsating, choppy | pulse, throb, stutter'],
   [{ width: 1 }, 'wide, broad, immersive, panoramic | | widen, broaden'],
-  [{ width: -1 }, 'narrow, mono, centered, centred'],
+  [{ width: -1 }, 'narrow, mono, monaural, centered, centred'],
   [
     { lows: 1, lowMids: 0.6, width: 0.5, reverb: 0.5 },
     'big, huge, large, massive, giant, enormous, vast',
@@ -160,7 +160,7 @@ const ASPECT_ROWS: DescriptionRow[] = [
   ],
   [
     {},
-    'subtle, faint, light, mild, delicate, discreet, minimal, tasteful, subdued, reduced, lowered, tamed, rolled off',
+    'subtle, shallow, faint, light, mild, delicate, discreet, minimal, tasteful, subdued, reduced, lowered, tamed, rolled off',
     ['level', -1],
   ],
 ]

@@ -46,7 +46,7 @@ const FAULT_ROWS: DescriptionRow[] = [
   [{ upperMids: -1, mids: -0.7 }, 'lost in, buried in, buried under, drowned in', ['level', 1]],
   [
     { highs: 1, upperMids: 0.6 },
-    'harsh, abrasive, grating, strident, painful, fatiguing, tiring, metallic, steely, ear splitting | hurt, fatigue, headache',
+    'harsh, abrasive, grating, strident, painful, fatiguing, tiring, metallic, steely, ear splitting | hurt, fatigue, headache, nasty highs, nasty top, nasty top end, nasty high end, nasty treble',
   ],
   [
     { highs: 1, top: 0.5 },

@@ -87,3 +87,13 @@ export const NUMBER_WORDS: Record<string, number> = {
   ten: 10,
   twelve: 12,
 }
+
+/** The words for a knob position, on a dial from 0 to 10. */
+export const POSITION_WORDS: Record<string, number> = {
+  ...NUMBER_WORDS,
+  zero: 0,
+  noon: 5,
+  half: 5,
+  halfway: 5,
+  full: 10,
+}

@@ -38,7 +38,8 @@ const SUBJECT_ROWS: [Quality, phrases: string, NamedValues?][] = [
   ['deEssing', 'de esser, de ess'],
   ['gate', 'gate, noise gate, gating, noise reduction, noise suppressor'],
   ['width', 'width, stereo, stereo width, stereo image, stereo field, spread'],
-  ['ambience', 'ambience, ambiance, space, atmosphere, effects, wet effects, time effects'],
+  ['ambience', 'ambience, ambiance, space, atmosphere, wet effects, time effects'],
+  ['effects', 'effects'],
   ['reverb', 'reverb, verb, reverberation'],
   ['reverb', 'room, room reverb', { voicing: 'room', decay: 0.9 }],
   ['reverb', 'hall, concert hall, arena, stadium, chamber', { voicing: 'hall', decay: 2.4 }],
@@ -61,7 +62,7 @@ const SUBJECT_ROWS: [Quality, phrases: string, NamedValues?][] = [
   ['delay', 'tape delay, tape echo', { voicing: 'tape' }],
   ['delay', 'analog delay, analogue delay, analog echo', { voicing: 'analog' }],
   ['delay', 'digital delay', { voicing: 'digital' }],
-  ['delay', 'ping pong, pingpong, stereo delay', { voicing: 'pingPong' }],
+  ['delay', 'ping pong, pingpong, stereo delay, wide delay, wider delay', { voicing: 'pingPong' }],
   ['delay', 'reverse delay, backwards delay, reverse echo', { voicing: 'reverse' }],
   ['delay', 'half note, 1/2', { sync: 'half' }],
   ['delay', 'dotted quarter, dotted 1/4, 1/4 dotted', { sync: 'dottedQuarter' }],
@@ -122,6 +123,27 @@ const REGISTER_ROWS: [Quality, phrases: string][] = [
     'high string, high note, higher strings, higher notes, top strings, high e, on top, up top',
   ],
 ]
+
+/** The words that say which knob of an effect a number is for. */
+export const PARAMETER_IDS = new Map(
+  Object.entries({
+    mix: 'mix',
+    depth: 'depth',
+    speed: 'rate',
+    rate: 'rate',
+    width: 'width',
+    feedback: 'feedback',
+    threshold: 'threshold',
+    ratio: 'ratio',
+    attack: 'attack',
+    release: 'release',
+    damping: 'damping',
+    'pre delay': 'preDelay',
+  })
+)
+
+/** With a knob position, these names of gain mean the pedal before they mean the amp. */
+export const PEDAL_PHRASES = ['drive', 'overdrive', 'od', 'distortion', 'dist']
 
 export const SUBJECT_ENTRIES: Entry[] = [
   ...SUBJECT_ROWS.flatMap(([quality, phrases, values]) =>

@@ -65,6 +65,9 @@ export type Cue =
   | 'context'
   | 'bystander'
   | 'filler'
+  | 'parameter'
+  | 'style'
+  | 'unknown'
 
 export interface Size {
   role: 'size'

@@ -1,20 +1,19 @@
-import type { NamedValues } from '@tonekiln/rig/catalog/named-values'
 import { MAX_EQ_FREQUENCY, MAX_EQ_GAIN_DB, MIN_EQ_FREQUENCY } from '@tonekiln/rig/eq/bands'
 import { UserError } from '@tonekiln/rig/user-error'
-import { listSubjects } from './clause-subjects'
 import { DECIBELS_PER_AMOUNT, type FilterIntent, type Intent } from './intents'
 import type { Polarity } from './polarity'
-import { isTrait, TRAITS, type TraitDefinition } from './qualities'
-import { findValue, hasPhrase, hasRole, readSize, selectTokens, type Token } from './tokens'
+import { isZone } from './qualities'
+import { findValue, hasRole, readSize, selectTokens, type Token } from './tokens'
+import { listMoves } from './vocabulary/terms'
 
 const DEFAULT_LOW_CUT_HERTZ = 100
 const DEFAULT_HIGH_CUT_HERTZ = 7000
 
-/** The intents of a clause that gives a frequency, a time or a setting, or else undefined. */
-export function interpretNumbers(tokens: Token[], polarity: Polarity): Intent[] | undefined {
-  const intent = readSetting(tokens) ?? readFilter(tokens, polarity)
+/** The intents of a clause that gives a frequency or names a cut, or else undefined. */
+export function interpretFilter(tokens: Token[], polarity: Polarity): Intent[] | undefined {
+  const intent = readFilter(tokens, polarity)
   if (!intent) return undefined
-  if (intent.kind === 'filter') checkFilter(intent)
+  checkFilter(intent)
   // "Remove the low cut" must not add one.
   const opposesCut =
     hasRole(tokens, 'lowCut', 'highCut') && polarity !== 'more' && !hasRole(tokens, 'quantity')
@@ -43,8 +42,9 @@ function readFilter(tokens: Token[], polarity: Polarity): FilterIntent | undefin
 /** "Scoop 600 Hz" asks for more of a description that lowers a zone. */
 function readDirection(tokens: Token[], polarity: Polarity): number {
   const [description] = selectTokens(tokens, 'description')
-  const [mainWeight = 1] = Object.values(description?.moves ?? {})
-  return Math.sign(mainWeight) * (polarity === 'more' ? 1 : -1)
+  const [mainMove] = listMoves(description?.moves ?? {})
+  const weight = mainMove && isZone(mainMove[0]) ? mainMove[1] : (description?.aspect?.[1] ?? 1)
+  return Math.sign(weight) * (polarity === 'more' ? 1 : -1)
 }
 
 function checkFilter({ frequency, gain }: FilterIntent): void {
@@ -55,33 +55,4 @@ function checkFilter({ frequency, gain }: FilterIntent): void {
   }
   if (Math.abs(gain) > MAX_EQ_GAIN_DB)
     throw new UserError(`Limit: ${MAX_EQ_GAIN_DB} dB of boost or cut`)
-}
-
-/** "A 300 ms delay" and "reverb at 30%" give a value. "20% more reverb" gives a step. */
-function readSetting(tokens: Token[]): Intent | undefined {
-  const [subject] = listSubjects(tokens)
-  const isStep = hasPhrase(tokens, 'by', 'more', 'less', 'longer', 'shorter')
-  if (!subject || !isTrait(subject.quality) || isStep) return undefined
-  const trait = TRAITS[subject.quality]
-  const values = readValues(tokens, trait)
-  if (Object.keys(values).length === 0) return undefined
-  const [type] = trait.types
-  const quality = type === 'delay' || type === 'reverb' ? type : subject.quality
-  return { kind: 'enable', quality, values: { ...subject.values, ...values }, amount: 0 }
-}
-
-function readValues(tokens: Token[], { types, knobs, measure, isEffect }: TraitDefinition) {
-  const seconds = findValue(tokens, 'seconds')
-  const hertz = findValue(tokens, 'hertz')
-  const percent = findValue(tokens, 'percent')
-  const [{ parameterId }] = knobs
-  const values: NamedValues = {}
-  if (seconds !== undefined && types[0] === 'delay')
-    Object.assign(values, { sync: 'off', time: seconds * 1000 })
-  if (seconds !== undefined && types[0] === 'reverb') values.decay = seconds
-  if (!isEffect) return values
-  if (hertz !== undefined && measure === 'movement' && types[0] !== 'rotary')
-    Object.assign(values, { sync: 'off', rate: hertz })
-  if (percent !== undefined && parameterId !== 'threshold') values[parameterId] = percent
-  return values
 }
