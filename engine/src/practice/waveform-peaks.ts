@@ -1,7 +1,9 @@
 import type { FrameSource } from '../streaming/paged-audio'
 
 /** Of a longer bin, only this much is read. */
-const READ_FRAMES = 16_384
+const MAX_BIN_FRAMES = 16_384
+/** Shorter bins share a read of this length, since each read of a file has a fixed cost. */
+const BATCH_FRAMES = 524_288
 /** A drawing needs few of the samples, and Hermes would take a minute over all of a long track. */
 const SAMPLE_STRIDE = 13
 
@@ -14,10 +16,11 @@ export async function measureWaveformPeaks(
   const source = audio.original ?? audio
   const peaks = new Float32Array(binCount)
   const binFrames = source.frameCount / binCount
-  const binsPerRead = Math.max(1, Math.floor(READ_FRAMES / binFrames))
+  const readFrameCount = binFrames > MAX_BIN_FRAMES ? MAX_BIN_FRAMES : BATCH_FRAMES
+  const binsPerRead = Math.max(1, Math.floor(readFrameCount / binFrames))
   for (let firstBin = 0; firstBin < binCount; firstBin += binsPerRead) {
     await onProgress?.(firstBin / binCount)
-    const channels = await source.readFrames(Math.floor(firstBin * binFrames), READ_FRAMES)
+    const channels = await source.readFrames(Math.floor(firstBin * binFrames), readFrameCount)
     for (let bin = 0; bin < Math.min(binsPerRead, binCount - firstBin); bin++) {
       peaks[firstBin + bin] = measureRangePeak(
         channels,

@@ -1,4 +1,5 @@
 import { readChunks, type Chunks } from '@tonekiln/rig/archive/byte-source'
+import { HASH_BLOCK_BYTES } from '@tonekiln/rig/content-hash'
 import { createBackingTrack, MIN_REGION_SECONDS } from '@tonekiln/rig/practice/backing-track-edits'
 import { createUniqueName } from '@tonekiln/rig/presets/preset-names'
 import { requirePro } from '@tonekiln/rig/pro'
@@ -87,7 +88,7 @@ async function* readWithProgress(
   startFraction: number
 ): AsyncGenerator<Uint8Array> {
   let readBytes = 0
-  for await (const chunk of readChunks(file)) {
+  for await (const chunk of readChunks(file, HASH_BLOCK_BYTES)) {
     reportProgress(file, startFraction + ((1 - startFraction) * readBytes) / file.size)
     readBytes += chunk.length
     yield chunk
