@@ -18,6 +18,7 @@ import {
   OUTPUT_DEVICE,
   SAMPLE_RATE,
 } from './audio-settings'
+import { warmUpCaptureOnce } from './capture-warm-up'
 import {
   chooseDevices,
   isDeviceInput,
@@ -124,10 +125,14 @@ async function applyChoice(choice: DeviceChoice): Promise<void> {
   resumePlayback(client).catch(reportError)
 }
 
-function createClient({ transport }: AudioStream): EngineClient {
-  return new EngineClient(transport, (request) =>
-    loadPreparedResource(request, transport.sampleRate)
-  )
+function createClient({ transport, needsWarmUp }: AudioStream): EngineClient {
+  return new EngineClient(transport, async (request) => {
+    const resource = await loadPreparedResource(request, transport.sampleRate)
+    if (needsWarmUp && resource && request.fileKind === 'capture') {
+      await warmUpCaptureOnce(request, resource.bytes)
+    }
+    return resource
+  })
 }
 
 function handleStreamState(state: StreamState): void {

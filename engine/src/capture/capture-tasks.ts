@@ -37,9 +37,9 @@ export async function settleProgram(
   return runCaptureTask('settle-capture', compiled, createTransport)
 }
 
-async function runCaptureTask(
+export async function runCaptureTask(
   name: 'measure-capture-loudness' | 'settle-capture',
-  { program, sampleRate }: CompiledCapture,
+  { program, sampleRate }: Pick<CompiledCapture, 'program' | 'sampleRate'>,
   createTransport: CreateOfflineTransport
 ): Promise<Uint8Array> {
   const transport = await createTransport(sampleRate)

@@ -1,6 +1,7 @@
 import { prepareBuiltInRiff, prepareClip } from '../analysis/clips'
 import { compareLevels } from '../analysis/match-level'
 import { measureScenes } from '../analysis/measure-scenes'
+import { warmUpCapture } from '../capture/warm-up-capture'
 import { inspectLibraryFile } from '../library-file'
 import { measureLoad } from '../measure-load'
 import { prepareResource, type PreparationRequest, type SourceFile } from '../prepare-resource'
@@ -22,6 +23,7 @@ const JOBS = {
     input: { request: PreparationRequest; file: SourceFile },
     context: JobContext
   ) => prepareResource(input.request, input.file, context.createOfflineTransport),
+  warmUpCapture,
   measureLoad,
   prepareClip,
   prepareBuiltInRiff,

@@ -56,6 +56,8 @@ export interface AudioStream {
   readonly format: StreamFormat
   /** The output that the system chose, if it says. Another choice ends the stream. */
   readonly systemOutput?: AudioDevice
+  /** The engine starts on unoptimized machine code, which it shares with the jobs. */
+  readonly needsWarmUp?: boolean
   getState(): StreamState
   resume(): Promise<void>
   close(): Promise<void>

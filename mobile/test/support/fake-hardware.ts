@@ -16,6 +16,7 @@ export function createFakeHardware(overrides = {}) {
     outputs: [INTERFACE, SPEAKERS],
     outputChannelCount: 2,
     systemOutput: undefined,
+    needsWarmUp: false,
     openError: undefined,
     ...overrides,
     /** Every stream request so far. */
@@ -72,6 +73,7 @@ export function createFakeHardware(overrides = {}) {
         outputChannelCount,
       },
       systemOutput: hardware.systemOutput,
+      needsWarmUp: hardware.needsWarmUp,
       getState: () => 'running',
       resume: async () => listener.onStateChange('running'),
       close: async () => (hardware.stream = undefined),

@@ -94,7 +94,14 @@ async function startStream(
     window.addEventListener(type, resumeStream, { signal, capture: true })
   }
 
-  return { transport, format, getState, resume: resumeStream, close: closeStream }
+  return {
+    transport,
+    format,
+    needsWarmUp: true,
+    getState,
+    resume: resumeStream,
+    close: closeStream,
+  }
 }
 
 function readFormat(context: AudioContext, track: MediaStreamTrack | undefined): StreamFormat {
