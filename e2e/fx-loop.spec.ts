@@ -44,6 +44,32 @@ test('the FX Loop block plays its return at the Return level', async ({ app, pag
   await expect.poll(app.measureOutputTone).toBeCloseTo(MICROPHONE_DECIBELS - 12, 0)
 })
 
+test("a return on the instrument's input is flagged on the pedal and in its panel", async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(reportFourOutputs)
+  await app.open({ isPro: true, isSoundOn: true })
+  await addBlock(page, 'FX Loop, Pro')
+  await page.getByRole('button', { name: 'FX Loop return: Input 2' }).click()
+  await page.getByRole('menuitemradio', { name: 'Input 1' }).click()
+
+  await expect(getPedal(page, 'FX Loop, Not routed')).toBeVisible()
+  await expect(page.getByRole('alert')).toContainText('Your instrument is on input 1')
+})
+
+test('while a riff plays, the FX Loop blames the closed inputs', async ({ app, page }) => {
+  await page.addInitScript(reportFourOutputs)
+  await app.open({ isPro: true, isSoundOn: true })
+  await addBlock(page, 'FX Loop, Pro')
+  await page.getByRole('button', { name: /^Path A input/ }).click()
+  await page.getByRole('button', { name: /^Playing/ }).click()
+  await page.getByRole('menuitemradio', { name: 'Guitar riff' }).click()
+  await getPedal(page, 'FX Loop, No return').click()
+
+  await expect(page.getByRole('alert')).toContainText('closed while a riff or a file plays')
+})
+
 test('without Pro the block is bypassed, and a purchase brings it back', async ({ app, page }) => {
   const buyPro = async () => {
     await page.getByRole('button', { name: /^Unlock Pro/ }).click()

@@ -36,6 +36,14 @@ export function BlockIssueBanner({ block, params, picker }: BlockIssueBannerProp
           description="The FX Loop needs 2 inputs and 4 outputs. Your sound passes through."
         />
       )
+    case 'inputs-closed':
+      return (
+        <Banner
+          tone="warning"
+          title="The FX Loop needs your interface's inputs"
+          description="They are closed while a riff or a file plays. Your sound passes through."
+        />
+      )
     case 'in-daw':
       return (
         <Banner

@@ -12,6 +12,7 @@ import { useShallow } from 'zustand/react/shallow'
 import { BlockSwatch } from '@/components/board/block-icon'
 import { useBlockState } from '@/components/board/use-block-state'
 import { EqEditor } from '@/components/eq/eq-editor'
+import { FxLoopControls } from '@/components/fx-loop/fx-loop-controls'
 import { PluginControls } from '@/components/plugins/plugin-controls'
 import { adjustParameters } from '@/stores/chain-actions'
 import { finishContinuousEdit, useEditorStore } from '@/stores/editor'
@@ -53,7 +54,7 @@ export function BlockPanel({ blockId, placement }: { blockId: string; placement:
   return (
     <PanelFrame
       placement={placement}
-      title={definition.label}
+      title={isDocked ? definition.label : (definition.shortLabel ?? definition.label)}
       subtitle={definition.description}
       swatch={<BlockSwatch definition={definition} />}
       actions={
@@ -86,16 +87,15 @@ function BlockControls({ picker, hasStepper, isLarge }: BlockControlsProps) {
   if (!state) return null
 
   const { block, params } = state
+  const grid = <ParameterGrid block={block} params={params} isLarge={isLarge} />
   return (
     <>
       <BlockIssueBanner block={block} params={params} picker={picker} />
-      {block.type === 'hosted-plugin' && <PluginControls block={block} />}
+      {block.type === 'hosted-plugin' && <PluginControls block={block} isInline={isLarge} />}
       {hasStepper && <SourceStepper {...picker} />}
-      {block.type === 'eq' ? (
-        <BlockEq blockId={blockId} params={params} />
-      ) : (
-        <ParameterGrid block={block} params={params} isLarge={isLarge} />
-      )}
+      {block.type === 'eq' && <BlockEq blockId={blockId} params={params} />}
+      {block.type === 'fx-loop' && <FxLoopControls>{grid}</FxLoopControls>}
+      {block.type !== 'eq' && block.type !== 'fx-loop' && grid}
     </>
   )
 }

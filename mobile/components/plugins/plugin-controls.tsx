@@ -16,8 +16,14 @@ import { EmbeddedPluginView } from './embedded-plugin-view'
 import { PluginManager } from './plugin-manager'
 import { PluginParameterList } from './plugin-parameter-list'
 
-/** The Block Panel's row that chooses a plug-in and opens it. */
-export function PluginControls({ block }: { block: Block }) {
+interface InstanceButtonsProps {
+  name: string
+  running: RunningPlugin
+  className: string
+}
+
+/** The Block Panel's buttons that choose a plug-in and open it. `isInline` puts them in one row. */
+export function PluginControls({ block, isInline }: { block: Block; isInline: boolean }) {
   const [isChoosing, setIsChoosing] = useState(false)
   const status = usePluginStatus(block)
   const isPro = useIsPro()
@@ -32,11 +38,15 @@ export function PluginControls({ block }: { block: Block }) {
         aria-label={plugin && `Plug-in: ${plugin.name}`}
         aria-haspopup="dialog"
         variant={plugin ? 'secondary' : 'primary'}
-        className="w-full wide:w-auto wide:max-w-[360px]"
+        className={isInline ? 'max-w-[360px]' : 'w-full'}
         onPress={() => setIsChoosing(true)}
       />
       {plugin && status?.kind === 'running' && (
-        <InstanceButtons name={plugin.name} running={status.running} />
+        <InstanceButtons
+          name={plugin.name}
+          running={status.running}
+          className={isInline ? 'px-3' : 'grow px-1.5'}
+        />
       )}
       {isChoosing && (
         <PluginManager
@@ -49,7 +59,7 @@ export function PluginControls({ block }: { block: Block }) {
   )
 }
 
-function InstanceButtons({ name, running }: { name: string; running: RunningPlugin }) {
+function InstanceButtons({ name, running, className }: InstanceButtonsProps) {
   const [openDialog, setOpenDialog] = useState<'view' | 'parameters'>()
   const closeDialog = () => setOpenDialog(undefined)
   const { showWindow, mountView } = running.instance
@@ -60,7 +70,7 @@ function InstanceButtons({ name, running }: { name: string; running: RunningPlug
         <Button
           icon={AppWindow}
           label="Open plug-in"
-          className="grow px-3 wide:grow-0"
+          className={className}
           onPress={() =>
             showWindow ? runAction(() => showPluginWindow(running)) : setOpenDialog('view')
           }
@@ -70,7 +80,7 @@ function InstanceButtons({ name, running }: { name: string; running: RunningPlug
         icon={SlidersHorizontal}
         label="Parameters"
         variant="secondary"
-        className="grow px-3 wide:grow-0"
+        className={className}
         onPress={() => setOpenDialog('parameters')}
       />
       <Dialog isOpen={openDialog === 'view'} title={name} size="lg" onClose={closeDialog}>
