@@ -12,6 +12,7 @@ import {
   submitPrompt,
 } from './support/chain-editor'
 import { expect, test } from './support/fixtures'
+import { addStarterPreset } from './support/midi'
 
 const getButton = (page, name) => page.getByRole('button', { name })
 const getScene = (page, sceneIndex) => page.getByRole('radio', { name: `Scene ${sceneIndex}:` })
@@ -88,6 +89,14 @@ test('dragging reorders a path', async ({ app, page }) => {
   await expect.poll(() => readChain(page)).toBe('A Delay Drive Reverb B')
 })
 
+test('a dropped pedal becomes the selection', async ({ app, page }) => {
+  await app.open()
+  for (const name of ['Drive', 'Delay']) await addBlock(page, name)
+  await dragOnto(getPedal(page, 'Drive'), getButton(page, 'Add block to path A'))
+
+  await expect(page.getByRole('region', { name: 'Drive panel' })).toBeVisible()
+})
+
 test('a block dragged to path B comes back through its menu', async ({ app, page }) => {
   await app.open()
   await addBlock(page, 'Drive')
@@ -161,6 +170,22 @@ test('the picker hides the FX Loop on a stereo interface', async ({ app, page })
 
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true, isMobile: true, viewport: { width: 390, height: 844 } })
+
+  test('the board follows a selected pedal that moves', async ({ app, page }) => {
+    await app.open()
+    await addStarterPreset(page, 'Classic Crunch')
+    await chooseMenuItem(page, 'Block options', 'Run in parallel')
+
+    await expect(getPedal(page, 'Split')).toBeAttached()
+    await expect(getPedal(page, 'Amp Model')).toBeInViewport({ ratio: 0.99 })
+  })
+
+  test("a starter preset's scenes leave room for Add scene", async ({ app, page }) => {
+    await app.open()
+    await addStarterPreset(page, 'Classic Crunch')
+
+    await expect(getButton(page, 'Add scene')).toBeInViewport({ ratio: 0.95 })
+  })
 
   test('a held pedal can be dragged', async ({ app, page, context }) => {
     await app.open()

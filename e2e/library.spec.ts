@@ -73,6 +73,13 @@ test.describe('with a capture and an IR', () => {
     await expect(getRowMenu(page, 'Greenback')).toBeHidden()
   })
 
+  test('Play in the chain opens the panel of the block that got the file', async ({ page }) => {
+    await chooseRowAction(page, 'Amp', 'Play in the chain')
+    await openTab(page, 'Library')
+    await chooseRowAction(page, 'Cab', 'Play in the chain')
+    await expect(page.getByRole('region', { name: 'IR Cab panel' })).toBeVisible()
+  })
+
   test('deleting a file in use is blocked and lists the preset', async ({ page }) => {
     await chooseRowAction(page, 'Amp', 'Play in the chain')
     await page.getByRole('tab', { name: 'Library' }).click()

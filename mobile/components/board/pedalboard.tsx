@@ -56,18 +56,19 @@ function BoardContent({ viewport }: { viewport: Size }) {
   const { drag, ...dragHandlers } = usePedalDrag(layout, scrollX, scrollY)
   const pedalHeight = PEDAL_HEIGHT * layout.metrics.pedalScale
 
+  const selectedNode = layout.nodes.find(({ key }) => key === selectionId)
   const revealSelection = useEffectEvent(() => {
-    const node = layout.nodes.find(({ key }) => key === selectionId)
-    if (!node) return
-    const top = node.y - pedalHeight / 2
-    scrollX.revealRange(node.x - REVEAL_MARGIN, node.x + node.width + REVEAL_MARGIN)
+    if (!selectedNode) return
+    const { x, y, width } = selectedNode
+    const top = y - pedalHeight / 2
+    scrollX.revealRange(x - REVEAL_MARGIN, x + width + REVEAL_MARGIN)
     scrollY.revealRange(top - SELECTION_OUTLINE_WIDTH, top + pedalHeight + CAPTION_HEIGHT)
   })
   // A browser cannot scroll a screen that the Preset Browser covers.
   const isFocused = useIsFocused()
   useEffect(() => {
     if (isFocused) revealSelection()
-  }, [isFocused, selectionId, viewport])
+  }, [isFocused, selectionId, selectedNode?.x, selectedNode?.y, viewport])
 
   const renderNode = (node: BoardNode) => {
     const { key, x, y } = node

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react'
 import { useDragFrames } from '@/lib/use-drag-frames'
 import { useStableCallback } from '@/lib/use-stable-callback'
 import { getOpenPreset, relocateBlock } from '@/stores/chain-actions'
+import { getSelection, setSelection } from '@/stores/chain-selection'
 import { getDropDestination } from './block-destinations'
 import { findDropTarget, type BoardLayout, type DropTarget, type Point } from './board-layout'
 import type { ScrollAxis } from '@/lib/use-scroll-axis'
@@ -89,5 +90,8 @@ function dropBlock({ blockId, target }: PedalDrag): void {
   const preset = getOpenPreset()
   if (!findBlock(preset, blockId)) return
   const destination = getDropDestination(getBlockLocation(preset, blockId), target.location)
-  if (destination) relocateBlock(blockId, destination)
+  if (!destination) return
+  relocateBlock(blockId, destination)
+  // The board follows the selection, and would otherwise scroll away from the drop.
+  if (getSelection()) setSelection(blockId)
 }

@@ -48,7 +48,8 @@ export function ChainEditor() {
           </EditorHeader>
           <View className="gap-1.5 border-b border-border px-4 pb-2">
             {!hasMetersInHeader && <StatusStrip isCompact={isCompact} />}
-            <View className="flex-row items-center gap-1">
+            <View
+              className={isCompact ? '-mr-3 flex-row items-center' : 'flex-row items-center gap-1'}>
               <SceneBar isCompact={isCompact} />
               <TempoButton isCompact={isCompact} />
               <IconButton icon={Gauge} label="Tuner" onPress={() => setTunerOpen(true)} />

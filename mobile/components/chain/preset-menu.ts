@@ -12,6 +12,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import { promptPresetRename } from '@/components/presets/preset-actions'
 import { PRO_FEATURE_DETAILS } from '@/components/pro/pro-features'
 import { promptForParameterValue } from '@/components/ui/parameter-prompt'
+import { formatCount } from '@/lib/format-count'
 import { formatValue } from '@/lib/format-value'
 import { isDawEditor } from '@/lib/is-daw-editor'
 import { getOpenPreset } from '@/stores/chain-actions'
@@ -73,9 +74,10 @@ function showUndoHistory(): void {
   const newestFirst = [...useEditorStore.getState().undoStack].reverse()
   const items = newestFirst.map(({ label }, index) => ({
     label: `Undo ${label}`,
+    description: index > 0 ? `And ${formatCount(index, 'later step')}` : undefined,
     onSelect: () => undoSteps(index + 1),
   }))
-  showActionMenu({ title: 'Undo back to', items })
+  showActionMenu({ title: 'Undo history', items })
 }
 
 function undoSteps(stepCount: number): void {

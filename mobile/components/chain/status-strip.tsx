@@ -10,7 +10,12 @@ export function StatusStrip({ isCompact, className }: { isCompact?: boolean; cla
   // While muted, the mute button has a label, which would leave the level meters no room.
   const hasLoadMeter = !(isCompact && canUnmute)
   return (
-    <View className={mergeClasses('flex-row items-center gap-2', className)}>
+    <View
+      className={mergeClasses(
+        'flex-row items-center gap-2',
+        isCompact && !canUnmute && '-mr-3',
+        className
+      )}>
       <View className="flex-1">
         <LevelMeter label="Input" shortLabel="In" source="input" />
         <LevelMeter label="Output" shortLabel="Out" source="output" />

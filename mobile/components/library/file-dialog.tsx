@@ -66,7 +66,7 @@ function InUseDialog(props: FileDialogProps) {
     <Dialog
       isOpen
       title="This file is in use"
-      description={`To delete "${props.file.name}", first remove it from these presets and save them.`}
+      description={`To delete "${props.file.name}", first remove it from each preset below, and save.`}
       onClose={props.onClose}>
       <UsingPresets {...props} />
     </Dialog>
