@@ -2,6 +2,7 @@ import {
   addBlock,
   chooseMenuItem,
   dragOnto,
+  getCenter,
   submitPrompt,
   typeParameter,
 } from './support/chain-editor'
@@ -67,6 +68,16 @@ test('the screen stays awake only while Live shows', async ({ app, page }) => {
   await expect.poll(() => page.evaluate('wakeLockCount')).toBe(1)
   await openTab(page, 'Settings')
   await expect.poll(() => page.evaluate('wakeLockCount')).toBe(0)
+})
+
+test('on a phone, a toast shows above the tiles and the tuner button', async ({ app, page }) => {
+  await page.setViewportSize({ width: 390, height: 844 })
+  await app.open({ path: '/live' })
+  await connectPedal(page)
+  await page.evaluate(() => virtualPedal.setConnected(false))
+
+  const toast = await getCenter(page.getByRole('alert'))
+  expect(toast.y).toBeLessThan((await getCenter(getHeading(page, 'Default'))).y)
 })
 
 test('a free player sees the upsell in place of setlists', async ({ app, page }) => {

@@ -12,6 +12,15 @@ describe("Live's grid", () => {
     expect(grid.height).toBeLessThanOrEqual(height)
   })
 
+  test.each([
+    [288, 270],
+    [358, 540],
+    [610, 315],
+    [1300, 560],
+  ])('leaves no empty cell beside three tiles in %d x %d', (width, height) => {
+    expect([1, 3]).toContain(computeGridLayout(3, { width, height }).columnCount)
+  })
+
   test('finds each tile at its own origin', () => {
     const size = fc.record({ width: fc.integer({ min: 200, max: 2000 }), height: fc.nat(1500) })
     const property = fc.property(

@@ -15,25 +15,30 @@ export interface Point {
 }
 
 const GAP = 10
-/** Fewer tiles than this keep the size that they would have among this many. */
-const MIN_CELL_COUNT = 4
+/** A single tile keeps the size that it would have beside another. */
+const MIN_CELL_COUNT = 2
 const MIN_TILE_WIDTH = 138
 const MIN_TILE_HEIGHT = 58
 const IDEAL_ASPECT_RATIO = 1.3
 
-/** The grid with the largest tiles. It is taller than `size` only if they would be too small. */
+/**
+ * The grid with the largest tiles and the fewest empty cells.
+ * It is taller than `size` only if the tiles would be too small.
+ */
 export function computeGridLayout(tileCount: number, size: Size): GridLayout {
   const maxColumnCount = Math.max(1, Math.floor((size.width + GAP) / (MIN_TILE_WIDTH + GAP)))
+  const cellCount = Math.max(tileCount, MIN_CELL_COUNT)
   const candidates = Array.from({ length: maxColumnCount }, (_, index) => {
     const columnCount = index + 1
-    const rowCount = Math.ceil(Math.max(tileCount, MIN_CELL_COUNT) / columnCount)
+    const rowCount = Math.ceil(cellCount / columnCount)
+    const filledShare = cellCount / (rowCount * columnCount)
     const tileWidth = (size.width + GAP) / columnCount - GAP
     const tileHeight = (size.height + GAP) / rowCount - GAP
     return {
       columnCount,
       tileWidth,
       tileHeight,
-      score: Math.min(tileWidth, tileHeight * IDEAL_ASPECT_RATIO),
+      score: Math.min(tileWidth, tileHeight * IDEAL_ASPECT_RATIO) * filledShare,
     }
   })
   const [best] = candidates.sort((left, right) => right.score - left.score)

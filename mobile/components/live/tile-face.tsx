@@ -12,6 +12,7 @@ import type { TileContent } from './tile-content'
 const MIN_TITLE_SIZE = 18
 const MAX_TITLE_SIZE = 64
 const CHARACTER_WIDTH_PER_SIZE = 0.62
+const BORDER_WIDTH = 2
 const MIN_LINE_CHARACTERS = 7
 const LARGE_TILE_HEIGHT = 104
 
@@ -23,7 +24,8 @@ export function TileFace({ tile, grid }: { tile: TileContent; grid: GridLayout }
   const isLarge = grid.tileHeight >= LARGE_TILE_HEIGHT
   const canWrap = isLarge && !tile.hasSubtitle
   const titleParts = canWrap ? tile.title.split(' ') : [tile.title]
-  const fontSize = getTitleSize(titleParts, grid.tileWidth - padding * 2, grid.tileHeight)
+  const innerWidth = grid.tileWidth - (padding + BORDER_WIDTH) * 2
+  const fontSize = getTitleSize(titleParts, innerWidth, grid.tileHeight)
   const smallSize = clamp(Math.min(grid.tileHeight, grid.tileWidth) * 0.07, 12, 18)
   const smallStyle = {
     fontSize: smallSize,
@@ -37,9 +39,10 @@ export function TileFace({ tile, grid }: { tile: TileContent; grid: GridLayout }
         paddingHorizontal: padding,
         paddingVertical: Math.min(padding, grid.tileHeight * 0.08),
         backgroundColor: colors[isOn ? tile.color : 'card'],
+        borderWidth: BORDER_WIDTH,
         borderColor: colors[isOn || blockType ? tile.color : 'input'],
       }}
-      className="flex-1 select-none justify-between overflow-hidden rounded-2xl border-2">
+      className="flex-1 select-none justify-between overflow-hidden rounded-2xl">
       <View className="min-h-[22px] flex-row items-center gap-1.5">
         {blockType && (
           <BlockIcon

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router'
 import { useEffect } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -12,6 +13,9 @@ const SHORT_TIMEOUT_MS = 4000
 const LONG_TIMEOUT_MS = 9000
 const TAB_BAR_CLEARANCE = 72
 const WINDOW_MARGIN = 16
+const TOP_MARGIN = 8
+/** Routes whose bottom edge holds controls that are pressed while playing. */
+const TOP_TOAST_PATHNAMES = ['/live', '/practice', '/tuner']
 
 const styles = StyleSheet.create({
   stack: {
@@ -29,8 +33,10 @@ export function ToastHost() {
   const toasts = useToastStore((state) => state.toasts)
   const insets = useSafeAreaInsets()
   const bottom = insets.bottom + (useIsWide() ? WINDOW_MARGIN : TAB_BAR_CLEARANCE)
-  // A dialog has its buttons at the bottom.
-  const position = useHasModal() ? { top: insets.top + WINDOW_MARGIN } : { bottom }
+  const pathname = usePathname()
+  // A dialog has its buttons at the bottom too.
+  const isAtTop = useHasModal() || TOP_TOAST_PATHNAMES.includes(pathname)
+  const position = isAtTop ? { top: insets.top + TOP_MARGIN } : { bottom }
   return (
     <View style={[styles.stack, position]}>
       {toasts.map((toast) => (
