@@ -1,7 +1,7 @@
 import { encodeWav } from '@tonekiln/engine/audio-file/encode-wav'
 import { createSine } from '../engine/test/support/signals'
 import { OWNS_PRO_KEY } from './support/app'
-import { dragBy, getSlider } from './support/chain-editor'
+import { dragBy, getCenter, getSlider } from './support/chain-editor'
 import { getButton } from './support/cloud'
 import { expect, test } from './support/fixtures'
 import { chooseFiles } from './support/library'
@@ -48,6 +48,15 @@ test('an imported track plays, and follows the key slider', async ({ app, page }
   await getSlider(page, 'Key').press('End')
   await expect.poll(() => app.measureOutputTone(TRACK_HERTZ * 2)).toBeCloseTo(TRACK_DECIBELS, 0)
   await expect(page.getByText('1:40 · +12 st')).toBeVisible()
+})
+
+test('on a phone in landscape, Play is above the waveform', async ({ app, page }) => {
+  await page.setViewportSize({ width: 844, height: 390 })
+  await app.open({ path: '/backing-tracks', isPro: true })
+  await importSong(page)
+
+  const waveform = await getCenter(page.getByTestId('waveform'))
+  expect((await getCenter(getButton(page, 'Play'))).y).toBeLessThan(waveform.y)
 })
 
 test('a dragged cue changes the scene when the track reaches it', async ({ app, page }) => {

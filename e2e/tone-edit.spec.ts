@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test'
-import { chooseMenuItem, getPedal, measureDistortionDb } from './support/chain-editor'
+import { chooseMenuItem, getCenter, getPedal, measureDistortionDb } from './support/chain-editor'
 import { getButton } from './support/cloud'
 import { expect, test } from './support/fixtures'
 import { listClippedElements, listSeriousAxeFindings } from './support/screen-checks'
@@ -43,6 +43,15 @@ test('a further request refines B, and Reject leaves no trace', async ({ page, a
   await expect.poll(() => measureDistortionDb(app)).toBeLessThan(CLEAN_DB)
   await page.goBack()
   await expect(getButton(page, 'Saved')).toBeVisible()
+})
+
+test('on a phone, the unmute button fits in the title row', async ({ page, app }) => {
+  await page.setViewportSize({ width: 320, height: 568 })
+  await app.open({ path: '/tone-edit', isPro: true })
+  await expect(getButton(page, 'Turn sound on')).toBeEnabled()
+
+  const backButton = await getCenter(getButton(page, 'Back'))
+  expect((await getCenter(getButton(page, 'Turn sound on'))).y).toBe(backButton.y)
 })
 
 test('Tone Edit answers an empty request with an example', async ({ page, app }) => {

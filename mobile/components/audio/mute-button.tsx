@@ -4,9 +4,12 @@ import { Button } from '@/components/ui/button'
 import { IconButton } from '@/components/ui/icon-button'
 import { isDawEditor } from '@/lib/is-daw-editor'
 import { runAction } from '@/lib/run-action'
+import { useIsWide } from '@/lib/use-layout'
 import { setMuted, useAudioStore } from '@/stores/audio'
 
-export function MuteButton() {
+/** `isBesideTitle` drops the label on a phone, where it would wrap a long screen title. */
+export function MuteButton({ isBesideTitle = false }: { isBesideTitle?: boolean }) {
+  const UnmuteButton = !useIsWide() && isBesideTitle ? IconButton : Button
   const isMuted = useAudioStore((state) => state.isMuted)
   const hasStream = useAudioStore((state) => state.format !== null)
   const toggleMute = () => runAction(() => setMuted(!isMuted))
@@ -14,6 +17,9 @@ export function MuteButton() {
   // The DAW's track has its own mute.
   if (isDawEditor()) return null
   if (!hasStream) return <IconButton icon={VolumeX} label="Turn sound on" disabled />
-  if (isMuted) return <Button icon={VolumeX} label="Turn sound on" onPress={toggleMute} />
+  if (isMuted)
+    return (
+      <UnmuteButton variant="primary" icon={VolumeX} label="Turn sound on" onPress={toggleMute} />
+    )
   return <IconButton icon={Volume2} label="Mute output" color="success" onPress={toggleMute} />
 }

@@ -25,6 +25,7 @@ import { WaveformEditor } from '@/components/waveform/waveform-editor'
 import { formatDuration } from '@/lib/format-duration'
 import { runAction } from '@/lib/run-action'
 import { useKeyboardShortcuts } from '@/lib/use-keyboard-shortcuts'
+import { useIsShort } from '@/lib/use-layout'
 import { useBackingAudio } from '@/stores/practice/backing-audio'
 import { getPlayheadSeconds, seekBackingTrack } from '@/stores/practice/backing-tracks'
 import { usePracticeStatus } from '@/stores/practice/engine-status'
@@ -38,6 +39,8 @@ const SKIP_SECONDS = 5
 
 export function TrackPlayer({ track }: TrackProps) {
   const errorMessage = useBackingAudio((state) => state.errorMessage)
+  // A phone in landscape has no room for the controls under the waveform.
+  const isShort = useIsShort()
   return (
     <Card className="gap-2">
       <View className="flex-row items-center gap-3">
@@ -46,29 +49,36 @@ export function TrackPlayer({ track }: TrackProps) {
         </Text>
         <ElapsedTime />
       </View>
+      {isShort && <PlaybackControls track={track} />}
       {errorMessage === undefined ? (
         <TrackWaveform key={track.id} track={track} />
       ) : (
         <Banner tone="destructive" title="This track can't be played" description={errorMessage} />
       )}
-      <View className="flex-row flex-wrap items-center gap-x-8 gap-y-3">
-        <TransportButtons track={track} />
-        <View className="shrink grow basis-72 flex-row gap-2">
-          <Button
-            variant="secondary"
-            label="Loop from here"
-            className="shrink grow px-2"
-            onPress={() => runTrackEdit((current) => setLoopStart(current, getPlayheadSeconds()))}
-          />
-          <Button
-            variant="secondary"
-            label="Loop to here"
-            className="shrink grow px-2"
-            onPress={() => runTrackEdit((current) => setLoopEnd(current, getPlayheadSeconds()))}
-          />
-        </View>
-      </View>
+      {!isShort && <PlaybackControls track={track} />}
     </Card>
+  )
+}
+
+function PlaybackControls({ track }: TrackProps) {
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-8 gap-y-3">
+      <TransportButtons track={track} />
+      <View className="shrink grow basis-72 flex-row gap-2">
+        <Button
+          variant="secondary"
+          label="Loop from here"
+          className="shrink grow px-2"
+          onPress={() => runTrackEdit((current) => setLoopStart(current, getPlayheadSeconds()))}
+        />
+        <Button
+          variant="secondary"
+          label="Loop to here"
+          className="shrink grow px-2"
+          onPress={() => runTrackEdit((current) => setLoopEnd(current, getPlayheadSeconds()))}
+        />
+      </View>
+    </View>
   )
 }
 

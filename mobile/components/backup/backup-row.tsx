@@ -8,16 +8,18 @@ import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
 import { formatBytes } from '@/lib/format-bytes'
 import { formatCount } from '@/lib/format-count'
+import { joinFacts } from '@/lib/join-facts'
 import { runAction } from '@/lib/run-action'
+import { useIsWide } from '@/lib/use-layout'
 import { useIsBusy } from '@/stores/cloud/activity'
 import { deleteCloudBackup } from '@/stores/cloud/backups'
 import { confirmAction } from '@/stores/dialogs'
 import { formatBackupDate, formatFullDate } from './format-backup-date'
 
-const NO_BREAK_SPACE = '\u00a0'
-
 export function BackupRow({ backup, onRestore }: { backup: CloudBackup; onRestore: () => void }) {
   const isBusy = useIsBusy()
+  const isWide = useIsWide()
+  const summary = <Text variant="muted">{summarizeContents(backup)}</Text>
 
   async function confirmDeletion() {
     const isConfirmed = await confirmAction({
@@ -30,23 +32,32 @@ export function BackupRow({ backup, onRestore }: { backup: CloudBackup; onRestor
   }
 
   return (
-    <View role="listitem" className="flex-row items-center gap-1 border-t border-border py-3">
-      <View className="flex-1 gap-0.5 pr-2">
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-          <Text className="font-medium">{formatBackupDate(backup.createdAt)}</Text>
-          {backup.automaticInstallId && <Badge label="Automatic" />}
+    <View role="listitem" className="border-t border-border py-3">
+      <View className="flex-row items-center gap-1">
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+            <Text className="font-medium">{formatBackupDate(backup.createdAt)}</Text>
+            {backup.automaticInstallId && <Badge label="Automatic" />}
+          </View>
+          {isWide && summary}
         </View>
-        <Text variant="muted">{summarizeContents(backup)}</Text>
+        <Button
+          variant="secondary"
+          label="Restore"
+          className="narrow:px-2"
+          disabled={isBusy}
+          onPress={onRestore}
+        />
+        <IconButton
+          icon={Trash}
+          label="Delete backup"
+          color="muted-foreground"
+          className="-mr-2"
+          disabled={isBusy}
+          onPress={() => runAction(confirmDeletion)}
+        />
       </View>
-      <Button variant="secondary" label="Restore" disabled={isBusy} onPress={onRestore} />
-      <IconButton
-        icon={Trash}
-        label="Delete backup"
-        color="muted-foreground"
-        className="-mr-2"
-        disabled={isBusy}
-        onPress={() => runAction(confirmDeletion)}
-      />
+      {!isWide && summary}
     </View>
   )
 }
@@ -55,7 +66,5 @@ function summarizeContents({ itemCounts, sizeBytes }: CloudBackup): string {
   const counts = BACKUP_ITEMS.filter((item) => itemCounts[item] > 0).map((item) =>
     formatCount(itemCounts[item], BACKUP_ITEM_NAMES[item].noun)
   )
-  return [...counts, formatBytes(sizeBytes)]
-    .map((part) => part.replace(' ', NO_BREAK_SPACE))
-    .join(' · ')
+  return joinFacts([...counts, formatBytes(sizeBytes)])
 }

@@ -55,7 +55,7 @@ function CaptainDialog({ onClose }: { onClose: () => void }) {
       footer={
         <Button
           icon={Download}
-          label="Export setup files"
+          label={firmware ? 'Export setup files' : 'Choose a firmware to export'}
           disabled={!firmware}
           onPress={exportFiles}
         />

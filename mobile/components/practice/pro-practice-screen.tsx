@@ -20,7 +20,7 @@ export function ProPracticeScreen({ feature, main, side, ...screenProps }: ProPr
       {...screenProps}
       hasBackButton
       width="full"
-      actions={useIsPro() && <MuteButton />}>
+      actions={useIsPro() && <MuteButton isBesideTitle />}>
       <ProGate feature={feature}>
         {side ? (
           <View className="flex-row flex-wrap items-start gap-4">

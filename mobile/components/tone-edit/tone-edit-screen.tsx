@@ -1,5 +1,6 @@
 import { useFocusEffect } from 'expo-router'
 import { useCallback } from 'react'
+import { MuteButton } from '@/components/audio/mute-button'
 import { ProGate } from '@/components/pro/pro-gate'
 import { AuditionBar } from '@/components/tone/audition-bar'
 import { ChangeList } from '@/components/tone/change-list'
@@ -29,6 +30,7 @@ export function ToneEditScreen() {
       title="Tone Edit"
       subtitle={presetName}
       hasBackButton
+      actions={isPro && <MuteButton isBesideTitle />}
       footer={isPro && <EditFooter hasProposal={hasProposal} />}>
       <ProGate feature="toneEdit">
         <RequestForm isRefining={hasProposal} showsExamples={reports.length === 0} />

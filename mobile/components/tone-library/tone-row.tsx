@@ -12,6 +12,7 @@ import { ListRow } from '@/components/ui/list-row'
 import { ProgressBar } from '@/components/ui/progress-bar'
 import { Text } from '@/components/ui/text'
 import { formatBytes } from '@/lib/format-bytes'
+import { joinFacts } from '@/lib/join-facts'
 import { runAction } from '@/lib/run-action'
 import { downloadTone, useToneDownloadsStore } from '@/stores/cloud/tone-library'
 import { useLibraryFile } from '@/stores/library-queries'
@@ -27,12 +28,8 @@ export const ToneRow = memo(function ToneRow({ tone }: { tone: Tone }) {
   return (
     <ListRow
       title={tone.name}
-      subtitle={facts.filter(Boolean).join(' · ')}
-      detail={
-        <Text variant="caption">
-          By {tone.maker} · {tone.licence}
-        </Text>
-      }
+      subtitle={joinFacts(facts)}
+      detail={<Text variant="caption">{joinFacts([`By ${tone.maker}`, tone.licence])}</Text>}
       leading={<BlockSwatch definition={getBlockDefinition(tone.kind === 'ir' ? 'cab' : 'amp')} />}
       trailing={<ToneAction tone={tone} />}
     />

@@ -61,7 +61,7 @@ export function MatchChart({ targetDb, candidate }: { targetDb: number[]; candid
           showDots={false}
           showHorizontalGridLines
           labelStrategy="skip"
-          legend={{ position: 'top', marker: 'line', fontFamily: FONT_FAMILIES.sans }}
+          legend={{ position: 'top', marker: 'line', itemGap: 8, fontFamily: FONT_FAMILIES.sans }}
           formatYLabel={(decibels) => `${decibels} dB`.replace('-', '−')}
           theme={{
             background: colors.card,

@@ -3,7 +3,6 @@ import AudioLines from 'lucide-react-native/icons/audio-lines'
 import { useEffect } from 'react'
 import { View } from 'react-native'
 import { useSharedValue } from 'react-native-reanimated'
-import { MuteButton } from '@/components/audio/mute-button'
 import { pickFile } from '@/components/tone/pick-file'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
@@ -46,9 +45,8 @@ export function RecordingCard() {
         <Button variant="secondary" label="Replace" onPress={() => pickFile(openRecording)} />
       }>
       <RecordingWaveform key={id} recording={recording} />
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row">
         <PreviewButton name="region" label="Selection" onPlay={() => playRegion()} />
-        <MuteButton />
       </View>
       <Text variant="muted">
         Matching {formatDuration(region.start, 1)} to {formatDuration(region.end, 1)}. Tap the

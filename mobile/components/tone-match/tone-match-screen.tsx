@@ -1,6 +1,7 @@
 import { router, useFocusEffect } from 'expo-router'
 import LibraryBig from 'lucide-react-native/icons/library-big'
 import { useCallback, useEffect } from 'react'
+import { MuteButton } from '@/components/audio/mute-button'
 import { ProGate } from '@/components/pro/pro-gate'
 import { AuditionBar } from '@/components/tone/audition-bar'
 import { finishAudition } from '@/components/tone/finish-audition'
@@ -26,13 +27,18 @@ export function ToneMatchScreen() {
   useFocusEffect(useCallback(() => discardMatches, []))
   useEffect(() => closeRecording, [])
 
+  const canMatch = isPro && captureCount > 0
   const footer = (
     <TaskFooter>
       {result ? <ResultActions /> : <CompareButton captureCount={captureCount} />}
     </TaskFooter>
   )
   return (
-    <Screen title="Tone Match" hasBackButton footer={isPro && captureCount > 0 && footer}>
+    <Screen
+      title="Tone Match"
+      hasBackButton
+      actions={canMatch && <MuteButton isBesideTitle />}
+      footer={canMatch && footer}>
       <ProGate feature="toneMatch">
         {result ? <MatchResults result={result} /> : <MatchSetup captureCount={captureCount} />}
       </ProGate>

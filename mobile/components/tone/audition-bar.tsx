@@ -1,6 +1,5 @@
 import { useEffect, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { MuteButton } from '@/components/audio/mute-button'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { Text } from '@/components/ui/text'
 import { formatValue } from '@/lib/format-value'
@@ -22,24 +21,21 @@ export function AuditionBar({
   return (
     <View className="gap-2">
       <View className="gap-2 wide:flex-row wide:gap-4">
-        <View className="flex-row flex-wrap justify-center gap-2 wide:flex-1">
-          <SegmentedControl<Side>
-            label="Listen to"
-            className="grow"
-            options={[
-              { value: 'A', label: 'A · Before' },
-              { value: 'B', label: `B · ${proposalLabel}` },
-            ]}
-            value={side}
-            onChange={selectSide}
-          />
-          <MuteButton />
-        </View>
+        <SegmentedControl<Side>
+          label="Listen to"
+          className="wide:flex-1"
+          options={[
+            { value: 'A', label: 'A · Before' },
+            { value: 'B', label: `B · ${proposalLabel}` },
+          ]}
+          value={side}
+          onChange={selectSide}
+        />
         <View className="flex-row gap-2 wide:w-72">{children}</View>
       </View>
       <Text variant="caption" className="text-center wide:text-left">
         {levelChangeDb === 0
-          ? 'Play and switch. B follows the volume of A as you play.'
+          ? 'Play and switch. B follows the volume of A.'
           : `Play and switch. B is at ${formatValue('decibels', levelChangeDb)}, as you asked.`}
       </Text>
     </View>
