@@ -25,7 +25,7 @@ export type BlockCategory =
   | 'utility'
   | 'routing'
 
-/** A parameter is shown only while the choice parameter `id` has one of these option ids. */
+/** Shows a parameter only while parameter `id` has one of `options`: a toggle has `off` and `on`. */
 export interface VisibilityRule {
   id: string
   options: readonly string[]

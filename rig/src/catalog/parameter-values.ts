@@ -44,8 +44,8 @@ export function denormalizeValue(parameter: ParameterDefinition, position: numbe
 export function listVisibleParameters(definition: BlockDefinition, values: ParameterValues) {
   return definition.parameters.filter(({ visibleWhen }) => {
     if (!visibleWhen) return true
-    const option = findSelectedOption(definition, values, visibleWhen.id)
-    return option !== undefined && visibleWhen.options.includes(option.id)
+    const optionId = findOptionId(definition, values, visibleWhen.id)
+    return optionId !== undefined && visibleWhen.options.includes(optionId)
   })
 }
 
@@ -57,6 +57,12 @@ export function findSelectedOption(
   const parameter = definition.parameters.find(({ id }) => id === parameterId)
   if (parameter?.kind !== 'choice') return undefined
   return parameter.options[values[parameterId] ?? parameter.defaultValue]
+}
+
+function findOptionId(definition: BlockDefinition, values: ParameterValues, parameterId: string) {
+  const parameter = definition.parameters.find(({ id }) => id === parameterId)
+  if (parameter?.kind !== 'toggle') return findSelectedOption(definition, values, parameterId)?.id
+  return (values[parameterId] ?? parameter.defaultValue) ? 'on' : 'off'
 }
 
 function isLogarithmic(parameter: ParameterDefinition): boolean {

@@ -1,10 +1,11 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { BLOCK_DEFINITIONS } from '../../src/catalog/catalog'
+import { BLOCK_DEFINITIONS, getBlockDefinition } from '../../src/catalog/catalog'
 import {
   constrainValue,
   denormalizeValue,
   isValidValue,
+  listVisibleParameters,
   normalizeValue,
 } from '../../src/catalog/parameter-values'
 
@@ -32,4 +33,12 @@ test('normalizeValue inverts denormalizeValue', () => {
       expect(denormalizeValue(parameter, normalizeValue(parameter, value))).toBeCloseTo(value, 6)
     })
   )
+})
+
+test.each([
+  [{}, ['crossover']],
+  [{ crossover: 1 }, ['crossover', 'frequency']],
+])('a Split with the values %j shows %j', (values, expectedIds) => {
+  const visibleParameters = listVisibleParameters(getBlockDefinition('split'), values)
+  expect(visibleParameters.map(({ id }) => id)).toEqual(expectedIds)
 })

@@ -14,6 +14,7 @@ const split = defineBlock({
       unit: 'hertz',
       taper: 'logarithmic',
       defaultValue: 250,
+      visibleWhen: { id: 'crossover', options: ['on'] },
     }),
   ],
 })
