@@ -1,5 +1,6 @@
 import type { EngineClient } from '@tonekiln/engine/client/engine-client'
 import { UserError } from '@tonekiln/rig/user-error'
+import { useAudioStore } from './audio'
 
 type Detach = () => void
 /** Brings a new engine up to date and keeps it so, until the returned function is called. */
@@ -34,6 +35,10 @@ export function findEngineClient(): EngineClient | undefined {
 }
 
 export function requireEngineClient(): EngineClient {
-  if (!liveClient) throw new UserError("Audio isn't running. Check your devices in Settings.")
-  return liveClient
+  if (liveClient) return liveClient
+  throw new UserError(
+    useAudioStore.getState().status === 'starting'
+      ? 'Audio is still starting. Try again in a moment.'
+      : "Audio isn't running. Check your devices in Settings."
+  )
 }

@@ -6,8 +6,9 @@ import { createFakeHardware, INTERFACE, MICROPHONE, SPEAKERS } from '../support/
 import { startTestAudio } from '../support/test-audio'
 import { setMuted, useAudioStore } from '@/stores/audio'
 import { INPUT_SOURCE, OUTPUT_DEVICE } from '@/stores/audio-settings'
-import { startAudio } from '@/stores/audio-stream'
+import { startAudio, stopAudio } from '@/stores/audio-stream'
 import { selectInterface } from '@/stores/device-choice'
+import { requireEngineClient } from '@/stores/engine'
 import { measureRoundTrip } from '@/stores/round-trip'
 import { saveSetting } from '@/stores/settings'
 import { useToastStore } from '@/stores/toasts'
@@ -173,4 +174,12 @@ describe('an engine crash', () => {
     expect(hardware.requests).toHaveLength(2)
     expect(useAudioStore.getState().status).toBe('failed')
   })
+})
+
+test('an action during the start is told to wait, and not to check the devices', async () => {
+  await startTestAudio()
+  await stopAudio()
+  const pendingStart = startAudio()
+  expect(requireEngineClient).toThrow('Audio is still starting')
+  await pendingStart
 })
