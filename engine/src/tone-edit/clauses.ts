@@ -40,7 +40,7 @@ export function splitClauses(tokens: Token[]): Token[][] {
   )
   const clauses = joinFragments(groups).filter(
     (clause, index, all) =>
-      !isAside(clause, index) && !(index < all.length - 1 && isOccasion(clause))
+      !isAside(clause, all[index - 1]) && !(index < all.length - 1 && isOccasion(clause))
   )
   return shareSubjects(shareComplaint(sharePredicates(clauses))).map(rewriteReport)
 }
@@ -50,9 +50,12 @@ function startsClause(token: Token, current: Token[], following: Token[]): boole
   if (startsNextSetting(token, current)) return true
   if (qualifiesReport(token, current, following)) return false
   const isComplete = current.some(isTopic) && hasRole(current, ...PREDICATE_ROLES, 'description')
+  // The "less" of "more bass less wire" must not reach the bass.
+  if (isComplete && isRole(token, 'raise', 'less') && isRole(following[0], 'unknown')) return true
   if (!isComplete || !following.some(isTopic))
     return startsParticleClause(token, current, following)
   if (isRole(token, 'purpose', 'condition')) return true
+  if (token.phrase === 'for' && !isRole(following[0], 'definite')) return true
   if (hasPhrase([token], 'for', 'to', 'into'))
     return hasRole(following, 'description') || hasRole(current, 'replace')
   // In "the long reverb is too loud", the predicate is still to come.
@@ -76,7 +79,9 @@ function startsNextSetting(token: Token, current: Token[]): boolean {
 /** "The bass is up too high" and "the drive adds too much bass" are one complaint each. */
 function qualifiesReport(token: Token, current: Token[], following: Token[]): boolean {
   const verb = current.at(-1)
-  if (token.role !== 'excess' || !verb || !isRole(verb, ...DIRECTION_ROLES)) return false
+  if (token.role !== 'excess' || !verb) return false
+  if (verb.role === 'excess') return true
+  if (!isRole(verb, ...DIRECTION_ROLES)) return false
   return (
     isInflected(verb) || (!hasRole(following, 'subject') && hasRole(current, 'statement', 'adjust'))
   )
@@ -117,14 +122,17 @@ function appendFragment(clause: Token[], fragment: Token[]): Token[] {
 }
 
 /** A reason or an occasion asks for nothing: "so it sits better", "the drummer is loud". */
-function isAside(clause: Token[], index: number): boolean {
+function isAside(clause: Token[], previous: Token[] | undefined): boolean {
   const [first, second] = clause.filter((token) => !isBoundary(token) && token.role !== 'definite')
-  if (first.role === 'bystander' && isRole(second, 'statement')) return true
+  const isRelayed = hasRole(clause, 'wish', 'statement', ...PREDICATE_ROLES) || hasFault(clause)
+  const affectsPlayer = clause.some(({ phrase }) => / me\b/.test(phrase))
+  if (first.role === 'bystander' && (isRole(second, 'statement') || !isRelayed))
+    return !affectsPlayer
   if (first.phrase === 'than') return true
-  const isPurpose = isRole(first, 'purpose', 'condition') || hasPhrase([first], 'for', 'to')
-  return (
-    index > 0 && isPurpose && !hasRole(clause, 'wish', ...DIRECTION_ROLES) && !hasEffect(clause)
-  )
+  if (!previous || hasRole(previous, 'replace') || hasRole(clause, 'wish', ...DIRECTION_ROLES))
+    return false
+  if (first.phrase === 'to') return !hasEffect(clause)
+  return isRole(first, 'purpose', 'condition') || first.phrase === 'for'
 }
 
 /** "We play in a church" and "for a quiet ballad" introduce the request that follows them. */

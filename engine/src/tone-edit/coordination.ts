@@ -103,7 +103,7 @@ export function shareSubjects(clauses: Token[][]): Token[][] {
     const [description] = selectTokens(clause, 'description')
     if (!description?.aspect || hasRole(clause, 'subject') || !hasEffect(previous)) return clause
     const refersBack =
-      Object.keys(description.moves).length === 0 ||
+      listMoves(description.moves).every(([quality]) => quality === 'reverbLength') ||
       (clause[0].phrase === 'with' && description.phrase === 'depth') ||
       (hasRole(previous, 'keep', 'praise') && hasRole(clause, ...COMPLAINT_ROLES))
     const subjects = selectTokens(previous, 'subject').map((subject) => ({

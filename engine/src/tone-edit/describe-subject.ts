@@ -35,6 +35,7 @@ const TIGHT_MOVES: Partial<Record<Quality, Moves>> = {
   reverb: { reverbLength: -1 },
   reverbLength: { reverbLength: -1 },
   delay: { delayRepeats: -1 },
+  width: { width: -1 },
 }
 
 /** Narrows what a description moves to the subject that it describes. */
@@ -49,6 +50,7 @@ export function applyToSubject(
       aspect?.[0] === 'level' && !listMoves(moves).some(([moved]) => isZone(moved))
     if (!describesLevel && (isRegister || moves.compression)) return moves
   }
+  if (quality === 'volume' && moves.compression) return moves
   if (aspect) return applyAspect(aspect, quality)
   const tightMoves = phrase.startsWith('tight') ? TIGHT_MOVES[quality] : undefined
   if (tightMoves) return tightMoves

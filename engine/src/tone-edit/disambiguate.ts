@@ -1,3 +1,4 @@
+import { readExtreme, readSimile, readUnknownStyle } from './comparisons'
 import { readGoal, readOrigin, readReplacement } from './goals'
 import { isZone } from './qualities'
 import {
@@ -19,13 +20,20 @@ import { LIGHT_ADJECTIVES, SMALL_AMOUNT } from './vocabulary/grammar'
 type Rule = (token: Token, before: Token[], after: Token[]) => Token | Token[] | undefined
 
 const MIN_UNITLESS_HERTZ = 40
+const MOVE_NOUNS = ['cut', 'dip', 'notch', 'boost', 'bump', 'lift']
 const SOUND_NOUNS = ['tone', 'sound', 'channel', 'patch', 'preset', 'setting']
 
 const RULES: Rule[] = [
   readMisspelledToo,
-  readGoal,
   readOrigin,
+  readGoal,
   readReplacement,
+  readSimile,
+  readUnknownStyle,
+  readExtreme,
+  readRegister,
+  readMoveSize,
+  readLevelAsEven,
   readTrailingParticle,
   readDenial,
   readUnitlessFrequency,
@@ -52,9 +60,9 @@ function applyRule(tokens: Token[], rule: Rule): Token[] {
   )
 }
 
-/** "To bright", but not "set it to clean" or "to thin it out". */
+/** "To bright" and "so bright", but not "set it to clean" or "to thin it out". */
 function readMisspelledToo(token: Token, before: Token[], after: Token[]): Token | undefined {
-  if (token.phrase !== 'to' || !hasForm(after.slice(0, 1), 'adjective')) return undefined
+  if (!hasPhrase([token], 'to', 'so') || !hasForm(after.slice(0, 1), 'adjective')) return undefined
   const isPreposition =
     hasRole(before, 'wish', 'adjust', 'change', 'raise', 'lower', 'description') ||
     hasPhrase(before, 'from') ||
@@ -62,10 +70,35 @@ function readMisspelledToo(token: Token, before: Token[], after: Token[]): Token
   return isPreposition || isObject(after[1]) ? undefined : { ...token, role: 'excess' }
 }
 
-/** "More mids too" and "turn the delay on". */
-function readTrailingParticle(token: Token, _: Token[], after: Token[]): Token | undefined {
+/** In "a deep cut" and "a narrow boost", the adjective describes the move, and not the sound. */
+function readMoveSize(token: Token, before: Token[], after: Token[]): Token | undefined {
+  const describesMove = hasRole(before, 'indefinite') && hasPhrase(after.slice(0, 1), ...MOVE_NOUNS)
+  if (token.role !== 'description' || token.form !== 'adjective' || !describesMove) return undefined
+  const { text, phrase, aspect, moves } = token
+  if (!aspect && !moves.width) return undefined
+  return { role: 'size', amount: aspect?.[1] === -1 ? SMALL_AMOUNT : 1, text, phrase }
+}
+
+/** "Keep the lines more level" asks for evenness, whereas "give me more level" asks for volume. */
+function readLevelAsEven(token: Token, before: Token[]): Token | undefined {
+  const isAdjective =
+    token.phrase === 'level' &&
+    hasPhrase(before, 'keep', 'make', 'stay', 'be', 'sit') &&
+    (isRole(before.at(-1), 'context', 'pronoun') || hasPhrase(before.slice(-1), 'more', 'stay'))
+  return isAdjective
+    ? { ...token, role: 'description', moves: { compression: 1 }, form: 'comparative' }
+    : undefined
+}
+
+/** "More mids too", "turn the delay on" and "the chorus has to go". */
+function readTrailingParticle(token: Token, before: Token[], after: Token[]): Token | undefined {
   if (after.some(({ role }) => role !== 'filler')) return undefined
   if (token.phrase === 'too') return { ...token, role: 'filler' }
+  if (
+    token.phrase === 'go' &&
+    hasPhrase(before.slice(-1), 'to', 'has to', 'have to', 'must', 'gotta')
+  )
+    return { ...token, role: 'remove' }
   return token.phrase === 'on' ? { ...token, role: 'up' } : undefined
 }
 
@@ -87,6 +120,14 @@ function readUnitlessFrequency(token: Token, before: Token[], after: Token[]): T
   return token.value < MIN_UNITLESS_HERTZ || isKnobPosition
     ? undefined
     : { ...token, unit: 'hertz' }
+}
+
+/** "Too much down low" names a zone, whereas "turn it down low" does not. */
+function readRegister(token: Token, before: Token[], after: Token[]): Token | undefined {
+  if (!hasPhrase([token], 'down low', 'up high')) return undefined
+  if (hasRole([...before, ...after], 'subject', 'pronoun', 'adjust')) return undefined
+  const quality = token.role === 'down' ? 'lows' : 'highs'
+  return { ...token, role: 'subject', quality, isRegister: true }
 }
 
 /** "More low" and "cut the high" name a zone. */
@@ -219,9 +260,9 @@ function isUsedAsVerb(before: Token[], after: Token[]): boolean {
 
 /** "For fast runs" and "my quiet words" say what is played, and not how it should sound. */
 function describesOccasion(before: Token[], after: Token[]): boolean {
-  return (
-    isRole(before.at(-1), 'preposition', 'definite') && isRole(after[0], 'context', 'bystander')
-  )
+  const isGiven =
+    isRole(before.at(-1), 'preposition', 'definite') || hasPhrase(before, 'use', 'have', 'play')
+  return isRole(after[0], 'bystander') || (isGiven && isRole(after[0], 'context'))
 }
 
 /** "A light crunch" and "add subtle reverb" ask for a little more, not for less. */

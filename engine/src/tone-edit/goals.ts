@@ -18,7 +18,8 @@ export function readGoal(token: Token, before: Token[], after: Token[]): Token |
     goals[0] === [...before, ...after].find((other) => isTopic(other) && !isWidth(other))
   if (goals.length === 0 || !isFirstTopic) return undefined
   // A crunch lies between clean and high gain, so "down to a crunch" needs its verb.
-  return goals.some(({ moves }) => (moves.gain ?? 0) > 0) ? undefined : { ...token, role: 'wish' }
+  const needsVerb = token.phrase !== 'take' && goals.some(({ moves }) => (moves.gain ?? 0) > 0)
+  return needsVerb ? undefined : { ...token, role: 'wish' }
 }
 
 /** "From dark to bright" asks only for its goal. */

@@ -1,9 +1,17 @@
-import { MAX_EQ_FREQUENCY, MAX_EQ_GAIN_DB, MIN_EQ_FREQUENCY } from '@tonekiln/rig/eq/bands'
+import { hasGain, MAX_EQ_FREQUENCY, MAX_EQ_GAIN_DB, MIN_EQ_FREQUENCY } from '@tonekiln/rig/eq/bands'
 import { UserError } from '@tonekiln/rig/user-error'
 import { DECIBELS_PER_AMOUNT, type FilterIntent, type Intent } from './intents'
 import type { Polarity } from './polarity'
-import { isZone } from './qualities'
-import { findValue, hasRole, readSize, selectTokens, type Token } from './tokens'
+import { isZone, ZONES } from './qualities'
+import {
+  COMPLAINT_ROLES,
+  DIRECTION_ROLES,
+  findValue,
+  hasRole,
+  readSize,
+  selectTokens,
+  type Token,
+} from './tokens'
 import { listMoves } from './vocabulary/terms'
 
 const DEFAULT_LOW_CUT_HERTZ = 100
@@ -17,7 +25,9 @@ export function interpretFilter(tokens: Token[], polarity: Polarity): Intent[] |
   // "Remove the low cut" must not add one.
   const opposesCut =
     hasRole(tokens, 'lowCut', 'highCut') && polarity !== 'more' && !hasRole(tokens, 'quantity')
-  return polarity === 'keep' || opposesCut ? [] : [intent]
+  // "Squash 400 Hz" gives no direction.
+  const isUndirected = hasGain(intent.shape) && intent.gain === 0
+  return polarity === 'keep' || opposesCut || isUndirected ? [] : [intent]
 }
 
 function readFilter(tokens: Token[], polarity: Polarity): FilterIntent | undefined {
@@ -31,7 +41,8 @@ function readFilter(tokens: Token[], polarity: Polarity): FilterIntent | undefin
   const decibels = findValue(tokens, 'decibels')
   const size = readSize(tokens) ?? 1
   const gain =
-    Math.abs(decibels ?? Math.round(size * DECIBELS_PER_AMOUNT)) * readDirection(tokens, polarity)
+    Math.abs(decibels ?? Math.round(size * DECIBELS_PER_AMOUNT)) *
+    readDirection(tokens, polarity, frequency)
   const isCut = gain < 0 && decibels === undefined
   const filter = { kind: 'filter', frequency, gain } as const
   if (hasRole(tokens, 'below')) return { ...filter, shape: isCut ? 'lowCut' : 'lowShelf' }
@@ -39,11 +50,18 @@ function readFilter(tokens: Token[], polarity: Polarity): FilterIntent | undefin
   return { ...filter, shape: 'bell' }
 }
 
-/** "Scoop 600 Hz" asks for more of a description that lowers a zone. */
-function readDirection(tokens: Token[], polarity: Polarity): number {
+/** "Scoop 600 Hz" asks for more of a description that lowers the zone nearest to `frequency`. */
+function readDirection(tokens: Token[], polarity: Polarity, frequency: number): number {
   const [description] = selectTokens(tokens, 'description')
-  const [mainMove] = listMoves(description?.moves ?? {})
-  const weight = mainMove && isZone(mainMove[0]) ? mainMove[1] : (description?.aspect?.[1] ?? 1)
+  const [nearest] = listMoves(description?.moves ?? {})
+    .flatMap(([quality, weight]) =>
+      isZone(quality)
+        ? { weight, octaves: Math.abs(Math.log2(ZONES[quality].frequency / frequency)) }
+        : []
+    )
+    .sort((first, second) => first.octaves - second.octaves)
+  const isDirected = !description || hasRole(tokens, ...DIRECTION_ROLES, ...COMPLAINT_ROLES)
+  const weight = nearest?.weight ?? description?.aspect?.[1] ?? (isDirected ? 1 : 0)
   return Math.sign(weight) * (polarity === 'more' ? 1 : -1)
 }
 

@@ -81,12 +81,19 @@ function isFaultNoun({ isFault, form }: Description): boolean {
 }
 
 /** A named fault is unwanted, unless the player asks for it: "more clank". */
-function getOwnPolarity(description: Description, tokens: Token[], polarity: Polarity): Polarity {
+function getOwnPolarity(
+  description: Description & Token,
+  tokens: Token[],
+  polarity: Polarity
+): Polarity {
   if (polarity !== 'more' || !description.isFault || description.form === 'verb') return polarity
-  if (hasForm(tokens, 'verb')) return 'less'
+  // "The mids have gone missing" states one lack twice.
+  const repeatsLack = hasRole(tokens, 'lack') && description.aspect?.[1] === -1
+  if (hasForm(tokens, 'verb') || repeatsLack) return 'less'
+  const before = tokens.slice(0, tokens.indexOf(description))
   const isRequested =
     hasRole(tokens, 'lack', 'enough') ||
-    (hasRole(tokens, 'raise', 'wish') && !hasRole(tokens, 'definite'))
+    (hasRole(tokens, 'raise', 'wish') && !hasRole(before, 'definite'))
   return description.form === 'noun' && !isRequested ? 'less' : 'more'
 }
 

@@ -1,6 +1,8 @@
+import { isComparisonReport } from './comparisons'
 import {
   COMPLAINT_ROLES,
   DIRECTION_ROLES,
+  findValue,
   hasEffect,
   hasFault,
   hasForm,
@@ -57,13 +59,16 @@ export function readStatedPolarity(
   if (hasRole(tokens, 'lack')) return namesObstacle(tokens) ? 'less' : 'more'
   if (isCutTooFar(tokens)) return 'more'
   if (refusesChange(tokens)) return 'keep'
+  if (isComparisonReport(tokens, isStatement(tokens)))
+    return hasRole(tokens, 'less') ? 'more' : 'less'
   if (hasRole(tokens, 'excess', 'less')) return 'less'
   if (hasForm(tokens, 'verb')) return 'more'
   if (hasForm(tokens, 'comparative'))
-    return isStatement(tokens) && (hasFault(tokens) || hasPhrase(tokens, 'than')) ? 'less' : 'more'
+    return isStatement(tokens) && hasFault(tokens) ? 'less' : 'more'
   if (hasRole(tokens, 'down')) return 'less'
   if (hasRole(tokens, 'up') && !hasFault(tokens)) return 'more'
-  if (hasRole(tokens, 'keep')) return asksForLevel(tokens) ? 'more' : 'keep'
+  if (hasRole(tokens, 'keep', 'lower') && asksForLevel(tokens)) return 'more'
+  if (hasRole(tokens, 'keep') && !hasRole(tokens, 'lower')) return 'keep'
   return readVerbPolarity(tokens)
 }
 
@@ -83,9 +88,10 @@ function hasUnknownVerb(tokens: Token[]): boolean {
   if (hasRole(before, ...DIRECTION_ROLES, 'wish', 'adjust', 'description')) return false
   const hasParticle = hasRole(after, 'up', 'down')
   if (hasRole(before, 'subject')) return hasParticle
+  // "Up" gives no direction: "mop up the reverb" asks for less.
   return (
-    after[0]?.role === 'definite' &&
-    !hasRole(after, ...DIRECTION_ROLES, 'statement') &&
+    isRole(after[0], 'definite', 'up') &&
+    !hasRole(after, ...DIRECTION_ROLES.filter((role) => role !== 'up'), 'statement') &&
     !hasForm(after, 'comparative')
   )
 }
@@ -106,6 +112,8 @@ function readNegatedPolarity(tokens: Token[], hasOtherClauses: boolean): Polarit
   const negated = tokens.slice(
     tokens.findIndex((token) => isRole(token, 'negation', 'denial', 'without'))
   )
+  // "It's not the bass" rules a cause out.
+  if (isRole(negated[1], 'definite') && hasPhrase([negated[0]], 'not', 'isnt')) return 'keep'
   const isLack =
     hasRole(tokens, 'denial') && !hasFault(tokens) && !hasRole(tokens, 'wish', 'purpose')
   if (isLack && !hasPhrase(tokens, 'too', 'too much')) return 'more'
@@ -128,14 +136,35 @@ function inferPolarity(tokens: Token[]): Polarity | undefined {
   if (hasRole(tokens, 'remedy')) return hasRole(tokens, 'description') ? 'less' : undefined
   if (isStatement(tokens)) return inferStatementPolarity(tokens)
   const isWish = hasRole(tokens, 'wish', 'adjust', 'change', 'purpose')
-  const asksForSome = hasRole(tokens, 'indefinite', 'size') && !hasRole(tokens, 'definite')
+  const determiner = tokens
+    .slice(0, tokens.findIndex(isTopic))
+    .filter((token) => isRole(token, 'definite', 'indefinite', 'size'))
+    .at(-1)
+  const asksForSome = isRole(determiner, 'indefinite', 'size')
+  if (isExtraction(tokens)) return 'less'
   if (hasFault(tokens))
     return isWish && (hasForm(tokens, 'adjective') || asksForSome) ? 'more' : 'less'
   if (hasForm(tokens, 'adjective')) return !isWish && isHedged(tokens) ? 'less' : 'more'
   if (hasRole(tokens, 'unknown')) return isWish && asksForSome ? 'more' : undefined
+  if (isUndirectedFrequency(tokens)) return undefined
   const isMention =
     hasRole(tokens, 'definite') && !hasRole(tokens, 'indefinite', 'size', 'quantity')
   return isMention && !isWish ? undefined : 'more'
+}
+
+/** In "get the mids out" and "5 dB from 160 Hz", the particle gives the direction, whatever the verb. */
+function isExtraction(tokens: Token[]): boolean {
+  if (hasRole(tokens, 'description')) return false
+  if (findValue(tokens, 'decibels') !== undefined)
+    return hasPhrase(tokens, 'out', 'away', 'from') && !hasPhrase(tokens, 'to')
+  return hasPhrase(tokens, 'out', 'away') && !hasRole(tokens, 'unknown')
+}
+
+/** "400 Hz" and "nudge 400 Hz by 2 dB" may mean a cut as well as a boost. */
+function isUndirectedFrequency(tokens: Token[]): boolean {
+  if (!tokens.filter(isTopic).every(({ role }) => role === 'quantity')) return false
+  if (hasRole(tokens, 'adjust', 'change')) return !hasPhrase(tokens, 'set')
+  return findValue(tokens, 'decibels') === undefined && !hasRole(tokens, 'wish', 'size')
 }
 
 function inferStatementPolarity(tokens: Token[]): Polarity | undefined {
@@ -150,8 +179,9 @@ function inferStatementPolarity(tokens: Token[]): Polarity | undefined {
   return isComplaint ? 'less' : undefined
 }
 
-/** "A bit dark" is a complaint, but "a bit of dark reverb" is not. */
+/** "A bit dark" and "on the dark side" are complaints, but "a bit of dark reverb" is not. */
 function isHedged(tokens: Token[]): boolean {
+  if (hasPhrase(tokens, 'side')) return !hasPhrase(tokens, 'of')
   const hedgeIndex = tokens.findIndex((token) => token.role === 'size' && token.isHedge)
   return (
     hedgeIndex >= 0 &&
@@ -177,7 +207,7 @@ function isCutTooFar(tokens: Token[]): boolean {
   return isRole(tokens[index - 1], 'lower', 'remove') && tokens.some(isTopic)
 }
 
-/** "Keep the gain low" and "keep the reverb subtle" ask for a level, not for no change. */
+/** In "keep the gain low" and "cut the tail short", the last word gives the goal. */
 function asksForLevel(tokens: Token[]): boolean {
   const last = tokens.at(-1)
   return hasRole(tokens, 'subject') && last?.role === 'description' && last.aspect?.[1] === -1

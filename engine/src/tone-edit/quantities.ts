@@ -34,6 +34,9 @@ const QUANTITY_PATTERN = /^([+-])?(\d*\.?\d+)([a-z%]*)$/
 /** Rewrites each number and its unit as one word, and a range of frequencies as its centre. */
 export function joinQuantities(text: string): string {
   return text
+    .replace(/\b2 (?=much|many)/g, 'too ')
+    .replace(/(\w+) (more|less|extra) (dbs?|decibels?)\b/g, '$1 $3 $2')
+    .replace(/\bto (?:about|around|roughly|like) (?=\d)/g, 'to ')
     .replace(/(\d),(\d{3})/g, '$1$2')
     .replace(/(\d),(\d)/g, '$1.$2')
     .replace(/\b(\d+)k(\d)\b/g, '$1.$2k')
@@ -42,6 +45,7 @@ export function joinQuantities(text: string): string {
       POSITION_WORD_PATTERN,
       (_, lead: string, word: string) => `${lead} ${POSITION_WORDS[word]}`
     )
+    .replace(/\ba (?=db\b|decibel)/g, '1')
     .replace(CLOCK_PATTERN, (_, hour: string) => String(convertHourToPosition(Number(hour))))
     .replace(OUT_OF_TEN_PATTERN, '$1')
     .replace(RATIO_PATTERN, '$1')

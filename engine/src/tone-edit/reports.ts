@@ -1,6 +1,8 @@
 import { isTrait } from './qualities'
 import {
   COMPLAINT_ROLES,
+  DIRECTION_ROLES,
+  hasEffect,
   hasFault,
   hasPhrase,
   hasRole,
@@ -16,7 +18,12 @@ const INFLECTION_PATTERN = /^\w+(s|ing)\b/
  * low end". This rewrites such a clause as the complaint that it makes.
  */
 export function rewriteReport(clause: Token[]): Token[] {
-  return rewriteMotionReport(clause) ?? rewriteSideEffectReport(clause) ?? clause
+  return (
+    rewriteMotionReport(clause) ??
+    rewriteSideEffectReport(clause) ??
+    rewriteCulpritReport(clause) ??
+    clause
+  )
 }
 
 function rewriteMotionReport(clause: Token[]): Token[] | undefined {
@@ -26,7 +33,8 @@ function rewriteMotionReport(clause: Token[]): Token[] | undefined {
   const isFalling = !isRole(verb, 'raise', 'up')
   const complaint: Token = { ...verb, role: isFalling ? 'lack' : 'excess' }
   // The subject only causes the change: "the reverb takes away the attack".
-  if (after.some(isTopic) && !hasFault(after) && before.filter(isTopic).every(isTraitName))
+  const changesOther = after.some(isTopic) && !hasFault(after) && after[0].phrase !== 'too'
+  if (changesOther && before.filter(isTopic).every(isTraitName))
     return [complaint, ...after.filter((token) => !isRole(token, 'excess'))]
   const hasObject = hasRole(after, 'definite', 'pronoun', 'subject', 'description')
   // "The highs are cutting" may mean too many as well as too few.
@@ -46,14 +54,34 @@ function rewriteSideEffectReport(clause: Token[]): Token[] | undefined {
   return hasObject ? [{ role: 'excess', text: 'too', phrase: 'too' }, verb] : undefined
 }
 
+/** "The bass is masking the mids" and "the echoes blur my runs" complain about their first subject. */
+function rewriteCulpritReport(clause: Token[]): Token[] | undefined {
+  const index = clause.findIndex((token) => token.role === 'excess' || hasFault([token]))
+  const before = clause.slice(0, index)
+  if (index < 1 || !isRole(clause[index + 1], 'definite', 'pronoun')) return undefined
+  const namesCulprit = hasFault([clause[index]]) ? hasEffect(before) : hasRole(before, 'subject')
+  if (!namesCulprit || hasRole(before, ...DIRECTION_ROLES, 'wish', 'negation', 'denial'))
+    return undefined
+  return [...before, { role: 'excess', text: clause[index].text, phrase: 'too' }]
+}
+
 function isReport(before: Token[], verb: Token): boolean {
   if (hasRole(before, 'wish', 'adjust', 'praise', 'negation', 'denial')) return false
-  const subjectIndex = before.findIndex((token) => token.role === 'subject' || hasFault([token]))
+  const subjectIndex = before.findIndex(
+    (token) => isRole(token, 'subject', 'quantity') || hasFault([token])
+  )
   if (subjectIndex < 0) return hasPhrase(before, 'it', 'its') && isInflected(verb)
   const hasLinkingVerb = hasRole(before.slice(subjectIndex), 'statement')
   const isParticle = isRole(verb, 'up', 'down') || verb.phrase === 'back'
   const isPluralNoun = verb.text === 'boosts' && !hasRole(before, 'definite')
-  return isHarm(verb) || (isInflected(verb) && !isPluralNoun) || (hasLinkingVerb && isParticle)
+  // "The repeats pile up".
+  const followsPlural = verb.phrase.endsWith(' up') && isRole(before.at(-1), 'subject')
+  return (
+    isHarm(verb) ||
+    followsPlural ||
+    (isInflected(verb) && !isPluralNoun) ||
+    (hasLinkingVerb && isParticle)
+  )
 }
 
 function isMotion(token: Token): boolean {

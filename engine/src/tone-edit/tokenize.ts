@@ -56,7 +56,7 @@ function findPhrase(words: Word[]): Token | undefined {
   const term = LEXICON.get(phrase)
   if (!term) return undefined
   const token = { ...term, text: joinWords(words, 'typed'), phrase }
-  const form = phrase === spelling ? undefined : words.at(-1)?.form
+  const form = phrase === spelling ? undefined : (words.at(-1)?.form ?? words[0].form)
   return token.role === 'description' && form ? { ...token, form } : token
 }
 

@@ -7,11 +7,14 @@ import type { Unit } from '@tonekiln/rig/catalog/definition'
 import { resolveNamedValues, type NamedValues } from '@tonekiln/rig/catalog/named-values'
 import { listVisibleParameters } from '@tonekiln/rig/catalog/parameter-values'
 import { setBypassed, setParameterPerScene, setParameters } from '@tonekiln/rig/edits/block-edits'
+import { moveBlock, removeBlock } from '@tonekiln/rig/edits/chain-edits'
 import type { Block, Preset } from '@tonekiln/rig/model/preset'
+import { getLocationAfter } from '@tonekiln/rig/model/preset-queries'
 import {
   insertInSignalOrder,
   listActiveBlocks,
   listInstrumentBlocks,
+  listInstrumentPaths,
 } from '@tonekiln/rig/tone/instrument-chain'
 import type { Knob, TraitDefinition } from './qualities'
 
@@ -45,10 +48,23 @@ export function enableSource(
   const blocks = listInstrumentBlocks(preset).filter(({ type }) => type === source.type)
   const block = blocks.find(({ bypassed }) => !bypassed) ?? blocks.at(0)
   if (block) return configureBlock(preset, block, values)
-  return insertInSignalOrder(preset, source.type, {
+  const inserted = insertInSignalOrder(preset, source.type, {
     ...resolveNamedValues(source.type, source.values),
     ...values,
   })
+  return namedValues.voicing === 'doubler' ? moveDoublersAfterAmp(inserted) : inserted
+}
+
+/** A pitch block is inserted before the amp, which would sum a doubler's two copies to mono. */
+function moveDoublersAfterAmp(preset: Preset): Preset {
+  return listInstrumentPaths(preset).reduce((edited, { blocks }) => {
+    const doubler = blocks.find(({ type }) => type === 'pitch')
+    const lastStage = blocks.filter(({ type }) => ['drive', 'amp', 'cab'].includes(type)).at(-1)
+    if (!doubler || !lastStage) return edited
+    // moveBlock detaches the block first, so the destination index must not count it.
+    const destination = getLocationAfter(removeBlock(edited, doubler.id), lastStage)
+    return moveBlock(edited, doubler.id, destination)
+  }, preset)
 }
 
 /** A block that is off here was set up for other scenes, so they keep their values. */

@@ -106,6 +106,13 @@ describe('sentences', () => {
     ['fatter high notes', '+lowMids'],
     ['too reverby', '-reverb'],
     ['grindier', '+gain'],
+    ['keep my loud and quiet lines more level', '+compression'],
+    ['give me more level', '+volume'],
+    ['a big boost in the mids', '+mids'],
+    ['too much down low', '-lows'],
+    ['get the mids out', '-mids'],
+    ['the reverb needs to go', 'remove:reverb'],
+    ['cut the tail short', '-reverbLength'],
   ])('the word sense in "%s" reads as "%s"', (text, expected) => {
     expect(summarizeRequest(text)).toBe(expected)
   })
@@ -123,6 +130,12 @@ describe('sentences', () => {
     ['the chorus thins it out', '+lows +lowMids'],
     ['the compressor is killing my dynamics', '-compression'],
     ['dark and muddy', '+highs -lowMids'],
+    ['the bass is masking the mids', '-lows'],
+    ['the echoes blur my runs', '-delay'],
+    ['the repeats pile up', '-delayRepeats'],
+    ['the mids have gone missing', '+mids'],
+    ['the drums are drowning me', '+volume'],
+    ['on the bright side', '-highs'],
   ])('the report or request "%s" reads as "%s"', (text, expected) => {
     expect(summarizeRequest(text)).toBe(expected)
   })
@@ -138,6 +151,18 @@ describe('sentences', () => {
     ['from dark to bright', '+highs'],
     ['change the chorus to a phaser', 'remove:chorus +phaser'],
   ])('the goal of "%s" reads as "%s"', (text, expected) => {
+    expect(summarizeRequest(text)).toBe(expected)
+  })
+
+  test.each([
+    ['get me closer to a jazz box', '-highs'],
+    ['sounds like angry bees', '-top'],
+    ['I sound like I have a rotten cold', ''],
+    ['make it wobble like a cassette', '+modulation'],
+    ["darker than I'd like", '+highs'],
+    ["there's less bass than there should be", '+lows'],
+    ['as much gain as you can', '+gain'],
+  ])('the comparison in "%s" reads as "%s"', (text, expected) => {
     expect(summarizeRequest(text)).toBe(expected)
   })
 
@@ -165,6 +190,10 @@ describe('sentences', () => {
     ['too much gain for blues', '-gain'],
     ['more mids, the drummer is loud', '+mids'],
     ['too harsh when I play hard', '-highs'],
+    ['scoop it for slapping', '-mids'],
+    ['less bass for a small room', '-lows'],
+    ['cut the lows so the kick has room', '-lows'],
+    ["I use heavy strings and it's too dark", '+highs'],
   ])('the aside in "%s" changes nothing', (text, expected) => {
     expect(summarizeRequest(text)).toBe(expected)
   })
@@ -190,6 +219,8 @@ describe('sentences', () => {
     ['gate threshold -40', { quality: 'gate', values: { threshold: -40 } }],
     ['pre-delay 40 ms', { quality: 'reverb', values: { preDelay: 40 } }],
     ['remove the 60 Hz hum', { frequency: 60, gain: -3 }],
+    ['knock 5 dB out of 160 Hz', { frequency: 160, gain: -5 }],
+    ['warm it up around 200 Hz', { frequency: 200, gain: 3 }],
     ['a hole at 500', { frequency: 500, gain: 3 }],
   ])('"%s" keeps its values', (text, expected) => {
     expect(parseRequest(text).intents).toMatchObject([expected])
@@ -246,6 +277,9 @@ describe('words that are not in the vocabulary', () => {
     ['raise the compressor threshold', 'threshold'],
     ['a faster gate', 'faster'],
     ['3 repeats', '3'],
+    ['hoover up the reverb', 'hoover'],
+    ['nudge 400 Hz by 2 dB', '400hz'],
+    ['squash 400 Hz', 'squash'],
     ['gain at 7 is too much', '7'],
   ])('"%s" changes nothing, and reports "%s"', (text, word) => {
     expect(parseRequest(text)).toMatchObject({
@@ -259,6 +293,10 @@ describe('words that are not in the vocabulary', () => {
       intents: [{ quality: 'chorus', amount: 1 }],
       unknownWords: ['80s'],
     })
+  })
+
+  test('the direction of an unknown word does not reach the topic before it', () => {
+    expect(summarizeRequest('more bass less purple')).toBe('+lows')
   })
 
   test('the known clauses beside an unknown one still count', () => {

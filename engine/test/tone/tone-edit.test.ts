@@ -109,6 +109,11 @@ describe('the sound', () => {
     expect(measurePeak(sliceSeconds(await renderLeft(preset, IMPULSE), 0.05))).toBe(0)
   })
 
+  test('a doubler that is added to an amp plays in stereo', async () => {
+    const { preset } = await applyRequest(STACK, 'make it sound double tracked')
+    expect(await measureSidePeak(preset)).toBeGreaterThan(0.01)
+  })
+
   test('"keep the mids" holds them while the lows move', async () => {
     const { outcomes } = await applyRequest(STACK, 'much tighter low end but keep the mids')
     expect(outcomes.slice(0, 2)).toMatchObject([

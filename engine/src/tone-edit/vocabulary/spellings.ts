@@ -34,13 +34,20 @@ export const RESPELLINGS = new Map(
     'w/': 'with',
     'w/o': 'without',
     u: 'you',
+    ad: 'add',
+    les: 'less',
+    mutch: 'much',
+    wat: 'what',
+    ur: 'your',
+    oomf: 'oomph',
+    umph: 'oomph',
   })
 )
 
 /** The short words that are typed often enough to be the likeliest reading of a near miss. */
 export const FREQUENT_WORDS =
   `reverb delay echo gain bass mids highs treble bottom volume drive chorus phaser
-  flanger tremolo vibrato octave repeats stereo warmer warmth bright darker tight tighter fatter fuller thicker
+  flanger tremolo vibrato octave repeats stereo warmer warmth bright darker tight tighten tighter fatter fuller thicker
   thinner smooth softer mellow louder quieter cleaner clearer clarity dirtier heavier crunch crunchy gritty
   punchy sparkle crisper deeper longer shorter faster slower wetter muddy boomy fizzy harsh shrill brittle
   muffled scooped flubby nasal honky jangly twangy reduce remove little enough without subtle please sounds`.split(

@@ -43,14 +43,19 @@ const SUBJECT_ROWS: [Quality, phrases: string, NamedValues?][] = [
   ['reverb', 'reverb, verb, reverberation'],
   ['reverb', 'room, room reverb', { voicing: 'room', decay: 0.9 }],
   ['reverb', 'hall, concert hall, arena, stadium, chamber', { voicing: 'hall', decay: 2.4 }],
-  ['reverb', 'church, cathedral, cave, cavern, canyon', { voicing: 'hall', decay: 5, mix: 30 }],
+  [
+    'reverb',
+    'church, cathedral, cave, cavern, canyon, stairwell, silo, abbey, chapel',
+    { voicing: 'hall', decay: 5, mix: 30 },
+  ],
   ['reverb', 'plate', { voicing: 'plate' }],
   ['reverb', 'spring, spring tank, drip, boing', { voicing: 'spring' }],
   ['reverb', 'surf', { voicing: 'spring', mix: 40 }],
   ['reverb', 'shimmer reverb, shimmer verb', { voicing: 'shimmer' }],
   [
     'reverbLength',
-    'tail, trail, decay, decay time, reverb size, room size, reverb tail, reverb decay, reverb time, reverb length',
+    `tail, trail, decay, decay time, reverb size, room size, reverb tail, reverb decay, reverb time,
+    reverb length, trail out`,
   ],
   ['delay', 'delay, echo, echoes'],
   [
@@ -69,7 +74,8 @@ const SUBJECT_ROWS: [Quality, phrases: string, NamedValues?][] = [
   ['delay', 'quarter, crotchet, 1/4', { sync: 'quarter' }],
   [
     'delay',
-    'dotted eighth, dotted eighths, dotted 8th, dotted 8ths, dotted 1/8, 1/8 dotted, dotted quaver',
+    `dotted eighth, dotted eighths, dotted 8th, dotted 8ths, dotted 1/8, 1/8 dotted, dotted quaver,
+    dotted`,
     { sync: 'dottedEighth' },
   ],
   ['delay', 'eighth, 8th, quaver, 1/8', { sync: 'eighth' }],
@@ -91,7 +97,7 @@ const SUBJECT_ROWS: [Quality, phrases: string, NamedValues?][] = [
   ['tremolo', 'harmonic tremolo', { voicing: 'harmonic' }],
   ['tremolo', 'auto pan, auto panner', { width: 100 }],
   ['vibrato', 'vibrato'],
-  ['rotary', 'rotary, leslie, rotating speaker, organ'],
+  ['rotary', 'rotary, leslie, rotating speaker, organ, spinning speaker, hammond'],
   ['speed', 'speed, rate'],
   ['wah', 'wah, wah wah'],
   ['wah', 'auto wah, touch wah, envelope, envelope filter, funk filter', { voicing: 'envelope' }],
@@ -108,7 +114,8 @@ const SUBJECT_ROWS: [Quality, phrases: string, NamedValues?][] = [
   ],
   [
     'pitch',
-    'doubler, doubling, doubled, double my, double it, double me, two guitars, double track, double tracked, detune',
+    `doubler, doubling, doubled, double my, double it, double me, two guitars, double track,
+    double tracked, detune, a double, two of me, two singers, second guitar`,
     { voicing: 'doubler' },
   ],
 ]
@@ -116,11 +123,13 @@ const SUBJECT_ROWS: [Quality, phrases: string, NamedValues?][] = [
 const REGISTER_ROWS: [Quality, phrases: string][] = [
   [
     'lows',
-    'low string, low note, lower strings, lower notes, bass notes, low e, low b, palm mute, palm muted',
+    `low string, low note, lower strings, lower notes, bass notes, low e, low b, palm mute, palm muted,
+    down below, down there, downstairs, bottom string, bottom strings, fat strings, underneath`,
   ],
   [
     'highs',
-    'high string, high note, higher strings, higher notes, top strings, high e, on top, up top',
+    `high string, high note, higher strings, higher notes, top strings, high e, on top, up top, upstairs,
+    up there`,
   ],
 ]
 
