@@ -221,20 +221,23 @@ function readSoundName(token: Token, before: Token[], after: Token[]): Token | u
   const hasNoun = hasPhrase(after.slice(0, 1), ...SOUND_NOUNS)
   const verb = after.at(hasNoun ? 1 : 0)
   const isSentenceSubject =
-    (isRole(verb, 'statement') || verb?.phrase === 'need') && after.some(isTopic)
+    (isRole(verb, 'statement') || verb?.phrase === 'need') && after.some(namesQuality)
   const isLocation = hasNoun && before.some(isTopic) && isRole(before.at(-1), 'definite')
   return isSentenceSubject || isLocation
     ? { role: 'filler', text: token.text, phrase: token.phrase }
     : undefined
 }
 
-/** "Squash it" and "wash it out". */
+/** "Squash it", "wash it out" and "make it howl". */
 function readNounAsVerb(token: Token, before: Token[], after: Token[]): Token | undefined {
   const isVerb =
     token.role === 'description' && token.form === 'noun' && token.text === token.phrase
-  return isVerb && isRole(after[0], 'pronoun') && isUsedAsVerb(before, after)
-    ? { ...token, form: 'verb' }
-    : undefined
+  const isImperative = isRole(after[0], 'pronoun') && isUsedAsVerb(before, after)
+  const isInfinitive =
+    hasPhrase(before.slice(-2, -1), 'make', 'let') &&
+    isRole(before.at(-1), 'pronoun') &&
+    hasFault([token])
+  return isVerb && (isImperative || isInfinitive) ? { ...token, form: 'verb' } : undefined
 }
 
 function readAdjective(token: Token, before: Token[], after: Token[]): Token | undefined {
@@ -269,6 +272,11 @@ function describesOccasion(before: Token[], after: Token[]): boolean {
 function isUsedAsSize(before: Token[], after: Token[]): boolean {
   if (!isRole(after[0], 'subject', 'description')) return false
   return hasRole(before, 'raise') || !hasEffect(after)
+}
+
+/** "Subtle" and "short" name none, so "the growl is too subtle" is about the growl. */
+function namesQuality(token: Token): boolean {
+  return token.role === 'description' ? Object.keys(token.moves).length > 0 : isTopic(token)
 }
 
 function isObject(token: Token | undefined): boolean {

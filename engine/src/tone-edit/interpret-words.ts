@@ -86,6 +86,7 @@ function getOwnPolarity(
   tokens: Token[],
   polarity: Polarity
 ): Polarity {
+  if (polarity === 'less' && isReportedFaint(description, tokens)) return 'more'
   if (polarity !== 'more' || !description.isFault || description.form === 'verb') return polarity
   // "The mids have gone missing" states one lack twice.
   const repeatsLack = hasRole(tokens, 'lack') && description.aspect?.[1] === -1
@@ -95,6 +96,16 @@ function getOwnPolarity(
     hasRole(tokens, 'lack', 'enough') ||
     (hasRole(tokens, 'raise', 'wish') && !hasRole(before, 'definite'))
   return description.form === 'noun' && !isRequested ? 'less' : 'more'
+}
+
+/** "The sparkle is gone" and "the growl is too subtle" complain of too little of the noun. */
+function isReportedFaint(description: Description & Token, tokens: Token[]): boolean {
+  const following = selectTokens(tokens.slice(tokens.indexOf(description) + 1), 'description')
+  return (
+    description.form === 'noun' &&
+    !description.isFault &&
+    following.some(({ aspect }) => aspect?.[1] === -1)
+  )
 }
 
 function interpretSubject(

@@ -108,6 +108,7 @@ describe('sentences', () => {
     ['grindier', '+gain'],
     ['keep my loud and quiet lines more level', '+compression'],
     ['give me more level', '+volume'],
+    ['make it honk', '+mids'],
     ['a big boost in the mids', '+mids'],
     ['too much down low', '-lows'],
     ['get the mids out', '-mids'],
@@ -136,6 +137,8 @@ describe('sentences', () => {
     ['the mids have gone missing', '+mids'],
     ['the drums are drowning me', '+volume'],
     ['on the bright side', '-highs'],
+    ['the sparkle is gone', '+highs'],
+    ['the growl is too subtle', '+gain'],
   ])('the report or request "%s" reads as "%s"', (text, expected) => {
     expect(summarizeRequest(text)).toBe(expected)
   })

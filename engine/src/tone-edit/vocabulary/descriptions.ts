@@ -9,7 +9,7 @@ const SPECTRUM_ROWS: DescriptionRow[] = [
   [
     { highs: -1, top: -0.5 },
     `dark, mellow, jazzy, smoky, smokey, moody, laid back, dusky, shadowy | jazz, woman tone, jazz box,
-    jazzbox, archtop, hollowbody | darken`,
+    jazzbox, archtop, hollowbody | darken, easier on the ears, easy on the ears, kinder`,
   ],
   [
     { highs: -1, upperMids: -0.4 },
@@ -30,7 +30,8 @@ const SPECTRUM_ROWS: DescriptionRow[] = [
   ],
   [
     { highs: 1, upperMids: 0.5 },
-    'chimey, jangly, twangy, spanky, funky | chime, jangle, twang, spank, country, funk',
+    `chimey, jangly, twangy, spanky, funky, clucky, plucky, ringy | chime, jangle, twang, spank, country,
+    funk, cluck, chicken picking, chicken pickin, twelve string, 12 string`,
   ],
   [{ top: 1, highs: 0.6 }, 'airy, open, breathy, detailed | sheen, detail, zing, breath'],
   [
@@ -44,7 +45,7 @@ const SPECTRUM_ROWS: DescriptionRow[] = [
     `present, forward | projection | cut through, cutting through, cut better, more cut, stand out,
     punch through, poke through, come through, get through, slice through, project, be heard,
     to the front, out front, pop out, leap forward, sit on top, help me stick out, stick out more,
-    poke out more, jump out more`,
+    poke out more, jump out more, lift me out, on top of the band, above the band, over the band`,
     ['level', 1],
   ],
   [
@@ -56,7 +57,8 @@ const SPECTRUM_ROWS: DescriptionRow[] = [
   ],
   [
     { mids: 1, lows: -0.4 },
-    'focused, middy, midrangey, throaty, vocal like, mid heavy, mid forward | focus, bark, burp, throat, mid hump | more vocal, unscoop',
+    `focused, middy, midrangey, throaty, vocal like, mid heavy, mid forward | focus, bark, burp, throat,
+    mid hump, frown, poke | more vocal, unscoop`,
   ],
   [{ upperMids: -1, ambience: 0.7 }, '| | sit back, push it back, push me back'],
   [
@@ -85,8 +87,8 @@ const SPECTRUM_ROWS: DescriptionRow[] = [
   [
     { lows: 1, sub: 0.5 },
     `thumpy, bass heavy, bottom heavy, thunderous, earth shaking | thump, thud, thunder, slam, wallop,
-    whomp | loosen, shake the floor, shake the room, shake the walls, move some air, trousers flap,
-    rattle the windows`,
+    whomp, thunk, whump, wump, thwack | loosen, shake the floor, shake the room, shake the walls,
+    move some air, trousers flap, rattle the windows`,
   ],
   [{ lows: 1, sub: 0.8 }, 'deep | depth | deepen', ['level', 1]],
   [{ lows: 1, highs: -1 }, 'dubby | dub, reggae, motown, flatwound, flats, upright, double bass'],
@@ -107,10 +109,12 @@ const DYNAMICS_ROWS: DescriptionRow[] = [
     { gain: 1 },
     `dirty, distorted, driven, overdriven, saturated, gainy, crunchy, gritty, hairy, raunchy, filthy,
     nasty, raw, fuzzy, grungy, rough, gravelly, searing, scorching, blazing, broken up, edge of breakup,
-    grimy, snarly, crusty, ragged, dirtied, cooking, rocking, rocky | heat, crunch, grit, grind, hair,
+    grimy, snarly, crusty, ragged, dirtied, cooking, rocking, rocky, gained up, beastly, ferocious,
+    rowdy, brash, scuzzy, skanky, gnarled, mangled, burning, smoking | heat, crunch, grit, grind, hair,
     filth, gravel, grunge, rock, hard rock, punk, juice, scream, welly, beans, grime, fur, fire, spice,
-    sauce, rock and roll, rock n roll, raunch, brown sound | distort, saturate, melt, roughen, rough up,
-    face melting, let it rip, fry it, blow it out, rip`,
+    sauce, rock and roll, rock n roll, raunch, brown sound, scuzz, glow, menace, venom | distort,
+    saturate, roughen, rough up, face melting, let it rip, fry it, blow it out, rip, cook,
+    melt some faces, melt faces, mangle`,
   ],
   [{ gain: 1 }, 'hot, hard', ['level', 1]],
   [
@@ -127,7 +131,7 @@ const DYNAMICS_ROWS: DescriptionRow[] = [
   [
     { gain: -1 },
     `clean, pristine, polite, pure, undistorted, squeaky clean, crystal clean, spotless,
-    clean as a whistle | headroom`,
+    clean as a whistle, civilised, civilized | headroom, clean headroom | civilise, civilize, behave`,
     ['level', -1],
   ],
   [
@@ -144,7 +148,7 @@ const DYNAMICS_ROWS: DescriptionRow[] = [
     { compression: 1, gain: 0.5 },
     `sustained, singing lead, ringing out | sustain | ring out, ring longer, last longer, hold longer,
     make it sing, hang in the air, notes sing, sing more, notes hang on, notes to hang on,
-    notes carry on`,
+    notes carry on, hold the note, notes last, notes to last, notes hold`,
     ['length', 1],
   ],
   [
@@ -177,13 +181,19 @@ const EFFECT_ROWS: DescriptionRow[] = [
     { ambience: 1, reverbLength: 0.8 },
     `ambient, atmospheric, dreamy, ethereal, spacey, spacy, cavernous, floaty, cinematic, epic, heavenly,
     haunting, ghostly, otherworldly, celestial, oceanic, cosmic, angelic | bloom, wall of sound,
-    shoegaze, post rock, soundscape, worship, pad, cloud, outer space`,
+    shoegaze, post rock, soundscape, worship, pad, cloud, outer space, haze | float, drift`,
   ],
   [{ reverbLength: 1 }, 'endless, infinite, never ending', ['length', 1]],
-  [{ ambience: 1 }, '| | further back, further away, tuck, in the background', ['level', -1]],
+  [
+    { ambience: 1 },
+    `| | further back, further away, tuck, in the background, into the background, to the background,
+    to the back`,
+    ['level', -1],
+  ],
   [
     { ambience: -1 },
-    `dry, intimate, direct | | next to you, in my ear, in your ear, closer, close mic, close miked`,
+    `dry, intimate, direct, close and personal, up close and personal | | next to you, in my ear,
+    in your ear, closer, close mic, close miked`,
     ['level', -1],
   ],
   [{ ambience: -1, upperMids: 1 }, 'up front, in your face', ['level', 1]],
@@ -191,15 +201,21 @@ const EFFECT_ROWS: DescriptionRow[] = [
   [
     { modulation: 1 },
     `swirly, watery, wobbly, wavy, liquid, woozy, modulated, undulating, rippling, spinning, whooshy,
-    swooshy, swishy, chewy, warped, wobbling | swirl, motion, ripple, swish, spin, warp | make it move`,
+    swooshy, swishy, chewy, warped, wobbling, bubbly, gurgly, shimmying, wiggly | swirl, motion, ripple,
+    swish, spin, warp, gurgle, bubble, wiggle, shimmy | make it move`,
   ],
   [{ phaser: 1 }, 'psychedelic, trippy | swoosh, whoosh, sweep'],
-  [{ tremolo: 1 }, 'pulsating, choppy | pulse, throb, stutter, helicopter'],
+  [
+    { tremolo: 1 },
+    `pulsating, choppy, shivery, fluttery | pulse, throb, stutter, helicopter, shiver, quiver, flutter,
+    tremble, shudder`,
+  ],
   [
     { width: 1 },
-    `wide, broad, immersive, panoramic, widescreen, 3d, three dimensional, enveloping | both speakers,
-    both sides, left and right, dimension | widen, broaden, open up the stereo, spread out,
-    spread it out, spread me out, spread things out, across the speakers, around my head, wrap around`,
+    `wide, broad, immersive, panoramic, widescreen, 3d, three dimensional, enveloping, wall to wall |
+    both speakers, both sides, left and right, dimension | widen, broaden, open up the stereo,
+    spread out, spread it out, spread me out, spread things out, across the speakers, around my head,
+    wrap around`,
   ],
   [
     { width: -1 },
