@@ -15,10 +15,12 @@ import { createEngineTransport } from './engine-transport'
 
 const STATISTICS_INTERVAL_MS = 500
 
+const { recordChange, ...deviceWatcher } = createDeviceWatcher(fetchDevices)
+
 export const audioDevices: AudioDeviceService = {
   getPermission: async () => 'granted',
   requestPermission: async () => 'granted',
-  ...createDeviceWatcher(fetchDevices),
+  ...deviceWatcher,
   openStream,
 }
 
@@ -39,6 +41,7 @@ async function openStream(request: StreamRequest, listener: StreamListener): Pro
   function handleStateChange(sessionState: SessionState): void {
     if (state !== 'running') return
     state = sessionState === SessionState.Crashed ? 'crashed' : 'disconnected'
+    if (state === 'disconnected') recordChange()
     if (isOpen) listener.onStateChange(state)
   }
 

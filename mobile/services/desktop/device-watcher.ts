@@ -21,16 +21,21 @@ export function createDeviceWatcher<Devices>(fetchDevices: () => Promise<Devices
     async function pollDevices() {
       let reportedCount = changeCount
       while (isWatching) {
-        await listDevices()
+        await listDevices().catch(console.error)
         if (isWatching && changeCount !== reportedCount) listener()
         reportedCount = changeCount
         await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS))
       }
     }
 
-    pollDevices().catch(console.error)
+    void pollDevices()
     return () => (isWatching = false)
   }
 
-  return { listDevices, subscribeToDeviceChanges }
+  /** For a loss that a stream has seen, and that no listing may ever show. */
+  function recordChange(): void {
+    changeCount++
+  }
+
+  return { listDevices, subscribeToDeviceChanges, recordChange }
 }

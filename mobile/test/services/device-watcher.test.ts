@@ -24,6 +24,20 @@ test('a device that was listed as absent and returned before the next poll is re
   expect(listener).toHaveBeenCalledOnce()
 })
 
+test('a loss that only a stream has seen is reported', async () => {
+  const { watcher, listener } = await startWatching()
+  watcher.recordChange()
+  await vi.advanceTimersByTimeAsync(SEVERAL_POLLS_MS)
+  expect(listener).toHaveBeenCalledOnce()
+})
+
+test('polling continues after a listing fails', async () => {
+  const { fetchDevices, listener } = await startWatching()
+  fetchDevices.mockRejectedValueOnce(new Error('The listing failed')).mockResolvedValue([])
+  await vi.advanceTimersByTimeAsync(SEVERAL_POLLS_MS)
+  expect(listener).toHaveBeenCalledOnce()
+})
+
 async function startWatching() {
   vi.useFakeTimers()
   onTestFinished(() => void vi.useRealTimers())
