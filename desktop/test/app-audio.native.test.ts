@@ -87,6 +87,6 @@ test('mutes and shows the banner while the server is stopped', async () => {
   await app.view.waitForText('JACK is unplugged')
   expect(await app.view.queryPage('listLabels')).toContain('Turn sound on')
   await app.view.saveScreenshot('desktop-app-unplugged')
-  app.jack = await startJack(sandbox)
+  app.jack = await startJack(sandbox, () => app.view.waitForElement('Mute output'))
   await expectOutputGain().toBeCloseTo(-9, 1)
 })

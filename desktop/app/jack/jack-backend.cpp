@@ -39,10 +39,12 @@ class JackBackend : public DeviceBackend {
     std::vector<std::string> sources;
     if (request.input_id) sources = list_device_ports(*request.input_id, CAPTURE_FLAGS);
     const auto destinations = list_device_ports(request.output_id, PLAYBACK_FLAGS);
+    close_monitor();
     return std::make_unique<JackStream>(sources, destinations);
   }
 
   std::unique_ptr<MidiInput> open_midi_input(const std::string& id, int32_t source_index) override {
+    close_monitor();
     return std::make_unique<JackMidiInput>(id.substr(ID_PREFIX.size()), source_index);
   }
 
@@ -56,6 +58,13 @@ class JackBackend : public DeviceBackend {
     monitor_.reset();
     return false;
   }
+
+  /**
+   * If another program's client exits while the monitor connects, JACK 2 keeps that client's
+   * semaphore in this process. A later client of ours would wait on it and stall the server. The
+   * library drops it when its last client closes.
+   */
+  void close_monitor() { monitor_.reset(); }
 
   void append_audio_devices(std::vector<Device>& devices, unsigned long flags) const {
     for (const auto& port : monitor_->list_ports(JACK_DEFAULT_AUDIO_TYPE, flags)) {

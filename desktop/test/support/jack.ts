@@ -12,8 +12,14 @@ export const PERIOD_FRAMES = 512
 const TONE_AMPLITUDE = 0.2
 const TONE_PORT = 'tone:output1'
 
-/** A server without hardware, with 2 inputs and 4 outputs. */
-export async function startJack({ home, startProgram, runProgram }: Sandbox) {
+/**
+ * A server without hardware, with 2 inputs and 4 outputs. JACK 2 can stall if one client exits while
+ * another connects, so `waitForClients` must cover any running program that will connect by itself.
+ */
+export async function startJack(
+  { home, startProgram, runProgram }: Sandbox,
+  waitForClients?: () => Promise<unknown>
+) {
   const driverOptions = ['-d', 'dummy', '-r', 48_000, '-p', PERIOD_FRAMES, '-C', 2, '-P', 4]
   // In synchronous mode a late client delays the cycle and loses no audio, whatever the machine's load.
   const server = startProgram(
@@ -25,6 +31,7 @@ export async function startJack({ home, startProgram, runProgram }: Sandbox) {
     ...driverOptions
   )
   await runProgram('jack_wait', '--wait', '--timeout', 60)
+  await waitForClients?.()
   startProgram('jack_simple_client', 'tone')
 
   function connectPorts(source: string, destination: string) {
