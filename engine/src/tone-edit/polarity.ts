@@ -61,7 +61,7 @@ export function readStatedPolarity(
   if (refusesChange(tokens)) return 'keep'
   if (isComparisonReport(tokens, isStatement(tokens)))
     return hasRole(tokens, 'less') ? 'more' : 'less'
-  if (hasRole(tokens, 'excess', 'less')) return 'less'
+  if (hasRole(tokens, 'excess', 'less') || isRole(tokens[0], 'enough')) return 'less'
   if (hasForm(tokens, 'verb')) return 'more'
   if (hasForm(tokens, 'comparative'))
     return isStatement(tokens) && hasFault(tokens) ? 'less' : 'more'

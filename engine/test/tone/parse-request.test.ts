@@ -158,6 +158,15 @@ describe('sentences', () => {
   })
 
   test.each([
+    ['enough reverb already', '-reverb'],
+    ['way bright', '-highs'],
+    ["can't have it this loud", '-volume'],
+    ["can't have too much reverb", '+reverb'],
+  ])('the exclamation "%s" reads as "%s"', (text, expected) => {
+    expect(summarizeRequest(text)).toBe(expected)
+  })
+
+  test.each([
     ['get me closer to a jazz box', '-highs'],
     ['sounds like angry bees', '-top'],
     ['I sound like I have a rotten cold', ''],
