@@ -33,6 +33,8 @@ const OPENING_ROLES: Role[] = [
   'resemblance',
 ]
 
+const VOLUME_TOKEN: Token = { role: 'subject', quality: 'volume', text: 'volume', phrase: 'volume' }
+
 /** Splits a request into clauses that each hold a topic and all that is said about it. */
 export function splitClauses(tokens: Token[]): Token[][] {
   const groups = splitTokens(tokens, isBoundary).flatMap((group) =>
@@ -52,6 +54,9 @@ function startsClause(token: Token, current: Token[], following: Token[]): boole
   const isComplete = current.some(isTopic) && hasRole(current, ...PREDICATE_ROLES, 'description')
   // The "less" of "more bass less wire" must not reach the bass.
   if (isComplete && isRole(token, 'raise', 'less') && isRole(following[0], 'unknown')) return true
+  // In "some overdrive before the delay", the amount alone makes a request.
+  const isSizedSubject = hasRole(current, 'subject') && hasRole(current, 'size')
+  if (isSizedSubject && token.role === 'condition' && token.phrase !== 'than') return true
   if (!isComplete || !following.some(isTopic))
     return startsParticleClause(token, current, following)
   if (isRole(token, 'purpose', 'condition')) return true
@@ -104,9 +109,17 @@ function joinFragments(groups: Token[][]): Token[][] {
   for (const group of groups) {
     const previous = clauses.at(-1)
     if (group.some(isTopic)) clauses.push(group)
+    else if (previous && addsVolumeChange(previous, group)) clauses.push([...group, VOLUME_TOKEN])
     else if (previous) clauses[clauses.length - 1] = appendFragment(previous, group)
   }
   return clauses
+}
+
+/** In "darker, and turn it down", the second request is not about the first one's topic. */
+function addsVolumeChange(clause: Token[], fragment: Token[]): boolean {
+  const turnsVolume = hasPhrase(fragment, 'turn') && hasRole(fragment, 'up', 'down')
+  const isRequest = hasForm(clause, 'comparative') && !hasRole(clause, 'subject', 'statement')
+  return turnsVolume && isRequest && !hasRole(fragment, 'unknown', 'negation')
 }
 
 function appendFragment(clause: Token[], fragment: Token[]): Token[] {

@@ -271,7 +271,8 @@ function describesOccasion(before: Token[], after: Token[]): boolean {
 /** "A light crunch" and "add subtle reverb" ask for a little more, not for less. */
 function isUsedAsSize(before: Token[], after: Token[]): boolean {
   if (!isRole(after[0], 'subject', 'description')) return false
-  return hasRole(before, 'raise') || !hasEffect(after)
+  const [nounPhrase] = splitTokens(after, (token) => token.role === 'condition')
+  return hasRole(before, 'raise') || !hasEffect(nounPhrase)
 }
 
 /** "Subtle" and "short" name none, so "the growl is too subtle" is about the growl. */

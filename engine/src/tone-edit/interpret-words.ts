@@ -126,7 +126,9 @@ function interpretSubject(
 function changesKindOnly(tokens: Token[]): boolean {
   const subjectIndex = tokens.findIndex(({ role }) => role === 'subject')
   const isChange = hasRole(tokens, 'change') || isRole(tokens[subjectIndex - 1], 'definite')
-  return isChange && !hasRole(tokens, 'raise', 'up', ...COMPLAINT_ROLES)
+  return (
+    isChange && !hasRole(tokens, 'raise', 'up', ...COMPLAINT_ROLES) && !hasPhrase(tokens, 'max')
+  )
 }
 
 function interpretMoves(moves: Moves, polarity: Polarity, size: number): Intent[] {

@@ -154,7 +154,7 @@ function inferPolarity(tokens: Token[]): Polarity | undefined {
 
 /** In "get the mids out" and "5 dB from 160 Hz", the particle gives the direction, whatever the verb. */
 function isExtraction(tokens: Token[]): boolean {
-  if (hasRole(tokens, 'description')) return false
+  if (hasRole(tokens, 'description') || hasPhrase(tokens, 'max')) return false
   if (findValue(tokens, 'decibels') !== undefined)
     return hasPhrase(tokens, 'out', 'away', 'from') && !hasPhrase(tokens, 'to')
   return hasPhrase(tokens, 'out', 'away') && !hasRole(tokens, 'unknown')

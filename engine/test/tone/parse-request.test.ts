@@ -167,6 +167,15 @@ describe('sentences', () => {
   })
 
   test.each([
+    ['max the reverb out', '+reverb'],
+    ['light overdrive before the delays', '+gain'],
+    ['darker, and turn it down 2 dB', '-highs -volume'],
+    ['too bright, turn it down 2 dB', '-highs'],
+  ])('the direction in "%s" applies as "%s"', (text, expected) => {
+    expect(summarizeRequest(text)).toBe(expected)
+  })
+
+  test.each([
     ['get me closer to a jazz box', '-highs'],
     ['sounds like angry bees', '-top'],
     ['I sound like I have a rotten cold', ''],

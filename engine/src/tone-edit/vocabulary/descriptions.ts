@@ -180,7 +180,8 @@ const EFFECT_ROWS: DescriptionRow[] = [
   [
     { ambience: 1, reverbLength: 0.8 },
     `ambient, atmospheric, dreamy, ethereal, spacey, spacy, cavernous, floaty, cinematic, epic, heavenly,
-    haunting, ghostly, otherworldly, celestial, oceanic, cosmic, angelic | bloom, wall of sound,
+    haunting, ghostly, otherworldly, celestial, oceanic, cosmic, angelic, big washy, huge washy |
+    bloom, wall of sound,
     shoegaze, post rock, soundscape, worship, pad, cloud, outer space, haze | float, drift`,
   ],
   [{ reverbLength: 1 }, 'endless, infinite, never ending', ['length', 1]],

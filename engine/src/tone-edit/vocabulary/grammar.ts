@@ -107,7 +107,7 @@ const CUE_PHRASES: Record<Cue, string> = {
   resemblance: `sounds like, sounding like, i sound like, feels like, its like, sounds a bit like,
     sounds kinda like, sounds as if, sounds as though`,
   purpose: 'so it, so its, so that, so i, so im, so they, so the, so my, until',
-  condition: 'when, whenever, if, than',
+  condition: 'when, whenever, if, than, before the, after the, ahead of the, in front of the',
   below: 'below, under, beneath',
   above: 'above, beyond, over, past',
   lowCut: 'low cut, high pass, hi pass, lo cut, hpf, rumble filter',

@@ -27,6 +27,7 @@ export const RESPELLINGS = new Map(
     eco: 'echo',
     ecko: 'echo',
     dely: 'delay',
+    dealy: 'delay',
     treb: 'treble',
     thicc: 'thick',
     thiccer: 'thicker',
